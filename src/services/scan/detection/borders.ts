@@ -1,0 +1,54 @@
+import type { Point } from "../geometry";
+import { COARSE_SCALE, type ImageAnalysis } from "./imageAnalysis";
+import { getPosition, type Line } from "./lineGeometry";
+import { selectLines } from "./lines";
+import { measureProfile, type Profile, SAMPLE_SPACING } from "./profiles";
+import { traceSegments } from "./segments";
+
+/** A line that may bound the page, directed so that the page is on its right. */
+export interface Border {
+	line: Line;
+	profile: Profile;
+	/** 1 if the border runs in the direction of its profile, otherwise -1. */
+	direction: 1 | -1;
+	/** Whether this is a limit of the photo, which bounds a page that extends past it. */
+	isFrame: boolean;
+}
+
+/** Index into the profile's prefix sums that is nearest to `point`. */
+export function getSampleIndex({ line, sampleCount }: Profile, point: Point): number {
+	const index = Math.round(getPosition(line, point) / SAMPLE_SPACING);
+	return Math.max(0, Math.min(sampleCount, index));
+}
+
+export function findBorders(analysis: ImageAnalysis): Border[] {
+	const { planes, fineEdges, coarseEdges } = analysis;
+	const segments = [...traceSegments(fineEdges, 1), ...traceSegments(coarseEdges, COARSE_SCALE)];
+	const edgeBorders = selectLines(planes, segments).flatMap((line): Border[] => {
+		const profile = measureProfile(analysis, line);
+		const reversed = {
+			x: line.x,
+			y: line.y,
+			directionX: -line.directionX,
+			directionY: -line.directionY,
+		};
+		return [
+			{ line, profile, direction: 1, isFrame: false },
+			{ line: reversed, profile, direction: -1, isFrame: false },
+		];
+	});
+	const frameBorders = [
+		{ x: 0, y: 0, directionX: 1, directionY: 0 },
+		{ x: planes.width, y: 0, directionX: 0, directionY: 1 },
+		{ x: planes.width, y: planes.height, directionX: -1, directionY: 0 },
+		{ x: 0, y: planes.height, directionX: 0, directionY: -1 },
+	].map(
+		(line): Border => ({
+			line,
+			profile: measureProfile(analysis, line),
+			direction: 1,
+			isFrame: true,
+		}),
+	);
+	return [...edgeBorders, ...frameBorders];
+}

@@ -1,0 +1,88 @@
+import type { Size } from "../geometry";
+import type { Planes } from "./planes";
+
+export interface EdgeMap extends Size {
+	gradientX: Int16Array;
+	gradientY: Int16Array;
+	/** Squared gradient magnitude; 0 where it is below the noise threshold. */
+	energy: Int32Array;
+	/** 1 where `energy` is a local maximum across the edge. */
+	isEdge: Uint8Array;
+	edgeIndices: number[];
+}
+
+/** The Sobel response to a step of one level. */
+export const SOBEL_GAIN = 4;
+/** White paper on a white desk can differ from it by as little as two or three levels. */
+const MIN_ENERGY = (2 * SOBEL_GAIN) ** 2;
+
+/** Writes the Sobel gradient of `plane` wherever it is stronger than the one already in `edges`. */
+function accumulateGradient(edges: EdgeMap, plane: Int16Array): void {
+	const { width, height, gradientX, gradientY, energy } = edges;
+	const minEnergy = MIN_ENERGY;
+	for (let y = 1; y < height - 1; y++) {
+		const rowStart = y * width;
+		const rowAbove = plane.subarray(rowStart - width);
+		const row = plane.subarray(rowStart);
+		const rowBelow = plane.subarray(rowStart + width);
+		// The kernel is separable, so each column is read once and reused for three pixels.
+		let leftSum = rowAbove[0] + 2 * row[0] + rowBelow[0];
+		let leftDifference = rowBelow[0] - rowAbove[0];
+		let centerSum = rowAbove[1] + 2 * row[1] + rowBelow[1];
+		let centerDifference = rowBelow[1] - rowAbove[1];
+		for (let rightX = 2; rightX < width; rightX++) {
+			const above = rowAbove[rightX];
+			const below = rowBelow[rightX];
+			const rightSum = above + 2 * row[rightX] + below;
+			const rightDifference = below - above;
+			const deltaX = rightSum - leftSum;
+			const deltaY = leftDifference + 2 * centerDifference + rightDifference;
+			const pixelEnergy = deltaX * deltaX + deltaY * deltaY;
+			if (pixelEnergy >= minEnergy) {
+				const index = rowStart + rightX - 1;
+				if (pixelEnergy > energy[index]) {
+					energy[index] = pixelEnergy;
+					gradientX[index] = deltaX;
+					gradientY[index] = deltaY;
+				}
+			}
+			leftSum = centerSum;
+			leftDifference = centerDifference;
+			centerSum = rightSum;
+			centerDifference = rightDifference;
+		}
+	}
+}
+
+function markLocalMaxima(edges: EdgeMap): void {
+	const { width, gradientX, gradientY, energy, isEdge, edgeIndices } = edges;
+	for (let index = width, end = energy.length - width; index < end; index++) {
+		const pixelEnergy = energy[index];
+		if (pixelEnergy === 0) continue;
+		const deltaX = gradientX[index];
+		const deltaY = gradientY[index];
+		const stride = deltaX * deltaX > deltaY * deltaY ? 1 : width;
+		if (pixelEnergy > energy[index - stride] && pixelEnergy >= energy[index + stride]) {
+			isEdge[index] = 1;
+			edgeIndices.push(index);
+		}
+	}
+}
+
+/** Finds edges one pixel wide in whichever of luma and chroma changes more. */
+export function findEdges({ width, height, luma, chroma }: Planes): EdgeMap {
+	const pixelCount = width * height;
+	const edges: EdgeMap = {
+		width,
+		height,
+		gradientX: new Int16Array(pixelCount),
+		gradientY: new Int16Array(pixelCount),
+		energy: new Int32Array(pixelCount),
+		isEdge: new Uint8Array(pixelCount),
+		edgeIndices: [],
+	};
+	accumulateGradient(edges, luma);
+	accumulateGradient(edges, chroma);
+	markLocalMaxima(edges);
+	return edges;
+}

@@ -1,0 +1,174 @@
+import type { Size } from "../geometry";
+import { type Band, getBandDifference, sampleBand } from "./bands";
+import { CELL_SIZE } from "./cells";
+import { saturate } from "./contrast";
+import { type EdgeMap, SOBEL_GAIN } from "./edges";
+import { COARSE_SCALE, type ImageAnalysis } from "./imageAnalysis";
+import { getPointAt, type Line } from "./lineGeometry";
+import { getPixelIndex } from "./planes";
+
+/** Pixels between samples along a line. */
+export const SAMPLE_SPACING = 4;
+
+const EDGE_CHANNELS = [
+	"evidence",
+	"exactEdge",
+	"edgeStrength",
+	"coarseStrength",
+	"lumaStep",
+	"absoluteLumaStep",
+	"chromaStep",
+	"distantStep",
+] as const;
+const SURFACE_CHANNELS = [
+	"luma",
+	"chroma",
+	"roughness",
+	"ink",
+	"distantLuma",
+	"distantInk",
+] as const;
+
+/** Entry `i` of each channel is the sum of its first `i` samples, so any range costs two reads. */
+type PrefixSums<Channel extends string> = Record<Channel, Float32Array>;
+export type SurfaceSums = PrefixSums<(typeof SURFACE_CHANNELS)[number]>;
+
+/** Measurements along a line, whose origin is the point where it enters the image. */
+export interface Profile {
+	line: Line;
+	sampleCount: number;
+	edge: PrefixSums<(typeof EDGE_CHANNELS)[number]>;
+	left: SurfaceSums;
+	right: SurfaceSums;
+}
+
+/** Paper is rarely flat, so its edge may lie this far from the line. Nearest offsets come first. */
+const EDGE_SEARCH_OFFSETS = [0, 1, -1, 2, -2];
+/** An edge supports a line if their directions are within 22 degrees. */
+const MIN_SQUARED_COSINE = Math.cos((22 * Math.PI) / 180) ** 2;
+/** Distances of the sampled cells in pixels: within a typical margin, and past it. */
+const NEAR_CELL_DISTANCE = 9;
+const DISTANT_CELL_DISTANCE = 22;
+
+function createPrefixSums<Channel extends string>(
+	channels: readonly Channel[],
+	sampleCount: number,
+): PrefixSums<Channel> {
+	const entries = channels.map((channel) => [channel, new Float32Array(sampleCount + 1)]);
+	return Object.fromEntries(entries);
+}
+
+/** The range of positions on `line` that are inside the image. */
+function clipLine(line: Line, { width, height }: Size): { start: number; end: number } {
+	let start = -Infinity;
+	let end = Infinity;
+	for (const [origin, direction, limit] of [
+		[line.x, line.directionX, width],
+		[line.y, line.directionY, height],
+	]) {
+		if (direction === 0) continue;
+		start = Math.max(start, ((direction > 0 ? 0 : limit) - origin) / direction);
+		end = Math.min(end, ((direction > 0 ? limit : 0) - origin) / direction);
+	}
+	return { start, end };
+}
+
+/** The step in levels across a line with the given normal, or 0 if the gradient points elsewhere. */
+function getAlignedStep(edges: EdgeMap, index: number, normalX: number, normalY: number): number {
+	const projection = edges.gradientX[index] * normalX + edges.gradientY[index] * normalY;
+	if (projection * projection < MIN_SQUARED_COSINE * edges.energy[index]) return 0;
+	return Math.abs(projection) / SOBEL_GAIN;
+}
+
+function appendSurfaceSample(
+	{ planes, cells }: ImageAnalysis,
+	sums: SurfaceSums,
+	sample: number,
+	x: number,
+	y: number,
+	normalX: number,
+	normalY: number,
+): Band {
+	const band = sampleBand(planes, x, y, normalX, normalY);
+	const nearCell = getPixelIndex(
+		cells.width,
+		cells.height,
+		(x + normalX * NEAR_CELL_DISTANCE) / CELL_SIZE,
+		(y + normalY * NEAR_CELL_DISTANCE) / CELL_SIZE,
+	);
+	const distantCell = getPixelIndex(
+		cells.width,
+		cells.height,
+		(x + normalX * DISTANT_CELL_DISTANCE) / CELL_SIZE,
+		(y + normalY * DISTANT_CELL_DISTANCE) / CELL_SIZE,
+	);
+	const { luma, chroma, roughness, ink, distantLuma, distantInk } = sums;
+	const next = sample + 1;
+	luma[next] = luma[sample] + band.luma;
+	chroma[next] = chroma[sample] + band.chroma;
+	roughness[next] = roughness[sample] + saturate(band.lumaRange, 12);
+	ink[next] = ink[sample] + cells.ink[nearCell];
+	distantLuma[next] = distantLuma[sample] + cells.luma[distantCell];
+	distantInk[next] = distantInk[sample] + cells.ink[distantCell];
+	return band;
+}
+
+export function measureProfile(analysis: ImageAnalysis, unclippedLine: Line): Profile {
+	const { planes, fineEdges, coarseEdges } = analysis;
+	const { width, height, isEdge } = fineEdges;
+	const { directionX, directionY } = unclippedLine;
+	const { start, end } = clipLine(unclippedLine, planes);
+	const origin = getPointAt(unclippedLine, start);
+	const sampleCount = Math.max(0, Math.floor((end - start) / SAMPLE_SPACING));
+	const edge = createPrefixSums(EDGE_CHANNELS, sampleCount);
+	const left = createPrefixSums(SURFACE_CHANNELS, sampleCount);
+	const right = createPrefixSums(SURFACE_CHANNELS, sampleCount);
+	const normalX = -directionY;
+	const normalY = directionX;
+
+	for (let sample = 0, next = 1; sample < sampleCount; sample++, next++) {
+		const x = origin.x + (sample + 0.5) * SAMPLE_SPACING * directionX;
+		const y = origin.y + (sample + 0.5) * SAMPLE_SPACING * directionY;
+		const rightBand = appendSurfaceSample(analysis, right, sample, x, y, normalX, normalY);
+		const leftBand = appendSurfaceSample(analysis, left, sample, x, y, -normalX, -normalY);
+
+		let fineStep = 0;
+		let offset = 0;
+		for (let attempt = 0; attempt < EDGE_SEARCH_OFFSETS.length && fineStep === 0; attempt++) {
+			offset = EDGE_SEARCH_OFFSETS[attempt];
+			const index = getPixelIndex(width, height, x + offset * normalX, y + offset * normalY);
+			if (isEdge[index]) fineStep = getAlignedStep(fineEdges, index, normalX, normalY);
+		}
+		const proximity = fineStep === 0 ? 0 : 1 - (offset * offset) / 8;
+		const coarseIndex = getPixelIndex(
+			coarseEdges.width,
+			coarseEdges.height,
+			x / COARSE_SCALE,
+			y / COARSE_SCALE,
+		);
+		const coarseStrength = saturate(getAlignedStep(coarseEdges, coarseIndex, normalX, normalY), 8);
+		const lumaStep = saturate(rightBand.luma - leftBand.luma, 12);
+		const chromaStep = saturate(Math.abs(rightBand.chroma - leftBand.chroma), 10);
+		const rightDistantLuma = right.distantLuma[next] - right.distantLuma[sample];
+		const leftDistantLuma = left.distantLuma[next] - left.distantLuma[sample];
+		const distantStep = saturate(Math.abs(rightDistantLuma - leftDistantLuma), 16);
+		const surfaceChange = saturate(getBandDifference(leftBand, rightBand), 8);
+		const evidence = Math.max(proximity, 0.8 * coarseStrength) * (0.5 + 0.5 * surfaceChange);
+
+		edge.evidence[next] = edge.evidence[sample] + evidence;
+		edge.exactEdge[next] = edge.exactEdge[sample] + proximity;
+		edge.edgeStrength[next] = edge.edgeStrength[sample] + saturate(fineStep, 16);
+		edge.coarseStrength[next] = edge.coarseStrength[sample] + coarseStrength;
+		edge.lumaStep[next] = edge.lumaStep[sample] + lumaStep;
+		edge.absoluteLumaStep[next] = edge.absoluteLumaStep[sample] + Math.abs(lumaStep);
+		edge.chromaStep[next] = edge.chromaStep[sample] + chromaStep;
+		edge.distantStep[next] = edge.distantStep[sample] + distantStep;
+	}
+	return {
+		line: { x: origin.x, y: origin.y, directionX, directionY },
+		sampleCount,
+		edge,
+		left,
+		right,
+	};
+}

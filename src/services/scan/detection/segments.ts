@@ -1,0 +1,116 @@
+import type { Point } from "../geometry";
+import type { EdgeMap } from "./edges";
+import { createLine, fitLine, getPosition, type Line } from "./lineGeometry";
+
+/** A straight run of edge pixels. */
+export interface Segment {
+	line: Line;
+	points: Point[];
+	length: number;
+}
+
+/** Shorter chains are mostly letters and surface texture. */
+const MIN_CHAIN_LENGTH = 9;
+/** A pixel extends a chain if its gradient is within 28 degrees of the chain's mean gradient. */
+const MIN_SQUARED_COSINE = Math.cos((28 * Math.PI) / 180) ** 2;
+/** A chain is split where it leaves its chord by this many pixels plus this share of its length. */
+const SPLIT_DISTANCE = 0.8;
+const SPLIT_DISTANCE_PER_PIXEL = 0.008;
+
+/** Follows the edge from `seed` in steps of `forwardStride`, and clears it from `isUnvisited`. */
+function followEdge(
+	{ gradientX, gradientY, energy }: EdgeMap,
+	isUnvisited: Uint8Array,
+	seed: number,
+	forwardStride: number,
+	lateralStride: number,
+	chain: number[],
+): void {
+	let sumX = gradientX[seed];
+	let sumY = gradientY[seed];
+	for (let current = seed; ;) {
+		let next = current + forwardStride;
+		if (!isUnvisited[next]) {
+			next += isUnvisited[next - lateralStride] ? -lateralStride : lateralStride;
+			if (!isUnvisited[next]) return;
+		}
+		const dotProduct = sumX * gradientX[next] + sumY * gradientY[next];
+		const minSquaredDotProduct = MIN_SQUARED_COSINE * (sumX * sumX + sumY * sumY) * energy[next];
+		if (dotProduct < 0 || dotProduct * dotProduct < minSquaredDotProduct) return;
+		sumX += gradientX[next];
+		sumY += gradientY[next];
+		isUnvisited[next] = 0;
+		chain.push(next);
+		current = next;
+	}
+}
+
+/** Locates each pixel of `chain` at the vertex of a parabola through the energy across the edge. */
+function locateChain(
+	{ width, energy }: EdgeMap,
+	chain: number[],
+	lateralStride: number,
+	scale: number,
+): Point[] {
+	return chain.map((index) => {
+		const before = energy[index - lateralStride];
+		const after = energy[index + lateralStride];
+		const peak = energy[index];
+		const isPeak = peak > before && peak >= after;
+		const shift = isPeak ? (after - before) / (2 * (2 * peak - before - after)) : 0;
+		const column = index % width;
+		const row = (index - column) / width;
+		return {
+			x: (column + 0.5 + (lateralStride === 1 ? shift : 0)) * scale,
+			y: (row + 0.5 + (lateralStride === 1 ? 0 : shift)) * scale,
+		};
+	});
+}
+
+function splitIntoSegments(points: Point[], scale: number, segments: Segment[]): void {
+	const count = points.length;
+	if (count < MIN_CHAIN_LENGTH) return;
+	const chord = createLine(points[0], points[count - 1]);
+	const { x, y, directionX, directionY } = chord;
+	let maxSquaredOffset = 0;
+	let splitIndex = 0;
+	for (let index = 1; index < count - 1; index++) {
+		const offset = (points[index].y - y) * directionX - (points[index].x - x) * directionY;
+		if (offset * offset > maxSquaredOffset) {
+			maxSquaredOffset = offset * offset;
+			splitIndex = index;
+		}
+	}
+	const length = getPosition(chord, points[count - 1]);
+	if (Math.sqrt(maxSquaredOffset) <= SPLIT_DISTANCE * scale + SPLIT_DISTANCE_PER_PIXEL * length) {
+		segments.push({ line: fitLine(points), points, length });
+		return;
+	}
+	splitIntoSegments(points.slice(0, splitIndex), scale, segments);
+	splitIntoSegments(points.slice(splitIndex), scale, segments);
+}
+
+/** Links edge pixels into straight segments, with coordinates multiplied by `scale`. */
+export function traceSegments(edges: EdgeMap, scale: number): Segment[] {
+	const { width, gradientX, energy } = edges;
+	const isUnvisited = edges.isEdge.slice();
+	const segments: Segment[] = [];
+	for (const seed of edges.edgeIndices) {
+		if (!isUnvisited[seed]) continue;
+		isUnvisited[seed] = 0;
+		const isVertical = 2 * gradientX[seed] * gradientX[seed] > energy[seed];
+		const forwardStride = isVertical ? width : 1;
+		const lateralStride = isVertical ? 1 : width;
+		const chain = [seed];
+		// Seeds come in row-major order, so a vertical edge has no unvisited pixels above its seed.
+		if (!isVertical) {
+			followEdge(edges, isUnvisited, seed, -forwardStride, lateralStride, chain);
+			chain.reverse();
+		}
+		followEdge(edges, isUnvisited, seed, forwardStride, lateralStride, chain);
+		if (chain.length >= MIN_CHAIN_LENGTH) {
+			splitIntoSegments(locateChain(edges, chain, lateralStride, scale), scale, segments);
+		}
+	}
+	return segments;
+}

@@ -10,3 +10,12 @@ export interface Size {
 
 /** Four corners, clockwise from the top left. */
 export type Quad = readonly [Point, Point, Point, Point];
+
+/** Converts `quad` from the pixels of an image of `fromSize` to those of a copy of `toSize`. */
+export function scaleQuad(quad: Quad, fromSize: Size, toSize: Size): Quad {
+	const scalePoint = ({ x, y }: Point): Point => ({
+		x: (x * toSize.width) / fromSize.width,
+		y: (y * toSize.height) / fromSize.height,
+	});
+	return [scalePoint(quad[0]), scalePoint(quad[1]), scalePoint(quad[2]), scalePoint(quad[3])];
+}

@@ -55,7 +55,7 @@ export function summarizeCells(planes: Planes): CellGrid {
 				if (depthBefore < MIN_STROKE_DEPTH) continue;
 				const depthAfter = luma[index + strokeStride] - value;
 				if (depthAfter < MIN_STROKE_DEPTH) continue;
-				depthSum += depthBefore < depthAfter ? depthBefore : depthAfter;
+				depthSum += Math.min(depthBefore, depthAfter);
 			}
 		}
 		cells.luma[cell] = maxLuma;

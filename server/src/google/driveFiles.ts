@@ -1,0 +1,120 @@
+import { z } from "zod/v3";
+import { ApiError, hasErrorCode } from "../errors";
+import { type DriveClient, JSON_HEADERS } from "./driveClient";
+
+const FILES_PATH = "/drive/v3/files";
+
+export const driveFileSchema = z.object({
+	id: z.string(),
+	createdTime: z.string(),
+	trashed: z.boolean(),
+	ownedByMe: z.boolean().optional(),
+	// A folder has neither a size nor a checksum.
+	size: z.coerce.number().optional(),
+	md5Checksum: z.string().optional(),
+	appProperties: z.record(z.string()).optional(),
+});
+export type DriveFile = z.infer<typeof driveFileSchema>;
+
+/** Drive omits each property that the `fields` parameter does not name. */
+export const FILE_FIELDS = Object.keys(driveFileSchema.shape).join(",");
+
+const filePageSchema = z.object({
+	files: z.array(driveFileSchema).default([]),
+	nextPageToken: z.string().optional(),
+});
+
+export interface FileMetadata {
+	name: string;
+	mimeType: string;
+	appProperties: Record<string, string>;
+	parents?: string[];
+}
+
+function getFilePath(id: string): string {
+	return `${FILES_PATH}/${encodeURIComponent(id)}`;
+}
+
+export async function listFiles(drive: DriveClient, searchQuery: string): Promise<DriveFile[]> {
+	const files: DriveFile[] = [];
+	const query: Record<string, string> = {
+		q: searchQuery,
+		fields: `nextPageToken,files(${FILE_FIELDS})`,
+		pageSize: "1000",
+	};
+	// A page can be empty and still have a successor.
+	while (true) {
+		const page = await drive.requestJson({ method: "GET", url: FILES_PATH, query }, filePageSchema);
+		files.push(...page.files);
+		if (!page.nextPageToken) return files;
+		query.pageToken = page.nextPageToken;
+	}
+}
+
+export function getFile(drive: DriveClient, id: string): Promise<DriveFile> {
+	const query = { fields: FILE_FIELDS };
+	return drive.requestJson({ method: "GET", url: getFilePath(id), query }, driveFileSchema);
+}
+
+/** Creates a file with no content, such as a folder. */
+export function createFile(drive: DriveClient, metadata: FileMetadata): Promise<DriveFile> {
+	return drive.requestJson(
+		{
+			method: "POST",
+			url: FILES_PATH,
+			query: { fields: FILE_FIELDS },
+			headers: JSON_HEADERS,
+			body: JSON.stringify(metadata),
+		},
+		driveFileSchema,
+	);
+}
+
+/** Deletes permanently, which frees the user's quota at once. */
+export async function deleteFile(drive: DriveClient, id: string): Promise<void> {
+	try {
+		const response = await drive.retryWithBackoff(() =>
+			drive.sendRequest({ method: "DELETE", url: getFilePath(id) }),
+		);
+		await response.body.dump();
+	} catch (error) {
+		// An earlier attempt may have deleted the file and lost its response.
+		if (!hasErrorCode(error, "not_found")) throw error;
+	}
+}
+
+/** Yields the file's content. A broken connection resumes at the next byte if it made progress. */
+export async function* readFileContent(
+	drive: DriveClient,
+	id: string,
+	sizeBytes: number,
+): AsyncGenerator<Buffer> {
+	let offset = 0;
+	while (offset < sizeBytes) {
+		const startOffset = offset;
+		const response = await drive.retryWithBackoff(() =>
+			drive.sendRequest({
+				method: "GET",
+				url: getFilePath(id),
+				query: { alt: "media" },
+				headers: { range: `bytes=${startOffset}-` },
+			}),
+		);
+		if (startOffset > 0 && response.statusCode !== 206) {
+			await response.body.dump();
+			throw new ApiError("drive_unavailable", "Drive ignored the Range header.");
+		}
+		let cause: unknown;
+		try {
+			for await (const chunk of response.body) {
+				offset += chunk.length;
+				yield chunk;
+			}
+		} catch (error) {
+			cause = error;
+		}
+		if (offset === startOffset) {
+			throw new ApiError("drive_unavailable", `Drive sent no data at offset ${offset}.`, { cause });
+		}
+	}
+}

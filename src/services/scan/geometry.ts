@@ -19,3 +19,12 @@ export function scaleQuad(quad: Quad, fromSize: Size, toSize: Size): Quad {
 	});
 	return [scalePoint(quad[0]), scalePoint(quad[1]), scalePoint(quad[2]), scalePoint(quad[3])];
 }
+
+export function getRectangleCorners({ width, height }: Size): Quad {
+	return [
+		{ x: 0, y: 0 },
+		{ x: width, y: 0 },
+		{ x: width, y: height },
+		{ x: 0, y: height },
+	];
+}

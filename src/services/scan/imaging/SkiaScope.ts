@@ -1,6 +1,14 @@
-import type { BlendMode, SkCanvas, SkImage, SkPaint } from "@shopify/react-native-skia";
+import type {
+	BlendMode,
+	SkCanvas,
+	SkData,
+	SkImage,
+	SkPaint,
+	SkSurface,
+} from "@shopify/react-native-skia";
+import type { RgbaImage } from "../detection/planes";
 import type { Size } from "../geometry";
-import type { RgbaPixels, SkiaApi } from "./types";
+import type { SkiaApi } from "./types";
 
 interface SkiaObject {
 	dispose(): void;
@@ -35,21 +43,41 @@ export class SkiaScope {
 	}
 
 	/**
-	 * Draws an image on a raster surface. A GPU surface draws nothing, without an error, for a
-	 * photo above the texture size limit or while iOS has the app in the background.
+	 * Creates a raster surface. A GPU surface draws nothing, without an error, for a photo above
+	 * the texture size limit or while iOS has the app in the background.
 	 */
-	drawImage({ width, height }: Size, draw: (canvas: SkCanvas) => void): SkImage {
+	createSurface({ width, height }: Size): SkSurface {
 		const surface = this.api.Skia.Surface.Make(width, height);
 		if (!surface) throw new Error(`Cannot allocate a ${width}x${height} surface`);
-		try {
-			draw(surface.getCanvas());
-			return this.track(surface.makeImageSnapshot());
-		} finally {
-			surface.dispose();
-		}
+		return this.track(surface);
 	}
 
-	readPixels(image: SkImage): RgbaPixels {
+	/** Returns the contents of `surface` and releases it. */
+	finishSurface(surface: SkSurface): SkImage {
+		const image = this.track(surface.makeImageSnapshot());
+		this.release(surface);
+		return image;
+	}
+
+	drawImage(size: Size, draw: (canvas: SkCanvas) => void): SkImage {
+		const surface = this.createSurface(size);
+		draw(surface.getCanvas());
+		return this.finishSurface(surface);
+	}
+
+	createData(bytes: Uint8Array): SkData {
+		// The native fromBytes reads the whole ArrayBuffer of a view, so it gets an exact copy.
+		return this.track(this.api.Skia.Data.fromBytes(new Uint8Array(bytes)));
+	}
+
+	createImage(pixels: RgbaImage): SkImage {
+		const data = this.createData(pixels.data);
+		const image = this.api.Skia.Image.MakeImage(this.getRgbaInfo(pixels), data, pixels.width * 4);
+		if (!image) throw new Error(`Cannot create a ${pixels.width}x${pixels.height} image`);
+		return this.track(image);
+	}
+
+	readPixels(image: SkImage): RgbaImage {
 		const size = getImageSize(image);
 		const data = image.readPixels(0, 0, this.getRgbaInfo(size));
 		if (!data) throw new Error(`Cannot read the pixels of a ${size.width}x${size.height} image`);

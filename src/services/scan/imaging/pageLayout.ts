@@ -1,4 +1,4 @@
-import type { Point, Quad, Size } from "../geometry";
+import { getRectangleCorners, type Point, type Quad, type Size } from "../geometry";
 import { estimateAspectRatio } from "./perspective";
 import type { PageEdit } from "./types";
 
@@ -13,15 +13,6 @@ function getDistance(from: Point, to: Point): number {
 	return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-function getPhotoCorners({ width, height }: Size): Quad {
-	return [
-		{ x: 0, y: 0 },
-		{ x: width, y: 0 },
-		{ x: width, y: height },
-		{ x: 0, y: height },
-	];
-}
-
 function rotateCorners(corners: Quad, rotation: PageEdit["rotation"]): Quad {
 	const getCorner = (index: number) => corners[(index + 4 - rotation / 90) % 4];
 	return [getCorner(0), getCorner(1), getCorner(2), getCorner(3)];
@@ -29,7 +20,7 @@ function rotateCorners(corners: Quad, rotation: PageEdit["rotation"]): Quad {
 
 /** Sizes the page to the resolution that the photo has, limited to `maxPixelCount`. */
 export function getPageLayout(photoSize: Size, edit: PageEdit, maxPixelCount: number): PageLayout {
-	const corners = rotateCorners(edit.corners ?? getPhotoCorners(photoSize), edit.rotation);
+	const corners = rotateCorners(edit.corners ?? getRectangleCorners(photoSize), edit.rotation);
 	const [topLeft, topRight, bottomRight, bottomLeft] = corners;
 	const aspectRatio = estimateAspectRatio(corners, photoSize);
 	const fullHeight = Math.max(

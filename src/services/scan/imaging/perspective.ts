@@ -27,16 +27,18 @@ function getHomography([p0, p1, p2, p3]: Quad): Matrix {
 	].flat();
 }
 
-/** Returns the homography that maps `quad` to the unit square. */
-export function getInverseHomography(quad: Quad): Matrix {
+/** Returns the homography that maps `quad` to a rectangle of `size` at the origin. */
+export function getFlatteningMatrix(quad: Quad, size: Size): Matrix {
 	const [a, b, c, d, e, f, g, h, i] = getHomography(quad);
 	const adjugate = [
 		[e * i - f * h, c * h - b * i, b * f - c * e],
 		[f * g - d * i, a * i - c * g, c * d - a * f],
 		[d * h - e * g, b * g - a * h, a * e - b * d],
-	].flat();
-	const determinant = a * adjugate[0] + b * adjugate[3] + c * adjugate[6];
-	return adjugate.map((value) => value / determinant);
+	];
+	const determinant = a * adjugate[0][0] + b * adjugate[1][0] + c * adjugate[2][0];
+	return [size.width, size.height, 1].flatMap((scale, row) =>
+		adjugate[row].map((value) => (value * scale) / determinant),
+	);
 }
 
 /** Back-projects the page's top and left sides through a pinhole camera at the photo's centre. */

@@ -38,8 +38,3 @@ export interface RenderedPage extends Size {
 export interface PhotoAnalysis extends Size {
 	corners: Quad | null;
 }
-
-export interface RgbaPixels extends Size {
-	/** Four bytes a pixel, row by row, not premultiplied. */
-	data: Uint8Array;
-}

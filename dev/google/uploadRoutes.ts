@@ -1,5 +1,5 @@
 import { createHash, type Hash, randomUUID } from "node:crypto";
-import { closeSync, mkdirSync, openSync, rmSync, writevSync } from "node:fs";
+import { appendFileSync, closeSync, mkdirSync, openSync, rmSync } from "node:fs";
 import path from "node:path";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { z } from "zod/v3";
@@ -57,20 +57,24 @@ async function storeChunk(
 	fault: Fault,
 ): Promise<void> {
 	const { socket } = request;
-	const buffers: Buffer[] = [];
-	for await (const buffer of truncateContent(request.raw, fault.disconnectAfterBytes)) {
-		buffers.push(buffer);
+	const descriptor = openSync(session.temporaryPath, "a");
+	let position = offset;
+	try {
+		for await (const buffer of truncateContent(request.raw, fault.disconnectAfterBytes)) {
+			if (position !== session.storedBytes) {
+				throw new GoogleError(400, "badContent", `The next byte is ${session.storedBytes}.`);
+			}
+			if (fault.corruptContent && position === offset) buffer[0] ^= 0xff;
+			// Synchronous, so that the file, the hash and `storedBytes` always agree.
+			appendFileSync(descriptor, buffer);
+			session.hash.update(buffer);
+			position += buffer.length;
+			session.storedBytes = position;
+		}
+	} finally {
+		closeSync(descriptor);
 	}
 	if (fault.disconnectAfterBytes !== undefined) socket.destroy();
-	if (fault.corruptContent) buffers[0][0] ^= 0xff;
-	if (offset !== session.storedBytes) {
-		throw new GoogleError(400, "badContent", `The next chunk starts at ${session.storedBytes}.`);
-	}
-	// Synchronous, so that a progress query never sees a chunk in the middle of being stored.
-	const descriptor = openSync(session.temporaryPath, "a");
-	session.storedBytes += writevSync(descriptor, buffers);
-	closeSync(descriptor);
-	for (const buffer of buffers) session.hash.update(buffer);
 }
 
 /** Resumable uploads of a declared size. Sessions do not survive a restart. */

@@ -11,6 +11,7 @@ import {
 } from "../../dev/server/startDevBackend";
 
 export interface TestBackend extends DevBackend {
+	dataDirectory: string;
 	/** Runs SQL in the backend's schema, on a connection of its own. */
 	queryDatabase(sql: string): Promise<Record<string, unknown>[]>;
 }
@@ -56,5 +57,5 @@ export async function startTestBackend(options: DevBackendOptions = {}): Promise
 		await deleteDataDirectory();
 	}
 
-	return { ...backend, queryDatabase, close };
+	return { ...backend, dataDirectory, queryDatabase, close };
 }

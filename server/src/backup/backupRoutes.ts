@@ -14,7 +14,8 @@ import type { Account, AccountStore } from "../auth/accountStore";
 import type { Database } from "../database/database";
 import { ApiError, parseRequest } from "../errors";
 import type { DriveClient } from "../google/driveClient";
-import { deleteFile, readFileContent } from "../google/driveFiles";
+import { deleteFile } from "../google/driveFiles";
+import { downloadFile } from "../google/resumableDownload";
 import { ensureBackupFolder } from "./backupFolder";
 import {
 	type ArchiveDeclaration,
@@ -109,7 +110,7 @@ export function registerBackupRoutes(app: FastifyInstance, dependencies: Depende
 	app.get<BackupRoute>(API_ROUTES.backup, async (request, reply) => {
 		const { drive } = await authenticateRequest(request);
 		const { id, sizeBytes } = await getBackup(drive, request.params.id);
-		const content = Readable.from(readFileContent(drive, id, sizeBytes), { objectMode: false });
+		const content = Readable.from(downloadFile(drive, id, sizeBytes), { objectMode: false });
 		return reply.type(ARCHIVE_CONTENT_TYPE).header("content-length", sizeBytes).send(content);
 	});
 

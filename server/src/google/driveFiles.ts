@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { ApiError, hasErrorCode } from "../errors";
+import { hasErrorCode } from "../errors";
 import { type DriveClient, JSON_HEADERS } from "./driveClient";
 
 const FILES_PATH = "/drive/v3/files";
@@ -31,7 +31,7 @@ export interface FileMetadata {
 	parents?: string[];
 }
 
-function getFilePath(id: string): string {
+export function getFilePath(id: string): string {
 	return `${FILES_PATH}/${encodeURIComponent(id)}`;
 }
 
@@ -80,41 +80,5 @@ export async function deleteFile(drive: DriveClient, id: string): Promise<void> 
 	} catch (error) {
 		// An earlier attempt may have deleted the file and lost its response.
 		if (!hasErrorCode(error, "not_found")) throw error;
-	}
-}
-
-/** Yields the file's content. A broken connection resumes at the next byte if it made progress. */
-export async function* readFileContent(
-	drive: DriveClient,
-	id: string,
-	sizeBytes: number,
-): AsyncGenerator<Buffer> {
-	let offset = 0;
-	while (offset < sizeBytes) {
-		const startOffset = offset;
-		const response = await drive.retryWithBackoff(() =>
-			drive.sendRequest({
-				method: "GET",
-				url: getFilePath(id),
-				query: { alt: "media" },
-				headers: { range: `bytes=${startOffset}-` },
-			}),
-		);
-		if (startOffset > 0 && response.statusCode !== 206) {
-			await response.body.dump();
-			throw new ApiError("drive_unavailable", "Drive ignored the Range header.");
-		}
-		let cause: unknown;
-		try {
-			for await (const chunk of response.body) {
-				offset += chunk.length;
-				yield chunk;
-			}
-		} catch (error) {
-			cause = error;
-		}
-		if (offset === startOffset) {
-			throw new ApiError("drive_unavailable", `Drive sent no data at offset ${offset}.`, { cause });
-		}
 	}
 }

@@ -1,0 +1,160 @@
+import { once } from "node:events";
+import { connect } from "node:net";
+import { describe, expect } from "vitest";
+import { MAX_ARCHIVE_BYTES } from "@/services/backup/apiContract";
+import {
+	alice,
+	expectError,
+	getDriveArchives,
+	getDriveFolders,
+	startCustomBackend,
+	test,
+	waitForOperation,
+} from "./fixtures";
+import { connectPhone, getMd5, LARGE_ARCHIVE, MEBIBYTE, SMALL_ARCHIVE } from "./phone";
+
+describe("an upload", () => {
+	test.for([1, 4 * MEBIBYTE - 1, 4 * MEBIBYTE, 4 * MEBIBYTE + 1, LARGE_ARCHIVE.length])(
+		"of %i bytes downloads unchanged",
+		async (sizeBytes, { phone }) => {
+			const archive = LARGE_ARCHIVE.subarray(0, sizeBytes);
+			const { backup } = await phone.uploadArchive(archive);
+			expect(backup).toMatchObject({ sizeBytes, documentCount: 7 });
+			expect(await phone.getDownloadMd5(backup.id)).toBe(getMd5(archive));
+		},
+	);
+
+	test("reaches Drive while the phone is still sending", async ({ google, phone }) => {
+		const { request, result } = phone.openUpload(LARGE_ARCHIVE);
+		request.write(LARGE_ARCHIVE.subarray(0, 5 * MEBIBYTE));
+		await waitForOperation(google, "uploadChunk");
+		request.end(LARGE_ARCHIVE.subarray(5 * MEBIBYTE));
+		expect(await result).toMatchObject({ status: 201 });
+	});
+
+	test("is stored under its name in a folder named Leafkeep", async ({ google, phone }) => {
+		await phone.uploadArchive(SMALL_ARCHIVE, { "x-backup-name": "docs-backup-1.zip" });
+		const [folder] = getDriveFolders(google);
+		expect(folder).toMatchObject({
+			name: "Leafkeep",
+			mimeType: "application/vnd.google-apps.folder",
+		});
+		expect(getDriveArchives(google)).toMatchObject([
+			{ name: "docs-backup-1.zip", parents: [folder.id] },
+		]);
+	});
+
+	test("goes to a new folder after the user trashed the old one", async ({ google, phone }) => {
+		await phone.uploadArchive();
+		google.files.trashFile(alice.sub, getDriveFolders(google)[0].id);
+		await phone.uploadArchive();
+		expect(getDriveArchives(google)[1].parents).toEqual([getDriveFolders(google)[1].id]);
+	});
+
+	test("from two phones at once gives two intact backups in one folder", async ({
+		backend,
+		google,
+		phone,
+	}) => {
+		const otherPhone = await connectPhone(backend.serverUrl);
+		const otherArchive = LARGE_ARCHIVE.subarray(1);
+		google.faults.injectFault({ operation: "create", delayMs: 50 });
+		const [upload, otherUpload] = await Promise.all([
+			phone.uploadArchive(LARGE_ARCHIVE),
+			otherPhone.uploadArchive(otherArchive),
+		]);
+		expect(await otherPhone.getDownloadMd5(upload.backup.id)).toBe(getMd5(LARGE_ARCHIVE));
+		expect(await phone.getDownloadMd5(otherUpload.backup.id)).toBe(getMd5(otherArchive));
+		expect(getDriveFolders(google)).toHaveLength(1);
+	});
+});
+
+describe("the upload response", () => {
+	test("names every backup beyond the latest three", async ({ phone }) => {
+		const earlierBackups = await phone.uploadArchives(4);
+		const { backup, retained, prunable } = await phone.uploadArchive();
+		expect(retained).toEqual([backup, ...earlierBackups.slice(0, 2)]);
+		expect(prunable).toEqual(earlierBackups.slice(2));
+	});
+
+	test("succeeds with nothing to prune when the list fails", async ({ google, phone }) => {
+		await phone.uploadArchives(3);
+		google.faults.injectFault({
+			operation: "uploadChunk",
+			beforeRequest: () => google.faults.injectFault({ operation: "list", error: "unavailable" }),
+		});
+		expect((await phone.uploadArchive()).prunable).toEqual([]);
+	});
+});
+
+describe("a failed upload", () => {
+	test.for([
+		["a wrong MD5", { "x-backup-md5": "0".repeat(32) }],
+		["a body under the declared size", { "x-backup-size": "1001" }],
+		["a body over the declared size", { "x-backup-size": "999" }],
+	] as const)("with %s leaves no file", async ([, headers], { google, phone }) => {
+		await expectError(phone.requestUpload(SMALL_ARCHIVE, headers), 422, "archive_mismatch");
+		expect(getDriveArchives(google)).toEqual([]);
+	});
+
+	test("that Drive corrupted leaves no file", async ({ google, phone }) => {
+		google.faults.injectFault({ operation: "uploadChunk", skipCount: 1, corruptContent: true });
+		await expectError(phone.requestUpload(LARGE_ARCHIVE), 422, "archive_mismatch");
+		expect(getDriveArchives(google)).toEqual([]);
+	});
+
+	test("that cannot be deleted is not listed", async ({ google, phone }) => {
+		google.faults.injectFault({ operation: "uploadChunk", corruptContent: true });
+		google.faults.injectFault({ operation: "delete", error: "unavailable" });
+		await expectError(phone.requestUpload(), 502, "drive_unavailable");
+		expect(getDriveArchives(google)).toHaveLength(1);
+		expect(await phone.listBackups("?all=true")).toEqual([]);
+	});
+
+	test("that the phone aborted leaves no file", async ({ google, phone }) => {
+		const { request } = phone.openUpload(LARGE_ARCHIVE);
+		request.write(LARGE_ARCHIVE.subarray(0, -1));
+		await waitForOperation(google, "uploadChunk");
+		request.destroy();
+		const { backup } = await phone.uploadArchive(LARGE_ARCHIVE);
+		expect(getDriveArchives(google)).toMatchObject([{ id: backup.id }]);
+	});
+
+	test("that stalls is closed after the idle timeout", async () => {
+		const backend = await startCustomBackend({ environment: { CLIENT_IDLE_TIMEOUT_MS: "300" } });
+		const socket = connect(Number(backend.environment.PORT), "127.0.0.1");
+		socket.write("POST /backup/upload HTTP/1.1\r\n");
+		await expect(once(socket.resume(), "close")).resolves.toEqual([false]);
+	});
+
+	test("lets the phone finish sending, so that it can read the error", async ({
+		google,
+		phone,
+	}) => {
+		google.faults.injectFault({ operation: "uploadChunk", error: "driveFull" });
+		const archive = Buffer.alloc(48 * MEBIBYTE);
+		const { request, result } = phone.openUpload(archive);
+		await once(request.end(archive), "finish");
+		expect(await result).toMatchObject({ status: 507, body: { code: "drive_full" } });
+	});
+});
+
+describe("upload headers", () => {
+	test("a size over 15 GB is refused", async ({ phone }) => {
+		const headers = { "x-backup-size": String(MAX_ARCHIVE_BYTES + 1) };
+		await expectError(phone.requestUpload(SMALL_ARCHIVE, headers), 413, "archive_too_large");
+	});
+
+	test.for([
+		["x-backup-name", "../notes.zip"],
+		["x-backup-size", "0"],
+		["x-backup-size", "1e3"],
+		["x-backup-md5", "abc"],
+		["x-backup-document-count", "-1"],
+		["content-type", "application/octet-stream"],
+		["content-type", "text/plain"],
+	])("%s: %s is refused", async ([name, value], { phone }) => {
+		const request = phone.requestUpload(Buffer.from("archive"), { [name]: value });
+		await expectError(request, 400, "invalid_request");
+	});
+});

@@ -68,10 +68,14 @@ test("a running upload completes during an outage, also with a token refresh", a
 	expect((await phone.requestUpload(LARGE_ARCHIVE)).status).toBe(201);
 });
 
-test("a connection lost inside a transaction fails that request only", async () => {
-	const { proxy, google, phone } = await startProxiedBackend();
-	google.faults.injectFault({ operation: "create", count: 1, beforeRequest: proxy.startOutage });
-	await expectError(phone.requestUpload(), 503, "service_unavailable");
-	proxy.endOutage();
-	expect((await phone.requestUpload()).status).toBe(201);
+test("a connection terminated inside a transaction fails that request only", async () => {
+	const { serverUrl, queryDatabase } = await startCustomBackend({});
+	const phone = await connectPhone(serverUrl);
+	await queryDatabase(`
+		CREATE FUNCTION terminate_connection() RETURNS trigger LANGUAGE plpgsql
+			AS 'BEGIN PERFORM pg_terminate_backend(pg_backend_pid()); RETURN OLD; END';
+		CREATE TRIGGER terminate_on_delete BEFORE DELETE ON accounts
+			FOR EACH ROW EXECUTE FUNCTION terminate_connection()`);
+	await expectError(phone.requestDisconnect(), 503, "service_unavailable");
+	expect((await phone.requestList()).status).toBe(200);
 });

@@ -7,6 +7,7 @@ import {
 	submitConsent,
 } from "../support/backendConnect";
 import {
+	alice,
 	expectError,
 	startCustomBackend,
 	startSecondInstance,
@@ -42,6 +43,17 @@ test("an instance deletes the grant of an expired one-time code", async ({ backe
 	await startSecondInstance(backend);
 	const getCodes = () => backend.queryDatabase("SELECT sub FROM connect_codes");
 	await expect.poll(getCodes, { timeout: 30_000 }).toEqual([]);
+});
+
+test("the expired lock of a crashed instance does not block an upload", async ({
+	backend,
+	phone,
+}) => {
+	await backend.queryDatabase(
+		`INSERT INTO locks VALUES ('folder:${alice.sub}', gen_random_uuid(), now())`,
+	);
+	expect((await phone.requestUpload()).status).toBe(201);
+	expect(await backend.queryDatabase("SELECT name FROM locks")).toEqual([]);
 });
 
 test.for([

@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import { connect } from "node:net";
 import { describe, expect } from "vitest";
 import { MAX_ARCHIVE_BYTES } from "@/services/backup/apiContract";
 import {
@@ -7,11 +6,11 @@ import {
 	expectError,
 	getDriveArchives,
 	getDriveFolders,
-	startCustomBackend,
+	startSecondInstance,
 	test,
 	waitForOperation,
 } from "./fixtures";
-import { connectPhone, getMd5, LARGE_ARCHIVE, MEBIBYTE, SMALL_ARCHIVE } from "./phone";
+import { connectPhone, getMd5, LARGE_ARCHIVE, MEBIBYTE, Phone, SMALL_ARCHIVE } from "./phone";
 
 describe("an upload", () => {
 	test.for([1, 4 * MEBIBYTE - 1, 4 * MEBIBYTE, 4 * MEBIBYTE + 1, LARGE_ARCHIVE.length])(
@@ -69,6 +68,28 @@ describe("an upload", () => {
 	});
 });
 
+test("more first uploads than database connections can wait for Drive at once", async ({
+	backend,
+	google,
+}) => {
+	const accounts = Array.from({ length: 15 }, (_, index) => ({
+		sub: `${index}`,
+		email: `user${index}@example.com`,
+	}));
+	google.accounts.push(...accounts);
+	const phones = await Promise.all(
+		accounts.map((account) => connectPhone(backend.serverUrl, account)),
+	);
+	const resumeCallbacks: (() => void)[] = [];
+	const beforeRequest = () => new Promise<void>((resolve) => resumeCallbacks.push(resolve));
+	google.faults.injectFault({ operation: "create", beforeRequest });
+
+	const uploads = phones.map((phone) => phone.uploadArchive());
+	await expect.poll(() => resumeCallbacks.length, { timeout: 15_000 }).toBe(accounts.length);
+	for (const resumeRequest of resumeCallbacks) resumeRequest();
+	await expect(Promise.all(uploads)).resolves.toHaveLength(accounts.length);
+});
+
 describe("the upload response", () => {
 	test("names every backup beyond the latest three", async ({ phone }) => {
 		const earlierBackups = await phone.uploadArchives(4);
@@ -120,11 +141,11 @@ describe("a failed upload", () => {
 		expect(getDriveArchives(google)).toMatchObject([{ id: backup.id }]);
 	});
 
-	test("that stalls is closed after the idle timeout", async () => {
-		const backend = await startCustomBackend({ environment: { CLIENT_IDLE_TIMEOUT_MS: "300" } });
-		const socket = connect(Number(backend.environment.PORT), "127.0.0.1");
-		socket.write("POST /backup/upload HTTP/1.1\r\n");
-		await expect(once(socket.resume(), "close")).resolves.toEqual([false]);
+	test("that stalls is closed after the idle timeout", async ({ backend, phone }) => {
+		const { serverUrl } = await startSecondInstance(backend, { CLIENT_IDLE_TIMEOUT_MS: "300" });
+		const { request, result } = new Phone(serverUrl, phone.token).openUpload(SMALL_ARCHIVE);
+		request.write(SMALL_ARCHIVE.subarray(0, -1));
+		expect(await result).toMatchObject({ error: { code: "ECONNRESET" } });
 	});
 
 	test("lets the phone finish sending, so that it can read the error", async ({

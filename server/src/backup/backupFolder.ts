@@ -1,4 +1,5 @@
 import type { Database } from "../database/database";
+import { runExclusively } from "../database/locks";
 import type { DriveClient } from "../google/driveClient";
 import { createFile, type DriveFile, listFiles } from "../google/driveFiles";
 
@@ -24,7 +25,8 @@ export async function ensureBackupFolder(
 	const folder = await findFolder(drive);
 	if (folder) return folder;
 	// Drive allows duplicate names, so two phones would otherwise create a folder each.
-	return database.runExclusively(
+	return runExclusively(
+		database,
 		`folder:${sub}`,
 		async () => (await findFolder(drive)) ?? createFile(drive, FOLDER_METADATA),
 	);

@@ -62,16 +62,6 @@ export class Database {
 		}
 	}
 
-	/** Runs `task` while holding the advisory lock `lockName`, which all instances share. */
-	runExclusively<Result>(lockName: string, task: () => Promise<Result>): Promise<Result> {
-		return this.runTransaction(async (query) => {
-			await query("SELECT pg_advisory_xact_lock(hashtext(current_schema()), hashtext($1))", [
-				lockName,
-			]);
-			return task();
-		});
-	}
-
 	close(): Promise<void> {
 		return this.pool.end();
 	}

@@ -1,0 +1,3 @@
+import type { BackupDevice } from "./types";
+
+export const backupDevice: BackupDevice = {};

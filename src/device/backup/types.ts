@@ -1,0 +1,1 @@
+export type BackupDevice = Record<never, never>;

@@ -1,0 +1,59 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { deleteAsync, readDirectoryAsync } from "expo-file-system/legacy";
+import BlobUtil from "react-native-blob-util";
+import { getAbsolutePath, getFileUri } from "./paths";
+import type { FileSystem } from "./types";
+
+function getFile(path: string): File {
+	return new File(getFileUri(path));
+}
+
+// `delete` and `list` of the object API block the JavaScript thread, which is too slow for
+// thousands of files. The functions of the legacy API run on a native queue.
+function deleteEntry(path: string): Promise<void> {
+	return deleteAsync(getFileUri(path), { idempotent: true });
+}
+
+export const fileSystem: FileSystem = {
+	async createDirectory(path) {
+		new Directory(getFileUri(path)).create({ intermediates: true, idempotent: true });
+	},
+	async listDirectory(path) {
+		const uri = getFileUri(path);
+		return new Directory(uri).exists ? readDirectoryAsync(uri) : [];
+	},
+	deleteDirectory: deleteEntry,
+	async getFileSize(path) {
+		const file = getFile(path);
+		return file.exists ? file.size : null;
+	},
+	readFile: (path) => getFile(path).bytes(),
+	async readRange(path, offset, length) {
+		const handle = getFile(path).open(FileMode.ReadOnly);
+		try {
+			handle.offset = offset;
+			return handle.readBytes(length);
+		} finally {
+			handle.close();
+		}
+	},
+	async writeFile(path, bytes) {
+		getFile(path).write(bytes);
+	},
+	async openWriter(path) {
+		const file = getFile(path);
+		// `open` creates a missing file on Android only.
+		file.create({ overwrite: true });
+		const handle = file.open(FileMode.WriteOnly);
+		return {
+			write: async (bytes) => handle.writeBytes(bytes),
+			close: async () => handle.close(),
+		};
+	},
+	copyFile: (sourcePath, targetPath) => getFile(sourcePath).copy(getFile(targetPath)),
+	copyExternalFile: (sourceUri, targetPath) => new File(sourceUri).copy(getFile(targetPath)),
+	deleteFile: deleteEntry,
+	hashFile: (path, algorithm) => BlobUtil.fs.hash(getAbsolutePath(path), algorithm),
+	// iOS returns null when it cannot read the volume; a write then reports the error itself.
+	getFreeBytes: async () => Paths.availableDiskSpace ?? Number.POSITIVE_INFINITY,
+};

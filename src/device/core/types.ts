@@ -1,0 +1,90 @@
+import type { ImageProps } from "expo-image";
+import type { ComponentType } from "react";
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export interface FileWriter {
+	write(bytes: Uint8Array): Promise<void>;
+	close(): Promise<void>;
+}
+
+/**
+ * App-private files. Each path starts with `data/` (persistent) or `cache/` (the system may evict
+ * it). Methods that create a file require its parent directory to exist.
+ */
+export interface FileSystem {
+	/** Also creates missing parents. Succeeds when the directory exists. */
+	createDirectory(path: string): Promise<void>;
+	/** Returns entry names, or an empty array when the directory does not exist. */
+	listDirectory(path: string): Promise<string[]>;
+	/** Recursive. Succeeds when the directory does not exist. */
+	deleteDirectory(path: string): Promise<void>;
+	/** Returns null when the file does not exist. */
+	getFileSize(path: string): Promise<number | null>;
+	readFile(path: string): Promise<Bytes>;
+	/** Returns fewer than `length` bytes at the end of the file. */
+	readRange(path: string, offset: number, length: number): Promise<Bytes>;
+	/** Creates or truncates the file. Not atomic. */
+	writeFile(path: string, bytes: Uint8Array): Promise<void>;
+	/** Creates or truncates the file for sequential writes. */
+	openWriter(path: string): Promise<FileWriter>;
+	/** `targetPath` must not exist. */
+	copyFile(sourcePath: string, targetPath: string): Promise<void>;
+	/** Copies from a URI that a picker or the camera returned. `targetPath` must not exist. */
+	copyExternalFile(sourceUri: string, targetPath: string): Promise<void>;
+	/** Succeeds when the file does not exist. */
+	deleteFile(path: string): Promise<void>;
+	/** Returns the lowercase hexadecimal digest, computed outside the JavaScript thread. */
+	hashFile(path: string, algorithm: "sha256" | "md5"): Promise<string>;
+	getFreeBytes(): Promise<number>;
+}
+
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+	/** Executes one or more statements that take no parameters. */
+	executeScript(sql: string): Promise<void>;
+	/** Executes one statement and returns its rows, if it produces any. */
+	execute<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+	close(): Promise<void>;
+}
+
+export interface DatabaseStorage {
+	hasDatabase(name: string): Promise<boolean>;
+	/** Creates the database when it does not exist. */
+	openDatabase(name: string): Promise<SqlConnection>;
+	/** The database must be closed. Succeeds when it does not exist. */
+	deleteDatabase(name: string): Promise<void>;
+}
+
+export interface KeyValueStore {
+	getString(key: string): string | undefined;
+	set(key: string, value: string): void;
+	remove(key: string): void;
+	getAllKeys(): string[];
+}
+
+export type SecretKey = "privacyCode" | "backupToken";
+
+/** The key store. Entries never migrate to another device, but may outlive an uninstall on iOS. */
+export interface SecretStore {
+	getSecret(key: SecretKey): Promise<string | null>;
+	setSecret(key: SecretKey, value: string): Promise<void>;
+	deleteSecret(key: SecretKey): Promise<void>;
+}
+
+export interface FileImageProps extends Omit<ImageProps, "source" | "cachePolicy"> {
+	/** `FileSystem` path of a JPEG, PNG or HEIC file whose content never changes. */
+	path: string;
+}
+
+export interface CoreDevice {
+	fileSystem: FileSystem;
+	databaseStorage: DatabaseStorage;
+	keyValueStore: KeyValueStore;
+	secretStore: SecretStore;
+	FileImage: ComponentType<FileImageProps>;
+	createUuid(): string;
+	/** Resolves when the JavaScript thread has no pending UI work. */
+	waitForIdle(): Promise<void>;
+}

@@ -1,0 +1,3 @@
+import type { MediaDevice } from "./types";
+
+export const mediaDevice: MediaDevice = {};

@@ -1,0 +1,1 @@
+export type MediaDevice = Record<never, never>;

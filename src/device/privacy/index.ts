@@ -1,0 +1,3 @@
+import type { PrivacyDevice } from "./types";
+
+export const privacyDevice: PrivacyDevice = {};

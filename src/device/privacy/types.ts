@@ -1,0 +1,1 @@
+export type PrivacyDevice = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { ScanDevice } from "./types";
+
+export const scanDevice: ScanDevice = {};

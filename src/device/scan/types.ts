@@ -1,0 +1,1 @@
+export type ScanDevice = Record<never, never>;

@@ -1,0 +1,8 @@
+import type { BackupDevice } from "./backup/types";
+import type { CoreDevice } from "./core/types";
+import type { MediaDevice } from "./media/types";
+import type { PrivacyDevice } from "./privacy/types";
+import type { ScanDevice } from "./scan/types";
+
+/** Everything the phone provides. An entry point chooses the implementations. */
+export type Device = CoreDevice & ScanDevice & MediaDevice & PrivacyDevice & BackupDevice;

@@ -1,0 +1,15 @@
+export const settings = {
+	title: "Settings",
+	storageUsed: "Storage used",
+	general: "General",
+	language: "Language",
+	systemLanguage: "Same as the phone",
+	about: {
+		title: "About",
+		version: "Version {{version}}",
+		privacyTitle: "Your privacy",
+		privacy:
+			"Your documents are stored on this phone, and Leafkeep needs no account. A document leaves the phone only when you share it or back it up. Crash reports hold no names and no pages, and you can turn them off in Settings.",
+		licenses: "Open-source licenses",
+	},
+};

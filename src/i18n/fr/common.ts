@@ -1,0 +1,42 @@
+import type { common as english } from "../en/common";
+
+export const common: typeof english = {
+	appName: "Leafkeep",
+	add: "Ajouter",
+	back: "Retour",
+	cancel: "Annuler",
+	clear: "Effacer le texte",
+	close: "Fermer",
+	create: "Créer",
+	delete: "Supprimer",
+	done: "Terminé",
+	loading: "Chargement",
+	move: "Déplacer",
+	ok: "OK",
+	optional: "(facultatif)",
+	rename: "Renommer",
+	restore: "Restaurer",
+	retry: "Réessayer",
+	save: "Enregistrer",
+	saved: "Enregistré",
+	share: "Partager",
+	documentCount_one: "{{count, number}} document",
+	documentCount_other: "{{count, number}} documents",
+	pageCount_one: "{{count, number}} page",
+	pageCount_other: "{{count, number}} pages",
+	today: "Aujourd’hui, {{time}}",
+	yesterday: "Hier, {{time}}",
+	sizes: {
+		kilobytes: "{{value, number}} Ko",
+		megabytes: "{{value, number}} Mo",
+		gigabytes: "{{value, number}} Go",
+	},
+	crash: {
+		title: "Cet écran ne répond plus",
+		message: "Vos documents et vos numérisations en cours sont toujours sur ce téléphone.",
+		action: "Revenir à l’accueil",
+	},
+	errors: {
+		unexpected: "Cela n’a pas fonctionné. Veuillez réessayer.",
+	},
+};

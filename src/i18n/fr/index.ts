@@ -1,0 +1,24 @@
+import type { en } from "../en";
+import { archive } from "./archive";
+import { backup } from "./backup";
+import { common } from "./common";
+import { importing } from "./importing";
+import { library } from "./library";
+import { lock } from "./lock";
+import { scan } from "./scan";
+import { settings } from "./settings";
+import { sharing } from "./sharing";
+import { viewer } from "./viewer";
+
+export const fr: typeof en = {
+	archive,
+	backup,
+	common,
+	importing,
+	library,
+	lock,
+	scan,
+	settings,
+	sharing,
+	viewer,
+};

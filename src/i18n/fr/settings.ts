@@ -1,0 +1,17 @@
+import type { settings as english } from "../en/settings";
+
+export const settings: typeof english = {
+	title: "Réglages",
+	storageUsed: "Espace utilisé",
+	general: "Général",
+	language: "Langue",
+	systemLanguage: "Celle du téléphone",
+	about: {
+		title: "À propos",
+		version: "Version {{version}}",
+		privacyTitle: "Votre vie privée",
+		privacy:
+			"Vos documents sont stockés sur ce téléphone et Leafkeep ne demande aucun compte. Un document ne quitte le téléphone que si vous le partagez ou le sauvegardez. Les rapports de plantage ne contiennent ni noms ni pages, et vous pouvez les désactiver dans les réglages.",
+		licenses: "Licences open source",
+	},
+};

@@ -1,0 +1,173 @@
+import type { SqlConnection } from "@/device/core/types";
+import { AppError } from "@/utils/AppError";
+import type { LibraryDatabase } from "./LibraryDatabase";
+import type { LibraryFiles } from "./LibraryFiles";
+import { parseName, reserveUniqueName } from "./names";
+import {
+	type GetPredefinedName,
+	PREDEFINED_ICONS,
+	PREDEFINED_KEYS,
+	type PredefinedKey,
+} from "./predefinedCategories";
+import { countRows, insertRows, selectRows, selectValues } from "./sql";
+import { getNameColumns, getNameKey } from "./textKeys";
+import type { Category, CategorySummary } from "./types";
+
+type CategoryFields = Pick<Category, "name" | "icon">;
+type NewCategory = Pick<Category, "name" | "icon" | "predefinedKey">;
+
+async function assertNameAvailable(connection: SqlConnection, name: string): Promise<void> {
+	if (await countRows(connection, "categories", "nameKey = ?", [getNameKey(name)])) {
+		throw new AppError("library.errors.categoryNameTaken", "Duplicate category name");
+	}
+}
+
+export class CategoryRepository {
+	constructor(
+		private readonly database: LibraryDatabase,
+		private readonly files: LibraryFiles,
+		private readonly createUuid: () => string,
+		private readonly getPredefinedName: GetPredefinedName,
+	) {}
+
+	listCategories(): Promise<CategorySummary[]> {
+		return this.database.read((connection) =>
+			connection.execute(
+				`SELECT id, name, icon, predefinedKey, sortOrder, createdAt,
+					coalesce(documentCount, 0) AS documentCount, coalesce(sizeBytes, 0) AS sizeBytes
+				FROM categories LEFT JOIN (
+					SELECT categoryId, count(*) AS documentCount, sum(sizeBytes) AS sizeBytes
+					FROM documents GROUP BY categoryId
+				) ON categoryId = id
+				ORDER BY sortOrder`,
+			),
+		);
+	}
+
+	async createCategory({ name, icon }: CategoryFields): Promise<Category> {
+		return this.addCategory({ name: parseName(name, "category"), icon, predefinedKey: null });
+	}
+
+	/** Adds back a predefined category that the user deleted. */
+	restorePredefinedCategory(key: PredefinedKey): Promise<Category> {
+		return this.addCategory(this.getPredefinedCategory(key));
+	}
+
+	async seedPredefinedCategories(connection: SqlConnection): Promise<void> {
+		const categories = PREDEFINED_KEYS.map((key) => this.getPredefinedCategory(key));
+		await this.appendCategories(connection, categories);
+	}
+
+	async updateCategory(id: string, fields: CategoryFields): Promise<void> {
+		const name = parseName(fields.name, "category");
+		const nameKey = getNameKey(name);
+		await this.database.write(async (connection) => {
+			const condition = "id = ? AND nameKey = ?";
+			const keepsNameKey = await countRows(connection, "categories", condition, [id, nameKey]);
+			if (!keepsNameKey) await assertNameAvailable(connection, name);
+			await connection.execute(
+				`UPDATE categories
+				SET hasCustomName = hasCustomName OR name != ?, name = ?, nameKey = ?, icon = ?
+				WHERE id = ?`,
+				[name, name, nameKey, fields.icon, id],
+			);
+		});
+	}
+
+	async reorderCategories(orderedIds: string[]): Promise<void> {
+		await this.database.write((connection) =>
+			connection.execute(
+				"UPDATE categories SET sortOrder = key FROM json_each(?) WHERE categories.id = value",
+				[JSON.stringify(orderedIds)],
+			),
+		);
+	}
+
+	/** Deletes the category with its folders and documents, unless it is predefined and in use. */
+	async deleteCategory(id: string): Promise<void> {
+		const paths = await this.database.write(async (connection) => {
+			const filePaths = await this.files.listDocumentFiles(connection, "categoryId = ?", [id]);
+			const isPredefined = await countRows(connection, "categories", "id = ? AND isPredefined", [
+				id,
+			]);
+			if (isPredefined && filePaths.length > 0) {
+				throw new AppError(
+					"library.errors.predefinedCategoryInUse",
+					`Predefined category ${id} has documents`,
+				);
+			}
+			await connection.execute("DELETE FROM categories WHERE id = ?", [id]);
+			return filePaths;
+		});
+		this.files.scheduleFileDeletion(paths);
+	}
+
+	/** Applies the current language to the predefined categories that the user has not renamed. */
+	async translatePredefinedNames(): Promise<void> {
+		const hasChanged = await this.database.writeInternal((connection) =>
+			this.writePredefinedNames(connection),
+		);
+		if (hasChanged) this.database.notifyListeners();
+	}
+
+	/**
+	 * A translation that another category already uses gets a numeric suffix. Returns whether any
+	 * name changed.
+	 */
+	async writePredefinedNames(connection: SqlConnection): Promise<boolean> {
+		const usedKeys = new Set(
+			await selectValues<string>(connection, "nameKey", "categories WHERE hasCustomName"),
+		);
+		const categories = await selectRows<Category & { predefinedKey: PredefinedKey }>(
+			connection,
+			"categories",
+			"WHERE NOT hasCustomName",
+		);
+		const names = categories.map(({ predefinedKey }) =>
+			reserveUniqueName(this.getPredefinedName(predefinedKey), usedKeys),
+		);
+		if (categories.every((category, index) => category.name === names[index])) return false;
+
+		for (const [index, { id }] of categories.entries()) {
+			await connection.execute("UPDATE categories SET name = ?, nameKey = ? WHERE id = ?", [
+				names[index],
+				getNameKey(names[index]),
+				id,
+			]);
+		}
+		return true;
+	}
+
+	private getPredefinedCategory(key: PredefinedKey): NewCategory {
+		return { name: this.getPredefinedName(key), icon: PREDEFINED_ICONS[key], predefinedKey: key };
+	}
+
+	private addCategory(category: NewCategory): Promise<Category> {
+		return this.database.write(async (connection) => {
+			await assertNameAvailable(connection, category.name);
+			const [addedCategory] = await this.appendCategories(connection, [category]);
+			return addedCategory;
+		});
+	}
+
+	private async appendCategories(
+		connection: SqlConnection,
+		categories: NewCategory[],
+	): Promise<Category[]> {
+		const [nextSortOrder] = await selectValues<number>(
+			connection,
+			"coalesce(max(sortOrder) + 1, 0)",
+			"categories",
+		);
+		const rows = categories.map((category, index) => ({
+			...category,
+			...getNameColumns(category.name),
+			id: this.createUuid(),
+			hasCustomName: category.predefinedKey === null,
+			sortOrder: nextSortOrder + index,
+			createdAt: Date.now(),
+		}));
+		await insertRows(connection, "categories", rows);
+		return rows;
+	}
+}

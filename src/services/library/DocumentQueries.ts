@@ -1,0 +1,95 @@
+import type { SqlValue } from "@/device/core/types";
+import type { LibraryDatabase } from "./LibraryDatabase";
+import { getParentId } from "./locations";
+import { getSearchTerms } from "./searchTerms";
+import { countRows, selectRows, selectValues } from "./sql";
+import type {
+	Document,
+	DocumentList,
+	DocumentLocation,
+	DocumentSort,
+	DocumentWithPages,
+	Page,
+	StoredFile,
+} from "./types";
+
+/** Reads documents. Every path in a result is a `FileSystem` path. */
+export class DocumentQueries {
+	constructor(private readonly database: LibraryDatabase) {}
+
+	/** Returns the first `limit` documents that are directly in `location`. */
+	listDocuments(
+		location: DocumentLocation,
+		sort: DocumentSort,
+		limit: number,
+	): Promise<DocumentList> {
+		const column = sort.field === "name" ? "sortKey" : "updatedAt";
+		const direction = sort.direction === "ascending" ? "ASC" : "DESC";
+		const order = `${column} ${direction}, rowid ${direction}`;
+		return this.selectDocuments("parentId = ?", [getParentId(location)], order, limit);
+	}
+
+	listDocumentIds(location: DocumentLocation): Promise<string[]> {
+		return this.database.read((connection) =>
+			selectValues(connection, "id", "documents WHERE parentId = ?", [getParentId(location)]),
+		);
+	}
+
+	/** Returns the `limit` most recent documents whose name contains every word of `query`. */
+	searchDocuments(query: string, limit: number): Promise<DocumentList> {
+		const terms = getSearchTerms(query);
+		const condition = ["TRUE", ...terms.map(() => "instr(searchKey, ?)")].join(" AND ");
+		return this.selectDocuments(condition, terms, "updatedAt DESC, searchKey DESC", limit);
+	}
+
+	getDocument(id: string): Promise<DocumentWithPages | null> {
+		return this.database.read(async (connection) => {
+			const [document] = await selectRows<Document>(connection, "documents", "WHERE id = ?", [id]);
+			if (!document) return null;
+			const clauses = `WHERE documentId = ? ORDER BY "index"`;
+			const pages = await selectRows<Page>(connection, "pages", clauses, [id]);
+			return {
+				...this.resolveThumbnailPath(document),
+				pages: pages.map((page) => ({ ...page, filePath: this.resolvePath(page.filePath) })),
+			};
+		});
+	}
+
+	/** Returns the recorded size and checksums of each file of the document. */
+	listStoredFiles(documentId: string): Promise<StoredFile[]> {
+		return this.database.read(async (connection) => {
+			const clauses = "WHERE documentId = ?";
+			const files = await selectRows<StoredFile>(connection, "files", clauses, [documentId]);
+			return files.map((file) => ({ ...file, path: this.resolvePath(file.path) }));
+		});
+	}
+
+	private selectDocuments(
+		condition: string,
+		parameters: SqlValue[],
+		order: string,
+		limit: number,
+	): Promise<DocumentList> {
+		return this.database.read(async (connection) => {
+			const clauses = `WHERE ${condition} ORDER BY ${order} LIMIT ?`;
+			const rows = await selectRows<Document>(connection, "documents", clauses, [
+				...parameters,
+				limit,
+			]);
+			const totalCount =
+				rows.length < limit
+					? rows.length
+					: await countRows(connection, "documents", condition, parameters);
+			return { documents: rows.map((row) => this.resolveThumbnailPath(row)), totalCount };
+		});
+	}
+
+	private resolveThumbnailPath(document: Document): Document {
+		const { thumbnailPath } = document;
+		return { ...document, thumbnailPath: thumbnailPath && this.resolvePath(thumbnailPath) };
+	}
+
+	private resolvePath(relativePath: string): string {
+		return `${this.database.directory}/${relativePath}`;
+	}
+}

@@ -1,0 +1,34 @@
+import type { SqlConnection } from "@/device/core/types";
+import { AppError } from "@/utils/AppError";
+import { MIGRATIONS } from "./migrations";
+import { runTransaction } from "./sql";
+
+/**
+ * Configures `connection` and migrates its schema in one transaction. `populateNewDatabase` runs
+ * in that transaction when the database had no schema. A database from a newer release is
+ * rejected before anything is written to it.
+ */
+export async function prepareDatabase(
+	connection: SqlConnection,
+	populateNewDatabase: () => Promise<void>,
+): Promise<void> {
+	const [{ user_version: version }] = await connection.execute<{ user_version: number }>(
+		"PRAGMA user_version",
+	);
+	if (version > MIGRATIONS.length) {
+		throw new AppError(
+			"library.errors.databaseTooNew",
+			`user_version ${version} is above the supported version ${MIGRATIONS.length}`,
+		);
+	}
+	await connection.executeScript(
+		"PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;",
+	);
+	if (version === MIGRATIONS.length) return;
+
+	await runTransaction(connection, async () => {
+		for (const migration of MIGRATIONS.slice(version)) await connection.executeScript(migration);
+		if (version === 0) await populateNewDatabase();
+		await connection.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`);
+	});
+}

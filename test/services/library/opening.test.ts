@@ -1,0 +1,61 @@
+import { readFileSync, rmSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import Database from "better-sqlite3";
+import { expect, test } from "vitest";
+import { addDocument, createContext, openContext } from "../../support/library";
+import { openTestContext } from "../testContext";
+
+async function createClosedLibrary() {
+	const context = await openTestContext();
+	const { pages } = await addDocument(context, "Lease", { pageBytes: 1000 });
+	await context.library.close();
+	const databasePath = path.join(context.device.rootDirectory, "data/database/library-1.db");
+	return { device: context.device, databasePath, pagePath: pages[0].filePath };
+}
+
+test("a database from a newer release is rejected and not modified", async () => {
+	const { device, databasePath } = await createClosedLibrary();
+	new Database(databasePath).exec("PRAGMA user_version = 999").close();
+	const originalBytes = readFileSync(databasePath);
+	await expect(openContext(device)).rejects.toMatchObject({
+		code: "library.errors.databaseTooNew",
+	});
+	expect(readFileSync(databasePath).equals(originalBytes)).toBe(true);
+});
+
+test("a corrupt database is rejected and not modified", async () => {
+	const { device, databasePath } = await createClosedLibrary();
+	writeFileSync(databasePath, "not a database");
+	await expect(openContext(device)).rejects.toMatchObject({
+		code: "library.errors.databaseUnavailable",
+	});
+	expect(readFileSync(databasePath, "utf8")).toBe("not a database");
+});
+
+test("a missing database is an error while page files exist", async () => {
+	const { device, databasePath } = await createClosedLibrary();
+	rmSync(databasePath);
+	await expect(openContext(device)).rejects.toMatchObject({
+		code: "library.errors.databaseUnavailable",
+	});
+});
+
+test("a new generation keeps the corrupt database and its pages on disk", async () => {
+	const { device, databasePath, pagePath } = await createClosedLibrary();
+	writeFileSync(databasePath, "not a database");
+	await createContext(device).library.openNewGeneration();
+	const { library } = await openContext(device);
+	library.files.scheduleSweep();
+	await library.files.waitForDeletions();
+	expect(readFileSync(databasePath, "utf8")).toBe("not a database");
+	expect(await device.fileSystem.getFileSize(pagePath)).toBe(1000);
+});
+
+test("deleteAllData deletes every generation", async () => {
+	const { device } = await createClosedLibrary();
+	const { library } = createContext(device);
+	await library.openNewGeneration();
+	await library.deleteAllData();
+	expect(await device.fileSystem.listDirectory("data/database")).toEqual([]);
+	expect(await library.hasStoredData()).toBe(false);
+});

@@ -1,0 +1,14 @@
+import { onTestFinished } from "vitest";
+import { createCoreDevice } from "../support/devices/core";
+import { openContext } from "../support/library";
+
+/** A core device whose directory is deleted when the current test ends. */
+export function createTestDevice() {
+	const device = createCoreDevice();
+	onTestFinished(() => device.dispose());
+	return device;
+}
+
+export function openTestContext() {
+	return openContext(createTestDevice());
+}

@@ -1,0 +1,19 @@
+import which from "which";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium() {
+	const executablePath =
+		process.env.CHROMIUM_PATH ??
+		EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+	if (!executablePath) throw new Error("Chromium is not on PATH, and CHROMIUM_PATH is not set");
+	return executablePath;
+}
+
+/** Playwright launch options for the installed Chromium. */
+export function getLaunchOptions(extraArguments: string[] = []) {
+	return {
+		executablePath: findChromium(),
+		args: ["--disable-gpu", "--disable-quic", ...extraArguments],
+	};
+}

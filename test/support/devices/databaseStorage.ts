@@ -1,0 +1,38 @@
+import { existsSync, mkdirSync, rmSync } from "node:fs";
+import path from "node:path";
+import Database from "better-sqlite3";
+import type { DatabaseStorage, SqlValue } from "@/device/core/types";
+
+/** A `DatabaseStorage` on real SQLite files in `directory`. */
+export function createNodeDatabaseStorage(
+	directory: string,
+): DatabaseStorage & { closeAll(): void } {
+	const databases: Database.Database[] = [];
+	return {
+		hasDatabase: async (name) => existsSync(path.join(directory, name)),
+		async openDatabase(name) {
+			mkdirSync(directory, { recursive: true });
+			const database = new Database(path.join(directory, name));
+			databases.push(database);
+			// The default of expo-sqlite; better-sqlite3 enables foreign keys.
+			database.pragma("foreign_keys = OFF");
+			return {
+				executeScript: async (sql) => void database.exec(sql),
+				async execute<Row>(sql: string, parameters: SqlValue[] = []) {
+					const statement = database.prepare<SqlValue[], Row>(sql);
+					if (statement.reader) return statement.all(...parameters);
+					statement.run(...parameters);
+					return [];
+				},
+				close: async () => void database.close(),
+			};
+		},
+		async deleteDatabase(name) {
+			for (const suffix of ["-wal", "-shm", ""])
+				rmSync(path.join(directory, name + suffix), { force: true });
+		},
+		closeAll() {
+			for (const database of databases) database.close();
+		},
+	};
+}

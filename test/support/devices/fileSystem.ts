@@ -1,0 +1,71 @@
+import { createHash } from "node:crypto";
+import fs from "node:fs/promises";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+import type { FileSystem } from "@/device/core/types";
+
+const HASH_CHUNK_BYTES = 256 * 1024;
+
+function ignoreMissing(error: NodeJS.ErrnoException) {
+	if (error.code === "ENOENT") return null;
+	throw error;
+}
+
+/** A `FileSystem` on a real directory. */
+export function createNodeFileSystem(rootDirectory: string): FileSystem {
+	const resolve = (relativePath: string) => path.join(rootDirectory, relativePath);
+	// Reused, because hashing on a phone allocates nothing on the JavaScript heap.
+	const hashBuffers: Buffer[] = [];
+
+	async function readFromFile<Result>(
+		filePath: string,
+		read: (handle: fs.FileHandle) => Promise<Result>,
+	) {
+		const handle = await fs.open(resolve(filePath));
+		return read(handle).finally(() => handle.close());
+	}
+
+	return {
+		async createDirectory(directory) {
+			await fs.mkdir(resolve(directory), { recursive: true });
+		},
+		listDirectory: async (directory) =>
+			(await fs.readdir(resolve(directory)).catch(ignoreMissing)) ?? [],
+		deleteDirectory: (directory) => fs.rm(resolve(directory), { recursive: true, force: true }),
+		getFileSize: async (filePath) =>
+			(await fs.stat(resolve(filePath)).catch(ignoreMissing))?.size ?? null,
+		readFile: async (filePath) => new Uint8Array(await fs.readFile(resolve(filePath))),
+		readRange: (filePath, offset, length) =>
+			readFromFile(filePath, async (handle) => {
+				const bytes = new Uint8Array(length);
+				const { bytesRead } = await handle.read(bytes, 0, length, offset);
+				return bytesRead === length ? bytes : bytes.slice(0, bytesRead);
+			}),
+		writeFile: (filePath, bytes) => fs.writeFile(resolve(filePath), bytes),
+		async openWriter(filePath) {
+			const handle = await fs.open(resolve(filePath), "w");
+			return { write: (bytes) => handle.writeFile(bytes), close: () => handle.close() };
+		},
+		copyFile: (sourcePath, targetPath) =>
+			fs.copyFile(resolve(sourcePath), resolve(targetPath), fs.constants.COPYFILE_EXCL),
+		copyExternalFile: (sourceUri, targetPath) =>
+			fs.copyFile(fileURLToPath(sourceUri), resolve(targetPath), fs.constants.COPYFILE_EXCL),
+		deleteFile: (filePath) => fs.rm(resolve(filePath), { force: true }),
+		hashFile: (filePath, algorithm) =>
+			readFromFile(filePath, async (handle) => {
+				const hash = createHash(algorithm);
+				const buffer = hashBuffers.pop() ?? Buffer.alloc(HASH_CHUNK_BYTES);
+				let bytesRead: number;
+				do {
+					({ bytesRead } = await handle.read(buffer, 0, buffer.length));
+					hash.update(buffer.subarray(0, bytesRead));
+				} while (bytesRead > 0);
+				hashBuffers.push(buffer);
+				return hash.digest("hex");
+			}),
+		async getFreeBytes() {
+			const { bavail, bsize } = await fs.statfs(rootDirectory);
+			return bavail * bsize;
+		},
+	};
+}

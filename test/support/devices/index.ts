@@ -1,0 +1,16 @@
+import { createBackupDevice } from "./backup";
+import { createCoreDevice } from "./core";
+import { createMediaDevice } from "./media";
+import { createPrivacyDevice } from "./privacy";
+import { createScanDevice } from "./scan";
+
+/** A whole `Device` under Node. */
+export function createNodeDevice(core = createCoreDevice()) {
+	return {
+		...core,
+		...createScanDevice(core),
+		...createMediaDevice(core),
+		...createPrivacyDevice(core),
+		...createBackupDevice(core),
+	};
+}

@@ -1,0 +1,85 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import Animated, {
+	useAnimatedStyle,
+	useReducedMotion,
+	useSharedValue,
+	withTiming,
+} from "react-native-reanimated";
+import { COLORS, ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+const BACKGROUND_COLORS = {
+	primary: COLORS.primary,
+	secondary: COLORS.control,
+	destructive: COLORS.destructive,
+	link: undefined,
+};
+const PRESSED_SCALE = 0.96;
+
+interface ButtonProps extends Omit<TouchableProps, "children"> {
+	label: string;
+	variant?: keyof typeof BACKGROUND_COLORS;
+	Icon?: LucideIcon;
+	isBusy?: boolean;
+}
+
+export function Button({
+	label,
+	variant = "primary",
+	Icon,
+	isBusy = false,
+	disabled,
+	...touchableProps
+}: ButtonProps): ReactElement {
+	const isMotionReduced = useReducedMotion();
+	const scale = useSharedValue(1);
+	const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+	const tone = variant === "link" ? "link" : "text";
+
+	function animateScale(targetScale: number): void {
+		if (!isMotionReduced) scale.set(withTiming(targetScale, { duration: 90 }));
+	}
+
+	return (
+		<Touchable
+			aria-label={label}
+			aria-busy={isBusy}
+			disabled={disabled || isBusy}
+			onPressIn={() => animateScale(PRESSED_SCALE)}
+			onPressOut={() => animateScale(1)}
+			{...touchableProps}
+		>
+			<Animated.View
+				style={[styles.pill, { backgroundColor: BACKGROUND_COLORS[variant] }, scaleStyle]}
+			>
+				{isBusy && <ActivityIndicator aria-hidden color={COLORS[tone]} />}
+				{!isBusy && Icon && <Icon size={ICON_SIZE.small} color={COLORS[tone]} />}
+				<Text
+					variant={variant === "link" ? "body" : "strong"}
+					tone={tone}
+					isCentered
+					style={styles.label}
+				>
+					{label}
+				</Text>
+			</Animated.View>
+		</Touchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	pill: {
+		minHeight: TOUCH_SIZE,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.md,
+		paddingVertical: SPACING.sm,
+		borderRadius: RADIUS.control,
+	},
+	label: { flexShrink: 1 },
+});

@@ -1,0 +1,22 @@
+import { Children, type PropsWithChildren, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/constants/theme";
+
+/** Lays buttons out side by side, and wraps them when their labels do not fit. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+	// Equal minimum widths make buttons with short labels equally wide.
+	const minWidth = `${90 / Children.toArray(children).length}%` as const;
+	return (
+		<View style={styles.row}>
+			{Children.map(
+				children,
+				(child) => child && <View style={[styles.cell, { minWidth }]}>{child}</View>,
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+	cell: { flexGrow: 1, maxWidth: "100%" },
+});

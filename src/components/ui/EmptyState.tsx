@@ -1,0 +1,43 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { PropsWithChildren, ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { COLORS, SPACING } from "@/constants/theme";
+import { IconBadge } from "./IconBadge";
+import { Text } from "./Text";
+
+interface EmptyStateProps extends PropsWithChildren {
+	Icon: LucideIcon;
+	title: string;
+	message?: string;
+}
+
+/** Fills the available space with an explanation, followed by the actions in `children`. */
+export function EmptyState({ Icon, title, message, children }: EmptyStateProps): ReactElement {
+	return (
+		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+			<IconBadge Icon={Icon} tint={COLORS.muted} size={64} />
+			<Text variant="heading" isCentered style={styles.block}>
+				{title}
+			</Text>
+			{message !== undefined && (
+				<Text tone="muted" isCentered style={styles.block}>
+					{message}
+				</Text>
+			)}
+			<View style={[styles.block, styles.actions]}>{children}</View>
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: {
+		flexGrow: 1,
+		alignItems: "center",
+		justifyContent: "center",
+		gap: SPACING.md,
+		padding: SPACING.lg,
+		paddingBottom: 3 * SPACING.xl,
+	},
+	block: { width: "100%", maxWidth: 360 },
+	actions: { gap: SPACING.sm, marginTop: SPACING.sm },
+});

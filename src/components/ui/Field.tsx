@@ -1,0 +1,51 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { COLORS, RADIUS, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { Text } from "./Text";
+
+export interface FieldProps {
+	label: string;
+	isOptional?: boolean;
+	errorMessage?: string;
+}
+
+/** Shows the label above a control and its error below. */
+export function Field({
+	label,
+	isOptional,
+	errorMessage,
+	children,
+}: PropsWithChildren<FieldProps>): ReactElement {
+	const { t } = useTranslation();
+	return (
+		<View style={fieldStyles.field}>
+			<Text variant="label">
+				{label}
+				{isOptional && <Text variant="caption" tone="muted">{` ${t("common.optional")}`}</Text>}
+			</Text>
+			{children}
+			{errorMessage !== undefined && (
+				<Text role="alert" aria-live="polite" variant="caption" tone="error">
+					{errorMessage}
+				</Text>
+			)}
+		</View>
+	);
+}
+
+export const fieldStyles = StyleSheet.create({
+	field: { gap: SPACING.sm },
+	control: {
+		minHeight: TOUCH_SIZE + 2,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.md,
+		borderWidth: 1,
+		borderColor: COLORS.control,
+		borderRadius: RADIUS.control,
+		backgroundColor: COLORS.card,
+	},
+	value: { flex: 1 },
+});

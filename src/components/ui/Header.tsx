@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ICON_BUTTON_MARGIN, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { BackButton } from "./BackButton";
+import { Text } from "./Text";
+
+interface HeaderProps {
+	title: string;
+	/** Replaces the back button. */
+	leading?: ReactNode;
+	trailing?: ReactNode;
+}
+
+export function Header({ title, leading = <BackButton />, trailing }: HeaderProps): ReactElement {
+	return (
+		<View style={styles.header}>
+			<View style={styles.side}>{leading}</View>
+			<Text
+				role="heading"
+				variant="title"
+				isCentered
+				numberOfLines={2}
+				maxFontSizeMultiplier={1.3}
+				style={styles.title}
+			>
+				{title}
+			</Text>
+			<View style={styles.side}>{trailing}</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingHorizontal: ICON_BUTTON_MARGIN,
+		paddingVertical: SPACING.sm,
+	},
+	side: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, flexDirection: "row" },
+	title: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { COLORS, RADIUS, SPACING } from "@/constants/theme";
+import { Text } from "./Text";
+
+interface ProgressBarProps {
+	label: string;
+	/** From 0 to 1. */
+	fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
+	const percent = Math.round(fraction * 100);
+	return (
+		<View
+			accessible
+			role="progressbar"
+			aria-label={label}
+			aria-valuemin={0}
+			aria-valuemax={100}
+			aria-valuenow={percent}
+			style={styles.container}
+		>
+			<View style={styles.labels}>
+				<Text variant="caption" style={styles.label}>
+					{label}
+				</Text>
+				<Text variant="caption" tone="muted">{`${percent}%`}</Text>
+			</View>
+			<View style={styles.track}>
+				<View style={[styles.fill, { width: `${percent}%` }]} />
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	container: { gap: SPACING.xs },
+	labels: { flexDirection: "row", gap: SPACING.sm },
+	label: { flex: 1 },
+	track: {
+		height: 6,
+		overflow: "hidden",
+		borderRadius: RADIUS.circle,
+		backgroundColor: COLORS.control,
+	},
+	fill: { height: "100%", backgroundColor: COLORS.link },
+});

@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { COLORS, RADIUS, SPACING } from "@/constants/theme";
+import { Text } from "./Text";
+
+interface PromptCardProps extends PropsWithChildren {
+	title: string;
+	detail: string;
+}
+
+/** A raised card that suggests the actions in `children`. */
+export function PromptCard({ title, detail, children }: PromptCardProps): ReactElement {
+	return (
+		<View style={styles.card}>
+			<View>
+				<Text variant="strong">{title}</Text>
+				<Text variant="caption" tone="muted">
+					{detail}
+				</Text>
+			</View>
+			{children}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: {
+		gap: SPACING.md,
+		padding: SPACING.md,
+		borderRadius: RADIUS.control,
+		backgroundColor: COLORS.sheet,
+	},
+});

@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLORS, MAX_CONTENT_WIDTH } from "@/constants/theme";
+
+interface ScreenProps extends PropsWithChildren {
+	/** A full-width `Toolbar` below the content. */
+	toolbar?: ReactNode;
+}
+
+/** Keeps its content inside the safe area and at a readable width. */
+export function Screen({ children, toolbar }: ScreenProps): ReactElement {
+	const { top, bottom, left, right } = useSafeAreaInsets();
+	const padding = {
+		paddingTop: top,
+		paddingBottom: toolbar ? 0 : bottom,
+		paddingLeft: left,
+		paddingRight: right,
+	};
+	return (
+		<View style={styles.screen}>
+			<View style={[styles.safeArea, padding]}>
+				<View style={styles.content}>{children}</View>
+			</View>
+			{toolbar}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	screen: { flex: 1, backgroundColor: COLORS.page },
+	safeArea: { flex: 1, alignItems: "center" },
+	content: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH },
+});

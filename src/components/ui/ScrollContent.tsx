@@ -1,0 +1,51 @@
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLORS, SPACING } from "@/constants/theme";
+
+interface ScrollContentProps extends PropsWithChildren {
+	/** Stays below the scrolling content and above the keyboard. */
+	footer?: ReactNode;
+}
+
+/** The padded, scrolling body of a screen. It scrolls a focused field clear of the keyboard. */
+export function ScrollContent({ children, footer }: ScrollContentProps): ReactElement {
+	const { bottom } = useSafeAreaInsets();
+	const [footerHeight, setFooterHeight] = useState(0);
+	return (
+		<>
+			<KeyboardAwareScrollView
+				bottomOffset={footerHeight + SPACING.xl}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.content}
+			>
+				{children}
+			</KeyboardAwareScrollView>
+			{footer && (
+				<KeyboardStickyView
+					offset={{ opened: bottom }}
+					onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+					style={styles.footer}
+				>
+					{footer}
+				</KeyboardStickyView>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: {
+		flexGrow: 1,
+		gap: SPACING.md,
+		paddingHorizontal: SPACING.lg,
+		paddingBottom: SPACING.lg,
+	},
+	footer: {
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.lg,
+		paddingVertical: SPACING.md,
+		backgroundColor: COLORS.page,
+	},
+});

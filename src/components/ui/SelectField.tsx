@@ -1,0 +1,49 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import type { ReactElement } from "react";
+import { COLORS, ICON_SIZE } from "@/constants/theme";
+import { Field, type FieldProps, fieldStyles } from "./Field";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface SelectFieldProps extends FieldProps {
+	value: string | undefined;
+	placeholder: string;
+	Icon?: LucideIcon;
+	tint?: string;
+	disabled?: boolean;
+	onPress(): void;
+}
+
+/** Shows a chosen value. The caller opens a picker in `onPress`. */
+export function SelectField({
+	value,
+	placeholder,
+	Icon,
+	tint = COLORS.muted,
+	disabled,
+	onPress,
+	...fieldProps
+}: SelectFieldProps): ReactElement {
+	return (
+		<Field {...fieldProps}>
+			<Touchable
+				aria-label={fieldProps.label}
+				accessibilityValue={{ text: value ?? placeholder }}
+				disabled={disabled}
+				onPress={onPress}
+				style={fieldStyles.control}
+			>
+				{Icon && <Icon size={ICON_SIZE.small} color={tint} />}
+				<Text
+					tone={value === undefined ? "muted" : "text"}
+					numberOfLines={1}
+					style={fieldStyles.value}
+				>
+					{value ?? placeholder}
+				</Text>
+				<ChevronDown size={ICON_SIZE.small} color={COLORS.muted} />
+			</Touchable>
+		</Field>
+	);
+}

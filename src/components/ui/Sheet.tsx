@@ -1,0 +1,109 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type PropsWithChildren, type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLORS, MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { Overlay } from "./OverlayHost";
+import { Text } from "./Text";
+
+const ANIMATION = { duration: 180, easing: Easing.out(Easing.cubic) };
+
+export interface SheetProps extends PropsWithChildren {
+	title: string;
+	/** Uses `title` only as the accessible name. */
+	isTitleHidden?: boolean;
+	onClose(): void;
+}
+
+function SheetHandle(): ReactElement {
+	return <View style={styles.handle} />;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet({
+	title,
+	isTitleHidden = false,
+	onClose,
+	children,
+}: SheetProps): ReactElement {
+	const { t } = useTranslation();
+	const insets = useSafeAreaInsets();
+	// -1 when closed, 0 when open.
+	const snapIndex = useSharedValue(-1);
+	const scrimStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }));
+	useHardwareBack(onClose);
+	useEffect(() => Keyboard.dismiss(), []);
+
+	return (
+		<Overlay>
+			<View
+				role="dialog"
+				aria-modal
+				aria-label={title}
+				onAccessibilityEscape={onClose}
+				style={styles.fill}
+			>
+				<Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+					<Pressable
+						role="button"
+						aria-label={t("common.close")}
+						onPress={onClose}
+						style={styles.fill}
+					/>
+				</Animated.View>
+				<BottomSheet
+					accessible={false}
+					accessibilityRole={null}
+					accessibilityLabel={null}
+					animatedIndex={snapIndex}
+					animationConfigs={ANIMATION}
+					enablePanDownToClose
+					onClose={onClose}
+					topInset={insets.top + TOUCH_SIZE}
+					backgroundComponent={null}
+					handleComponent={SheetHandle}
+					style={styles.sheet}
+				>
+					<BottomSheetScrollView>
+						<View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
+							{!isTitleHidden && (
+								<Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+									{title}
+								</Text>
+							)}
+							{children}
+						</View>
+					</BottomSheetScrollView>
+				</BottomSheet>
+			</View>
+		</Overlay>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	scrim: { backgroundColor: COLORS.scrim },
+	sheet: {
+		backgroundColor: COLORS.sheet,
+		borderTopLeftRadius: RADIUS.control,
+		borderTopRightRadius: RADIUS.control,
+	},
+	handle: {
+		alignSelf: "center",
+		width: 36,
+		height: 4,
+		marginVertical: 12,
+		borderRadius: RADIUS.circle,
+		backgroundColor: COLORS.muted,
+	},
+	content: {
+		alignSelf: "center",
+		width: "100%",
+		maxWidth: MAX_CONTENT_WIDTH,
+		paddingHorizontal: SPACING.lg,
+	},
+	title: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import { COLORS, FONTS } from "@/constants/theme";
+
+export type TextTone = "text" | "muted" | "link" | "error" | "warning" | "success";
+
+interface TextProps extends NativeTextProps {
+	variant?: keyof typeof variants;
+	tone?: TextTone;
+	isCentered?: boolean;
+}
+
+export const MAX_FONT_SCALE = 2;
+
+export function Text({
+	variant = "body",
+	tone = "text",
+	isCentered = false,
+	style,
+	...textProps
+}: TextProps): ReactElement {
+	const textAlign = isCentered ? "center" : "left";
+	return (
+		<NativeText
+			maxFontSizeMultiplier={MAX_FONT_SCALE}
+			{...textProps}
+			style={[variants[variant], { color: COLORS[tone], textAlign }, style]}
+		/>
+	);
+}
+
+const variants = StyleSheet.create({
+	title: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 28 },
+	heading: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26 },
+	figure: { fontFamily: FONTS.light, fontSize: 24, lineHeight: 32 },
+	body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 24 },
+	strong: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 24 },
+	label: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 20 },
+	caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 18 },
+});

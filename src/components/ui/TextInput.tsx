@@ -1,0 +1,78 @@
+import type { LucideIcon } from "lucide-react-native";
+import X from "lucide-react-native/icons/x";
+import { type ReactElement, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+	TextInput as NativeTextInput,
+	type TextInputProps as NativeTextInputProps,
+	StyleSheet,
+	View,
+} from "react-native";
+import { COLORS, FONTS, ICON_SIZE, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { fieldStyles } from "./Field";
+import { IconButton } from "./IconButton";
+import { MAX_FONT_SCALE } from "./Text";
+
+export interface TextInputProps extends Omit<NativeTextInputProps, "onFocus" | "onBlur" | "style"> {
+	/** The accessible name. */
+	label: string;
+	value: string;
+	onChangeText(value: string): void;
+	Icon?: LucideIcon;
+}
+
+export function TextInput({ label, Icon, ...inputProps }: TextInputProps): ReactElement {
+	const { t } = useTranslation();
+	const inputRef = useRef<NativeTextInput>(null);
+	const [isFocused, setIsFocused] = useState(false);
+
+	function clearText(): void {
+		inputProps.onChangeText("");
+		inputRef.current?.focus();
+	}
+
+	return (
+		<View style={[fieldStyles.control, isFocused && styles.focused]}>
+			{Icon && <Icon size={ICON_SIZE.small} color={COLORS.muted} />}
+			<NativeTextInput
+				ref={inputRef}
+				aria-label={label}
+				autoComplete="off"
+				keyboardAppearance="dark"
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
+				placeholderTextColor={COLORS.muted}
+				cursorColor={COLORS.link}
+				onFocus={() => setIsFocused(true)}
+				onBlur={() => setIsFocused(false)}
+				style={styles.input}
+				{...inputProps}
+			/>
+			{inputProps.value !== "" && (
+				<IconButton
+					label={t("common.clear")}
+					Icon={X}
+					tone="muted"
+					iconSize={ICON_SIZE.small}
+					onPress={clearText}
+					style={styles.clearButton}
+				/>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	focused: { borderColor: COLORS.link },
+	input: {
+		flex: 1,
+		minWidth: 0,
+		minHeight: TOUCH_SIZE,
+		padding: 0,
+		outlineStyle: "solid",
+		outlineWidth: 0,
+		color: COLORS.text,
+		fontFamily: FONTS.regular,
+		fontSize: 16,
+	},
+	clearButton: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },
+});

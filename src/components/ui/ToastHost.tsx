@@ -1,0 +1,63 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { COLORS, ICON_SIZE, RADIUS, SPACING } from "@/constants/theme";
+import { hideToast, toastStore } from "@/stores/toastStore";
+import { Text } from "./Text";
+
+const DURATIONS_MS = { success: 2500, error: 6000 };
+// Clears the add button, toolbars and footer buttons.
+const BOTTOM_OFFSET = 104;
+
+export function ToastHost(): ReactElement | null {
+	const { toast } = useStore(toastStore);
+	const insets = useSafeAreaInsets();
+
+	useEffect(() => {
+		if (!toast || toast.tone === "progress") return;
+		AccessibilityInfo.announceForAccessibility(toast.message);
+		const timer = setTimeout(hideToast, DURATIONS_MS[toast.tone]);
+		return () => clearTimeout(timer);
+	}, [toast]);
+
+	if (!toast) return null;
+	return (
+		<KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+			<View role={toast.tone === "error" ? "alert" : "status"} style={styles.toast}>
+				<View aria-hidden>
+					{toast.tone === "success" && (
+						<CircleCheck size={ICON_SIZE.small} color={COLORS.success} />
+					)}
+					{toast.tone === "error" && <CircleAlert size={ICON_SIZE.small} color={COLORS.error} />}
+					{toast.tone === "progress" && <ActivityIndicator color={COLORS.text} />}
+				</View>
+				<Text style={styles.message}>{toast.message}</Text>
+			</View>
+		</KeyboardStickyView>
+	);
+}
+
+const styles = StyleSheet.create({
+	container: {
+		position: "absolute",
+		left: SPACING.lg,
+		right: SPACING.lg,
+		alignItems: "center",
+		pointerEvents: "none",
+	},
+	toast: {
+		maxWidth: "100%",
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.md,
+		paddingVertical: 10,
+		borderRadius: RADIUS.control,
+		backgroundColor: COLORS.control,
+	},
+	message: { flexShrink: 1 },
+});

@@ -1,0 +1,12 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+import { App } from "@/App";
+import { backupDevice } from "@/device/backup";
+import { coreDevice } from "@/device/core";
+import { mediaDevice } from "@/device/media";
+import { privacyDevice } from "@/device/privacy";
+import { scanDevice } from "@/device/scan";
+
+const device = { ...coreDevice, ...scanDevice, ...mediaDevice, ...privacyDevice, ...backupDevice };
+
+registerRootComponent(() => createElement(App, { device }));

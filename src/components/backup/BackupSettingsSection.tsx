@@ -1,0 +1,3 @@
+export function BackupSettingsSection(): null {
+	return null;
+}

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { getCategoryAppearance } from "@/constants/categoryIcons";
+import { COLORS, RADIUS, SPACING } from "@/constants/theme";
+import type { CategorySummary } from "@/services/library/types";
+
+const MIN_COLUMN_WIDTH = 140;
+const TILE_MARGIN = 6;
+
+interface CategoryGridProps {
+	categories: CategorySummary[];
+	onPress(category: CategorySummary): void;
+	onLongPress(category: CategorySummary): void;
+}
+
+export function CategoryGrid({
+	categories,
+	onPress,
+	onLongPress,
+}: CategoryGridProps): ReactElement {
+	const { t } = useTranslation();
+	const { fontScale } = useWindowDimensions();
+	const [columnCount, setColumnCount] = useState(2);
+
+	function updateColumnCount({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+		// The width is 0 while another screen covers Home.
+		if (layout.width === 0) return;
+		setColumnCount(
+			Math.max(1, Math.floor(layout.width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale)))),
+		);
+	}
+
+	return (
+		<View onLayout={updateColumnCount} style={styles.grid}>
+			{categories.map((category) => (
+				<View key={category.id} style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}>
+					<Touchable
+						aria-label={`${category.name}, ${t("common.documentCount", { count: category.documentCount })}`}
+						onPress={() => onPress(category)}
+						onLongPress={() => onLongPress(category)}
+						style={styles.tile}
+					>
+						<View style={styles.tileTop}>
+							<IconBadge {...getCategoryAppearance(category.icon)} />
+							<Text variant="figure" tone="muted">
+								{category.documentCount}
+							</Text>
+						</View>
+						<Text variant="strong" numberOfLines={2}>
+							{category.name}
+						</Text>
+					</Touchable>
+				</View>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	grid: { flexDirection: "row", flexWrap: "wrap", margin: -TILE_MARGIN },
+	tile: {
+		flexGrow: 1,
+		gap: SPACING.sm,
+		margin: TILE_MARGIN,
+		paddingHorizontal: SPACING.md,
+		paddingVertical: 12,
+		borderRadius: RADIUS.control,
+		backgroundColor: COLORS.card,
+	},
+	tileTop: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+});

@@ -1,0 +1,79 @@
+import FileDown from "lucide-react-native/icons/file-down";
+import FolderPlus from "lucide-react-native/icons/folder-plus";
+import Images from "lucide-react-native/icons/images";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import Plus from "lucide-react-native/icons/plus";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { IconButton } from "@/components/ui/IconButton";
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { COLORS, SPACING } from "@/constants/theme";
+import { useOverlay } from "@/hooks/useOverlay";
+import { useStartImport } from "@/hooks/useStartImport";
+import { useStartScan } from "@/hooks/useStartScan";
+import type { DocumentLocation } from "@/services/library/types";
+import { NewFolderDialog } from "./FolderDialogs";
+import { NewCategoryDialog } from "./NewCategoryDialog";
+
+const BUTTON_SIZE = 64;
+
+/** The bottom padding that lets a list scroll clear of the button. */
+export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + SPACING.lg + SPACING.md;
+
+/** The floating "+" button and its menu. `location` is undefined on Home. */
+export function AddButton({ location }: { location?: DocumentLocation }): ReactElement {
+	const { t } = useTranslation();
+	const [overlay, openOverlay] = useOverlay();
+	const startScan = useStartScan();
+	const startImport = useStartImport();
+
+	function openMenu(): void {
+		const items: MenuItem[] = [
+			{ label: t("library.add.scan"), Icon: ScanLine, onPress: () => startScan(location) },
+			{
+				label: t("library.add.import"),
+				Icon: FileDown,
+				onPress: () => startImport("files", location),
+			},
+			{
+				label: t("library.add.importPhotos"),
+				Icon: Images,
+				onPress: () => startImport("photos", location),
+			},
+		];
+		if (!location) {
+			const onPress = (): void => openOverlay(NewCategoryDialog, {});
+			items.push({ label: t("library.add.newCategory"), Icon: LayoutGrid, onPress });
+		} else if (location.folderId === null) {
+			const onPress = (): void => openOverlay(NewFolderDialog, { categoryId: location.categoryId });
+			items.push({ label: t("library.add.newFolder"), Icon: FolderPlus, onPress });
+		}
+		openOverlay(MenuSheet, { title: t("common.add"), isTitleHidden: true, items });
+	}
+
+	return (
+		<>
+			<IconButton
+				label={t("common.add")}
+				Icon={Plus}
+				iconSize={28}
+				onPress={openMenu}
+				style={styles.button}
+			/>
+			{overlay}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	button: {
+		position: "absolute",
+		right: SPACING.lg,
+		bottom: SPACING.lg,
+		width: BUTTON_SIZE,
+		height: BUTTON_SIZE,
+		backgroundColor: COLORS.primary,
+	},
+});

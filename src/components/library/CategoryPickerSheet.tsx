@@ -1,0 +1,42 @@
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { getCategoryAppearance } from "@/constants/categoryIcons";
+import { COLORS } from "@/constants/theme";
+import { useCategories } from "@/hooks/useLibraryQueries";
+import type { OverlayProps } from "@/hooks/useOverlay";
+import type { CategorySummary } from "@/services/library/types";
+
+interface CategoryPickerSheetProps extends OverlayProps {
+	title: string;
+	selectedId?: string;
+	onSelect(category: CategorySummary): void;
+	onCreate(): void;
+}
+
+export function CategoryPickerSheet({
+	selectedId,
+	onSelect,
+	onCreate,
+	...sheetProps
+}: CategoryPickerSheetProps): ReactElement {
+	const { t } = useTranslation();
+	const { data: categories = [] } = useCategories();
+	const items: MenuItem[] = [
+		...categories.map((category) => ({
+			id: category.id,
+			label: category.name,
+			leading: <IconBadge {...getCategoryAppearance(category.icon)} />,
+			isSelected: category.id === selectedId,
+			onPress: () => onSelect(category),
+		})),
+		{
+			label: t("library.add.newCategory"),
+			leading: <IconBadge Icon={Plus} tint={COLORS.text} />,
+			onPress: onCreate,
+		},
+	];
+	return <MenuSheet items={items} {...sheetProps} />;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { OverlayProps } from "@/hooks/useOverlay";
+import { useServices } from "@/hooks/useServices";
+import type { Document } from "@/services/library/types";
+import { DeleteDialog } from "./DeleteDialog";
+import { NameDialog } from "./NameDialog";
+
+export interface DocumentsActionProps extends OverlayProps {
+	documentIds: string[];
+	/** Shown in the title instead of the count. */
+	name?: string;
+	/** Called after the change is committed. */
+	onCompleted?(): void;
+}
+
+export function RenameDocumentDialog({
+	document,
+	onClose,
+}: OverlayProps & { document: Document }): ReactElement {
+	const { t } = useTranslation();
+	const { documents } = useServices().library;
+	return (
+		<NameDialog
+			title={t("library.rename.document")}
+			kind="document"
+			initialName={document.name}
+			submitLabel={t("common.save")}
+			onSubmit={(name) => documents.renameDocument(document.id, name)}
+			onClose={onClose}
+		/>
+	);
+}
+
+export function DeleteDocumentsDialog({
+	documentIds,
+	name,
+	onCompleted,
+	onClose,
+}: DocumentsActionProps): ReactElement {
+	const { t } = useTranslation();
+	const { documents } = useServices().library;
+	const title = name
+		? t("library.delete.titleNamed", { name })
+		: t("library.delete.title", { count: documentIds.length });
+	return (
+		<DeleteDialog
+			title={title}
+			message={t("library.delete.warning")}
+			onDelete={() => documents.deleteDocuments(documentIds).then(onCompleted)}
+			onClose={onClose}
+		/>
+	);
+}

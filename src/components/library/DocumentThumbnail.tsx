@@ -1,0 +1,37 @@
+import FileText from "lucide-react-native/icons/file-text";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { COLORS, ICON_SIZE, RADIUS } from "@/constants/theme";
+import { useServices } from "@/hooks/useServices";
+
+/** Shows an icon when `path` is null or its image does not load. */
+export function DocumentThumbnail({ path }: { path: string | null }): ReactElement {
+	const { FileImage } = useServices().device;
+	const [failedPath, setFailedPath] = useState<string | null>(null);
+	return (
+		<View aria-hidden style={styles.frame}>
+			{path !== null && path !== failedPath ? (
+				<FileImage
+					path={path}
+					contentPosition="top"
+					onError={() => setFailedPath(path)}
+					style={StyleSheet.absoluteFill}
+				/>
+			) : (
+				<FileText size={ICON_SIZE.regular} color={COLORS.muted} />
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	frame: {
+		width: 44,
+		height: 60,
+		alignItems: "center",
+		justifyContent: "center",
+		overflow: "hidden",
+		borderRadius: RADIUS.page,
+		backgroundColor: COLORS.sheet,
+	},
+});

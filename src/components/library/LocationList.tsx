@@ -1,0 +1,109 @@
+import { FlashList } from "@shopify/flash-list";
+import FolderIcon from "lucide-react-native/icons/folder";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { InertView } from "@/components/ui/InertView";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/theme";
+import { useOverlay } from "@/hooks/useOverlay";
+import type { Selection } from "@/hooks/useSelection";
+import type { Document, FolderSummary } from "@/services/library/types";
+import { ADD_BUTTON_CLEARANCE } from "./AddButton";
+import { DocumentRow } from "./DocumentRow";
+import { ListRow } from "./ListRow";
+import { useDocumentRowActions, useFolderRowActions } from "./useRowActions";
+
+type ListItem =
+	| { type: "heading"; id: "folders" | "documents" }
+	| { type: "folder"; id: string; folder: FolderSummary }
+	| { type: "document"; id: string; document: Document };
+
+interface LocationListProps {
+	folders: FolderSummary[];
+	documents: Document[];
+	folderTint: string;
+	selection: Selection;
+	onEndReached(): void;
+}
+
+function getListItems(folders: FolderSummary[], documents: Document[]): ListItem[] {
+	const documentItems = documents.map(
+		(document): ListItem => ({ type: "document", id: document.id, document }),
+	);
+	if (folders.length === 0) return documentItems;
+
+	const items: ListItem[] = [{ type: "heading", id: "folders" }];
+	for (const folder of folders) items.push({ type: "folder", id: folder.id, folder });
+	if (documents.length > 0) items.push({ type: "heading", id: "documents" });
+	return items.concat(documentItems);
+}
+
+/** The folders of a location, then its documents. */
+export function LocationList({
+	folders,
+	documents,
+	folderTint,
+	selection: { selectedIds, toggleId },
+	onEndReached,
+}: LocationListProps): ReactElement {
+	const { t } = useTranslation();
+	const [overlay, openOverlay] = useOverlay();
+	const folderActions = useFolderRowActions(openOverlay);
+	const documentActions = useDocumentRowActions(openOverlay, toggleId);
+	const items = useMemo(() => getListItems(folders, documents), [folders, documents]);
+
+	function renderItem({ item }: { item: ListItem }): ReactElement {
+		switch (item.type) {
+			case "heading":
+				return (
+					<Text role="heading" variant="label" style={styles.heading}>
+						{t(`library.list.${item.id}`)}
+					</Text>
+				);
+			case "folder":
+				return (
+					<InertView isInert={selectedIds !== null} style={selectedIds && styles.unselectable}>
+						<ListRow
+							item={item.folder}
+							details={[t("common.documentCount", { count: item.folder.documentCount })]}
+							leading={<IconBadge Icon={FolderIcon} tint={folderTint} size={44} />}
+							actions={folderActions}
+						/>
+					</InertView>
+				);
+			case "document":
+				return (
+					<DocumentRow
+						document={item.document}
+						actions={documentActions}
+						isSelected={selectedIds?.has(item.id)}
+					/>
+				);
+		}
+	}
+
+	return (
+		<>
+			<FlashList
+				data={items}
+				renderItem={renderItem}
+				keyExtractor={(item) => item.id}
+				getItemType={(item) => item.type}
+				onEndReached={onEndReached}
+				onEndReachedThreshold={2}
+				// The default would keep a newly saved first row above the visible area.
+				maintainVisibleContentPosition={{ disabled: true }}
+				contentContainerStyle={styles.content}
+			/>
+			{overlay}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+	heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+	unselectable: { opacity: 0.4, pointerEvents: "none" },
+});

@@ -1,0 +1,117 @@
+import { useMutation } from "@tanstack/react-query";
+import FolderIcon from "lucide-react-native/icons/folder";
+import FolderPlus from "lucide-react-native/icons/folder-plus";
+import { Fragment, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { Row, type RowProps } from "@/components/ui/Row";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { getCategoryAppearance } from "@/constants/categoryIcons";
+import { COLORS, ICON_SIZE } from "@/constants/theme";
+import { useCategories, useFolders } from "@/hooks/useLibraryQueries";
+import { useOverlay } from "@/hooks/useOverlay";
+import { useServices } from "@/hooks/useServices";
+import { getParentId } from "@/services/library/locations";
+import type { DocumentLocation } from "@/services/library/types";
+import { showToast } from "@/stores/toastStore";
+import { CategoryPickerSheet } from "./CategoryPickerSheet";
+import type { DocumentsActionProps } from "./DocumentDialogs";
+import { NewFolderDialog } from "./FolderDialogs";
+import { NewCategoryDialog } from "./NewCategoryDialog";
+
+interface MoveSheetProps extends DocumentsActionProps {
+	currentLocation: DocumentLocation;
+}
+
+export function MoveSheet({
+	documentIds,
+	name,
+	currentLocation,
+	onCompleted,
+	onClose,
+}: MoveSheetProps): ReactElement {
+	const { t } = useTranslation();
+	const { library } = useServices();
+	const [overlay, openOverlay] = useOverlay();
+	const { data: categories = [] } = useCategories();
+	const { data: folders = [] } = useFolders();
+	const move = useMutation({
+		mutationFn: (target: DocumentLocation) => library.documents.moveDocuments(documentIds, target),
+		onSuccess: () => {
+			onClose();
+			onCompleted?.();
+			showToast(t("library.move.done"));
+		},
+	});
+
+	function openNewFolderDialog(categoryId: string): void {
+		openOverlay(NewFolderDialog, { categoryId, onCreated: move.mutate });
+	}
+
+	function openParentPicker(): void {
+		openOverlay(CategoryPickerSheet, {
+			title: t("library.move.newFolderIn"),
+			onSelect: ({ id }) => openNewFolderDialog(id),
+			onCreate: () =>
+				openOverlay(NewCategoryDialog, {
+					onCreated: ({ categoryId }) => openNewFolderDialog(categoryId),
+				}),
+		});
+	}
+
+	function getTargetProps(target: DocumentLocation): Partial<RowProps> {
+		if (getParentId(target) !== getParentId(currentLocation))
+			return { onPress: () => move.mutate(target) };
+		const marker = t("library.move.current");
+		return {
+			accessibilityHint: marker,
+			trailing: (
+				<Text variant="caption" tone="muted">
+					{marker}
+				</Text>
+			),
+			onPress: onClose,
+		};
+	}
+
+	const title = name
+		? t("library.move.titleNamed", { name })
+		: t("library.move.title", { count: documentIds.length });
+	return (
+		overlay ?? (
+			<Sheet title={title} onClose={onClose}>
+				{categories.map(({ id: categoryId, name: categoryName, icon }) => (
+					<Fragment key={categoryId}>
+						<Row
+							label={categoryName}
+							leading={<IconBadge {...getCategoryAppearance(icon)} />}
+							{...getTargetProps({ categoryId, folderId: null })}
+						/>
+						{folders
+							.filter((folder) => folder.categoryId === categoryId)
+							.map((folder) => (
+								<Row
+									key={folder.id}
+									label={folder.name}
+									leading={<FolderIcon size={ICON_SIZE.small} color={COLORS.muted} />}
+									style={styles.folderRow}
+									{...getTargetProps({ categoryId, folderId: folder.id })}
+								/>
+							))}
+					</Fragment>
+				))}
+				<Row
+					label={t("library.add.newFolder")}
+					leading={<IconBadge Icon={FolderPlus} tint={COLORS.text} />}
+					onPress={openParentPicker}
+				/>
+			</Sheet>
+		)
+	);
+}
+
+const styles = StyleSheet.create({
+	folderRow: { paddingLeft: 56 },
+});

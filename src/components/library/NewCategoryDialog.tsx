@@ -1,0 +1,79 @@
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Field } from "@/components/ui/Field";
+import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "@/constants/categoryIcons";
+import { SPACING } from "@/constants/theme";
+import { useCategories } from "@/hooks/useLibraryQueries";
+import type { OverlayProps } from "@/hooks/useOverlay";
+import { useServices } from "@/hooks/useServices";
+import {
+	PREDEFINED_ICONS,
+	PREDEFINED_KEYS,
+	type PredefinedKey,
+} from "@/services/library/predefinedCategories";
+import type { Category, DocumentLocation } from "@/services/library/types";
+import { IconPicker } from "./IconPicker";
+import { NameDialog } from "./NameDialog";
+
+interface NewCategoryDialogProps extends OverlayProps {
+	onCreated?(location: DocumentLocation): void;
+}
+
+export function NewCategoryDialog({ onCreated, onClose }: NewCategoryDialogProps): ReactElement {
+	const { t } = useTranslation();
+	const { categories } = useServices().library;
+	const [icon, setIcon] = useState<string>(CATEGORY_ICON_NAMES[0]);
+	const existingKeys = useCategories().data?.map((category) => category.predefinedKey);
+	const deletedKeys = PREDEFINED_KEYS.filter((key) => existingKeys && !existingKeys.includes(key));
+
+	function reportCreated(category: Category): void {
+		onCreated?.({ categoryId: category.id, folderId: null });
+	}
+
+	const restoration = useMutation({
+		mutationFn: (key: PredefinedKey) =>
+			categories.restorePredefinedCategory(key).then(reportCreated),
+		onSuccess: onClose,
+	});
+
+	return (
+		<NameDialog
+			title={t("library.add.newCategory")}
+			kind="category"
+			submitLabel={t("common.create")}
+			onSubmit={(name) => categories.createCategory({ name, icon }).then(reportCreated)}
+			onClose={onClose}
+		>
+			<IconPicker value={icon} onChange={setIcon} />
+			{deletedKeys.length > 0 && (
+				<Field label={t("library.category.bringBack")}>
+					<ScrollView
+						horizontal
+						keyboardShouldPersistTaps="handled"
+						contentContainerStyle={styles.suggestions}
+					>
+						{deletedKeys.map((key) => (
+							<Button
+								key={key}
+								label={t(`library.predefined.${key}`)}
+								aria-label={t("library.category.bringBackNamed", {
+									name: t(`library.predefined.${key}`),
+								})}
+								variant="secondary"
+								Icon={getCategoryAppearance(PREDEFINED_ICONS[key]).Icon}
+								onPress={() => restoration.mutate(key)}
+							/>
+						))}
+					</ScrollView>
+				</Field>
+			)}
+		</NameDialog>
+	);
+}
+
+const styles = StyleSheet.create({
+	suggestions: { gap: SPACING.sm },
+});

@@ -1,0 +1,3 @@
+export function PrivacySettingsSection(): null {
+	return null;
+}

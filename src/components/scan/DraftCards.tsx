@@ -1,0 +1,3 @@
+export function DraftCards(): null {
+	return null;
+}

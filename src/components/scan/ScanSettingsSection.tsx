@@ -1,0 +1,3 @@
+export function ScanSettingsSection(): null {
+	return null;
+}

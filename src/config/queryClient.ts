@@ -1,0 +1,16 @@
+import { QueryClient } from "@tanstack/react-query";
+import { showToast } from "@/stores/toastStore";
+import { getErrorMessage } from "@/utils/getErrorMessage";
+
+export function createQueryClient(): QueryClient {
+	return new QueryClient({
+		defaultOptions: {
+			// The data is local: it is readable offline, and stale only after a write invalidates it.
+			queries: { networkMode: "always", retry: false, staleTime: Number.POSITIVE_INFINITY },
+			mutations: {
+				networkMode: "always",
+				onError: (error) => showToast(getErrorMessage(error), "error"),
+			},
+		},
+	});
+}

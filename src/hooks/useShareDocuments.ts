@@ -1,0 +1,3 @@
+export function useShareDocuments(): (documentIds: string[]) => void {
+	return () => undefined;
+}

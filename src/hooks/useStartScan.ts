@@ -1,0 +1,5 @@
+import type { DocumentLocation } from "@/services/library/types";
+
+export function useStartScan(): (location?: DocumentLocation) => void {
+	return () => undefined;
+}

@@ -1,0 +1,3 @@
+export type ScanRoutes = Record<never, never>;
+
+export const SCAN_SCREENS = {};

@@ -1,0 +1,3 @@
+export function RestoreScreen(): null {
+	return null;
+}

@@ -1,0 +1,113 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import Search from "lucide-react-native/icons/search";
+import { type ReactElement, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { DocumentRow } from "@/components/library/DocumentRow";
+import { useDocumentRowActions } from "@/components/library/useRowActions";
+import { BackButton } from "@/components/ui/BackButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PendingState } from "@/components/ui/PendingState";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { TextInput } from "@/components/ui/TextInput";
+import { ICON_BUTTON_MARGIN, SPACING } from "@/constants/theme";
+import { useDescribeLocation } from "@/hooks/useDescribeLocation";
+import { useSearchResults } from "@/hooks/useLibraryQueries";
+import { useOverlay } from "@/hooks/useOverlay";
+import type { Document } from "@/services/library/types";
+
+// Keeps the number of SQL conditions far below SQLite's expression depth limit.
+const MAX_SEARCH_LENGTH = 400;
+
+export function SearchScreen(): ReactElement {
+	const { t } = useTranslation();
+	const [inputText, setInputText] = useState("");
+	const { query, loadMore } = useSearchResults(inputText.trim());
+	const listRef = useRef<FlashListRef<Document>>(null);
+	const [overlay, openOverlay] = useOverlay();
+	const actions = useDocumentRowActions(openOverlay);
+	const describeLocation = useDescribeLocation();
+
+	function changeInputText(text: string): void {
+		setInputText(text);
+		listRef.current?.scrollToTop();
+	}
+
+	function renderResults(): ReactElement {
+		if (!query.data) return <PendingState query={query} />;
+		const { documents, totalCount, searchText } = query.data;
+		if (totalCount === 0) {
+			const title = searchText
+				? t("library.search.noMatch", { query: searchText })
+				: t("library.list.empty");
+			return <EmptyState Icon={Search} title={title} />;
+		}
+		return (
+			<>
+				<Text aria-live="polite" variant="caption" tone="muted" style={styles.summary}>
+					{searchText
+						? t("common.documentCount", { count: totalCount })
+						: t("library.search.recent")}
+				</Text>
+				<FlashList
+					ref={listRef}
+					data={documents}
+					renderItem={({ item }) => (
+						<DocumentRow
+							document={item}
+							actions={actions}
+							searchText={searchText}
+							path={describeLocation(item).path}
+						/>
+					)}
+					keyExtractor={(document) => document.id}
+					onEndReached={loadMore}
+					onEndReachedThreshold={2}
+					maintainVisibleContentPosition={{ disabled: true }}
+					keyboardShouldPersistTaps="handled"
+				/>
+			</>
+		);
+	}
+
+	return (
+		<KeyboardAvoidingView behavior="padding" style={styles.fill}>
+			<Screen>
+				<View style={styles.header}>
+					<BackButton />
+					<View style={styles.fill}>
+						<TextInput
+							label={t("library.search.label")}
+							placeholder={t("library.search.label")}
+							Icon={Search}
+							value={inputText}
+							onChangeText={changeInputText}
+							maxLength={MAX_SEARCH_LENGTH}
+							autoFocus
+							autoCapitalize="none"
+							autoCorrect={false}
+							returnKeyType="search"
+						/>
+					</View>
+				</View>
+				{renderResults()}
+				{overlay}
+			</Screen>
+		</KeyboardAvoidingView>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	header: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.xs,
+		paddingLeft: ICON_BUTTON_MARGIN,
+		paddingRight: SPACING.lg,
+		paddingVertical: SPACING.sm,
+	},
+	summary: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

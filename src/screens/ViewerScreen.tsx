@@ -1,0 +1,3 @@
+export function ViewerScreen(): null {
+	return null;
+}

@@ -1,0 +1,38 @@
+import { t } from "i18next";
+import type { Device } from "@/device/types";
+import { createPreferencesStore } from "@/stores/preferencesStore";
+import { BackupService } from "./backup/BackupService";
+import { ImportService } from "./import/ImportService";
+import { Library } from "./library/Library";
+import { LockService } from "./lock/LockService";
+import { ResetService } from "./lock/ResetService";
+import { MonitoringService } from "./monitoring/MonitoringService";
+import { ScanService } from "./scan/ScanService";
+import { ShareService } from "./share/ShareService";
+import type { ServiceContext } from "./types";
+
+export interface Services extends ServiceContext {
+	monitoring: MonitoringService;
+	scan: ScanService;
+	importer: ImportService;
+	sharing: ShareService;
+	backup: BackupService;
+	lock: LockService;
+	reset: ResetService;
+}
+
+export function createServices(device: Device): Services {
+	const context: ServiceContext = {
+		device,
+		library: new Library(device, (key) => t(`library.predefined.${key}`)),
+		preferences: createPreferencesStore(device.keyValueStore),
+	};
+	const monitoring = new MonitoringService(context);
+	const scan = new ScanService(context);
+	const importer = new ImportService(context);
+	const sharing = new ShareService(context);
+	const backup = new BackupService(context, sharing);
+	const lock = new LockService(context);
+	const reset = new ResetService(context, lock, [scan, backup]);
+	return { ...context, monitoring, scan, importer, sharing, backup, lock, reset };
+}

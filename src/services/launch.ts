@@ -1,0 +1,19 @@
+import type { Services } from "./createServices";
+
+/** The work that must end before the first screen shows. */
+export async function openLibraryAtLaunch({ reset, library }: Services): Promise<void> {
+	await reset.prepareLaunch();
+	await library.open();
+}
+
+/** Removes what an earlier run left behind. It runs in idle time, after Home shows. */
+export async function cleanUpAfterLaunch(services: Services): Promise<void> {
+	const { device, library, monitoring, scan, importer, sharing, backup } = services;
+	for (const service of [scan, importer, sharing, backup]) {
+		await device.waitForIdle();
+		await service.cleanUpAfterLaunch().catch((error) => monitoring.reportError(error));
+	}
+	await device.waitForIdle();
+	library.files.scheduleSweep();
+	library.checksums.scheduleBackfill();
+}

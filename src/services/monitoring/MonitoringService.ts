@@ -1,0 +1,7 @@
+import type { ServiceContext } from "@/services/types";
+
+export class MonitoringService {
+	constructor(readonly context: ServiceContext) {}
+
+	reportError(_error: unknown): void {}
+}

@@ -1,0 +1,20 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+import { App } from "@/App";
+import { seedLibrary } from "./seed/seedLibrary";
+import { backupDevice } from "./standIns/backup";
+import { coreDevice } from "./standIns/core";
+import { mediaDevice } from "./standIns/media";
+import { privacyDevice } from "./standIns/privacy";
+import { scanDevice } from "./standIns/scan";
+import { URL_OPTIONS } from "./urlOptions";
+
+const device = { ...coreDevice, ...scanDevice, ...mediaDevice, ...privacyDevice, ...backupDevice };
+
+async function startApp(): Promise<void> {
+	if (URL_OPTIONS.seedDocumentCount) await seedLibrary(device, URL_OPTIONS.seedDocumentCount);
+	registerRootComponent(() => createElement(App, { device }));
+}
+
+void startApp();

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+	<head>
+		<meta charset="utf-8" />
+		<meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+		<title>Leafkeep</title>
+		<style>
+			* {
+				scrollbar-width: none;
+			}
+			body {
+				display: flex;
+				height: 100dvh;
+				overflow: clip;
+				background: #020617;
+				color-scheme: dark;
+			}
+			#root {
+				display: flex;
+				width: 100%;
+				overflow: clip;
+			}
+			/* A desktop window shows the app at phone size. */
+			@media (min-width: 900px) and (pointer: fine) {
+				body {
+					background: #1e293b;
+				}
+				#root {
+					width: 390px;
+					height: min(844px, 100dvh - 32px);
+					margin: auto;
+					border-radius: 32px;
+				}
+			}
+		</style>
+	</head>
+	<body>
+		<main id="root"></main>
+	</body>
+</html>

@@ -1,0 +1,142 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
+import { buf as computeCrc32 } from "crc-32";
+import { uniformInt } from "pure-rand/distribution/uniformInt";
+import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
+import type { CoreDevice } from "@/device/core/types";
+import type { LibraryTables } from "@/services/library/LibrarySnapshots";
+import type { DocumentLocation } from "@/services/library/types";
+import type { ServiceContext } from "@/services/types";
+import { mapConcurrently } from "@/utils/mapConcurrently";
+
+const SUBJECTS = [
+	"Électricité",
+	"Rent",
+	"Insurance",
+	"Pharmacy",
+	"Train",
+	"Tuition",
+	"Café",
+	"Bank",
+	"Dentist",
+	"Hotel",
+	"Phone",
+	"Tax",
+];
+const DOCUMENT_TYPES = [
+	"invoice",
+	"receipt",
+	"statement",
+	"contract",
+	"letter",
+	"certificate",
+	"notes",
+];
+// The first folder receives every second document.
+const FOLDERS = [
+	["payments", "Receipts"],
+	["financial", "Housing"],
+	["financial", "Taxes"],
+	["education", "Lecture notes"],
+	["medical", "Referrals"],
+];
+const TWO_YEARS_MINUTES = 2 * 365 * 24 * 60;
+
+export interface SamplePage {
+	bytes: Uint8Array;
+	thumbnailBytes: Uint8Array;
+	width: number;
+	height: number;
+}
+
+export interface GenerateOptions {
+	documentCount: number;
+	seed: number;
+	/** JPEG pages that the documents repeat. */
+	samplePages: SamplePage[];
+}
+
+function describeFile(bytes: Uint8Array): {
+	bytes: Uint8Array;
+	sizeBytes: number;
+	sha256: string;
+	crc32: number;
+} {
+	return {
+		bytes,
+		sizeBytes: bytes.length,
+		sha256: bytesToHex(sha256(bytes)),
+		crc32: computeCrc32(bytes) >>> 0,
+	};
+}
+
+/** Replaces the folders and documents of an open library with generated one-page documents. */
+export async function generateLibrary(
+	{ library, device }: Omit<ServiceContext<CoreDevice>, "preferences">,
+	{ documentCount, seed, samplePages }: GenerateOptions,
+): Promise<void> {
+	const generator = xoroshiro128plus(seed);
+	const pickItem = <Item>(items: Item[]): Item => items[uniformInt(generator, 0, items.length - 1)];
+	const samples = samplePages.map(({ bytes, thumbnailBytes, ...size }) => ({
+		size,
+		page: describeFile(bytes),
+		thumbnail: describeFile(thumbnailBytes),
+	}));
+
+	const { categories } = await library.snapshots.runWithSnapshot(
+		async (snapshot) => snapshot.tables,
+	);
+	const folders = FOLDERS.map(([key, name]) => {
+		const category = categories.find(({ predefinedKey }) => predefinedKey === key) ?? categories[0];
+		return { id: device.createUuid(), categoryId: category.id, name, createdAt: Date.now() };
+	});
+	const locations: DocumentLocation[] = [
+		...folders.map(({ id, categoryId }) => ({ categoryId, folderId: id })),
+		...categories.map(({ id }) => ({ categoryId: id, folderId: null })),
+	];
+	const tables: LibraryTables = { categories, folders, documents: [], pages: [], files: [] };
+	const fileContents = new Map<string, Uint8Array>();
+
+	function addFile(
+		documentId: string,
+		{ bytes, ...checksums }: ReturnType<typeof describeFile>,
+	): string {
+		const path = `${device.createUuid()}.jpg`;
+		tables.files.push({ path, documentId, ...checksums });
+		fileContents.set(path, bytes);
+		return path;
+	}
+
+	for (let index = 0; index < documentCount; index++) {
+		const id = device.createUuid();
+		const sample = pickItem(samples);
+		const createdAt = Date.now() - uniformInt(generator, 0, TWO_YEARS_MINUTES) * 60_000;
+		tables.documents.push({
+			id,
+			...(index % 2 === 0 ? locations[0] : pickItem(locations.slice(1))),
+			name: `${pickItem(SUBJECTS)} ${pickItem(DOCUMENT_TYPES)} ${index + 1}`,
+			source: "scan",
+			kind: "images",
+			pageCount: 1,
+			sizeBytes: sample.page.sizeBytes,
+			thumbnailPath: addFile(id, sample.thumbnail),
+			createdAt,
+			updatedAt: createdAt,
+		});
+		tables.pages.push({
+			id: device.createUuid(),
+			documentId: id,
+			index: 0,
+			filePath: addFile(id, sample.page),
+			mimeType: "image/jpeg",
+			...sample.size,
+		});
+	}
+
+	await library.snapshots.replaceLibrary(async (directory) => {
+		await mapConcurrently([...fileContents], ([path, bytes]) =>
+			device.fileSystem.writeFile(`${directory}/${path}`, bytes),
+		);
+		return tables;
+	});
+}

@@ -1,0 +1,3 @@
+import type { BackupDevice } from "@/device/backup/types";
+
+export const backupDevice: BackupDevice = {};

@@ -1,0 +1,23 @@
+import { randomUUID } from "expo-crypto";
+import { createMMKV } from "react-native-mmkv";
+import type { CoreDevice, SecretStore } from "@/device/core/types";
+import { waitForIdle } from "@/device/core/waitForIdle";
+import { databaseStorage } from "./databaseStorage";
+import { FileImage } from "./FileImage";
+import { fileSystem } from "./fileSystem";
+
+const secretStore: SecretStore = {
+	getSecret: async (key) => localStorage.getItem(`secret.${key}`),
+	setSecret: async (key, value) => localStorage.setItem(`secret.${key}`, value),
+	deleteSecret: async (key) => localStorage.removeItem(`secret.${key}`),
+};
+
+export const coreDevice: CoreDevice = {
+	fileSystem,
+	databaseStorage,
+	keyValueStore: createMMKV({ id: "settings" }),
+	secretStore,
+	FileImage,
+	createUuid: randomUUID,
+	waitForIdle,
+};

@@ -1,0 +1,3 @@
+import type { MediaDevice } from "@/device/media/types";
+
+export const mediaDevice: MediaDevice = {};

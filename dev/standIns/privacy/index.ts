@@ -1,0 +1,3 @@
+import type { PrivacyDevice } from "@/device/privacy/types";
+
+export const privacyDevice: PrivacyDevice = {};

@@ -1,0 +1,3 @@
+import type { ScanDevice } from "@/device/scan/types";
+
+export const scanDevice: ScanDevice = {};

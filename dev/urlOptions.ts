@@ -1,0 +1,14 @@
+const parameters = new URLSearchParams(window.location.search);
+
+function getNumber(name: string): number | null {
+	return parameters.has(name) ? Number(parameters.get(name)) : null;
+}
+
+export const URL_OPTIONS = {
+	/** `?seed=N` fills an empty library with N generated documents. */
+	seedDocumentCount: getNumber("seed"),
+	/** `?free=MB` overrides the free storage. */
+	freeMegabytes: getNumber("free"),
+	/** `?camera=samples` shows sample papers; `?camera=denied` denies the permission. */
+	camera: parameters.get("camera"),
+};

@@ -44,7 +44,8 @@ export class SkiaScope {
 
 	/**
 	 * Creates a raster surface. A GPU surface draws nothing, without an error, for a photo above
-	 * the texture size limit or while iOS has the app in the background.
+	 * the texture size limit or while iOS has the app in the background. Keep its contents
+	 * opaque: it is premultiplied on phones but not in CanvasKit.
 	 */
 	createSurface({ width, height }: Size): SkSurface {
 		const surface = this.api.Skia.Surface.Make(width, height);

@@ -1,87 +1,103 @@
-import type { SkImage, SkPaint, SkShader } from "@shopify/react-native-skia";
+import type { BlendMode, SkColor, SkImage, SkPaint, SkShader } from "@shopify/react-native-skia";
 import { getRectangleCorners, type Size } from "../geometry";
-import { type Levels, measureLevels } from "./levels";
-import { createPaperMap } from "./paper/paperMap";
-import { createWarpShader } from "./resampling";
+import { GRAY_MIX, IDENTITY_MIX, setColorMatrix } from "./colorMatrix";
+import { measureLevels } from "./levels";
+import { createPaperMap, type PaperMap } from "./paper/paperMap";
+import { createWarpShader, drawStretched } from "./resampling";
 import { getImageSize, type SkiaScope } from "./SkiaScope";
 import type { PageLook } from "./types";
 
-/** For each output channel, the weights of the input's red, green and blue. */
-type ChannelMix = number[][];
-
-const LUMA = [0.3, 0.59, 0.11];
-const GRAY_MIX = [LUMA, LUMA, LUMA];
-const COLOR_MIX = [
-	[1, 0, 0],
-	[0, 1, 0],
-	[0, 0, 1],
-];
-const FULL_RANGE: Levels = { black: 0, white: 1 };
-
-function setColorMatrix(scope: SkiaScope, paint: SkPaint, mix: ChannelMix, levels: Levels): void {
-	const gain = 1 / (levels.white - levels.black);
-	const colorRows = mix.flatMap((weights) => [
-		...weights.map((weight) => weight * gain),
-		0,
-		-levels.black * gain,
-	]);
-	const alphaRow = [0, 0, 0, 1, 0];
-	paint.setColorFilter(
-		scope.track(scope.api.Skia.ColorFilter.MakeMatrix([...colorRows, ...alphaRow])),
-	);
-}
-
-/** A steep ramp, because a threshold would drop faint strokes and make letters jagged. */
-function getBlackWhiteLevels({ black, white }: Levels): Levels {
-	const range = white - black;
-	return { black: black + 0.6 * range, white: white - 0.04 * range };
-}
-
-/** Sets each pixel to its largest channel. Dividing by the result changes no hue. */
-function removeHue(scope: SkiaScope, image: SkImage): SkImage {
-	return scope.drawImage(getImageSize(image), (canvas) => {
-		for (const channel of COLOR_MIX) {
-			const paint = scope.createPaint(scope.api.BlendMode.Lighten);
-			setColorMatrix(scope, paint, [channel, channel, channel], FULL_RANGE);
-			canvas.drawImage(image, 0, 0, paint);
-		}
-	});
-}
-
-/** Skia has no division blend mode, but colour dodge computes destination / (1 - source). */
-function divideShader(scope: SkiaScope, shader: SkShader, divisor: SkImage, size: Size): SkShader {
-	const { Skia, BlendMode } = scope.api;
-	const divisorSize = getImageSize(divisor);
-	const inverted = scope.drawImage(divisorSize, (canvas) => {
-		canvas.drawImage(divisor, 0, 0);
-		canvas.drawColor(Skia.Color("white"), BlendMode.Difference);
-	});
-	const source = createWarpShader(scope, inverted, getRectangleCorners(divisorSize), size);
-	return scope.track(Skia.Shader.MakeBlend(BlendMode.ColorDodge, shader, source));
-}
-
-export interface FlatPage {
+interface FlatPage {
 	shader: SkShader;
 	size: Size;
 	/** A small copy of what `shader` draws, from which the light is estimated. */
 	sample: SkImage;
 }
 
-/** Sets the shader and colour filter of `paint` so that one pass draws `page` in `look`. */
-export function applyLook(
+type CleanLook = Exclude<PageLook, "original">;
+
+/** A steep ramp, because a threshold would drop faint strokes and make letters jagged. */
+const BLACK_WHITE_RAMP = { gain: 2.5, offset: -1.4 };
+/** In black and white, filled areas above this brightness turn white to keep their text legible. */
+const BLACK_WHITE_FILL_LEVEL = 0.65;
+/** Pictures get this fraction of the black level of strokes, which keeps their dark tones. */
+const PICTURE_BLACK_FRACTION = 0.25;
+
+function createGray(level: number): SkColor {
+	return Float32Array.of(level, level, level, 1);
+}
+
+/** Draws the page as the camera would have seen it blank. */
+function drawBlankPage(scope: SkiaScope, paperMap: PaperMap, look: CleanLook): SkImage {
+	const { Lighten, Modulate, Src } = scope.api.BlendMode;
+	const size = getImageSize(paperMap.background);
+	const blankPage = scope.drawImage(size, (canvas) => {
+		drawStretched(scope, canvas, paperMap.coveredPaper, size, Src);
+		if (look === "blackWhite") canvas.drawColor(createGray(BLACK_WHITE_FILL_LEVEL), Modulate);
+		// A divisor that is nowhere darker than the background cannot overexpose a stroke.
+		canvas.drawImage(paperMap.background, 0, 0, scope.createPaint(Lighten));
+	});
+	return look === "color" && paperMap.isColored ? removeHue(scope, blankPage) : blankPage;
+}
+
+/** Sets each pixel to its largest channel. Dividing by the result changes no hue. */
+function removeHue(scope: SkiaScope, image: SkImage): SkImage {
+	return scope.drawImage(getImageSize(image), (canvas) => {
+		for (const channel of IDENTITY_MIX) {
+			const paint = scope.createPaint(scope.api.BlendMode.Lighten);
+			setColorMatrix(scope, paint, { mix: [channel, channel, channel] });
+			canvas.drawImage(image, 0, 0, paint);
+		}
+	});
+}
+
+/** Colour dodge computes `page / (1 - source)`, so the source is `1 - white * blankPage`. */
+function drawDodgeSource(scope: SkiaScope, blankPage: SkImage, white: number): SkImage {
+	const paint = scope.createPaint(scope.api.BlendMode.Src);
+	setColorMatrix(scope, paint, { gain: -white, offset: 1 });
+	return scope.drawImage(getImageSize(blankPage), (canvas) =>
+		canvas.drawImage(blankPage, 0, 0, paint),
+	);
+}
+
+/** Colour burn computes `1 - (1 - page) / source`, so the source is 1 minus the black level. */
+function drawBurnSource(scope: SkiaScope, paperMask: SkImage, black: number): SkImage {
+	const pictureBlack = black * PICTURE_BLACK_FRACTION;
+	const paint = scope.createPaint(scope.api.BlendMode.Src);
+	setColorMatrix(scope, paint, { gain: pictureBlack - black, offset: 1 - pictureBlack });
+	return scope.drawImage(getImageSize(paperMask), (canvas) =>
+		canvas.drawImage(paperMask, 0, 0, paint),
+	);
+}
+
+/** Returns a shader of `page` with white paper and stronger strokes. */
+function cleanPage(
 	scope: SkiaScope,
-	paint: SkPaint,
 	page: FlatPage,
-	look: Exclude<PageLook, "original">,
-): void {
+	paperMap: PaperMap,
+	look: CleanLook,
+): SkShader {
+	const { ColorBurn, ColorDodge } = scope.api.BlendMode;
+	const blendImage = (mode: BlendMode, shader: SkShader, image: SkImage) => {
+		const corners = getRectangleCorners(getImageSize(image));
+		const source = createWarpShader(scope, image, corners, page.size);
+		return scope.track(scope.api.Skia.Shader.MakeBlend(mode, shader, source));
+	};
+	const levels = measureLevels(
+		scope.readPixels(page.sample),
+		scope.readPixels(paperMap.background),
+	);
+	const dodgeSource = drawDodgeSource(scope, drawBlankPage(scope, paperMap, look), levels.white);
+	const burnSource = drawBurnSource(scope, paperMap.mask, levels.black);
+	return blendImage(ColorBurn, blendImage(ColorDodge, page.shader, dodgeSource), burnSource);
+}
+
+/** Sets the shader and colour filter of `paint` so that one pass draws `page` in `look`. */
+export function applyLook(scope: SkiaScope, paint: SkPaint, page: FlatPage, look: CleanLook): void {
 	const paperMap = createPaperMap(scope, page.sample);
-	let levels = FULL_RANGE;
-	if (paperMap) {
-		const keepsPaperColor = look === "color" && paperMap.isColored;
-		const divisor = keepsPaperColor ? removeHue(scope, paperMap.image) : paperMap.image;
-		paint.setShader(divideShader(scope, page.shader, divisor, page.size));
-		levels = measureLevels(scope.readPixels(page.sample), scope.readPixels(paperMap.image));
-	}
-	const mix = look === "color" ? COLOR_MIX : GRAY_MIX;
-	setColorMatrix(scope, paint, mix, look === "blackWhite" ? getBlackWhiteLevels(levels) : levels);
+	if (paperMap) paint.setShader(cleanPage(scope, page, paperMap, look));
+	if (look === "color") return;
+	// Without paper there is no white level, and the ramp could turn the whole page black.
+	const ramp = look === "blackWhite" && paperMap ? BLACK_WHITE_RAMP : {};
+	setColorMatrix(scope, paint, { mix: GRAY_MIX, ...ramp });
 }

@@ -1,6 +1,7 @@
 import type { RgbaImage } from "../../detection/planes";
 import { type ColorGrid, createColorGrid, type LogColor } from "./colorGrid";
-import { type EdgeRun, type Region, type Segmentation, segmentGrid } from "./regions";
+import { type Region, segmentGrid } from "./regions";
+import { hasLightPrint, isShadow, isShadowEdge } from "./shadows";
 
 export interface Paper {
 	/** 1 for each cell of bare paper, lit or in shadow; 0 for pictures and filled areas. */
@@ -12,35 +13,19 @@ export interface Paper {
 const MIN_WHITE_PAPER_FRACTION = 0.04;
 const MIN_COLORED_PAPER_FRACTION = 0.35;
 const MIN_COLORED_PAPER_LIGHTNESS = Math.log(0.45);
+const DARK_AREA_DEPTH = -Math.log(0.45);
+const MAX_GLARE_CELL_COUNT = 20;
 /** Anything darker than this, relative to the paper, is ink and not shadow. */
 const MAX_SHADOW_DEPTH = -Math.log(0.3);
-/** A region this close to the border, in cells, reaches it: a crop can include some desk. */
-const BORDER_MARGIN = 4;
-const LIGHT_PRINT_CONTRAST = Math.log(1.25);
-const MIN_LIGHT_PRINT_FRACTION = 0.02;
-/** How far a shadow's edge may be darker than the shadow itself, due to noise. */
-const SHADOW_EDGE_TOLERANCE = 0.06;
 
 function isColored({ warmth, tint }: LogColor): boolean {
-	return warmth > 0.8 || warmth < -0.45 || Math.abs(tint) > 0.13;
+	return warmth > 0.8 || warmth < -0.45 || tint > 0.13 || tint < -0.25;
 }
 
-/** Finds the regions that carry lighter print. Nothing on bare paper is lighter than the paper. */
-function findLightPrintRegions(grid: ColorGrid, segmentation: Segmentation): Set<Region> {
-	const { regions, regionIndexes, edgeRuns } = segmentation;
-	const lightCellCounts = new Int32Array(regions.length);
-	for (const { cells, endCells } of edgeRuns) {
-		const [before, after] = endCells;
-		if (endCells.length < 2 || regionIndexes[before] !== regionIndexes[after]) continue;
-		const limit = Math.max(grid.lightness[before], grid.lightness[after]) + LIGHT_PRINT_CONTRAST;
-		const lightCells = cells.filter((cell) => grid.lightness[cell] > limit);
-		lightCellCounts[regionIndexes[before]] += lightCells.length;
-	}
-	return new Set(
-		regions.filter(
-			({ cells }, index) => lightCellCounts[index] > cells.length * MIN_LIGHT_PRINT_FRACTION,
-		),
-	);
+/** Whether other parts of the page are so much lighter that `region` cannot be its paper. */
+function isDarkArea({ lightness }: ColorGrid, { color }: Region): boolean {
+	const lighterCells = lightness.filter((value) => value > color.lightness + DARK_AREA_DEPTH);
+	return lighterCells.length > MAX_GLARE_CELL_COUNT;
 }
 
 /** The main region is large and light. It is undefined on a page without visible paper. */
@@ -52,7 +37,9 @@ function findMainRegion(grid: ColorGrid, regions: Region[]): Region | undefined 
 			? fraction > MIN_COLORED_PAPER_FRACTION && color.lightness > MIN_COLORED_PAPER_LIGHTNESS
 			: fraction > MIN_WHITE_PAPER_FRACTION;
 	});
-	return candidates.sort((left, right) => getScore(right) - getScore(left))[0];
+	return candidates
+		.sort((left, right) => getScore(right) - getScore(left))
+		.find((region) => !isDarkArea(grid, region) && !hasLightPrint(grid, region));
 }
 
 /** A shadow is lit by other sources than the paper, so its hue may differ more as it deepens. */
@@ -64,27 +51,6 @@ function matchesPaper(grid: ColorGrid, cell: number, paperColor: LogColor): bool
 		Math.abs(grid.warmth[cell] - paperColor.warmth) < hueTolerance &&
 		Math.abs(grid.tint[cell] - paperColor.tint) < hueTolerance / 4
 	);
-}
-
-/** A shadow falls in from outside the page, whereas print is enclosed by the margins. */
-function reachesBorder({ width, height }: ColorGrid, { bounds }: Region): boolean {
-	const { left, top, right, bottom } = bounds;
-	return Math.min(left, top, width - 1 - right, height - 1 - bottom) <= BORDER_MARGIN;
-}
-
-/** An upright rectangle of another hue is a printed band, even where it reaches the border. */
-function isPrintedBand({ cells, bounds, color }: Region, paperColor: LogColor): boolean {
-	const boundsArea = (bounds.right - bounds.left + 1) * (bounds.bottom - bounds.top + 1);
-	const hueDistance = Math.hypot(color.warmth - paperColor.warmth, color.tint - paperColor.tint);
-	return cells.length > 0.9 * boundsArea && hueDistance > 0.1;
-}
-
-/** A shadow's edge leads from paper to paper without being darker than both sides. */
-function isShadowEdge(grid: ColorGrid, { cells, endCells }: EdgeRun, mask: Uint8Array): boolean {
-	if (!endCells.every((cell) => mask[cell])) return false;
-	if (endCells.length === 1) return true;
-	const shadowLightness = Math.min(grid.lightness[endCells[0]], grid.lightness[endCells[1]]);
-	return cells.every((cell) => grid.lightness[cell] > shadowLightness - SHADOW_EDGE_TOLERANCE);
 }
 
 /** Clears the cells next to print, which may contain part of it. */
@@ -106,9 +72,7 @@ function erodeMask(mask: Uint8Array, width: number): Uint8Array {
  */
 export function findPaper(background: RgbaImage): Paper | null {
 	const grid = createColorGrid(background);
-	const segmentation = segmentGrid(grid);
-	const lightPrintRegions = findLightPrintRegions(grid, segmentation);
-	const regions = segmentation.regions.filter((region) => !lightPrintRegions.has(region));
+	const { regions, edgeRuns } = segmentGrid(grid);
 	const mainRegion = findMainRegion(grid, regions);
 	if (!mainRegion) return null;
 
@@ -116,11 +80,13 @@ export function findPaper(background: RgbaImage): Paper | null {
 	const addPaperCells = (cells: number[]) => {
 		for (const cell of cells) if (matchesPaper(grid, cell, mainRegion.color)) mask[cell] = 1;
 	};
+	addPaperCells(mainRegion.cells);
+	// Lighter regions come first, because a deep shadow may border only on a lighter one.
+	regions.sort((left, right) => right.color.lightness - left.color.lightness);
 	for (const region of regions) {
-		const isShadow = reachesBorder(grid, region) && !isPrintedBand(region, mainRegion.color);
-		if (region === mainRegion || isShadow) addPaperCells(region.cells);
+		if (region !== mainRegion && isShadow(grid, region, mask)) addPaperCells(region.cells);
 	}
-	for (const run of segmentation.edgeRuns) {
+	for (const run of edgeRuns) {
 		if (isShadowEdge(grid, run, mask)) addPaperCells(run.cells);
 	}
 	return { mask: erodeMask(mask, grid.width), isColored: isColored(mainRegion.color) };

@@ -1,12 +1,19 @@
 import type { BlendMode, SkImage } from "@shopify/react-native-skia";
 import type { RgbaImage } from "../../detection/planes";
-import { drawStretched, scaleImage } from "../resampling";
+import type { Size } from "../../geometry";
+import { scaleImage } from "../resampling";
 import { getImageSize, type SkiaScope } from "../SkiaScope";
+import { fillHoles } from "./fillHoles";
 import { findPaper } from "./findPaper";
 
+/** Small, opaque images that each cover the whole page. */
 export interface PaperMap {
-	/** The page as the camera would have seen it blank, with its shadows and colour cast. */
-	image: SkImage;
+	/** The page without its strokes, with its shadows and colour cast. */
+	background: SkImage;
+	/** The paper's estimated colour under pictures and filled areas, and black elsewhere. */
+	coveredPaper: SkImage;
+	/** White on bare paper, and black on pictures and filled areas. */
+	mask: SkImage;
 	isColored: boolean;
 }
 
@@ -38,50 +45,28 @@ function eraseStrokes(scope: SkiaScope, page: SkImage): SkImage {
 	return blendWindow(scope, blendWindow(scope, page, Lighten, 1), Darken, -1);
 }
 
-/** Fills the transparent parts of `image` from ever smaller copies of it (push-pull). */
-function fillHoles(scope: SkiaScope, image: SkImage): SkImage {
-	const size = getImageSize(image);
-	if (size.width === 1 && size.height === 1) {
-		const pixels = scope.readPixels(image);
-		pixels.data[3] = 255;
-		return scope.createImage(pixels);
+function createMaskImage(scope: SkiaScope, mask: Uint8Array, size: Size): SkImage {
+	const data = new Uint8Array(mask.length * 4).fill(255);
+	for (let cell = 0; cell < mask.length; cell++) {
+		if (!mask[cell]) data.fill(0, cell * 4, cell * 4 + 3);
 	}
-	// Drawing twice raises partial opacity, which gives more weight to the nearest paper.
-	const denser = scope.drawImage(size, (canvas) => {
-		canvas.drawImage(image, 0, 0);
-		canvas.drawImage(image, 0, 0);
-	});
-	const filled = fillHoles(scope, scaleImage(scope, denser, 0.5));
-	return scope.drawImage(size, (canvas) => {
-		drawStretched(scope, canvas, filled, size, scope.api.BlendMode.Src);
-		canvas.drawImage(denser, 0, 0);
-	});
-}
-
-function applyMask(pixels: RgbaImage, mask: Uint8Array): RgbaImage {
-	const data = pixels.data.slice();
-	for (let cell = 0; cell < mask.length; cell++) data[cell * 4 + 3] = mask[cell] * 255;
-	return { ...pixels, data };
+	return scope.createImage({ ...size, data });
 }
 
 /** Estimates the light on `page`, a small flattened copy. Returns null if it shows no paper. */
 export function createPaperMap(scope: SkiaScope, page: SkImage): PaperMap | null {
-	const { DstOut, Lighten } = scope.api.BlendMode;
 	const background = eraseStrokes(scope, page);
 	const cells = scope.readPixels(scaleImage(scope, background, 1 / CELL_SIZE));
 	const paper = findPaper(cells);
 	if (!paper) return null;
 
-	const visiblePaper = scope.createImage(applyMask(cells, paper.mask));
+	const mask = createMaskImage(scope, paper.mask, cells);
 	const coveredPaper = scope.drawImage(cells, (canvas) => {
-		canvas.drawImage(fillHoles(scope, visiblePaper), 0, 0);
-		canvas.drawImage(visiblePaper, 0, 0, scope.createPaint(DstOut));
+		const { Skia, BlendMode } = scope.api;
+		const filledCells = scope.createImage(fillHoles(cells, paper.mask));
+		canvas.drawImage(mask, 0, 0);
+		canvas.drawColor(Skia.Color("white"), BlendMode.Difference);
+		canvas.drawImage(filledCells, 0, 0, scope.createPaint(BlendMode.Modulate));
 	});
-	const size = getImageSize(page);
-	const image = scope.drawImage(size, (canvas) => {
-		canvas.drawImage(background, 0, 0);
-		// A map that is nowhere darker than the background cannot overexpose a stroke.
-		drawStretched(scope, canvas, coveredPaper, size, Lighten);
-	});
-	return { image, isColored: paper.isColored };
+	return { background, coveredPaper, mask, isColored: paper.isColored };
 }

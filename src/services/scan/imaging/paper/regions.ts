@@ -6,6 +6,8 @@ export interface Region {
 	color: LogColor;
 	/** Inclusive bounds in cells. */
 	bounds: { left: number; top: number; right: number; bottom: number };
+	/** The runs that lead from a cell of this region to a cell of this or another region. */
+	crossings: Crossing[];
 }
 
 /** Consecutive edge cells of one row or column. */
@@ -15,10 +17,13 @@ export interface EdgeRun {
 	endCells: number[];
 }
 
-export interface Segmentation {
+interface Crossing {
+	cells: number[];
+	farCell: number;
+}
+
+interface Segmentation {
 	regions: Region[];
-	/** For each cell, its index in `regions`, or a negative value for an edge cell. */
-	regionIndexes: Int32Array;
 	edgeRuns: EdgeRun[];
 }
 
@@ -48,34 +53,54 @@ function markEdges({ width, lightness, warmth, tint }: ColorGrid): Int32Array {
 	return regionIndexes;
 }
 
-function fillRegion(
-	grid: ColorGrid,
-	regionIndexes: Int32Array,
-	seed: number,
-	index: number,
-): Region {
-	const { width, height } = grid;
-	const bounds = { left: width, top: height, right: 0, bottom: 0 };
+/** Sets the unvisited cells connected to `seeds` to `label`, and returns them. */
+function floodFill(labels: Int32Array, width: number, seeds: number[], label: number): number[] {
 	const cells: number[] = [];
 	const visitCell = (cell: number) => {
-		if (regionIndexes[cell] !== UNVISITED) return;
-		regionIndexes[cell] = index;
+		if (labels[cell] !== UNVISITED) return;
+		labels[cell] = label;
 		cells.push(cell);
 	};
-	visitCell(seed);
+	seeds.forEach(visitCell);
 	for (const cell of cells) {
-		const x = cell % width;
-		const y = (cell - x) / width;
+		if (cell % width > 0) visitCell(cell - 1);
+		if (cell % width < width - 1) visitCell(cell + 1);
+		if (cell >= width) visitCell(cell - width);
+		if (cell + width < labels.length) visitCell(cell + width);
+	}
+	return cells;
+}
+
+function createRegion(grid: ColorGrid, cells: number[]): Region {
+	const bounds = { left: grid.width, top: grid.height, right: 0, bottom: 0 };
+	for (const cell of cells) {
+		const x = cell % grid.width;
+		const y = (cell - x) / grid.width;
 		if (x < bounds.left) bounds.left = x;
 		if (x > bounds.right) bounds.right = x;
 		if (y < bounds.top) bounds.top = y;
 		if (y > bounds.bottom) bounds.bottom = y;
-		if (x > 0) visitCell(cell - 1);
-		if (x < width - 1) visitCell(cell + 1);
-		if (y > 0) visitCell(cell - width);
-		if (y < height - 1) visitCell(cell + width);
 	}
-	return { cells, bounds, color: getMeanColor(grid, cells) };
+	return { cells, bounds, color: getMeanColor(grid, cells), crossings: [] };
+}
+
+/** Returns the cells that `region` surrounds, in ascending order. */
+export function findEnclosedCells({ width, height }: ColorGrid, region: Region): number[] {
+	const labels = new Int32Array(width * height);
+	const { left, top, right, bottom } = region.bounds;
+	const outline: number[] = [];
+	for (let x = left; x <= right; x++) outline.push(top * width + x, bottom * width + x);
+	for (let y = top; y <= bottom; y++) {
+		outline.push(y * width + left, y * width + right);
+		labels.fill(UNVISITED, y * width + left, y * width + right + 1);
+	}
+	for (const cell of region.cells) labels[cell] = 0;
+	floodFill(labels, width, outline, 0);
+	const enclosedCells: number[] = [];
+	for (let cell = top * width; cell < bottom * width; cell++) {
+		if (labels[cell] === UNVISITED) enclosedCells.push(cell);
+	}
+	return enclosedCells;
 }
 
 function findEdgeRuns({ width, height }: ColorGrid, regionIndexes: Int32Array): EdgeRun[] {
@@ -105,8 +130,19 @@ export function segmentGrid(grid: ColorGrid): Segmentation {
 	const regions: Region[] = [];
 	for (let cell = 0; cell < regionIndexes.length; cell++) {
 		if (regionIndexes[cell] === UNVISITED) {
-			regions.push(fillRegion(grid, regionIndexes, cell, regions.length));
+			regions.push(
+				createRegion(grid, floodFill(regionIndexes, grid.width, [cell], regions.length)),
+			);
 		}
 	}
-	return { regions, regionIndexes, edgeRuns: findEdgeRuns(grid, regionIndexes) };
+	const addCrossing = (cells: number[], nearCell: number, farCell: number) => {
+		regions[regionIndexes[nearCell]].crossings.push({ cells, farCell });
+	};
+	const edgeRuns = findEdgeRuns(grid, regionIndexes);
+	for (const { cells, endCells } of edgeRuns) {
+		if (endCells.length < 2) continue;
+		addCrossing(cells, endCells[0], endCells[1]);
+		addCrossing(cells, endCells[1], endCells[0]);
+	}
+	return { regions, edgeRuns };
 }

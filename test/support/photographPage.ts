@@ -1,0 +1,115 @@
+import sharp from "sharp";
+import type { Point, Quad, Size } from "@/services/scan/geometry";
+
+export const A4_MILLIMETERS: Size = { width: 210, height: 297 };
+
+export interface PageScene {
+	/** SVG elements in millimetres, drawn on white paper. */
+	content: string;
+	paperSize?: Size;
+	photoSize?: Size;
+	/** Rotation of the sheet about its horizontal and vertical axes, in degrees. */
+	tilt?: Point;
+	/** In photo diagonals. */
+	focalLength?: number;
+	/** The colour in which the camera records white paper. */
+	lightColor?: readonly number[];
+}
+
+const DESK_LEVEL = 50;
+
+/** Returns a pinhole camera's mappings between millimetres on the sheet and photo pixels. */
+export function createCamera({
+	paperSize = A4_MILLIMETERS,
+	photoSize = { width: 900, height: 1200 },
+	tilt = { x: 0, y: 0 },
+	focalLength = 0.62,
+}: Omit<PageScene, "content">) {
+	const [angleX, angleY] = [tilt.x, tilt.y].map((degrees) => (degrees * Math.PI) / 180);
+	const across = [Math.cos(angleY), 0, -Math.sin(angleY)];
+	const down = [
+		Math.sin(angleX) * Math.sin(angleY),
+		Math.cos(angleX),
+		Math.sin(angleX) * Math.cos(angleY),
+	];
+	const focalPixels = focalLength * Math.hypot(photoSize.width, photoSize.height);
+	const fit = Math.max(paperSize.width / photoSize.width, paperSize.height / photoSize.height);
+	const depthRange = Math.abs(across[2]) * paperSize.width + Math.abs(down[2]) * paperSize.height;
+	const distance = 1.15 * focalPixels * fit + depthRange / 2;
+
+	function projectPoint(pageX: number, pageY: number): Point {
+		const u = pageX - paperSize.width / 2;
+		const v = pageY - paperSize.height / 2;
+		const scale = focalPixels / (distance + u * across[2] + v * down[2]);
+		return {
+			x: photoSize.width / 2 + (u * across[0] + v * down[0]) * scale,
+			y: photoSize.height / 2 + (u * across[1] + v * down[1]) * scale,
+		};
+	}
+
+	function castRay(photoX: number, photoY: number): Point {
+		const rayX = (photoX - photoSize.width / 2) / focalPixels;
+		const rayY = (photoY - photoSize.height / 2) / focalPixels;
+		const a = across[0] - rayX * across[2];
+		const b = down[0] - rayX * down[2];
+		const c = across[1] - rayY * across[2];
+		const d = down[1] - rayY * down[2];
+		const scale = distance / (a * d - b * c);
+		return {
+			x: paperSize.width / 2 + (rayX * d - rayY * b) * scale,
+			y: paperSize.height / 2 + (rayY * a - rayX * c) * scale,
+		};
+	}
+
+	const corners: Quad = [
+		projectPoint(0, 0),
+		projectPoint(paperSize.width, 0),
+		projectPoint(paperSize.width, paperSize.height),
+		projectPoint(0, paperSize.height),
+	];
+	return { paperSize, photoSize, corners, castRay };
+}
+
+/** Renders a JPEG of a sheet on a dark desk, without the app's imaging code. */
+export async function photographPage(scene: PageScene): Promise<{ bytes: Buffer; corners: Quad }> {
+	const { content, lightColor = [215, 200, 175] } = scene;
+	const { paperSize, photoSize, corners, castRay } = createCamera(scene);
+	const pixelsPerMillimeter = Math.ceil((1.5 * photoSize.height) / paperSize.height);
+	const sheetWidth = Math.round(paperSize.width * pixelsPerMillimeter);
+	const sheetHeight = Math.round(paperSize.height * pixelsPerMillimeter);
+	// The renderer clips shapes to the canvas before blurring, which would fade shadows at its edge.
+	const margin = 20 * pixelsPerMillimeter;
+	const svg = `<svg width="${sheetWidth + 2 * margin}" height="${sheetHeight + 2 * margin}">
+		<rect width="100%" height="100%" fill="white"/>
+		<g transform="translate(${margin} ${margin}) scale(${pixelsPerMillimeter})">${content}</g>
+	</svg>`;
+	const sheet = await sharp(Buffer.from(svg))
+		.extract({ left: margin, top: margin, width: sheetWidth, height: sheetHeight })
+		.removeAlpha()
+		.blur(0.8)
+		.raw()
+		.toBuffer();
+
+	const pixels = Buffer.alloc(photoSize.width * photoSize.height * 3, DESK_LEVEL);
+	for (let pixel = 0; pixel < pixels.length / 3; pixel++) {
+		const point = castRay(
+			(pixel % photoSize.width) + 0.5,
+			Math.floor(pixel / photoSize.width) + 0.5,
+		);
+		const x = Math.floor(point.x * pixelsPerMillimeter);
+		const y = Math.floor(point.y * pixelsPerMillimeter);
+		if (x < 0 || y < 0 || x >= sheetWidth || y >= sheetHeight) continue;
+		for (let channel = 0; channel < 3; channel++) {
+			const reflectance = sheet[(y * sheetWidth + x) * 3 + channel] / 255;
+			pixels[pixel * 3 + channel] = reflectance * lightColor[channel];
+		}
+	}
+	const photo = sharp(pixels, { raw: { ...photoSize, channels: 3 } });
+	return { bytes: await photo.jpeg({ quality: 90 }).toBuffer(), corners };
+}
+
+/** Returns SVG for a shadow on the polygon `points`, with an edge about `edgeWidth` mm wide. */
+export function drawShadow(points: string, edgeWidth: number): string {
+	return `<filter id="penumbra"><feGaussianBlur stdDeviation="${edgeWidth / 3}"/></filter>
+		<polygon points="${points}" fill="#000814" opacity="0.5" filter="url(#penumbra)"/>`;
+}

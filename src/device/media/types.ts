@@ -1,1 +1,57 @@
-export type MediaDevice = Record<never, never>;
+export interface PickedFile {
+	/** The `sourceUri` for `FileSystem.copyExternalFile`. */
+	uri: string;
+	/** The provider's display name. Its extension may be missing or wrong. */
+	name: string;
+	/** Null when the provider does not report it. */
+	sizeBytes: number | null;
+}
+
+export interface DocumentPickerOptions {
+	mimeTypes: string[];
+	allowMultiple: boolean;
+}
+
+export interface ImageSize {
+	width: number;
+	height: number;
+}
+
+export interface ImageConversion {
+	/** `FileSystem` path of a JPEG, PNG or HEIC file. */
+	sourcePath: string;
+	/** Must not exist; its directory must. */
+	targetPath: string;
+	/** In pixels. A smaller image is not enlarged. */
+	maxSide: number;
+	/** JPEG quality, from 0 to 1. */
+	quality: number;
+}
+
+export interface ConvertedImage extends ImageSize {
+	/** The upright size of the source. */
+	sourceSize: ImageSize;
+}
+
+export interface SharedFile {
+	/** `FileSystem` path in `cache/`. The recipient sees its last segment as the name. */
+	path: string;
+	mimeType: string;
+}
+
+export interface MediaDevice {
+	/** Resolves to an empty array when the user cancels. */
+	pickDocuments(options: DocumentPickerOptions): Promise<PickedFile[]>;
+	/** Resolves to the unmodified photos, or to an empty array when the user cancels. */
+	pickPhotos(): Promise<PickedFile[]>;
+	/** Deletes the picker's temporary copies of `files`, never the originals. Does not reject. */
+	releasePickedFiles(files: PickedFile[]): Promise<void>;
+	/** Deletes all temporary files of the pickers and of `convertImage`. */
+	clearMediaCaches(): Promise<void>;
+	/** Writes an upright JPEG without metadata. Decodes at full size: convert one image at a time. */
+	convertImage(conversion: ImageConversion): Promise<ConvertedImage>;
+	/** Also resolves when the user cancels. The recipient may read the files after it resolves. */
+	openShareSheet(files: SharedFile[]): Promise<void>;
+	/** Calls `callback` after `delayMs`, unless the process has ended by then. */
+	startTimer(callback: () => void, delayMs: number): void;
+}

@@ -1,6 +1,55 @@
-import type { MediaDevice } from "@/device/media/types";
+import { randomUUID } from "node:crypto";
+import fs from "node:fs/promises";
+import path from "node:path";
+import { fileURLToPath, pathToFileURL } from "node:url";
+import sharp from "sharp";
+import type { MediaDevice, PickedFile, SharedFile } from "@/device/media/types";
 import type { NodeCoreDevice } from "./core";
 
-export function createMediaDevice(_core: NodeCoreDevice): MediaDevice {
-	return {};
+const PICKER_DIRECTORY = "cache/picker";
+
+export interface NodeMediaDevice extends MediaDevice {
+	/** Writes a file to the picker's cache and adds it to the next picker call's result. */
+	addPickedFile(name: string, bytes: Uint8Array): Promise<PickedFile>;
+	/** The files of each share sheet that was opened. */
+	shareSheets: SharedFile[][];
+}
+
+export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaDevice {
+	const resolve = (relativePath: string) => path.join(rootDirectory, relativePath);
+	const pickedFiles: PickedFile[] = [];
+	const shareSheets: SharedFile[][] = [];
+	return {
+		shareSheets,
+		async addPickedFile(name, bytes) {
+			const filePath = resolve(`${PICKER_DIRECTORY}/${randomUUID()}`);
+			await fs.mkdir(path.dirname(filePath), { recursive: true });
+			await fs.writeFile(filePath, bytes);
+			const file = { uri: pathToFileURL(filePath).href, name, sizeBytes: bytes.length };
+			pickedFiles.push(file);
+			return file;
+		},
+		pickDocuments: async () => pickedFiles.splice(0),
+		pickPhotos: async () => pickedFiles.splice(0),
+		async releasePickedFiles(files) {
+			for (const { uri } of files) {
+				const filePath = fileURLToPath(uri);
+				if (filePath.startsWith(resolve(PICKER_DIRECTORY))) await fs.rm(filePath, { force: true });
+			}
+		},
+		clearMediaCaches: () => fs.rm(resolve(PICKER_DIRECTORY), { recursive: true, force: true }),
+		async convertImage({ sourcePath, targetPath, maxSide, quality }) {
+			const image = sharp(await fs.readFile(resolve(sourcePath)));
+			const { autoOrient: sourceSize } = await image.metadata();
+			const { width, height } = await image
+				.autoOrient()
+				.resize(maxSide, maxSide, { fit: "inside", withoutEnlargement: true })
+				.flatten({ background: "white" })
+				.jpeg({ quality: Math.round(quality * 100) })
+				.toFile(resolve(targetPath));
+			return { width, height, sourceSize };
+		},
+		openShareSheet: async (files) => void shareSheets.push(files),
+		startTimer: (callback, delayMs) => void setTimeout(callback, delayMs).unref(),
+	};
 }

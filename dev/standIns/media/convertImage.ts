@@ -1,0 +1,21 @@
+import type { ConvertedImage, ImageConversion } from "@/device/media/types";
+import { limitSize } from "@/utils/fitSize";
+import { writeBlob } from "../core/opfs";
+import { readImageBlob } from "../core/readImageBlob";
+
+export async function convertImage(conversion: ImageConversion): Promise<ConvertedImage> {
+	const { sourcePath, targetPath, maxSide, quality } = conversion;
+	const bitmap = await createImageBitmap(await readImageBlob(sourcePath));
+	const sourceSize = { width: bitmap.width, height: bitmap.height };
+	const { width, height } = limitSize(sourceSize, maxSide);
+	const canvas = new OffscreenCanvas(width, height);
+	const context = canvas.getContext("2d");
+	if (!context) throw new Error("The canvas has no 2d context");
+	context.fillStyle = "white";
+	context.fillRect(0, 0, width, height);
+	context.imageSmoothingQuality = "medium";
+	context.drawImage(bitmap, 0, 0, width, height);
+	bitmap.close();
+	await writeBlob(targetPath, await canvas.convertToBlob({ type: "image/jpeg", quality }));
+	return { width, height, sourceSize };
+}

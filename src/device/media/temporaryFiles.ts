@@ -1,0 +1,32 @@
+import { Directory, Paths } from "expo-file-system";
+import { deleteAsync } from "expo-file-system/legacy";
+import { Platform } from "react-native";
+import { fileSystem } from "../core/fileSystem";
+import type { PickedFile } from "./types";
+
+export async function releasePickedFiles(files: PickedFile[]): Promise<void> {
+	// A `content://` URI is the user's original. A `file://` URI is a copy in the app's sandbox.
+	for (const { uri } of files.filter((file) => file.uri.startsWith("file://"))) {
+		// `clearMediaCaches` repeats a failed deletion at the next launch.
+		await deleteAsync(uri, { idempotent: true }).catch(() => undefined);
+	}
+}
+
+/** Moves a library's output file to the `FileSystem` path `targetPath`. */
+export async function moveTemporaryFile(uri: string, targetPath: string): Promise<void> {
+	try {
+		await fileSystem.copyExternalFile(uri, targetPath);
+	} finally {
+		await deleteAsync(uri, { idempotent: true });
+	}
+}
+
+export async function clearMediaCaches(): Promise<void> {
+	await fileSystem.deleteDirectory("cache/ImagePicker");
+	await fileSystem.deleteDirectory("cache/ImageManipulator");
+	if (Platform.OS !== "ios") return;
+	// The iOS document picker copies each selection to tmp/<bundle identifier>-Inbox.
+	for (const entry of new Directory(Paths.document.parentDirectory, "tmp").list()) {
+		if (entry.name.endsWith("-Inbox")) await deleteAsync(entry.uri, { idempotent: true });
+	}
+}

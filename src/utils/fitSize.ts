@@ -1,0 +1,16 @@
+import type { ImageSize } from "@/device/media/types";
+
+/** Scales `size` up or down to the largest whole size of its aspect ratio inside `bounds`. */
+export function fitSize(size: ImageSize, bounds: ImageSize): ImageSize {
+	const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+	return {
+		width: Math.max(1, Math.round(size.width * scale)),
+		height: Math.max(1, Math.round(size.height * scale)),
+	};
+}
+
+/** Scales `size` down until neither side exceeds `maxSide`. */
+export function limitSize(size: ImageSize, maxSide: number): ImageSize {
+	const side = Math.min(maxSide, Math.max(size.width, size.height));
+	return fitSize(size, { width: side, height: side });
+}

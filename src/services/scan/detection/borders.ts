@@ -15,10 +15,25 @@ export interface Border {
 	isFrame: boolean;
 }
 
+/** The number of samples that count as next to a corner. */
+const CORNER_SAMPLE_COUNT = 5;
+
 /** Index into the profile's prefix sums that is nearest to `point`. */
 export function getSampleIndex({ line, sampleCount }: Profile, point: Point): number {
 	const index = Math.round(getPosition(line, point) / SAMPLE_SPACING);
 	return Math.max(0, Math.min(sampleCount, index));
+}
+
+/** Mean edge evidence over the samples just after (`sign` 1) or before (-1) `sample` on `border`. */
+export function getAdjacentEvidence(
+	{ profile, direction }: Border,
+	sample: number,
+	sign: 1 | -1,
+): number {
+	const { evidence } = profile.edge;
+	const span = sign * direction * CORNER_SAMPLE_COUNT;
+	const limit = Math.max(0, Math.min(profile.sampleCount, sample + span));
+	return (evidence[limit] - evidence[sample]) / span;
 }
 
 export function findBorders(analysis: ImageAnalysis): Border[] {

@@ -1,25 +1,27 @@
-import type { Point, Quad } from "../geometry";
-import { findBorders } from "./borders";
+import type { Quad } from "../geometry";
+import { findCandidates } from "./candidates";
+import { chooseCrop } from "./chooseCrop";
+import { fitToFrame } from "./fitToFrame";
 import { analyzeImage } from "./imageAnalysis";
-import { findOutlines } from "./outlines";
+import modelWeights from "./modelWeights.json";
 import type { RgbaImage } from "./planes";
+import { getArea } from "./polygons";
 
 /** Length in pixels of the long side of the image that `detectCorners` expects. */
 export const DETECTION_LONG_SIDE = 384;
 
-const MIN_OUTLINE_SCORE = 20;
+/** A narrower image, such as a long screenshot, has no room for a page and its surroundings. */
+const MIN_SHORT_SIDE = 48;
+/** A crop that keeps more of the photo than this is no different from none. */
+const MAX_CROP_SHARE = 0.99;
 
-/** Returns the page's corners in the pixels of `image`, or null to keep the whole photo. */
+/** Returns the page's corners within the bounds of `image`, or null to keep the whole photo. */
 export function detectCorners(image: RgbaImage): Quad | null {
-	const [best] = findOutlines(findBorders(analyzeImage(image)), image);
-	if (!best || best.score < MIN_OUTLINE_SCORE) return null;
-	const points = best.sides.map(
-		({ start }): Point => ({
-			x: Math.max(0, Math.min(image.width, start.point.x)),
-			y: Math.max(0, Math.min(image.height, start.point.y)),
-		}),
-	);
-	const directions = best.sides.map(({ border }) => border.line.directionX);
-	const top = directions.indexOf(Math.max(...directions));
-	return [points[top], points[(top + 1) % 4], points[(top + 2) % 4], points[(top + 3) % 4]];
+	if (Math.min(image.width, image.height) < MIN_SHORT_SIDE) return null;
+	const analysis = analyzeImage(image);
+	const page = chooseCrop(modelWeights, findCandidates(analysis), image);
+	if (!page) return null;
+	const crop = fitToFrame(page, image);
+	if (getArea(crop) > MAX_CROP_SHARE * image.width * image.height) return null;
+	return [crop[0], crop[1], crop[2], crop[3]];
 }

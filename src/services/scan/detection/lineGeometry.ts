@@ -64,3 +64,7 @@ export function getTurnSine(first: Line, second: Line): number {
 export function intersectLines(first: Line, second: Line): Point {
 	return getPointAt(first, getOffset(second, first) / getTurnSine(first, second));
 }
+
+export function getMidpoint(first: Point, second: Point): Point {
+	return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+}

@@ -1,0 +1,37 @@
+import type { Size } from "../geometry";
+import type { Candidate } from "./candidates";
+import { applySoftmax, evaluateModel, type Model } from "./model";
+import { getFrame, measureOverlap, type Polygon } from "./polygons";
+
+/** The cost of losing page area, on top of the cost that it shares with including background. */
+const LOST_AREA_PENALTY = 1.5;
+/** Less likely outlines are too improbable to change the decision. */
+const MAX_HYPOTHESIS_COUNT = 8;
+
+export function getCropCost(crop: Polygon, page: Polygon, size: Size): number {
+	const { intersectionOverUnion, keptShare } = measureOverlap(crop, page, size);
+	return 1 - intersectionOverUnion + LOST_AREA_PENALTY * (1 - keptShare);
+}
+
+/**
+ * Chooses the crop with the lowest expected cost under the model's probabilities. Doubt between
+ * two outlines therefore resolves to the larger one, and doubt about all of them to null.
+ */
+export function chooseCrop(model: Model, candidates: Candidate[], size: Size): Polygon | null {
+	const frame = getFrame(size);
+	const polygons = [frame, ...candidates.map(({ polygon }) => polygon)];
+	const logits = [0, ...candidates.map(({ features }) => evaluateModel(model, features).logit)];
+	const hypotheses = applySoftmax(logits)
+		.map((probability, index) => ({ probability, polygon: polygons[index] }))
+		.sort((first, second) => second.probability - first.probability)
+		.slice(0, MAX_HYPOTHESIS_COUNT);
+	const crops = [...new Set([frame, ...hypotheses.map(({ polygon }) => polygon)])];
+	const costs = crops.map((crop) =>
+		hypotheses.reduce(
+			(sum, { probability, polygon }) => sum + probability * getCropCost(crop, polygon, size),
+			0,
+		),
+	);
+	const best = crops[costs.indexOf(Math.min(...costs))];
+	return best === frame ? null : best;
+}

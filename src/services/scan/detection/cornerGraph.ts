@@ -1,0 +1,119 @@
+import type { Point, Size } from "../geometry";
+import { type Border, getAdjacentEvidence, getSampleIndex } from "./borders";
+import { getPosition, getTurnSine, intersectLines } from "./lineGeometry";
+
+/** A clockwise turn from one border onto another. */
+export interface Corner {
+	point: Point;
+	/** Indices of the borders that enter and leave the corner. */
+	incomingIndex: number;
+	outgoingIndex: number;
+	incomingPosition: number;
+	outgoingPosition: number;
+	incomingSample: number;
+	outgoingSample: number;
+	/** Mean edge evidence on each border just beyond the corner. A page's edges end at its corners. */
+	incomingOvershoot: number;
+	outgoingOvershoot: number;
+	/** The sides that start at this corner. */
+	sides: Side[];
+}
+
+/** The part of a border between two corners. */
+export interface Side {
+	border: Border;
+	start: Corner;
+	end: Corner;
+	/** A cheap estimate of how well the side fits a page, used only to shortlist outlines. */
+	score: number;
+}
+
+/** Perspective keeps the corners of a usable photo between 50 and 130 degrees. */
+const MIN_CORNER_SINE = Math.sin((50 * Math.PI) / 180);
+/** As shares of the image's long side. */
+const MAX_CORNER_OVERHANG = 0.12;
+const MIN_SIDE_LENGTH = 0.07;
+/** A side with less mean evidence is rejected; one with more than the neutral value adds score. */
+const MIN_MEAN_EVIDENCE = 0.3;
+const NEUTRAL_MEAN_EVIDENCE = 0.3;
+/** Paper is usually, but not always, brighter than its surroundings. */
+const POLARITY_WEIGHT = 0.1;
+const OVERSHOOT_WEIGHT = 0.9;
+/** The frame shows no edge, so it scores like a mediocre one. */
+const FRAME_SIDE_SCORE = 1;
+/** Bounds the running time on grids and tables, where every crossing is a corner. */
+const MAX_SIDES_PER_CORNER = 12;
+
+/** For each border, the corners at which it can end. */
+function findCorners(borders: Border[], { width, height }: Size): Corner[][] {
+	const overhang = MAX_CORNER_OVERHANG * Math.max(width, height);
+	return borders.map((incoming, incomingIndex) => {
+		const corners: Corner[] = [];
+		for (let outgoingIndex = 0; outgoingIndex < borders.length; outgoingIndex++) {
+			const outgoing = borders[outgoingIndex];
+			if (getTurnSine(incoming.line, outgoing.line) < MIN_CORNER_SINE) continue;
+			const point = intersectLines(incoming.line, outgoing.line);
+			if (point.x < -overhang || point.x > width + overhang) continue;
+			if (point.y < -overhang || point.y > height + overhang) continue;
+			const incomingSample = getSampleIndex(incoming.profile, point);
+			const outgoingSample = getSampleIndex(outgoing.profile, point);
+			corners.push({
+				point,
+				incomingIndex,
+				outgoingIndex,
+				incomingPosition: getPosition(incoming.line, point),
+				outgoingPosition: getPosition(outgoing.line, point),
+				incomingSample,
+				outgoingSample,
+				incomingOvershoot: getAdjacentEvidence(incoming, incomingSample, 1),
+				outgoingOvershoot: getAdjacentEvidence(outgoing, outgoingSample, -1),
+				sides: [],
+			});
+		}
+		return corners;
+	});
+}
+
+function findSides(border: Border, start: Corner, ends: Corner[], minLength: number): Side[] {
+	const { direction, isFrame } = border;
+	const { evidence, lumaStep } = border.profile.edge;
+	const { outgoingSample: startSample, outgoingOvershoot } = start;
+	const minPosition = start.outgoingPosition + minLength;
+	const sides: Side[] = [];
+	for (let index = 0; index < ends.length; index++) {
+		const end = ends[index];
+		if (end.incomingPosition < minPosition) continue;
+		const endSample = end.incomingSample;
+		const sampleCount = direction * (endSample - startSample);
+		if (sampleCount === 0) continue;
+		if (isFrame) {
+			sides.push({ border, start, end, score: FRAME_SIDE_SCORE });
+			continue;
+		}
+		const meanEvidence = (direction * (evidence[endSample] - evidence[startSample])) / sampleCount;
+		if (meanEvidence < MIN_MEAN_EVIDENCE) continue;
+		const polarity = (lumaStep[endSample] - lumaStep[startSample]) / sampleCount;
+		const quality = meanEvidence - NEUTRAL_MEAN_EVIDENCE + POLARITY_WEIGHT * polarity;
+		const overshoot = outgoingOvershoot + end.incomingOvershoot;
+		// The square root lets a small card compete with the long edges of furniture.
+		sides.push({
+			border,
+			start,
+			end,
+			score: quality * Math.sqrt(sampleCount) - OVERSHOOT_WEIGHT * overshoot,
+		});
+	}
+	return sides.sort((first, second) => second.score - first.score).slice(0, MAX_SIDES_PER_CORNER);
+}
+
+/** Builds the graph whose nodes are corners and whose arcs are sides with enough edge evidence. */
+export function buildCornerGraph(borders: Border[], size: Size): Corner[] {
+	const cornersByBorder = findCorners(borders, size);
+	const minLength = MIN_SIDE_LENGTH * Math.max(size.width, size.height);
+	const corners = cornersByBorder.flat();
+	for (const corner of corners) {
+		const index = corner.outgoingIndex;
+		corner.sides = findSides(borders[index], corner, cornersByBorder[index], minLength);
+	}
+	return corners;
+}

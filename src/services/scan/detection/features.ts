@@ -1,0 +1,139 @@
+import type { Size } from "../geometry";
+import { getAdjacentEvidence } from "./borders";
+import { saturate } from "./contrast";
+import type { Side } from "./cornerGraph";
+import { createLine, getMidpoint, getOffset, getTurnSine } from "./lineGeometry";
+import type { Outline } from "./outlines";
+import { SAMPLE_SPACING, type SurfaceSums } from "./profiles";
+import { measureRegions, type Region, type RegionIndex } from "./regions";
+
+/**
+ * The model's input. Values are roughly within -1 to 1 and do not depend on which way is up.
+ * The model must be trained again after any change to their order or meaning.
+ */
+export interface OutlineFeatures {
+	sides: number[][];
+	overall: number[];
+}
+
+/** The differences that map to a feature value of 0.5. */
+const HALF_LUMA_RATIO = 0.1;
+const HALF_CHROMA_DIFFERENCE = 16;
+const HALF_FRAME_DISTANCE = 12;
+/** Keeps ratios of nearly black surfaces stable. */
+const LUMA_FLOOR = 16;
+/** Keeps the share of print stable in a photo that has none. */
+const PRINT_FLOOR = 0.001;
+
+function compareLuma(luma: number, reference: number): number {
+	return saturate((luma - reference) / (luma + reference + LUMA_FLOOR), HALF_LUMA_RATIO);
+}
+
+function scaleChroma(difference: number): number {
+	return saturate(Math.abs(difference), HALF_CHROMA_DIFFERENCE);
+}
+
+function getSideLength({ start, end }: Side): number {
+	return end.incomingPosition - start.outgoingPosition;
+}
+
+function describeSide(side: Side, inside: Region, { width, height }: Size): number[] {
+	const { border, start, end } = side;
+	const { profile, direction } = border;
+	const signedSampleCount = end.incomingSample - start.outgoingSample;
+	const getMean = (sums: Float32Array) =>
+		(sums[end.incomingSample] - sums[start.outgoingSample]) / signedSampleCount;
+	const describeSurface = (surface: SurfaceSums) => [
+		compareLuma(getMean(surface.luma), inside.luma),
+		compareLuma(getMean(surface.distantLuma), inside.luma),
+		scaleChroma(getMean(surface.chroma) - inside.chroma),
+		getMean(surface.roughness),
+		getMean(surface.ink),
+		getMean(surface.distantInk),
+	];
+	const startEvidence = getAdjacentEvidence(border, start.outgoingSample, 1);
+	const endEvidence = getAdjacentEvidence(border, end.incomingSample, -1);
+	const { x, y } = getMidpoint(start.point, end.point);
+	return [
+		Number(border.isFrame),
+		saturate(Math.min(x, y, width - x, height - y), HALF_FRAME_DISTANCE),
+		getSideLength(side) / Math.max(width, height),
+		Math.min(1, (direction * signedSampleCount * SAMPLE_SPACING) / getSideLength(side)),
+		getMean(profile.edge.evidence),
+		getMean(profile.edge.exactEdge),
+		getMean(profile.edge.edgeStrength),
+		getMean(profile.edge.coarseStrength),
+		getMean(profile.edge.lumaStep) * direction,
+		getMean(profile.edge.absoluteLumaStep),
+		getMean(profile.edge.chromaStep),
+		getMean(profile.edge.distantStep),
+		Math.min(startEvidence, endEvidence),
+		Math.max(startEvidence, endEvidence),
+		Math.min(start.outgoingOvershoot, end.incomingOvershoot),
+		Math.max(start.outgoingOvershoot, end.incomingOvershoot),
+		// If both neighboring sides continue past this one, it is a fold or a rule within the page.
+		Math.min(start.incomingOvershoot, end.outgoingOvershoot),
+	].concat(
+		describeSurface(direction > 0 ? profile.right : profile.left),
+		describeSurface(direction > 0 ? profile.left : profile.right),
+	);
+}
+
+function describeShape(sides: Side[], { width, height }: Size): number[] {
+	const lines = sides.map(({ border }) => border.line);
+	const lengths = sides.map(getSideLength);
+	const midpoints = sides.map(({ start, end }) => getMidpoint(start.point, end.point));
+	const center = getMidpoint(midpoints[0], midpoints[2]);
+	const imageCenter = { x: width / 2, y: height / 2 };
+	const convergences = [0, 1].map((index) => Math.abs(getTurnSine(lines[index], lines[index + 2])));
+	const axisSine = getTurnSine(
+		createLine(midpoints[0], midpoints[2]),
+		createLine(midpoints[1], midpoints[3]),
+	);
+	return [
+		Math.hypot(center.x / imageCenter.x - 1, center.y / imageCenter.y - 1),
+		Math.min(...lines.map((line) => getOffset(line, imageCenter))) / Math.min(width, height),
+		Math.abs(Math.log((lengths[0] + lengths[2]) / (lengths[1] + lengths[3]))),
+		Math.min(...convergences),
+		Math.max(...convergences),
+		Math.sqrt(Math.max(0, 1 - axisSine * axisSine)),
+	];
+}
+
+function describeRegion(region: Region, whiteLevel: number): number[] {
+	return [
+		Math.sqrt(region.area),
+		region.luma / whiteLevel,
+		saturate(region.lumaDeviation / (region.luma + LUMA_FLOOR), HALF_LUMA_RATIO),
+		scaleChroma(region.chromaDeviation),
+		Math.sqrt(Math.max(0, region.ink)),
+		Math.sqrt(Math.max(0, region.print)),
+	];
+}
+
+export function describeOutline(
+	{ sides }: Outline,
+	regionIndex: RegionIndex,
+	size: Size,
+): OutlineFeatures {
+	const { whiteLevel } = regionIndex;
+	const { inside, outside } = measureRegions(
+		regionIndex,
+		sides.map(({ border }) => border.line),
+	);
+	const insidePrint = inside.print * inside.area;
+	return {
+		sides: sides.map((side) => describeSide(side, inside, size)),
+		overall: [
+			insidePrint / (insidePrint + outside.print * outside.area + PRINT_FLOOR),
+			compareLuma(outside.luma, inside.luma),
+			scaleChroma(outside.chroma - inside.chroma),
+			Math.abs(inside.chroma) / (inside.luma + LUMA_FLOOR),
+			outside.luma / 255,
+		].concat(
+			describeShape(sides, size),
+			describeRegion(inside, whiteLevel),
+			describeRegion(outside, whiteLevel),
+		),
+	};
+}

@@ -1,0 +1,63 @@
+import type { Point, Size } from "../geometry";
+import { createLine, getOffset, type Line } from "./lineGeometry";
+
+/** The vertices of a convex polygon, clockwise. */
+export type Polygon = readonly Point[];
+
+export function getFrame({ width, height }: Size): Polygon {
+	return [
+		{ x: 0, y: 0 },
+		{ x: width, y: 0 },
+		{ x: width, y: height },
+		{ x: 0, y: height },
+	];
+}
+
+/** Line `i` runs from vertex `i` to the next one, with the interior on its right. */
+export function getSideLines(polygon: Polygon): Line[] {
+	return polygon.map((point, index) => createLine(point, polygon[(index + 1) % polygon.length]));
+}
+
+export function getArea(polygon: Polygon): number {
+	return polygon.reduce((sum, point, index) => {
+		const next = polygon[(index + 1) % polygon.length];
+		return sum + (point.x * next.y - next.x * point.y) / 2;
+	}, 0);
+}
+
+function clipPolygon(polygon: Polygon, line: Line): Polygon {
+	return polygon.flatMap((point, index) => {
+		const next = polygon[(index + 1) % polygon.length];
+		const offset = getOffset(line, point);
+		const nextOffset = getOffset(line, next);
+		const kept = offset >= 0 ? [point] : [];
+		if (offset * nextOffset >= 0) return kept;
+		const share = offset / (offset - nextOffset);
+		return [
+			...kept,
+			{ x: point.x + share * (next.x - point.x), y: point.y + share * (next.y - point.y) },
+		];
+	});
+}
+
+export function intersectPolygons(subject: Polygon, clip: Polygon): Polygon {
+	return getSideLines(clip).reduce(clipPolygon, subject);
+}
+
+export interface Overlap {
+	intersectionOverUnion: number;
+	/** The share of the visible page that the crop keeps. */
+	keptShare: number;
+}
+
+/** Compares the parts that are inside the photo. A null `detected` keeps the whole photo. */
+export function measureOverlap(detected: Polygon | null, expected: Polygon, size: Size): Overlap {
+	const frame = getFrame(size);
+	const crop = intersectPolygons(detected ?? frame, frame);
+	const pageArea = getArea(intersectPolygons(expected, frame));
+	const sharedArea = getArea(intersectPolygons(crop, expected));
+	return {
+		intersectionOverUnion: sharedArea / (getArea(crop) + pageArea - sharedArea),
+		keptShare: sharedArea / pageArea,
+	};
+}

@@ -1,0 +1,132 @@
+import sharp from "sharp";
+import type { RgbaImage } from "@/services/scan/detection/planes";
+import type { Quad, Size } from "@/services/scan/geometry";
+import { createCamera } from "./camera";
+import {
+	drawCentralObject,
+	drawDeskObjects,
+	drawFurniture,
+	drawHand,
+	drawNeighboringSheet,
+	drawOccluders,
+} from "./clutter";
+import { type Color, pickGray } from "./colors";
+import { createPageBox, DOCUMENT_TYPES } from "./documents";
+import { Drawing, getBoxCorners } from "./drawing";
+import { drawFullPage, drawScreenshot } from "./fullPages";
+import { applyLighting } from "./lighting";
+import { Random } from "./random";
+import { renderSurface } from "./surfaces";
+
+type DocumentKind = keyof typeof DOCUMENT_TYPES;
+export type SceneKind = DocumentKind | "emptyDesk" | "flatbedScan" | "closeUp" | "screenshot";
+
+export interface Scene {
+	kind: SceneKind;
+	image: RgbaImage;
+	/** Null where nothing may be cropped. Corners of a page that is partly out of frame lie outside. */
+	corners: Quad | null;
+}
+
+/** A kind's share of this list is its share of the scenes. */
+const SCENE_KINDS: SceneKind[] = [
+	"sheet",
+	"sheet",
+	"sheet",
+	"sheet",
+	"stack",
+	"stack",
+	"receipt",
+	"receipt",
+	"card",
+	"card",
+	"notebook",
+	"notebook",
+	"book",
+	"book",
+	"spread",
+	"emptyDesk",
+	"emptyDesk",
+	"flatbedScan",
+	"closeUp",
+	"screenshot",
+];
+
+/** One page of an open book is the subject only if the photo is framed closely on it. */
+function isBoundPage(kind: SceneKind): boolean {
+	return kind === "book" || kind === "notebook";
+}
+
+function pickSize(random: Random, longSide: number, isLandscape: boolean): Size {
+	const shortSide = Math.round(longSide * random.pickItem([3 / 4, 3 / 4, 9 / 16, 9 / 16, 9 / 20]));
+	return isLandscape
+		? { width: longSide, height: shortSide }
+		: { width: shortSide, height: longSide };
+}
+
+function drawDocumentScene(
+	random: Random,
+	photo: Drawing,
+	size: Size,
+	kind: DocumentKind,
+	paper: Color,
+): Quad {
+	const page = createPageBox(random.pickItem(DOCUMENT_TYPES[kind].heights));
+	const minFill = isBoundPage(kind) ? 0.65 : 0.42;
+	const fill = random.getBoolean(0.1)
+		? random.getFloat(1, 1.12)
+		: random.getFloat(random.pickItem([minFill, 0.8]), 0.995);
+	const desk = photo.withTransform(createCamera(random, size, page, fill));
+	drawFurniture(random, desk, page);
+	if (random.getBoolean(0.15)) drawNeighboringSheet(random, desk, page);
+	drawDeskObjects(random, desk, page);
+	DOCUMENT_TYPES[kind].draw(random, desk, page, paper);
+	if (random.getBoolean(kind === "stack" ? 0.4 : 0.12)) drawOccluders(random, desk, page);
+	if (random.getBoolean(0.18)) drawHand(random, desk, page);
+	const [topLeft, topRight, bottomRight, bottomLeft] = getBoxCorners(page).map(desk.transform);
+	return [topLeft, topRight, bottomRight, bottomLeft];
+}
+
+function drawEmptyDesk(random: Random, photo: Drawing, size: Size): void {
+	const area = createPageBox(1);
+	const desk = photo.withTransform(createCamera(random, size, area, random.getFloat(0.4, 1)));
+	drawFurniture(random, desk, area);
+	drawDeskObjects(random, desk, area);
+	if (random.getBoolean(0.5)) drawCentralObject(random, desk);
+}
+
+/** Renders the scene of `seed`. Its layout does not depend on `longSide`, which is in pixels. */
+export async function generateScene(
+	seed: number,
+	longSide: number,
+	kind: SceneKind = SCENE_KINDS[seed % SCENE_KINDS.length],
+): Promise<Scene> {
+	const random = new Random(seed);
+	const isLandscape = !isBoundPage(kind) && random.getBoolean(kind === "spread" ? 0.7 : 0.25);
+	const size = pickSize(random, longSide, isLandscape);
+	const paper = pickGray(random, 205, 245);
+	const photo = new Drawing((point) => point);
+	let corners: Quad | null = null;
+	if (kind === "emptyDesk") drawEmptyDesk(random, photo, size);
+	else if (kind === "screenshot") drawScreenshot(random, photo, size);
+	else if (kind === "flatbedScan") drawFullPage(random, photo, size, pickGray(random, 240, 265), 1);
+	else if (kind === "closeUp") drawFullPage(random, photo, size, paper, random.getFloat(1, 1.35));
+	else corners = drawDocumentScene(random, photo, size, kind, paper);
+
+	const svg = `<svg width="${size.width}" height="${size.height}">${photo.elements.join("")}</svg>`;
+	const data = await sharp(renderSurface(random, size, paper), { raw: { ...size, channels: 3 } })
+		.composite([{ input: Buffer.from(svg) }])
+		.raw()
+		.toBuffer();
+	if (kind === "flatbedScan" || kind === "screenshot")
+		return { kind, image: { data, ...size }, corners };
+
+	const lensBlur = Math.max(0.3, longSide * random.getFloat(0.0005, 0.002));
+	const blurred = await sharp(data, { raw: { ...size, channels: 4 } })
+		.blur({ sigma: lensBlur, minAmplitude: 0.02 })
+		.raw()
+		.toBuffer();
+	const image = { data: blurred, ...size };
+	applyLighting(random, image);
+	return { kind, image, corners };
+}

@@ -4,6 +4,7 @@ import type { ComponentType, ReactElement } from "react";
 import { COLORS } from "@/constants/theme";
 import { AboutScreen } from "@/screens/AboutScreen";
 import { HomeScreen } from "@/screens/HomeScreen";
+import { LicensesScreen } from "@/screens/LicensesScreen";
 import { LocationScreen } from "@/screens/LocationScreen";
 import { SearchScreen } from "@/screens/SearchScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
@@ -19,6 +20,7 @@ const SCREENS: { [Name in keyof Routes]: ComponentType<ScreenProps<Name>> } = {
 	Search: SearchScreen,
 	Settings: SettingsScreen,
 	About: AboutScreen,
+	Licenses: LicensesScreen,
 	...SCAN_SCREENS,
 	...MEDIA_SCREENS,
 	...PRIVACY_SCREENS,

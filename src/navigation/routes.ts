@@ -12,6 +12,7 @@ type LibraryRoutes = {
 	Search: undefined;
 	Settings: undefined;
 	About: undefined;
+	Licenses: undefined;
 };
 
 export type Routes = LibraryRoutes & ScanRoutes & MediaRoutes & PrivacyRoutes & BackupRoutes;

@@ -1,0 +1,132 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, existsSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import path from "node:path";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { createTemporaryDirectory } from "../support/temporaryDirectory";
+
+const ALLOWED_ANDROID_PERMISSIONS = [
+	"android.permission.ACCESS_NETWORK_STATE",
+	"android.permission.CAMERA",
+	// expo-screen-capture registers a callback at start-up that throws without this permission.
+	"android.permission.DETECT_SCREEN_CAPTURE",
+	"android.permission.INTERNET",
+	"android.permission.VIBRATE",
+];
+const ALLOWED_IOS_PERMISSIONS = ["NSCameraUsageDescription", "NSPhotoLibraryUsageDescription"];
+
+const projectDirectory = createTemporaryDirectory();
+
+function readProjectFile(relativePath: string) {
+	return readFileSync(path.join(projectDirectory, relativePath), "utf8");
+}
+
+function readAppManifest() {
+	return readProjectFile("android/app/src/main/AndroidManifest.xml");
+}
+
+function runAutolinking(...args: string[]) {
+	return JSON.parse(
+		execFileSync("npx", ["expo-modules-autolinking", ...args, "--json"], { encoding: "utf8" }),
+	);
+}
+
+function listReactNativeLibraries(platform: string): string[] {
+	return Object.values(
+		runAutolinking("react-native-config", "--platform", platform).dependencies,
+	).map(({ root }) => root);
+}
+
+function readLibraryManifests() {
+	const expoModules = Object.values(runAutolinking("search", "--platform", "android")).map(
+		(module) => module.path,
+	);
+	return [...expoModules, ...listReactNativeLibraries("android")]
+		.flatMap((root) =>
+			["AndroidManifest.xml", "AndroidManifestNew.xml"].map((name) =>
+				path.join(root, "android/src/main", name),
+			),
+		)
+		.filter(existsSync)
+		.map((manifestPath) => readFileSync(manifestPath, "utf8"));
+}
+
+function parsePermissions(manifest: string) {
+	return (manifest.match(/<uses-permission[^>]*>/g) ?? []).map((element) => ({
+		name: element.match(/android:name="([^"]+)"/)[1],
+		isRemoved: element.includes('tools:node="remove"'),
+	}));
+}
+
+beforeAll(() => {
+	for (const name of ["app.json", "package.json", "assets"])
+		cpSync(name, path.join(projectDirectory, name), { recursive: true });
+	symlinkSync(path.resolve("node_modules"), path.join(projectDirectory, "node_modules"));
+	execFileSync("npm", ["run", "expo", "--", "prebuild", "--no-install"], {
+		cwd: projectDirectory,
+		stdio: "pipe",
+	});
+}, 180_000);
+
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+describe("the Android project", () => {
+	test("requests only the allowed permissions, including those of its libraries", () => {
+		const removedNames = parsePermissions(readAppManifest())
+			.filter(({ isRemoved }) => isRemoved)
+			.map(({ name }) => name);
+		const declaredNames = [readAppManifest(), ...readLibraryManifests()]
+			.flatMap(parsePermissions)
+			.map(({ name }) => name);
+		expect(new Set(declaredNames.filter((name) => !removedNames.includes(name)))).toEqual(
+			new Set(ALLOWED_ANDROID_PERMISSIONS),
+		);
+	});
+
+	test("disables Auto Backup", () => {
+		expect(readAppManifest()).toContain('android:allowBackup="false"');
+	});
+
+	test("limits device transfer to shared preferences, which excludes the library's files", () => {
+		const [, rulesName] = readAppManifest().match(/android:dataExtractionRules="@xml\/(\w+)"/);
+		const rules = readProjectFile(
+			`node_modules/expo-secure-store/android/src/main/res/xml/${rulesName}.xml`,
+		);
+		const [transferRules] = rules.match(/<device-transfer>.*<\/device-transfer>/s);
+		expect(transferRules.match(/(?<=<include domain=")\w+/g)).toEqual(["sharedpref"]);
+	});
+});
+
+describe("the iOS project", () => {
+	test("describes only the allowed permissions", () => {
+		expect(readProjectFile("ios/Leafkeep/Info.plist").match(/\w+UsageDescription/g)).toEqual(
+			ALLOWED_IOS_PERMISSIONS,
+		);
+	});
+
+	test("does not expose the Documents directory to the Files app", () => {
+		expect(readProjectFile("ios/Leafkeep/Info.plist")).not.toContain("UIFileSharingEnabled");
+	});
+});
+
+describe("autolinking", () => {
+	test("finds no native module in two versions", () => {
+		expect(runAutolinking("verify").duplicates).toEqual([]);
+	});
+
+	test.each(["android", "ios"])("links only New Architecture libraries on %s", (platform) => {
+		const legacyNames = listReactNativeLibraries(platform)
+			.map((root) => ({
+				root,
+				...JSON.parse(readFileSync(path.join(root, "package.json"), "utf8")),
+			}))
+			.filter(
+				({ root, codegenConfig }) =>
+					!codegenConfig &&
+					!["nitrogen", "expo-module.config.json"].some((name) =>
+						existsSync(path.join(root, name)),
+					),
+			)
+			.map(({ name }) => name);
+		expect(legacyNames).toEqual([]);
+	});
+});

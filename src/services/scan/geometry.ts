@@ -28,3 +28,22 @@ export function getRectangleCorners({ width, height }: Size): Quad {
 		{ x: 0, y: height },
 	];
 }
+
+/** Scales `size` to whole pixels, at least one each way. */
+export function scaleSize({ width, height }: Size, scale: number): Size {
+	return {
+		width: Math.max(1, Math.round(width * scale)),
+		height: Math.max(1, Math.round(height * scale)),
+	};
+}
+
+/** Whether `quad` turns clockwise at every corner. False if a coordinate is NaN. */
+export function isConvexQuad(quad: Quad): boolean {
+	return quad.every((corner, index) => {
+		const next = quad[(index + 1) % 4];
+		const previous = quad[(index + 3) % 4];
+		return (
+			(next.x - corner.x) * (previous.y - corner.y) > (next.y - corner.y) * (previous.x - corner.x)
+		);
+	});
+}

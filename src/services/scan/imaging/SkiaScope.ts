@@ -78,8 +78,8 @@ export class SkiaScope {
 		return this.track(image);
 	}
 
-	readPixels(image: SkImage): RgbaImage {
-		const size = getImageSize(image);
+	/** Reads a rectangle of `size` from the top left of `image`. */
+	readPixels(image: SkImage, size: Size = getImageSize(image)): RgbaImage {
 		const data = image.readPixels(0, 0, this.getRgbaInfo(size));
 		if (!data) throw new Error(`Cannot read the pixels of a ${size.width}x${size.height} image`);
 		return { ...size, data: data as Uint8Array };

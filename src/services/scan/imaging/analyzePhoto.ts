@@ -1,8 +1,7 @@
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import { DETECTION_LONG_SIDE, detectCorners } from "../detection/detectCorners";
 import { scaleQuad } from "../geometry";
-import { decodePhoto } from "./photoImage";
-import { scaleImage } from "./resampling";
+import { decodePhoto, openPhoto } from "./photoImage";
 import { getImageSize, SkiaScope } from "./SkiaScope";
 import type { PhotoAnalysis, SkiaApi } from "./types";
 
@@ -10,12 +9,10 @@ import type { PhotoAnalysis, SkiaApi } from "./types";
 export async function analyzePhoto(api: SkiaApi, photoBytes: Uint8Array): Promise<PhotoAnalysis> {
 	const scope = new SkiaScope(api);
 	try {
-		const photo = decodePhoto(scope, photoBytes);
+		const photo = openPhoto(scope, photoBytes);
 		const photoSize = getImageSize(photo);
-		await yieldToEventLoop();
 		const scale = DETECTION_LONG_SIDE / Math.max(photoSize.width, photoSize.height);
-		const pixels = scope.readPixels(scaleImage(scope, photo, scale));
-		scope.release(photo);
+		const pixels = scope.readPixels(decodePhoto(scope, photo, scale));
 		await yieldToEventLoop();
 		const corners = detectCorners(pixels);
 		return { ...photoSize, corners: corners && scaleQuad(corners, pixels, photoSize) };

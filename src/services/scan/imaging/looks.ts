@@ -16,15 +16,20 @@ interface FlatPage {
 
 type CleanLook = Exclude<PageLook, "original">;
 
-/** A steep ramp, because a threshold would drop faint strokes and make letters jagged. */
-const BLACK_WHITE_RAMP = { gain: 2.5, offset: -1.4 };
-/** In black and white, filled areas above this brightness turn white to keep their text legible. */
-const BLACK_WHITE_FILL_LEVEL = 0.65;
+/** A ramp, because a threshold would drop faint strokes and make letters jagged. */
+const BLACK_WHITE_RAMP = { gain: 1.4, offset: -0.34 };
+const BLACK_WHITE_STROKE_GAIN = 1.5;
+/** In black and white, filled areas above this fraction of the paper's brightness turn white. */
+const BLACK_WHITE_FILL_LEVEL = 0.85;
 /** Pictures get this fraction of the black level of strokes, which keeps their dark tones. */
 const PICTURE_BLACK_FRACTION = 0.25;
 
 function createGray(level: number): SkColor {
 	return Float32Array.of(level, level, level, 1);
+}
+
+function keepsPaperColor(paperMap: PaperMap, look: CleanLook): boolean {
+	return look === "color" && paperMap.isColored;
 }
 
 /** Draws the page as the camera would have seen it blank. */
@@ -37,7 +42,7 @@ function drawBlankPage(scope: SkiaScope, paperMap: PaperMap, look: CleanLook): S
 		// A divisor that is nowhere darker than the background cannot overexpose a stroke.
 		canvas.drawImage(paperMap.background, 0, 0, scope.createPaint(Lighten));
 	});
-	return look === "color" && paperMap.isColored ? removeHue(scope, blankPage) : blankPage;
+	return keepsPaperColor(paperMap, look) ? removeHue(scope, blankPage) : blankPage;
 }
 
 /** Sets each pixel to its largest channel. Dividing by the result changes no hue. */
@@ -70,6 +75,12 @@ function drawBurnSource(scope: SkiaScope, paperMask: SkImage, black: number): Sk
 	);
 }
 
+function adjustBlackLevel(black: number, paperMap: PaperMap, look: CleanLook): number {
+	if (look === "blackWhite") return 1 - (1 - black) / BLACK_WHITE_STROKE_GAIN;
+	// The full black level would oversaturate coloured paper.
+	return keepsPaperColor(paperMap, look) ? black / 2 : black;
+}
+
 /** Returns a shader of `page` with white paper and stronger strokes. */
 function cleanPage(
 	scope: SkiaScope,
@@ -88,7 +99,11 @@ function cleanPage(
 		scope.readPixels(paperMap.background),
 	);
 	const dodgeSource = drawDodgeSource(scope, drawBlankPage(scope, paperMap, look), levels.white);
-	const burnSource = drawBurnSource(scope, paperMap.mask, levels.black);
+	const burnSource = drawBurnSource(
+		scope,
+		paperMap.mask,
+		adjustBlackLevel(levels.black, paperMap, look),
+	);
 	return blendImage(ColorBurn, blendImage(ColorDodge, page.shader, dodgeSource), burnSource);
 }
 

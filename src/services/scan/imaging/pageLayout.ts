@@ -1,13 +1,17 @@
-import { getRectangleCorners, type Point, type Quad, type Size } from "../geometry";
+import { getRectangleCorners, isConvexQuad, type Point, type Quad, type Size } from "../geometry";
 import { estimateAspectRatio } from "./perspective";
 import type { PageEdit } from "./types";
 
-export interface PageLayout extends Size {
+interface PageLayout {
 	/** The photo points that become the page's corners, clockwise from its top left. */
 	corners: Quad;
-	/** Page pixels per photo pixel, at most 1. */
-	scale: number;
+	/** The page in its true proportions, at the resolution that the photo has. */
+	fullSize: Size;
+	/** The resolution of an A4 page with as many pixels as `fullSize`. */
+	fullDpi: number;
 }
+
+const A4_SQUARE_INCHES = (210 / 25.4) * (297 / 25.4);
 
 function getDistance(from: Point, to: Point): number {
 	return Math.hypot(to.x - from.x, to.y - from.y);
@@ -18,9 +22,13 @@ function rotateCorners(corners: Quad, rotation: PageEdit["rotation"]): Quad {
 	return [getCorner(0), getCorner(1), getCorner(2), getCorner(3)];
 }
 
-/** Sizes the page to the resolution that the photo has, limited to `maxPixelCount`. */
-export function getPageLayout(photoSize: Size, edit: PageEdit, maxPixelCount: number): PageLayout {
+export function getPageLayout(photoSize: Size, edit: PageEdit): PageLayout {
 	const corners = rotateCorners(edit.corners ?? getRectangleCorners(photoSize), edit.rotation);
+	if (!isConvexQuad(corners)) {
+		throw new RangeError(
+			`edit.corners is not convex and clockwise: ${JSON.stringify(edit.corners)}`,
+		);
+	}
 	const [topLeft, topRight, bottomRight, bottomLeft] = corners;
 	const aspectRatio = estimateAspectRatio(corners, photoSize);
 	const fullHeight = Math.max(
@@ -30,11 +38,14 @@ export function getPageLayout(photoSize: Size, edit: PageEdit, maxPixelCount: nu
 		getDistance(bottomLeft, bottomRight) / aspectRatio,
 	);
 	const fullWidth = fullHeight * aspectRatio;
-	const scale = Math.min(1, Math.sqrt(maxPixelCount / (fullWidth * fullHeight)));
 	return {
 		corners,
-		scale,
-		width: Math.max(1, Math.round(fullWidth * scale)),
-		height: Math.max(1, Math.round(fullHeight * scale)),
+		fullSize: { width: fullWidth, height: fullHeight },
+		fullDpi: Math.sqrt((fullWidth * fullHeight) / A4_SQUARE_INCHES),
 	};
+}
+
+/** Returns the scale that brings the page to `dpi`, or 1 if the photo has fewer pixels. */
+export function getPageScale({ fullDpi }: PageLayout, dpi: number): number {
+	return Math.min(1, dpi / fullDpi);
 }

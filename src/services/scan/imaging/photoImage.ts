@@ -1,24 +1,44 @@
 import type { SkImage } from "@shopify/react-native-skia";
+import { scaleSize } from "../geometry";
+import { drawStretched } from "./resampling";
 import { getImageSize, type SkiaScope } from "./SkiaScope";
 
-/** The bytes are not an image that Skia decodes (JPEG, PNG, WebP or GIF). */
+/** Skia decodes at full size, and a larger photo would exhaust a phone's memory. */
+const MAX_PHOTO_PIXEL_COUNT = 110_000_000;
+
+/** The photo is damaged, too large, or not in a format that Skia decodes (JPEG, PNG, WebP). */
 export class UnreadablePhotoError extends Error {
 	override name = "UnreadablePhotoError";
 }
 
-/** Decodes `photoBytes` to upright, opaque pixels. Skia's decoder applies the EXIF orientation. */
-export function decodePhoto(scope: SkiaScope, photoBytes: Uint8Array): SkImage {
-	const { Skia } = scope.api;
-	const encodedImage = Skia.Image.MakeImageFromEncoded(scope.createData(photoBytes));
-	if (!encodedImage) {
-		throw new UnreadablePhotoError(`Cannot decode photoBytes (${photoBytes.length} bytes)`);
+/** Returns the image in `photoBytes`. Skia applies the EXIF orientation to its size and pixels. */
+export function openPhoto(scope: SkiaScope, photoBytes: Uint8Array): SkImage {
+	const photo = scope.api.Skia.Image.MakeImageFromEncoded(scope.createData(photoBytes));
+	if (!photo)
+		throw new UnreadablePhotoError(`photoBytes (${photoBytes.length} bytes) is not an image`);
+	const { width, height } = getImageSize(scope.track(photo));
+	if (width * height > MAX_PHOTO_PIXEL_COUNT) {
+		throw new UnreadablePhotoError(
+			`A ${width}x${height} photo exceeds ${MAX_PHOTO_PIXEL_COUNT} pixels`,
+		);
 	}
-	scope.track(encodedImage);
-	// The native image is lazy and larger than Skia's cache, so each draw would decode it again.
-	const photo = scope.drawImage(getImageSize(encodedImage), (canvas) => {
-		canvas.clear(Skia.Color("white"));
-		canvas.drawImage(encodedImage, 0, 0);
-	});
-	scope.release(encodedImage);
 	return photo;
+}
+
+/**
+ * Returns the pixels of `photo` at `scale` over white, and releases `photo`. On phones it is
+ * decoded lazily and is larger than Skia's cache, so a second draw would decode it again.
+ */
+export function decodePhoto(scope: SkiaScope, photo: SkImage, scale: number): SkImage {
+	const { Skia, AlphaType, BlendMode } = scope.api;
+	const size = scaleSize(getImageSize(photo), scale);
+	const image = scope.drawImage(size, (canvas) => {
+		if (photo.getImageInfo().alphaType !== AlphaType.Opaque) canvas.clear(Skia.Color("white"));
+		drawStretched(scope, canvas, photo, size, BlendMode.SrcOver);
+	});
+	scope.release(photo);
+	// A failed lazy decode reports no error and leaves the surface transparent.
+	const [, , , alpha] = scope.readPixels(image, { width: 1, height: 1 }).data;
+	if (alpha === 0) throw new UnreadablePhotoError("Cannot decode the pixels of the photo");
+	return image;
 }

@@ -1,42 +1,38 @@
 import type { SkImage, SkPaint, SkShader } from "@shopify/react-native-skia";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
-import { type Size, scaleQuad } from "../geometry";
+import { type Size, scaleQuad, scaleSize } from "../geometry";
 import { applyLook } from "./looks";
-import { getPageLayout } from "./pageLayout";
-import { decodePhoto } from "./photoImage";
+import { getPageLayout, getPageScale } from "./pageLayout";
+import { decodePhoto, openPhoto } from "./photoImage";
 import { createWarpShader, scaleImage } from "./resampling";
 import { getImageSize, SkiaScope } from "./SkiaScope";
 import type { PageEdit, PageOutput, RenderedPage, SkiaApi } from "./types";
 
-/** `dpi` is that of an A4 page. Other shapes get the same number of pixels. */
 const OUTPUT_SETTINGS: Record<PageOutput, { dpi: number; jpegQuality: number }> = {
 	thumbnail: { dpi: 33, jpegQuality: 80 },
 	preview: { dpi: 100, jpegQuality: 85 },
-	small: { dpi: 150, jpegQuality: 50 },
-	standard: { dpi: 200, jpegQuality: 65 },
+	small: { dpi: 150, jpegQuality: 45 },
+	standard: { dpi: 200, jpegQuality: 55 },
 	high: { dpi: 300, jpegQuality: 85 },
 };
+/** The resolution of the copy from which the light is estimated. */
 const SAMPLE_DPI = 44;
-const A4_SQUARE_INCHES = (210 / 25.4) * (297 / 25.4);
 /** Bilinear sampling skips pixels below this scale. */
 const MIN_BILINEAR_SCALE = 0.5;
 /** The resolution of a downscaled photo relative to the page, which keeps the page sharp. */
 const OVERSAMPLING = 1.3;
+/** Below this resolution, strong compression makes small print illegible and saves little. */
+const LOW_RESOLUTION = { dpi: 140, minJpegQuality: 80 };
 const BAND_PIXEL_COUNT = 500_000;
 
-function flattenPhoto(
-	scope: SkiaScope,
-	photo: SkImage,
-	edit: PageEdit,
-	dpi: number,
-): { shader: SkShader; size: Size } {
-	const photoSize = getImageSize(photo);
-	const { corners, scale, ...size } = getPageLayout(photoSize, edit, A4_SQUARE_INCHES * dpi ** 2);
-	// Raster surfaces ignore mipmaps under a perspective matrix, so downscaling is its own step.
-	const source =
-		scale < MIN_BILINEAR_SCALE ? scaleImage(scope, photo, scale * OVERSAMPLING) : photo;
-	const sourceCorners = scaleQuad(corners, photoSize, getImageSize(source));
-	return { shader: createWarpShader(scope, source, sourceCorners, size), size };
+/** Raster surfaces ignore mipmaps under a perspective matrix, so downscaling precedes the warp. */
+function getPhotoScale(pageScale: number): number {
+	return pageScale < MIN_BILINEAR_SCALE ? pageScale * OVERSAMPLING : 1;
+}
+
+function getJpegQuality(output: PageOutput, fullDpi: number): number {
+	const minQuality = fullDpi < LOW_RESOLUTION.dpi ? LOW_RESOLUTION.minJpegQuality : 0;
+	return Math.max(minQuality, OUTPUT_SETTINGS[output].jpegQuality);
 }
 
 function createShaderPaint(scope: SkiaScope, shader: SkShader): SkPaint {
@@ -67,22 +63,35 @@ export async function renderPage(
 	edit: PageEdit,
 	output: PageOutput,
 ): Promise<RenderedPage> {
-	const { dpi, jpegQuality } = OUTPUT_SETTINGS[output];
+	const { dpi } = OUTPUT_SETTINGS[output];
 	const scope = new SkiaScope(api);
 	try {
-		const photo = decodePhoto(scope, photoBytes);
+		const photo = openPhoto(scope, photoBytes);
+		const photoSize = getImageSize(photo);
+		const layout = getPageLayout(photoSize, edit);
+		const flattenImage = (image: SkImage, scale: number) => {
+			const size = scaleSize(layout.fullSize, scale);
+			const corners = scaleQuad(layout.corners, photoSize, getImageSize(image));
+			return { shader: createWarpShader(scope, image, corners, size), size };
+		};
+		const sourceScale = getPhotoScale(getPageScale(layout, Math.max(dpi, SAMPLE_DPI)));
+		const source = decodePhoto(scope, photo, sourceScale);
 		await yieldToEventLoop();
-		const page = flattenPhoto(scope, photo, edit, dpi);
+
+		const page = flattenImage(source, getPageScale(layout, dpi));
 		const paint = createShaderPaint(scope, page.shader);
 		if (edit.look !== "original") {
-			const { shader, size } = flattenPhoto(scope, photo, edit, SAMPLE_DPI);
+			const sampleScale = getPageScale(layout, SAMPLE_DPI);
+			const smallSource = scaleImage(scope, source, sampleScale / sourceScale);
+			const { shader, size } = flattenImage(smallSource, sampleScale);
 			const sample = await drawInBands(scope, createShaderPaint(scope, shader), size);
 			applyLook(scope, paint, { ...page, sample }, edit.look);
 			await yieldToEventLoop();
 		}
+
 		const image = await drawInBands(scope, paint, page.size);
 		// The native encoder returns null on failure, despite its type.
-		const bytes = image.encodeToBytes(api.ImageFormat.JPEG, jpegQuality);
+		const bytes = image.encodeToBytes(api.ImageFormat.JPEG, getJpegQuality(output, layout.fullDpi));
 		if (!bytes) throw new Error(`Cannot encode a ${page.size.width}x${page.size.height} JPEG`);
 		return { bytes, ...page.size };
 	} finally {

@@ -1,9 +1,9 @@
 import type { BlendMode, SkCanvas, SkImage, SkShader } from "@shopify/react-native-skia";
-import type { Quad, Size } from "../geometry";
+import { type Quad, type Size, scaleSize } from "../geometry";
 import { getFlatteningMatrix } from "./perspective";
-import type { SkiaScope } from "./SkiaScope";
+import { getImageSize, type SkiaScope } from "./SkiaScope";
 
-/** Draws `image` so that it covers a rectangle of `size` at the origin. */
+/** Draws `image` over a rectangle of `size` at the origin. Downscaling averages areas. */
 export function drawStretched(
 	scope: SkiaScope,
 	canvas: SkCanvas,
@@ -19,12 +19,8 @@ export function drawStretched(
 	canvas.restore();
 }
 
-/** Returns a copy of `image` at `scale`. Downscaling averages areas, so it does not alias. */
 export function scaleImage(scope: SkiaScope, image: SkImage, scale: number): SkImage {
-	const size = {
-		width: Math.max(1, Math.round(image.width() * scale)),
-		height: Math.max(1, Math.round(image.height() * scale)),
-	};
+	const size = scaleSize(getImageSize(image), scale);
 	return scope.drawImage(size, (canvas) => {
 		drawStretched(scope, canvas, image, size, scope.api.BlendMode.Src);
 	});

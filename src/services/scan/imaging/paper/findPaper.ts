@@ -1,6 +1,7 @@
 import type { RgbaImage } from "../../detection/planes";
 import { type ColorGrid, createColorGrid, type LogColor } from "./colorGrid";
-import { type Region, segmentGrid } from "./regions";
+import { findEdgeRuns, findEdges } from "./edges";
+import { findRegions, type Region } from "./regions";
 import { hasLightPrint, isShadow, isShadowEdge } from "./shadows";
 
 export interface Paper {
@@ -72,7 +73,8 @@ function erodeMask(mask: Uint8Array, width: number): Uint8Array {
  */
 export function findPaper(background: RgbaImage): Paper | null {
 	const grid = createColorGrid(background);
-	const { regions, edgeRuns } = segmentGrid(grid);
+	const edgeMask = findEdges(grid);
+	const regions = findRegions(grid, edgeMask);
 	const mainRegion = findMainRegion(grid, regions);
 	if (!mainRegion) return null;
 
@@ -86,8 +88,12 @@ export function findPaper(background: RgbaImage): Paper | null {
 	for (const region of regions) {
 		if (region !== mainRegion && isShadow(grid, region, mask)) addPaperCells(region.cells);
 	}
-	for (const run of edgeRuns) {
-		if (isShadowEdge(grid, run, mask)) addPaperCells(run.cells);
+	// The second pass reaches a shadow's corners from the edges that the first pass accepted.
+	for (let pass = 0; pass < 2; pass++) {
+		const remainingEdges = edgeMask.map((isEdge, cell) => (mask[cell] ? 0 : isEdge));
+		for (const run of findEdgeRuns(grid, remainingEdges)) {
+			if (isShadowEdge(grid, run, mask)) addPaperCells(run.cells);
+		}
 	}
 	return { mask: erodeMask(mask, grid.width), isColored: isColored(mainRegion.color) };
 }

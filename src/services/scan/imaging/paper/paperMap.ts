@@ -1,5 +1,4 @@
 import type { BlendMode, SkImage } from "@shopify/react-native-skia";
-import type { RgbaImage } from "../../detection/planes";
 import type { Size } from "../../geometry";
 import { scaleImage } from "../resampling";
 import { getImageSize, type SkiaScope } from "../SkiaScope";

@@ -1,4 +1,5 @@
 import { type ColorGrid, getMeanColor, type LogColor } from "./colorGrid";
+import { findEdgeRuns } from "./edges";
 
 /** Connected cells whose colour changes only gradually. */
 export interface Region {
@@ -10,48 +11,13 @@ export interface Region {
 	crossings: Crossing[];
 }
 
-/** Consecutive edge cells of one row or column. */
-export interface EdgeRun {
-	cells: number[];
-	/** The region cells before and after the run: two, or one where it reaches the page's border. */
-	endCells: number[];
-}
-
 interface Crossing {
 	cells: number[];
 	farCell: number;
 }
 
-interface Segmentation {
-	regions: Region[];
-	edgeRuns: EdgeRun[];
-}
-
-/** The least difference between neighbouring cells, in any `LogColor` plane, that is an edge. */
-const EDGE_STEP = 0.04;
-/** The widest shadow edge, in cells. Longer runs are the texture of pictures. */
-const MAX_RUN_LENGTH = 16;
 const EDGE = -1;
 const UNVISITED = -2;
-
-function markEdges({ width, lightness, warmth, tint }: ColorGrid): Int32Array {
-	const regionIndexes = new Int32Array(lightness.length).fill(UNVISITED);
-	const compareCells = (first: number, second: number) => {
-		if (
-			Math.abs(lightness[first] - lightness[second]) > EDGE_STEP ||
-			Math.abs(warmth[first] - warmth[second]) > EDGE_STEP ||
-			Math.abs(tint[first] - tint[second]) > EDGE_STEP
-		) {
-			regionIndexes[first] = EDGE;
-			regionIndexes[second] = EDGE;
-		}
-	};
-	for (let cell = 0; cell < lightness.length; cell++) {
-		if (cell % width > 0) compareCells(cell, cell - 1);
-		if (cell >= width) compareCells(cell, cell - width);
-	}
-	return regionIndexes;
-}
 
 /** Sets the unvisited cells connected to `seeds` to `label`, and returns them. */
 function floodFill(labels: Int32Array, width: number, seeds: number[], label: number): number[] {
@@ -103,30 +69,9 @@ export function findEnclosedCells({ width, height }: ColorGrid, region: Region):
 	return enclosedCells;
 }
 
-function findEdgeRuns({ width, height }: ColorGrid, regionIndexes: Int32Array): EdgeRun[] {
-	const runs: EdgeRun[] = [];
-	const scanLine = (firstCell: number, stride: number, cellCount: number) => {
-		let run: EdgeRun | null = null;
-		for (let cell = firstCell; cell < firstCell + stride * cellCount; cell += stride) {
-			if (regionIndexes[cell] !== EDGE) {
-				run?.endCells.push(cell);
-				run = null;
-			} else if (run) {
-				run.cells.push(cell);
-			} else {
-				run = { cells: [cell], endCells: cell === firstCell ? [] : [cell - stride] };
-				runs.push(run);
-			}
-		}
-	};
-	for (let y = 0; y < height; y++) scanLine(y * width, 1, width);
-	for (let x = 0; x < width; x++) scanLine(x, width, height);
-	return runs.filter((run) => run.endCells.length > 0 && run.cells.length <= MAX_RUN_LENGTH);
-}
-
-/** Splits `grid` into regions and the edges between them. */
-export function segmentGrid(grid: ColorGrid): Segmentation {
-	const regionIndexes = markEdges(grid);
+/** Returns the regions between the edges of `edgeMask`. */
+export function findRegions(grid: ColorGrid, edgeMask: Uint8Array): Region[] {
+	const regionIndexes = new Int32Array(edgeMask).map((isEdge) => (isEdge ? EDGE : UNVISITED));
 	const regions: Region[] = [];
 	for (let cell = 0; cell < regionIndexes.length; cell++) {
 		if (regionIndexes[cell] === UNVISITED) {
@@ -138,11 +83,10 @@ export function segmentGrid(grid: ColorGrid): Segmentation {
 	const addCrossing = (cells: number[], nearCell: number, farCell: number) => {
 		regions[regionIndexes[nearCell]].crossings.push({ cells, farCell });
 	};
-	const edgeRuns = findEdgeRuns(grid, regionIndexes);
-	for (const { cells, endCells } of edgeRuns) {
+	for (const { cells, endCells } of findEdgeRuns(grid, edgeMask)) {
 		if (endCells.length < 2) continue;
 		addCrossing(cells, endCells[0], endCells[1]);
 		addCrossing(cells, endCells[1], endCells[0]);
 	}
-	return { regions, edgeRuns };
+	return regions;
 }

@@ -1,5 +1,6 @@
 import type { ColorGrid } from "./colorGrid";
-import { type EdgeRun, findEnclosedCells, type Region } from "./regions";
+import type { EdgeRun } from "./edges";
+import { findEnclosedCells, type Region } from "./regions";
 
 /** A region this close to the border, in cells, reaches it: a crop can include some desk. */
 const BORDER_MARGIN = 4;

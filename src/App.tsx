@@ -23,6 +23,7 @@ import { getLaunchQueryOptions } from "@/hooks/useLaunch";
 import { ServicesContext } from "@/hooks/useServices";
 import { LibraryGate } from "@/navigation/LibraryGate";
 import { createServices } from "@/services/createServices";
+import { startServices } from "@/services/launch";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -32,6 +33,8 @@ export function App({ device }: { device: Device }): ReactElement | null {
 	const [areFontsLoaded, fontError] = useFonts({ Inter_300Light, Inter_400Regular, Inter_700Bold });
 	const isReady = areFontsLoaded || fontError !== null;
 	useApplyLanguage(services.preferences);
+
+	useEffect(() => startServices(services), [services]);
 
 	// The library opens while the fonts load and the user enters the code.
 	useEffect(() => {

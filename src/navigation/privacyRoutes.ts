@@ -1,3 +1,9 @@
-export type PrivacyRoutes = Record<never, never>;
+import { EditCodeScreen } from "@/screens/EditCodeScreen";
+import { PrivacyCodeScreen } from "@/screens/PrivacyCodeScreen";
 
-export const PRIVACY_SCREENS = {};
+export type PrivacyRoutes = {
+	PrivacyCode: undefined;
+	EditCode: { action: "set" | "change" | "remove" };
+};
+
+export const PRIVACY_SCREENS = { PrivacyCode: PrivacyCodeScreen, EditCode: EditCodeScreen };

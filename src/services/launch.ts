@@ -1,5 +1,26 @@
 import type { Services } from "./createServices";
 
+/** Starts what runs for as long as the app is mounted. Returns the function that stops it. */
+export function startServices({ device, lock, monitoring, backup }: Services): () => void {
+	const stopFunctions = [
+		lock.startAutoLock(),
+		monitoring.startReporting(),
+		backup.status.subscribe(({ lastBackupStatus }, previous) => {
+			if (lastBackupStatus === previous.lastBackupStatus) return;
+			if (lastBackupStatus === "ok") monitoring.trackEvent("backup_completed");
+			if (lastBackupStatus === "failed") monitoring.trackEvent("backup_failed");
+		}),
+	];
+	// iOS can drop the exclusion during file operations, so it is set at each launch.
+	device.fileSystem
+		.createDirectory("data")
+		.then(() => device.excludeFromSystemBackup("data"))
+		.catch((error) => monitoring.reportError(error));
+	return () => {
+		for (const stopService of stopFunctions) stopService();
+	};
+}
+
 /** The work that must end before the first screen shows. */
 export async function openLibraryAtLaunch({ reset, library }: Services): Promise<void> {
 	await reset.prepareLaunch();

@@ -1,5 +1,42 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { Platform, StyleSheet, type ViewStyle } from "react-native";
+import { useStore } from "zustand";
+import { InertView } from "@/components/ui/InertView";
+import { ContentHiddenContext } from "@/hooks/useIsContentHidden";
+import { useServices } from "@/hooks/useServices";
+import { LockCover } from "./LockCover";
 
-export function LockGate({ children }: PropsWithChildren): ReactNode {
-	return children;
+/**
+ * Mounts `children` at the first unlock. Later locks only hide them, so that work in progress
+ * survives; a reset unmounts them.
+ */
+export function LockGate({ children }: PropsWithChildren): ReactElement {
+	const { lock, device } = useServices();
+	const { status, codeLength, isInForeground } = useStore(lock.state);
+	const [isContentMounted, setIsContentMounted] = useState(false);
+	if (status === "unlocked" && !isContentMounted) setIsContentMounted(true);
+	if (status === "resetting" && isContentMounted) setIsContentMounted(false);
+
+	const hasCode = codeLength !== null;
+	// The system draws the app on its return before JavaScript can check the background timeout.
+	const isHidden = status !== "unlocked" || (hasCode && !isInForeground);
+
+	return (
+		<>
+			{hasCode && <device.AppSwitcherProtection />}
+			<InertView isInert={isHidden} style={[styles.content, isHidden && styles.hidden]}>
+				<ContentHiddenContext value={isHidden}>{isContentMounted && children}</ContentHiddenContext>
+			</InertView>
+			{isHidden && <LockCover status={status} />}
+		</>
+	);
 }
+
+const styles = StyleSheet.create({
+	content: { flex: 1 },
+	// Android needs `display` to block a hardware keyboard. On iOS, it would destroy native views.
+	hidden: Platform.select<ViewStyle>({
+		ios: { opacity: 0, pointerEvents: "none" },
+		default: { display: "none" },
+	}),
+});

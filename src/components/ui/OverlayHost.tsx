@@ -10,6 +10,7 @@ import {
 	useState,
 } from "react";
 import { StyleSheet } from "react-native";
+import { useIsContentHidden } from "@/hooks/useIsContentHidden";
 import { InertView } from "./InertView";
 
 interface OverlayStack {
@@ -41,6 +42,10 @@ export function Overlay({ children }: PropsWithChildren): ReactElement {
 	if (!stack) throw new Error("Overlay must be rendered inside an OverlayHost");
 	const { hostName, overlayIds, setOverlayIds } = stack;
 	const id = useId();
+	// A dialog takes the focus and Android's Back when it mounts, so it must not mount under the lock.
+	const isHidden = useIsContentHidden();
+	const [hasBeenVisible, setHasBeenVisible] = useState(!isHidden);
+	if (!isHidden && !hasBeenVisible) setHasBeenVisible(true);
 
 	useEffect(() => {
 		setOverlayIds((ids) => [...ids, id]);
@@ -51,7 +56,7 @@ export function Overlay({ children }: PropsWithChildren): ReactElement {
 	return (
 		<Portal name={id} hostName={hostName}>
 			<InertView key={id} isInert={isCovered} style={StyleSheet.absoluteFill}>
-				{children}
+				{hasBeenVisible && children}
 			</InertView>
 		</Portal>
 	);

@@ -6,6 +6,7 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { COLORS, ICON_SIZE, RADIUS, SPACING } from "@/constants/theme";
+import { useIsContentHidden } from "@/hooks/useIsContentHidden";
 import { hideToast, toastStore } from "@/stores/toastStore";
 import { Text } from "./Text";
 
@@ -14,7 +15,9 @@ const DURATIONS_MS = { success: 2500, error: 6000 };
 const BOTTOM_OFFSET = 104;
 
 export function ToastHost(): ReactElement | null {
-	const { toast } = useStore(toastStore);
+	// A message can contain a document name, so its display and its announcement wait for the unlock.
+	const isHidden = useIsContentHidden();
+	const toast = useStore(toastStore, (state) => (isHidden ? null : state.toast));
 	const insets = useSafeAreaInsets();
 
 	useEffect(() => {

@@ -1,3 +1,63 @@
 import type { lock as english } from "../en/lock";
 
-export const lock: typeof english = {};
+export const lock: typeof english = {
+	privacy: "Confidentialité",
+	privacyCode: "Code secret",
+	codeOn: "Activé · demandé après {{seconds}} s d’absence",
+	codeOff: "Désactivé",
+	lockNow: "Verrouiller maintenant",
+	crashReports: "Rapports de plantage",
+	crashReportsDetail: "Erreurs et événements anonymes",
+	overview: {
+		offTitle: "Gardez vos documents pour vous",
+		offMessage:
+			"Avec un code, une personne qui emprunte votre téléphone ne peut pas ouvrir Leafkeep.",
+		onTitle: "Votre code est activé",
+		onMessage: "Leafkeep le demande au démarrage et après {{seconds}} secondes d’absence.",
+	},
+	set: { action: "Définir un code", done: "Code défini" },
+	change: { action: "Modifier le code", done: "Code modifié" },
+	remove: { action: "Supprimer le code", done: "Code supprimé" },
+	enterCode: "Saisissez votre code",
+	enterCurrentCode: "Saisissez le code actuel",
+	chooseCode: "Choisissez 4 à 6 chiffres",
+	repeatCode: "Saisissez-le à nouveau",
+	noRecovery: "Un code oublié est irrécupérable.",
+	mismatch: "Les codes sont différents. Recommencez.",
+	confirm: "Confirmer",
+	deleteDigit: "Effacer le dernier chiffre",
+	enteredDigits_one: "{{count}} chiffre saisi",
+	enteredDigits_other: "{{count}} chiffres saisis",
+	wrongCode: "Code incorrect.",
+	triesLeft_one: "Code incorrect. Il reste {{count}} essai.",
+	triesLeft_other: "Code incorrect. Il reste {{count}} essais.",
+	blockedSeconds: "Trop de tentatives. Réessayez dans {{seconds}} s.",
+	blockedMinutes: "Trop de tentatives. Réessayez dans {{minutes}} min {{seconds}} s.",
+	forgotCode: "Code oublié ?",
+	unreadable: {
+		title: "Impossible de vérifier votre code",
+		message:
+			"Le stockage sécurisé du téléphone n’a pas répondu : vos documents restent verrouillés. Si le problème persiste, redémarrez le téléphone.",
+	},
+	reset: {
+		title: "Réinitialiser Leafkeep",
+		explanation:
+			"Un code oublié est irrécupérable. Vous pouvez seulement tout effacer et repartir de zéro.",
+		documentCount_one: "{{count, number}} document sera supprimé",
+		documentCount_other: "{{count, number}} documents seront supprimés",
+		allDocuments: "Tous les documents seront supprimés",
+		otherData: "Les scans non enregistrés, les réglages et le code aussi.",
+		lastBackup: "Dernière sauvegarde : {{date}}",
+		lastBackupDetail: "Pour la restaurer, il faudra vous reconnecter à Google Drive.",
+		noBackup: "Aucune sauvegarde sur Google Drive",
+		noBackupDetail: "Sans sauvegarde, les documents sont perdus définitivement.",
+		confirmationLabel: "Saisissez {{word}} pour confirmer",
+		action: "Tout supprimer",
+		running: "Suppression en cours…",
+		failedTitle: "La réinitialisation n’a pas abouti",
+		failedMessage: "Leafkeep reste verrouillé tant que tout n’est pas supprimé.",
+	},
+	errors: {
+		codeNotSaved: "Le téléphone n’a pas pu enregistrer le code. Rien n’a été modifié.",
+	},
+};

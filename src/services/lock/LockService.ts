@@ -1,5 +1,129 @@
+import { Mutex } from "async-mutex";
+import { createStore } from "zustand/vanilla";
+import type { CoreDevice } from "@/device/core/types";
+import type { PrivacyDevice } from "@/device/privacy/types";
 import type { ServiceContext } from "@/services/types";
+import { AttemptLimiter } from "./AttemptLimiter";
+import { startBackgroundTimeout } from "./backgroundTimeout";
+import { CodeRepository } from "./CodeRepository";
+import { type CodeHash, createCodeHash, matchesCodeHash } from "./codeHash";
 
+/** Content may be visible only in `unlocked`. */
+export type LockStatus =
+	"loading" | "locked" | "unlocked" | "codeUnreadable" | "resetting" | "resetFailed";
+
+interface LockState {
+	status: LockStatus;
+	/** Null when no code is set, and until its hash has been read. */
+	codeLength: number | null;
+	isInForeground: boolean;
+}
+
+/** The methods that take the current code resolve to false when it is wrong or input is blocked. */
 export class LockService {
-	constructor(readonly context: ServiceContext) {}
+	readonly state = createStore<LockState>(() => ({
+		status: "loading",
+		codeLength: null,
+		isInForeground: true,
+	}));
+	readonly attempts: AttemptLimiter;
+	private readonly device: CoreDevice & PrivacyDevice;
+	private readonly repository: CodeRepository;
+	// Interleaved writes could set the enabled flag after the hash was deleted.
+	private readonly mutex = new Mutex();
+
+	constructor({ device }: ServiceContext<CoreDevice & PrivacyDevice>) {
+		this.device = device;
+		this.repository = new CodeRepository(device);
+		this.attempts = new AttemptLimiter(device.keyValueStore, device.clock);
+	}
+
+	/** Sets the status to `locked`, `unlocked` or `codeUnreadable` from what is stored. */
+	async loadStatus(): Promise<void> {
+		try {
+			this.attempts.updateBlock();
+			this.state.setState({ status: (await this.readHash()) ? "locked" : "unlocked" });
+		} catch {
+			this.state.setState({ status: "codeUnreadable" });
+		}
+	}
+
+	/** Locks on a return from the background after the timeout. Returns the unsubscribe function. */
+	startAutoLock(): () => void {
+		let hasTimedOut: (() => boolean) | null = null;
+		return this.device.subscribeToForeground((isInForeground) => {
+			if (isInForeground) {
+				if (hasTimedOut?.()) this.lockApp();
+				hasTimedOut = null;
+			} else {
+				hasTimedOut ??= startBackgroundTimeout(this.device.clock);
+			}
+			this.state.setState({ isInForeground });
+		});
+	}
+
+	lockApp(): void {
+		const { status, codeLength } = this.state.getState();
+		if (status === "unlocked" && codeLength !== null) this.state.setState({ status: "locked" });
+	}
+
+	unlockApp(code: string): Promise<boolean> {
+		return this.runWithCode(code, async () => {
+			if (this.state.getState().status === "locked") this.state.setState({ status: "unlocked" });
+		});
+	}
+
+	verifyCode(code: string): Promise<boolean> {
+		return this.runWithCode(code, async () => {});
+	}
+
+	setCode(code: string): Promise<void> {
+		return this.mutex.runExclusive(async () => {
+			if (await this.readHash()) throw new Error("A code is already set; use changeCode");
+			await this.writeCode(code);
+		});
+	}
+
+	changeCode(currentCode: string, newCode: string): Promise<boolean> {
+		return this.runWithCode(currentCode, () => this.writeCode(newCode));
+	}
+
+	removeCode(currentCode: string): Promise<boolean> {
+		return this.runWithCode(currentCode, () => this.deleteCode());
+	}
+
+	/** Removes the code without verification. The data that it protects must be deleted first. */
+	removeCodeForReset(): Promise<void> {
+		return this.mutex.runExclusive(() => this.deleteCode());
+	}
+
+	private runWithCode(code: string, task: () => Promise<void>): Promise<boolean> {
+		return this.mutex.runExclusive(async () => {
+			const hash = await this.readHash().catch((error) => {
+				this.state.setState({ status: "codeUnreadable" });
+				throw error;
+			});
+			if (!hash) throw new Error("No code is set");
+			if (!this.attempts.recordAttempt() || !matchesCodeHash(code, hash)) return false;
+			this.attempts.clearAttempts();
+			await task();
+			return true;
+		});
+	}
+
+	private async readHash(): Promise<CodeHash | null> {
+		const hash = await this.repository.readHash();
+		this.state.setState({ codeLength: hash?.codeLength ?? null });
+		return hash;
+	}
+
+	private async writeCode(code: string): Promise<void> {
+		await this.repository.writeHash(createCodeHash(code, this.device.getRandomBytes));
+		this.state.setState({ codeLength: code.length });
+	}
+
+	private async deleteCode(): Promise<void> {
+		await this.repository.deleteHash();
+		this.state.setState({ codeLength: null });
+	}
 }

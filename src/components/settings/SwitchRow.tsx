@@ -1,0 +1,43 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, Switch } from "react-native";
+import { InertView } from "@/components/ui/InertView";
+import { Row } from "@/components/ui/Row";
+import { COLORS, ICON_SIZE } from "@/constants/theme";
+
+const SWITCH_COLORS = {
+	trackColor: { false: COLORS.outline, true: COLORS.primary },
+	thumbColor: COLORS.text,
+	activeThumbColor: COLORS.text,
+};
+
+interface SwitchRowProps {
+	label: string;
+	detail: string;
+	Icon: LucideIcon;
+	value: boolean;
+	onChange(value: boolean): void;
+}
+
+/** A settings row that is one switch over its whole width. */
+export function SwitchRow({ label, detail, Icon, value, onChange }: SwitchRowProps): ReactElement {
+	return (
+		<Row
+			role="switch"
+			aria-checked={value}
+			label={label}
+			detail={detail}
+			leading={<Icon size={ICON_SIZE.regular} color={COLORS.muted} />}
+			trailing={
+				<InertView isInert style={styles.indicator}>
+					<Switch value={value} focusable={false} {...SWITCH_COLORS} />
+				</InertView>
+			}
+			onPress={() => onChange(!value)}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	indicator: { pointerEvents: "none" },
+});

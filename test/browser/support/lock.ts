@@ -1,0 +1,61 @@
+import type { Page } from "@playwright/test";
+import { pressButtons } from "./app";
+
+export const CODE = "2580";
+export const WRONG_CODE = "1111";
+
+export function getLockTitle(page: Page) {
+	return page.getByRole("heading", { name: "Enter your code" });
+}
+
+export function enterCode(page: Page, code = CODE) {
+	return pressButtons(page, ...code);
+}
+
+export async function enterWrongCodes(page: Page, count: number) {
+	for (let index = 0; index < count; index++) {
+		await enterCode(page, WRONG_CODE);
+		await page.getByRole("img", { name: "0 digits entered" }).waitFor();
+	}
+}
+
+export function enterNewCode(page: Page, code: string) {
+	return pressButtons(page, ...code, "Confirm", ...code, "Confirm");
+}
+
+/** From Home, sets the code. Ends in Settings. */
+export async function setCode(page: Page, code = CODE) {
+	await pressButtons(page, "Settings", "Privacy code", "Set code");
+	await enterNewCode(page, code);
+	await page.getByText("Code set").waitFor();
+}
+
+export function setForeground(page: Page, isInForeground: boolean) {
+	return page.evaluate(
+		(value) => {
+			Object.defineProperty(document, "visibilityState", { value, configurable: true });
+			document.dispatchEvent(new Event("visibilitychange"));
+		},
+		isInForeground ? "visible" : "hidden",
+	);
+}
+
+/** Moves the wall clock alone, as device sleep or the user does. */
+export function shiftWallClock(page: Page, offsetSeconds: number) {
+	return page.evaluate((offsetMs) => {
+		const getTime = Date.now;
+		Date.now = () => getTime() + offsetMs;
+	}, offsetSeconds * 1000);
+}
+
+export async function simulateBackground(page: Page, durationSeconds: number) {
+	await setForeground(page, false);
+	await shiftWallClock(page, durationSeconds);
+	await setForeground(page, true);
+}
+
+/** From the reset form, confirms the reset. */
+export async function confirmReset(page: Page) {
+	await page.getByRole("textbox", { name: "Type DELETE to confirm" }).fill("DELETE");
+	await pressButtons(page, "Delete everything");
+}

@@ -1,0 +1,89 @@
+import { z } from "zod/v3";
+import { FILE_EXTENSIONS, type MimeType } from "@/services/library/mimeTypes";
+import { NAME_SCHEMAS } from "@/services/library/names";
+import { PREDEFINED_KEYS } from "@/services/library/predefinedCategories";
+import { FILES_PREFIX, SCHEMA_VERSION } from "./format";
+
+// The input of each row schema is a manifest row, and its output is a library row.
+
+const idSchema = z.string().uuid();
+const countSchema = z.number().int().min(0).max(Number.MAX_SAFE_INTEGER);
+
+const dateTimeSchema = z
+	.string()
+	.transform((text) => Date.parse(text))
+	.pipe(z.number());
+
+// One path segment, so that no file can be written outside the library directory.
+const pathSchema = z
+	.string()
+	.regex(new RegExp(`^${FILES_PREFIX}[\\w-]{1,64}\\.\\w{1,8}$`))
+	.transform((path) => path.slice(FILES_PREFIX.length));
+
+export const categorySchema = z
+	.object({
+		id: idSchema,
+		name: NAME_SCHEMAS.category,
+		icon: z.string(),
+		isPredefined: z.boolean(),
+		predefinedKey: z.enum(PREDEFINED_KEYS).nullable(),
+		hasCustomName: z.boolean(),
+		sortOrder: countSchema,
+		createdAt: dateTimeSchema,
+	})
+	.refine(({ isPredefined, predefinedKey }) => isPredefined === (predefinedKey !== null))
+	.refine(({ isPredefined, hasCustomName }) => isPredefined || hasCustomName);
+
+export const folderSchema = z.object({
+	id: idSchema,
+	categoryId: idSchema,
+	name: NAME_SCHEMAS.folder,
+	createdAt: dateTimeSchema,
+});
+
+export const documentSchema = z.object({
+	id: idSchema,
+	categoryId: idSchema,
+	folderId: idSchema.nullable(),
+	name: NAME_SCHEMAS.document,
+	source: z.enum(["scan", "import"]),
+	kind: z.enum(["pdf", "images"]),
+	pageCount: countSchema,
+	sizeBytes: countSchema,
+	thumbnailPath: pathSchema.nullable(),
+	createdAt: dateTimeSchema,
+	updatedAt: dateTimeSchema,
+});
+
+export const pageSchema = z.object({
+	id: idSchema,
+	documentId: idSchema,
+	index: countSchema,
+	filePath: pathSchema,
+	mimeType: z.enum(Object.keys(FILE_EXTENSIONS) as [MimeType, ...MimeType[]]),
+	width: countSchema,
+	height: countSchema,
+});
+
+export const fileSchema = z.object({
+	path: pathSchema,
+	documentId: idSchema,
+	sizeBytes: countSchema,
+	sha256: z.string().regex(/^[0-9a-f]{64}$/),
+	crc32: countSchema,
+});
+
+export const versionSchema = z.object({ schemaVersion: z.number().int() });
+
+// Rows are parsed separately, so that a large table does not block the thread.
+const tableSchema = z.custom<unknown[]>(Array.isArray);
+
+export const manifestSchema = z.object({
+	schemaVersion: z.literal(SCHEMA_VERSION),
+	createdAt: dateTimeSchema,
+	categories: tableSchema,
+	folders: tableSchema,
+	documents: tableSchema,
+	pages: tableSchema,
+	files: tableSchema,
+});

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { InertView } from "@/components/ui/InertView";
 import { ContentHiddenContext } from "@/hooks/useIsContentHidden";
 import { useServices } from "@/hooks/useServices";
+import { isContentHidden } from "@/services/lock/LockService";
 import { LockCover } from "./LockCover";
 
 /**
@@ -12,18 +13,15 @@ import { LockCover } from "./LockCover";
  */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
 	const { lock, device } = useServices();
-	const { status, codeLength, isInForeground } = useStore(lock.state);
+	const { status, codeLength } = useStore(lock.state);
+	const isHidden = useStore(lock.state, isContentHidden);
 	const [isContentMounted, setIsContentMounted] = useState(false);
 	if (status === "unlocked" && !isContentMounted) setIsContentMounted(true);
 	if (status === "resetting" && isContentMounted) setIsContentMounted(false);
 
-	const hasCode = codeLength !== null;
-	// The system draws the app on its return before JavaScript can check the background timeout.
-	const isHidden = status !== "unlocked" || (hasCode && !isInForeground);
-
 	return (
 		<>
-			{hasCode && <device.AppSwitcherProtection />}
+			{codeLength !== null && <device.AppSwitcherProtection />}
 			<InertView isInert={isHidden} style={[styles.content, isHidden && styles.hidden]}>
 				<ContentHiddenContext value={isHidden}>{isContentMounted && children}</ContentHiddenContext>
 			</InertView>

@@ -19,6 +19,11 @@ interface LockState {
 	isInForeground: boolean;
 }
 
+export function isContentHidden({ status, codeLength, isInForeground }: LockState): boolean {
+	// The system draws the app on its return before JavaScript can check the background timeout.
+	return status !== "unlocked" || (codeLength !== null && !isInForeground);
+}
+
 /** The methods that take the current code resolve to false when it is wrong or input is blocked. */
 export class LockService {
 	readonly state = createStore<LockState>(() => ({
@@ -70,6 +75,25 @@ export class LockService {
 	unlockApp(code: string): Promise<boolean> {
 		return this.runWithCode(code, async () => {
 			if (this.state.getState().status === "locked") this.state.setState({ status: "unlocked" });
+		});
+	}
+
+	/**
+	 * Resolves once content may be visible; rejects when a reset comes first. Await it before opening
+	 * system UI that shows a document, because the lock screen cannot cover that.
+	 */
+	waitUntilUnlocked(): Promise<void> {
+		return new Promise((resolve, reject) => {
+			const unsubscribe = this.state.subscribe(checkState);
+			checkState(this.state.getState());
+
+			function checkState(state: LockState): void {
+				const isResetting = state.status === "resetting";
+				if (!isResetting && isContentHidden(state)) return;
+				unsubscribe();
+				if (isResetting) reject(new Error("A reset started before the app was unlocked"));
+				else resolve();
+			}
 		});
 	}
 

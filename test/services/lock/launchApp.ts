@@ -1,0 +1,28 @@
+import "@/config/i18n";
+import { createServices } from "@/services/createServices";
+import { openLibraryAtLaunch } from "@/services/launch";
+import { createNodeDevice } from "../../support/devices";
+import { createTestDevice } from "../testContext";
+
+export const CODE = "2580";
+export const NEW_CODE = "013579";
+export const WRONG_CODE = "1111";
+
+/** Launches the services. A second call with the same device simulates a kill and a relaunch. */
+export async function launchApp(device = createNodeDevice(createTestDevice())) {
+	device.closeDatabases();
+	const services = createServices(device);
+	services.lock.startAutoLock();
+	await openLibraryAtLaunch(services);
+	return { ...services, device, getStatus: () => services.lock.state.getState().status };
+}
+
+export async function launchLockedApp() {
+	const { lock, device } = await launchApp();
+	await lock.setCode(CODE);
+	return launchApp(device);
+}
+
+export async function submitWrongCodes({ lock }, count: number) {
+	for (let index = 0; index < count; index++) await lock.unlockApp(WRONG_CODE);
+}

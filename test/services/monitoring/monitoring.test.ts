@@ -1,0 +1,40 @@
+import { setImmediate } from "node:timers/promises";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { startServices } from "@/services/launch";
+import { launchApp } from "../lock/launchApp";
+
+async function startMonitoredApp({ isMonitoringEnabled }) {
+	const app = await launchApp();
+	const client = { captureException: vi.fn(), captureMessage: vi.fn() };
+	const startClient = vi.fn(async () => client);
+	app.device.startMonitoringClient = startClient;
+	app.preferences.setState({ isMonitoringEnabled });
+	onTestFinished(startServices(app));
+	return { ...app, client, startClient };
+}
+
+test("the launch and the outcome of each backup are tracked once", async () => {
+	const { backup, client } = await startMonitoredApp({ isMonitoringEnabled: true });
+	for (const lastBackupStatus of ["running", "failed", "running", "ok", "ok"] as const) {
+		backup.status.setState({ lastBackupStatus });
+	}
+	await setImmediate();
+	expect(client.captureMessage.mock.calls.flat()).toEqual([
+		"app_launched",
+		"backup_failed",
+		"backup_completed",
+	]);
+});
+
+test("the client does not start while reports are off", async () => {
+	const { monitoring, startClient } = await startMonitoredApp({ isMonitoringEnabled: false });
+	monitoring.reportError(new Error("Failure"));
+	expect(startClient).not.toHaveBeenCalled();
+});
+
+test("the client starts once when reports are turned on", async () => {
+	const { preferences, startClient } = await startMonitoredApp({ isMonitoringEnabled: false });
+	preferences.setState({ isMonitoringEnabled: true });
+	preferences.setState({ language: "fr" });
+	expect(startClient).toHaveBeenCalledOnce();
+});

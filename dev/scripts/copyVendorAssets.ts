@@ -6,7 +6,16 @@ const VENDOR_DIRECTORY = path.join(__dirname, "../public/vendor");
 const MODULES_DIRECTORY = path.join(__dirname, "../../node_modules");
 
 /** Paths in node_modules. Each is served at `/vendor/<path>`. */
-const ASSET_PATHS = ["canvaskit-wasm/bin/full/canvaskit.wasm"];
+const ASSET_PATHS = [
+	"canvaskit-wasm/bin/full/canvaskit.wasm",
+	"heic-to/dist/heic-to.js",
+	"pdfjs-dist/legacy/build/pdf.min.mjs",
+	"pdfjs-dist/legacy/build/pdf.worker.min.mjs",
+	"pdfjs-dist/cmaps",
+	"pdfjs-dist/iccs",
+	"pdfjs-dist/standard_fonts",
+	"pdfjs-dist/wasm",
+];
 
 for (const assetPath of ASSET_PATHS) {
 	cpSync(path.join(MODULES_DIRECTORY, assetPath), path.join(VENDOR_DIRECTORY, assetPath), {

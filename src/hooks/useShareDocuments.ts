@@ -1,3 +1,20 @@
+import { t } from "i18next";
+import { hideToast, showToast } from "@/stores/toastStore";
+import { useExclusiveAction } from "./useExclusiveAction";
+import { useServices } from "./useServices";
+
+/** Returns a referentially stable function that opens one share sheet for the documents. */
 export function useShareDocuments(): (documentIds: string[]) => void {
-	return () => undefined;
+	const { sharing } = useServices();
+	return useExclusiveAction((documentIds: string[]) =>
+		sharing.shareDocuments(documentIds, {
+			onProgress(preparedCount) {
+				const values = { position: preparedCount + 1, count: documentIds.length };
+				showToast(t("sharing.preparing", values), "progress");
+			},
+			async onPrepared() {
+				hideToast();
+			},
+		}),
+	);
 }

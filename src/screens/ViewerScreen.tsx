@@ -1,3 +1,44 @@
-export function ViewerScreen(): null {
-	return null;
+import FileX from "lucide-react-native/icons/file-x";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Header } from "@/components/ui/Header";
+import { PendingState } from "@/components/ui/PendingState";
+import { Screen } from "@/components/ui/Screen";
+import { ImagePages } from "@/components/viewer/ImagePages";
+import { PdfPages } from "@/components/viewer/PdfPages";
+import { ViewerToolbar } from "@/components/viewer/ViewerToolbar";
+import { useDocument } from "@/hooks/useLibraryQueries";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function ViewerScreen({ route }: ScreenProps<"Viewer">): ReactElement {
+	const { t } = useTranslation();
+	const query = useDocument(route.params.documentId);
+	const document = query.data;
+
+	if (!document) {
+		return (
+			<Screen>
+				<Header title="" />
+				{document === null ? (
+					<EmptyState Icon={FileX} title={t("library.errors.documentNotFound")} />
+				) : (
+					<PendingState query={query} />
+				)}
+			</Screen>
+		);
+	}
+
+	// Editing a document gives all of its pages new files, and the pager then starts again.
+	const pagesKey = document.pages[0].filePath;
+	return (
+		<Screen toolbar={<ViewerToolbar document={document} />}>
+			<Header title={document.name} />
+			{document.kind === "pdf" ? (
+				<PdfPages key={pagesKey} document={document} />
+			) : (
+				<ImagePages key={pagesKey} pages={document.pages} />
+			)}
+		</Screen>
+	);
 }

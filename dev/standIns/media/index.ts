@@ -1,9 +1,21 @@
 import { pickDocuments } from "@/device/media/documentPicker";
 import type { MediaDevice } from "@/device/media/types";
+import { preloadAfterLaunch } from "../../preloadAfterLaunch";
 import { convertImage } from "./convertImage";
 import { downloadFiles } from "./downloadFiles";
+import { PdfPagePreview, PdfPager } from "./PdfPager";
+import { countPdfPages, writePdfThumbnail } from "./pdfDocuments";
+
+preloadAfterLaunch(() => import("@/services/share/writeScanPdf"));
 
 export const mediaDevice: MediaDevice = {
+	hasFullHeicSupport: true,
+	countPdfPages,
+	writePdfThumbnail,
+	// pdf.js draws on a detached canvas.
+	PdfThumbnailHost: () => null,
+	PdfPager,
+	PdfPagePreview,
 	pickDocuments,
 	pickPhotos: () =>
 		pickDocuments({ mimeTypes: ["image/*", ".heic", ".heif"], allowMultiple: true }),

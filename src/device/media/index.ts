@@ -1,11 +1,22 @@
+import { Platform } from "react-native";
 import { convertImage } from "./convertImage";
 import { pickDocuments } from "./documentPicker";
+import { PdfPager } from "./PdfPager";
+import { PdfThumbnailHost, writePdfThumbnail } from "./PdfThumbnailHost";
 import { pickPhotos } from "./photoPicker";
 import { openShareSheet } from "./shareSheet";
+import { countPdfPages, PdfPagePreview } from "./systemPdfRenderer";
 import { clearMediaCaches, releasePickedFiles } from "./temporaryFiles";
 import type { MediaDevice } from "./types";
 
 export const mediaDevice: MediaDevice = {
+	// Android decodes HEIC from version 9, and its 10-bit variant on some phones only.
+	hasFullHeicSupport: Platform.OS === "ios",
+	countPdfPages,
+	writePdfThumbnail,
+	PdfThumbnailHost,
+	PdfPager,
+	PdfPagePreview,
 	pickDocuments,
 	pickPhotos,
 	releasePickedFiles,

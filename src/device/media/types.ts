@@ -1,3 +1,5 @@
+import type { ComponentType, Ref } from "react";
+
 export interface PickedFile {
 	/** The `sourceUri` for `FileSystem.copyExternalFile`. */
 	uri: string;
@@ -39,7 +41,44 @@ export interface SharedFile {
 	mimeType: string;
 }
 
-export interface MediaDevice {
+export interface PagerHandle {
+	showPage(pageIndex: number): void;
+}
+
+export type PdfError = "passwordRequired" | "unreadable";
+
+export interface PdfPagerProps {
+	ref: Ref<PagerHandle>;
+	path: string;
+	password?: string;
+	onLoad(pageCount: number): void;
+	onPageChange(pageIndex: number): void;
+	/** A wrong password is also reported as `passwordRequired`. */
+	onError(error: PdfError): void;
+}
+
+export interface PdfPagePreviewProps {
+	path: string;
+	pageIndex: number;
+	size: ImageSize;
+}
+
+export interface PdfDevice {
+	/** Rejects for a damaged file. Null when only `PdfPager` can tell, as for a locked file. */
+	countPdfPages(path: string): Promise<number | null>;
+	/** Writes a small JPEG of the first page. Needs a mounted `PdfThumbnailHost`. */
+	writePdfThumbnail(sourcePath: string, targetPath: string): Promise<void>;
+	/** Draws in the top left corner of its parent, so an opaque sibling must cover it. */
+	PdfThumbnailHost: ComponentType;
+	/** Fills its parent with swipeable, zoomable pages. */
+	PdfPager: ComponentType<PdfPagerProps>;
+	/** One small page of a file that needs no password. Draws nothing when it cannot be read. */
+	PdfPagePreview: ComponentType<PdfPagePreviewProps>;
+}
+
+export interface MediaDevice extends PdfDevice {
+	/** False where `convertImage` can reject an intact HEIC file. */
+	hasFullHeicSupport: boolean;
 	/** Resolves to an empty array when the user cancels. */
 	pickDocuments(options: DocumentPickerOptions): Promise<PickedFile[]>;
 	/** Resolves to the unmodified photos, or to an empty array when the user cancels. */

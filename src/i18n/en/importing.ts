@@ -1,1 +1,26 @@
-export const importing = {};
+export const importing = {
+	title: "Import",
+	saveTitle_one: "Save document",
+	saveTitle_other: "Save {{count, number}} documents",
+	reading: "Reading file {{position, number}} of {{total, number}}",
+	saving: "Saving {{position, number}} of {{total, number}}",
+	nameOf: "Name of {{fileName}}",
+	remove: "Remove {{fileName}}",
+	destinationOf: "Where to save {{fileName}}",
+	useCommonDestination: "Same as the other files",
+	checkNames: "Check the names marked in red.",
+	rejected_one: "{{count, number}} file can’t be imported",
+	rejected_other: "{{count, number}} files can’t be imported",
+	leave: {
+		title: "Leave without saving?",
+		message: "These files won’t be added to Leafkeep. The originals stay where they are.",
+		confirm: "Leave",
+	},
+	errors: {
+		tooLarge: "File too large (max 50 MB).",
+		empty: "This file is empty.",
+		unsupported: "This isn’t a PDF, JPEG, PNG or HEIC file.",
+		damaged: "This file is damaged and can’t be opened.",
+		unreadable: "This file couldn’t be read. If it’s stored online, download it first.",
+	},
+};

@@ -1,1 +1,31 @@
-export const viewer = {};
+export const viewer = {
+	editPages: "Edit pages",
+	page: "Page {{pageNumber, number}}",
+	pagePosition: "Page {{pageNumber, number}} of {{pageCount, number}}",
+	goToPage: "Go to page {{pageNumber, number}}",
+	cannotShowPage: "This page can’t be shown",
+	cannotShowPdf: "This PDF can’t be shown",
+	openElsewhere: "Share it to open it in another app.",
+	damagedPage: "This page is missing or damaged.",
+	damagedFile: "This file is missing or damaged.",
+	damageAdvice:
+		"Your other documents aren’t affected. Scan or import it again, or restore a backup.",
+	password: {
+		title: "This PDF needs a password",
+		label: "Password",
+		submit: "Open",
+		wrong: "Wrong password. Try again.",
+	},
+	info: {
+		title: "Info",
+		location: "Location",
+		type: "Type",
+		pages: "Pages",
+		dimensions: "Dimensions",
+		size: "Size",
+		created: "Created",
+		modified: "Modified",
+		source: "Source",
+		sources: { scan: "Scanned", import: "Imported" },
+	},
+};

@@ -2,7 +2,19 @@ import type { CoreDevice } from "@/device/core/types";
 import type { MediaDevice, SharedFile } from "@/device/media/types";
 import { detectFullDisk } from "@/services/library/freeSpace";
 import type { ServiceContext } from "@/services/types";
+import { AppError } from "@/utils/AppError";
+import { DocumentStager } from "./DocumentStager";
 import { ShareCache } from "./ShareCache";
+
+// Android passes the URIs of a share in one transaction, whose size is limited to about 1 MB.
+export const MAX_SHARED_DOCUMENT_COUNT = 500;
+
+interface ShareCallbacks {
+	/** Called before each document is prepared. */
+	onProgress?(preparedCount: number): void;
+	/** The share sheet opens when this has resolved. */
+	onPrepared?(): Promise<void>;
+}
 
 interface GeneratedFile {
 	/** The name that the recipient sees. It must be a valid file name. */
@@ -18,6 +30,36 @@ export class ShareService {
 
 	constructor(private readonly context: ServiceContext<CoreDevice & MediaDevice>) {
 		this.cache = new ShareCache(context.device);
+	}
+
+	/**
+	 * Opens one share sheet with a file for each intact document. Afterwards, rejects with an
+	 * `AppError` when a document was left out because it is damaged.
+	 */
+	async shareDocuments(documentIds: string[], callbacks: ShareCallbacks = {}): Promise<void> {
+		if (documentIds.length > MAX_SHARED_DOCUMENT_COUNT) {
+			throw new AppError(
+				"sharing.errors.tooMany",
+				`${documentIds.length} documentIds exceed MAX_SHARED_DOCUMENT_COUNT`,
+				{ values: { maxCount: MAX_SHARED_DOCUMENT_COUNT } },
+			);
+		}
+		const stager = new DocumentStager(this.context);
+		await this.stageAndShare(async (directory) => {
+			await this.context.library.files.runWithLease(async () => {
+				for (const [index, documentId] of documentIds.entries()) {
+					callbacks.onProgress?.(index);
+					await stager.stageDocument(documentId, directory);
+				}
+			});
+			if (stager.files.length === 0) {
+				stager.assertNoneDamaged();
+				throw new AppError("library.errors.documentNotFound", "None of documentIds exists");
+			}
+			await callbacks.onPrepared?.();
+			return stager.files;
+		});
+		stager.assertNoneDamaged();
 	}
 
 	shareFile({ fileName, mimeType, writeFile }: GeneratedFile): Promise<void> {

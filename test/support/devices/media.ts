@@ -4,6 +4,7 @@ import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import sharp from "sharp";
 import type { MediaDevice, PickedFile, SharedFile } from "@/device/media/types";
+import { readPdf } from "../readPdf";
 import type { NodeCoreDevice } from "./core";
 
 const PICKER_DIRECTORY = "cache/picker";
@@ -21,6 +22,18 @@ export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaD
 	const shareSheets: SharedFile[][] = [];
 	return {
 		shareSheets,
+		hasFullHeicSupport: false,
+		async countPdfPages(filePath) {
+			const bytes = await fs.readFile(resolve(filePath));
+			return readPdf(bytes, async (document) => document.numPages).catch((error) => {
+				if (error.name === "PasswordException") return null;
+				throw error;
+			});
+		},
+		writePdfThumbnail: () => Promise.reject(new Error("The Node device has no PDF renderer")),
+		PdfThumbnailHost: () => null,
+		PdfPager: () => null,
+		PdfPagePreview: () => null,
 		async addPickedFile(name, bytes) {
 			const filePath = resolve(`${PICKER_DIRECTORY}/${randomUUID()}`);
 			await fs.mkdir(path.dirname(filePath), { recursive: true });

@@ -33,12 +33,10 @@ function drawPaper(
 	const outline = getBoxOutline(page, chamfer);
 	if (random.getBoolean(0.8)) {
 		const offset = { x: random.getDeviation(0.014), y: random.getDeviation(0.014) };
-		desk
-			.withTransform(createPlacement(offset))
-			.fillPolygon(outline, BLACK, {
-				opacity: random.getFloat(0.1, 0.5),
-				blur: random.getFloat(0.002, 0.012),
-			});
+		desk.withTransform(createPlacement(offset)).fillPolygon(outline, BLACK, {
+			opacity: random.getFloat(0.1, 0.5),
+			blur: random.getFloat(0.002, 0.012),
+		});
 	}
 	const drawing = desk.withTransform(createCurl(random, page, curl));
 	drawing.fillPolygon(outline, paper);

@@ -1,0 +1,37 @@
+// Metro cannot bundle these ES modules, so the browser loads them from the vendor directory.
+import { preloadAfterLaunch } from "../../preloadAfterLaunch";
+
+export const PDFJS_URL = `${location.origin}/vendor/pdfjs-dist`;
+
+function memoize<Result>(load: () => Promise<Result>): () => Promise<Result> {
+	let result: Promise<Result> | undefined;
+	return () => {
+		result ??= load();
+		return result;
+	};
+}
+
+/** Downloads a script after launch without running it. Returns a getter for its object URL. */
+function preloadScript(url: string): () => Promise<string> {
+	const getObjectUrl = memoize(async () => URL.createObjectURL(await (await fetch(url)).blob()));
+	preloadAfterLaunch(getObjectUrl);
+	return getObjectUrl;
+}
+
+function importScript<Module>(url: string): Promise<Module> {
+	return import(/* @metro-ignore */ url);
+}
+
+const getHeicDecoderUrl = preloadScript("/vendor/heic-to/dist/heic-to.js");
+const getPdfjsUrl = preloadScript(`${PDFJS_URL}/legacy/build/pdf.min.mjs`);
+const getPdfjsWorkerUrl = preloadScript(`${PDFJS_URL}/legacy/build/pdf.worker.min.mjs`);
+
+export async function loadHeicDecoder(): Promise<typeof import("heic-to")> {
+	return importScript(await getHeicDecoderUrl());
+}
+
+export const loadPdfjs = memoize(async () => {
+	const pdfjs = await importScript<typeof import("pdfjs-dist")>(await getPdfjsUrl());
+	pdfjs.GlobalWorkerOptions.workerSrc = await getPdfjsWorkerUrl();
+	return { getDocument: pdfjs.getDocument, worker: new pdfjs.PDFWorker() };
+});

@@ -1,0 +1,59 @@
+import type { CoreDevice } from "@/device/core/types";
+import type { SharedFile } from "@/device/media/types";
+import type { DocumentWithPages } from "@/services/library/types";
+import type { ServiceContext } from "@/services/types";
+import { AppError } from "@/utils/AppError";
+import { mapConcurrently } from "@/utils/mapConcurrently";
+import { reserveFileName } from "./fileNames";
+import { isFileIntact } from "./isFileIntact";
+
+/** Writes the files of one share: a PDF for a scan, and a copy of the original for an import. */
+export class DocumentStager {
+	readonly files: SharedFile[] = [];
+	private readonly damagedNames: string[] = [];
+	private readonly usedNameKeys = new Set<string>();
+
+	constructor(private readonly context: ServiceContext<CoreDevice>) {}
+
+	/** Skips a deleted or damaged document. The caller holds a lease on the library's files. */
+	async stageDocument(documentId: string, directory: string): Promise<void> {
+		const { device, library } = this.context;
+		const document = await library.queries.getDocument(documentId);
+		if (!document) return;
+		if (!(await this.isIntact(document))) {
+			this.damagedNames.push(document.name);
+			return;
+		}
+
+		const { name, kind, source, pages } = document;
+		const isOriginalFile = kind === "pdf" || (source === "import" && pages.length === 1);
+		const mimeType = isOriginalFile ? pages[0].mimeType : "application/pdf";
+		const path = `${directory}/${reserveFileName(name, mimeType, this.usedNameKeys)}`;
+		if (isOriginalFile) {
+			await device.fileSystem.copyFile(pages[0].filePath, path);
+		} else {
+			const { writeScanPdf } = await import("./writeScanPdf");
+			await writeScanPdf(device.fileSystem, document, path);
+		}
+		this.files.push({ path, mimeType });
+	}
+
+	assertNoneDamaged(): void {
+		const damagedCount = this.damagedNames.length;
+		if (damagedCount === 0) return;
+		throw new AppError(
+			damagedCount === 1 ? "sharing.errors.damaged" : "sharing.errors.severalDamaged",
+			`${damagedCount} documents have a page file that is missing or differs from its checksum`,
+			{ values: { name: this.damagedNames[0], damagedCount } },
+		);
+	}
+
+	private async isIntact({ id, pages }: DocumentWithPages): Promise<boolean> {
+		const { device, library } = this.context;
+		const storedFiles = await library.queries.listStoredFiles(id);
+		const results = await mapConcurrently(pages, (page) =>
+			isFileIntact(device.fileSystem, storedFiles, page.filePath),
+		);
+		return results.every(Boolean);
+	}
+}

@@ -65,7 +65,9 @@ export function PdfPager({
 		<ZoomPager
 			ref={ref}
 			pageCount={pdf.numPages}
-			renderPage={(pageIndex, bounds) => <PdfCanvas pdf={pdf} pageIndex={pageIndex} {...bounds} />}
+			renderPage={(pageIndex, bounds) => (
+				<PdfCanvas pdf={pdf} pageIndex={pageIndex} borderRadius={RADIUS.page} {...bounds} />
+			)}
 			onPageChange={onPageChange}
 		/>
 	);

@@ -3,7 +3,7 @@ import FolderInput from "lucide-react-native/icons/folder-input";
 import Info from "lucide-react-native/icons/info";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share2 from "lucide-react-native/icons/share-2";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteDocumentsDialog, RenameDocumentDialog } from "@/components/library/DocumentDialogs";
@@ -39,7 +39,7 @@ export function ViewerToolbar({ document }: { document: DocumentWithPages }): Re
 			/>
 			<ToolbarButton
 				label={t("common.delete")}
-				Icon={Trash2}
+				Icon={Trash}
 				tone="error"
 				onPress={() =>
 					openOverlay(DeleteDocumentsDialog, {

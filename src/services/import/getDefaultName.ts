@@ -1,4 +1,4 @@
-import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { normalizeName, truncateName } from "@/services/library/names";
 
@@ -10,6 +10,6 @@ export function getDefaultName(fileName: string): string {
 	const stem = normalizeName(fileName).replace(EXTENSION_PATTERN, "").trimEnd();
 	return (
 		truncateName(stem, MAX_NAME_LENGTH.document) ||
-		`Import ${format(Date.now(), "yyyy-MM-dd HH.mm")}`
+		`Import ${lightFormat(Date.now(), "yyyy-MM-dd HH.mm")}`
 	);
 }

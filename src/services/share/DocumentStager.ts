@@ -1,6 +1,5 @@
 import type { CoreDevice } from "@/device/core/types";
 import type { SharedFile } from "@/device/media/types";
-import type { DocumentWithPages } from "@/services/library/types";
 import type { ServiceContext } from "@/services/types";
 import { AppError } from "@/utils/AppError";
 import { mapConcurrently } from "@/utils/mapConcurrently";
@@ -19,8 +18,12 @@ export class DocumentStager {
 	async stageDocument(documentId: string, directory: string): Promise<void> {
 		const { device, library } = this.context;
 		const document = await library.queries.getDocument(documentId);
-		if (!document) return;
-		if (!(await this.isIntact(document))) {
+		const storedFiles = await library.queries.listStoredFiles(documentId);
+		if (!document || storedFiles.length === 0) return;
+		const checkResults = await mapConcurrently(document.pages, (page) =>
+			isFileIntact(device.fileSystem, storedFiles, page.filePath),
+		);
+		if (checkResults.includes(false)) {
 			this.damagedNames.push(document.name);
 			return;
 		}
@@ -46,14 +49,5 @@ export class DocumentStager {
 			`${damagedCount} documents have a page file that is missing or differs from its checksum`,
 			{ values: { name: this.damagedNames[0], damagedCount } },
 		);
-	}
-
-	private async isIntact({ id, pages }: DocumentWithPages): Promise<boolean> {
-		const { device, library } = this.context;
-		const storedFiles = await library.queries.listStoredFiles(id);
-		const results = await mapConcurrently(pages, (page) =>
-			isFileIntact(device.fileSystem, storedFiles, page.filePath),
-		);
-		return results.every(Boolean);
 	}
 }

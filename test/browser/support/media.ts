@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { type Download, expect, type Page } from "@playwright/test";
+import sharp from "sharp";
 import { getButton, pressButtons } from "./app";
 
 export interface TestFile {
@@ -7,13 +8,15 @@ export interface TestFile {
 	buffer: Buffer;
 }
 
-/** From Home or a list, picks `files` in the document picker. The Save screen opens. */
-export async function pickFiles(page: Page, files: TestFile[], menuItem = "Import") {
+/** From Home or a list, picks `files`, or the file at a path. The Save screen opens. */
+export async function pickFiles(page: Page, files: TestFile[] | string, menuItem = "Import") {
 	await pressButtons(page, "Add");
 	const chooser = page.waitForEvent("filechooser");
 	await pressButtons(page.getByRole("dialog"), menuItem);
 	const mimeType = "application/octet-stream";
-	await (await chooser).setFiles(files.map((file) => ({ ...file, mimeType })));
+	await (await chooser).setFiles(
+		typeof files === "string" ? files : files.map((file) => ({ ...file, mimeType })),
+	);
 }
 
 /**
@@ -40,4 +43,27 @@ export async function shareFiles(page: Page, fileCount = 1): Promise<TestFile[]>
 			buffer: await readFile(await download.path()),
 		})),
 	);
+}
+
+/** The viewer's current page. */
+export function getViewerPage(page: Page, pageNumber = 1) {
+	return page.getByRole("img", { name: `Page ${pageNumber}`, exact: true });
+}
+
+/** Waits until the viewer has drawn the page, and returns its screenshot. */
+export async function captureViewerPage(page: Page, pageNumber = 1) {
+	const viewerPage = getViewerPage(page, pageNumber);
+	await viewerPage
+		.locator("canvas, img")
+		.evaluate((element) => element instanceof HTMLImageElement && element.decode(), null, {
+			timeout: 60_000,
+		});
+	return viewerPage.screenshot();
+}
+
+/** The colour of each quarter of `image` in reading order, with saturated channels, as "#f00". */
+export async function getQuarterColors(image: Buffer) {
+	const pixels = await sharp(image).resize(2, 2, { fit: "fill" }).removeAlpha().raw().toBuffer();
+	const digits = [...pixels].map((value) => (value < 128 ? "0" : "f")).join("");
+	return [0, 3, 6, 9].map((offset) => `#${digits.slice(offset, offset + 3)}`);
 }

@@ -5,7 +5,7 @@ import { useServices } from "./useServices";
 
 /** Returns a referentially stable function that opens one share sheet for the documents. */
 export function useShareDocuments(): (documentIds: string[]) => void {
-	const { sharing } = useServices();
+	const { sharing, lock } = useServices();
 	return useExclusiveAction((documentIds: string[]) =>
 		sharing.shareDocuments(documentIds, {
 			onProgress(preparedCount) {
@@ -14,6 +14,8 @@ export function useShareDocuments(): (documentIds: string[]) => void {
 			},
 			async onPrepared() {
 				hideToast();
+				// The share sheet would open above the lock screen.
+				await lock.waitUntilUnlocked();
 			},
 		}),
 	);

@@ -1,6 +1,64 @@
-import type { BackupDevice } from "@/device/backup/types";
+import { createReadStream, createWriteStream } from "node:fs";
+import http from "node:http";
+import path from "node:path";
+import { text } from "node:stream/consumers";
+import { pipeline } from "node:stream/promises";
+import type { BackupDevice, HttpClient, HttpRequest } from "@/device/backup/types";
+import { APP_RETURN_URL } from "@/services/backup/apiContract";
+import { completeBrowserFlow } from "../backendConnect";
 import type { NodeCoreDevice } from "./core";
 
-export function createBackupDevice(_core: NodeCoreDevice): BackupDevice {
-	return {};
+async function* countBytes(chunks: AsyncIterable<Buffer>, onProgress: (bytes: number) => void) {
+	let byteCount = 0;
+	for await (const chunk of chunks) {
+		byteCount += chunk.length;
+		onProgress(byteCount);
+		yield chunk;
+	}
+}
+
+// `fetch` does not work under `node --jitless`.
+function getResponse(
+	{ url, method, headers, signal }: HttpRequest,
+	body: string[] | AsyncIterable<Buffer> = [],
+) {
+	return new Promise<http.IncomingMessage>((resolve, reject) => {
+		const request = http.request(url, { method, headers, signal }, resolve).on("error", reject);
+		pipeline(body, request).catch(reject);
+	});
+}
+
+async function readResponse(response: http.IncomingMessage) {
+	return { status: Number(response.statusCode), body: await text(response) };
+}
+
+function createHttpClient(rootDirectory: string): HttpClient {
+	return {
+		sendRequest: async (request) =>
+			readResponse(await getResponse(request, request.body ? [request.body] : [])),
+		async uploadFile(transfer) {
+			const file = createReadStream(path.join(rootDirectory, transfer.path));
+			const body = countBytes(file, transfer.onProgress);
+			return readResponse(await getResponse({ ...transfer, method: "POST" }, body));
+		},
+		async downloadFile(transfer) {
+			const response = await getResponse({ ...transfer, method: "GET" });
+			if (response.statusCode !== 200) return readResponse(response);
+			const file = createWriteStream(path.join(rootDirectory, transfer.path));
+			await pipeline(countBytes(response, transfer.onProgress), file);
+			return { status: 200 };
+		},
+	};
+}
+
+/** To use Drive, set `backupServerUrl` to the address of a test backend. */
+export function createBackupDevice(core: NodeCoreDevice): BackupDevice {
+	return {
+		backupServerUrl: null,
+		authReturnUrl: APP_RETURN_URL,
+		httpClient: createHttpClient(core.rootDirectory),
+		openAuthSession: (url) => completeBrowserFlow(url),
+		isOnline: async () => true,
+		setKeepAwake: async () => {},
+	};
 }

@@ -1,0 +1,133 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { utf8ToBytes } from "@noble/hashes/utils.js";
+import { base64urlnopad } from "@scure/base";
+import { Mutex } from "async-mutex";
+import type { BackupDevice, HttpRequest, HttpResponse } from "@/device/backup/types";
+import type { CoreDevice } from "@/device/core/types";
+import { type BackupStatusStore, EMPTY_DRIVE_HISTORY } from "@/stores/backupStatusStore";
+import { AppError } from "@/utils/AppError";
+import {
+	assertOnline,
+	getApiUrl,
+	getAuthorizationHeader,
+	parseResponse,
+	requireSuccess,
+} from "./apiClient";
+import {
+	API_ROUTES,
+	type ConnectQuery,
+	connectResultSchema,
+	type SessionRequest,
+	type SessionResponse,
+	sessionResponseSchema,
+} from "./apiContract";
+import { createCancelledError, runWithStallTimeout } from "./cancellation";
+
+const HEALTH_PATH = "/health";
+
+const CONNECT_ERROR_CODES = {
+	consent_denied: "backup.errors.cancelled",
+	drive_scope_denied: "backup.errors.driveScopeDenied",
+	connect_failed: "backup.errors.connectFailed",
+} as const;
+
+function parseConnectCode(returnUrl: string): string {
+	const query = Object.fromEntries(new URL(returnUrl).searchParams);
+	const result = connectResultSchema.safeParse(query).data ?? { error: "connect_failed" };
+	if ("code" in result) return result.code;
+	throw new AppError(CONNECT_ERROR_CODES[result.error], `Connecting ended with ${result.error}`);
+}
+
+/** This phone's session with the backup server. */
+export class DriveAccount {
+	/** Serializes changes to the stored token and the account in `status`. */
+	private readonly sessionMutex = new Mutex();
+	private connectAttempt: AbortController | null = null;
+
+	constructor(
+		private readonly device: BackupDevice & CoreDevice,
+		private readonly status: BackupStatusStore,
+	) {}
+
+	/** Rejects with `backup.errors.cancelled` when the user closes the browser or refuses consent. */
+	async connect(): Promise<void> {
+		this.connectAttempt?.abort();
+		this.connectAttempt = new AbortController();
+		const { signal } = this.connectAttempt;
+		await assertOnline(this.device);
+		// An unreachable server would otherwise leave the user on the browser's error page.
+		await runWithStallTimeout(signal, (signal) =>
+			requireSuccess(this.sendRequest(HEALTH_PATH, { method: "GET", headers: {}, signal })),
+		);
+		const session = await this.createSession(await this.requestConsent(), signal);
+		await this.sessionMutex.runExclusive(async () => {
+			if (signal.aborted) throw createCancelledError();
+			await this.saveSession(session);
+		});
+	}
+
+	/** Cancels a pending `connect` and deletes the token. It does not wait for the network. */
+	disconnect(): Promise<void> {
+		const { secretStore } = this.device;
+		this.connectAttempt?.abort();
+		return this.sessionMutex.runExclusive(async () => {
+			// An unreadable token must still be deleted.
+			const token = await secretStore.getSecret("backupToken").catch(() => null);
+			await secretStore.deleteSecret("backupToken");
+			this.status.setState({ backupAccountEmail: null, isReconnectRequired: false });
+			// When this request fails, the session stays on the server, but nobody has its token.
+			if (token) this.deleteSession(token).catch(() => undefined);
+		});
+	}
+
+	private async requestConsent(): Promise<SessionRequest> {
+		const { device } = this;
+		// Two random UUIDs have 244 random bits, and only characters that PKCE allows.
+		const codeVerifier = device.createUuid() + device.createUuid();
+		const query = new URLSearchParams({
+			returnUrl: device.authReturnUrl,
+			codeChallenge: base64urlnopad.encode(sha256(utf8ToBytes(codeVerifier))),
+		} satisfies ConnectQuery);
+		const connectUrl = getApiUrl(device, `${API_ROUTES.connect}?${query}`);
+		const returnUrl = await device.openAuthSession(connectUrl);
+		if (!returnUrl) throw createCancelledError();
+		return { code: parseConnectCode(returnUrl), codeVerifier };
+	}
+
+	private createSession(body: SessionRequest, cancelSignal: AbortSignal): Promise<SessionResponse> {
+		return runWithStallTimeout(cancelSignal, (signal) => {
+			const response = this.sendRequest(API_ROUTES.session, {
+				method: "POST",
+				headers: { "content-type": "application/json" },
+				body: JSON.stringify(body),
+				signal,
+			});
+			return parseResponse(sessionResponseSchema, response);
+		});
+	}
+
+	private async saveSession({ token, email }: SessionResponse): Promise<void> {
+		await this.device.secretStore.setSecret("backupToken", token);
+		const { historyAccountEmail, lastBackupAt } = this.status.getState();
+		this.status.setState({
+			backupAccountEmail: email,
+			historyAccountEmail: email,
+			isReconnectRequired: false,
+			lastBackupStatus: lastBackupAt === null ? "none" : "ok",
+			lastOperation: "backup",
+			lastError: null,
+			...(email !== historyAccountEmail && EMPTY_DRIVE_HISTORY),
+		});
+	}
+
+	private deleteSession(token: string): Promise<HttpResponse> {
+		const headers = getAuthorizationHeader(token);
+		return runWithStallTimeout(new AbortController().signal, (signal) =>
+			this.sendRequest(API_ROUTES.session, { method: "DELETE", headers, signal }),
+		);
+	}
+
+	private sendRequest(path: string, request: Omit<HttpRequest, "url">): Promise<HttpResponse> {
+		return this.device.httpClient.sendRequest({ ...request, url: getApiUrl(this.device, path) });
+	}
+}

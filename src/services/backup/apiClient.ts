@@ -1,0 +1,60 @@
+import type { z } from "zod/v3";
+import type { BackupDevice, HttpResponse } from "@/device/backup/types";
+import { AppError, type ErrorCode } from "@/utils/AppError";
+import { API_ERROR_STATUS } from "./apiContract";
+
+// A reverse proxy in front of the server can send these two.
+const FORBIDDEN_STATUS = 403;
+const GATEWAY_TIMEOUT_STATUS = 504;
+
+const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
+	[API_ERROR_STATUS.reconnect_required]: "backup.errors.reconnectRequired",
+	[FORBIDDEN_STATUS]: "backup.errors.reconnectRequired",
+	[API_ERROR_STATUS.not_found]: "backup.errors.backupNotFound",
+	[API_ERROR_STATUS.invalid_connect_code]: "backup.errors.connectFailed",
+	[API_ERROR_STATUS.archive_too_large]: "backup.errors.tooLarge",
+	[API_ERROR_STATUS.archive_mismatch]: "backup.errors.uploadDamaged",
+	[API_ERROR_STATUS.drive_unavailable]: "backup.errors.noConnection",
+	[API_ERROR_STATUS.service_unavailable]: "backup.errors.noConnection",
+	[GATEWAY_TIMEOUT_STATUS]: "backup.errors.noConnection",
+	[API_ERROR_STATUS.drive_full]: "backup.errors.driveFull",
+};
+
+export function getApiUrl({ backupServerUrl }: BackupDevice, path: string): string {
+	if (!backupServerUrl) throw new AppError("backup.errors.notSetUp", "backupServerUrl is null");
+	return backupServerUrl.replace(/\/$/, "") + path;
+}
+
+export function getAuthorizationHeader(token: string): Record<string, string> {
+	return { authorization: `Bearer ${token}` };
+}
+
+export async function assertOnline(device: BackupDevice): Promise<void> {
+	if (await device.isOnline()) return;
+	throw new AppError("backup.errors.noConnection", "The device is offline");
+}
+
+/** Converts a connection failure or an error status to an `AppError`. */
+export async function requireSuccess<Response extends { status: number }>(
+	request: Promise<Response>,
+): Promise<Response> {
+	const response = await request.catch((cause) => {
+		throw new AppError("backup.errors.noConnection", "The connection failed", { cause });
+	});
+	if (response.status < 300) return response;
+	const code = ERROR_CODES_BY_STATUS[response.status] ?? "backup.errors.serverError";
+	throw new AppError(code, `The server responded with status ${response.status}`);
+}
+
+/** Returns the JSON body of a successful response. */
+export async function parseResponse<Body>(
+	schema: z.ZodType<Body>,
+	request: Promise<HttpResponse>,
+): Promise<Body> {
+	const { body } = await requireSuccess(request);
+	try {
+		return schema.parse(JSON.parse(body));
+	} catch (cause) {
+		throw new AppError("backup.errors.serverError", "The response body is malformed", { cause });
+	}
+}

@@ -1,21 +1,67 @@
 import type { ShareService } from "@/services/share/ShareService";
-import type { ServiceContext } from "@/services/types";
 import { type BackupStatusStore, createBackupStatusStore } from "@/stores/backupStatusStore";
+import type { BackupSummary } from "./apiContract";
+import { BackupFiles } from "./BackupFiles";
+import type { BackupStore } from "./BackupStore";
+import { DriveAccount } from "./DriveAccount";
+import { DriveBackups } from "./DriveBackups";
+import { HttpBackupStore } from "./HttpBackupStore";
+import { JobRunner } from "./JobRunner";
+import { createBackupReviewStore } from "./reviewStore";
+import { StagingArea } from "./StagingArea";
+import type { BackupContext } from "./types";
 
+/** Backup and restore, with Google Drive or with a file. */
 export class BackupService {
 	readonly status: BackupStatusStore;
+	readonly review = createBackupReviewStore();
+	readonly jobs: JobRunner;
+	readonly drive: DriveBackups;
+	readonly files: BackupFiles;
+	private readonly account: DriveAccount;
+	private readonly staging: StagingArea;
 
 	constructor(
-		readonly context: ServiceContext,
-		readonly sharing: ShareService,
+		private readonly context: BackupContext,
+		sharing: ShareService,
+		store: BackupStore = new HttpBackupStore(context.device),
 	) {
 		this.status = createBackupStatusStore(context.device.keyValueStore);
+		this.jobs = new JobRunner(context.device);
+		this.staging = new StagingArea(context.device);
+		const { status, review, jobs, staging } = this;
+		const dependencies = { ...context, status, review, jobs, staging };
+		this.account = new DriveAccount(context.device, status);
+		this.drive = new DriveBackups(dependencies, store);
+		this.files = new BackupFiles(dependencies, sharing);
 	}
 
-	async cleanUpAfterLaunch(): Promise<void> {}
+	/** Returns the backup to offer for restore: the latest, unless this phone made or restored it. */
+	async connectDrive(): Promise<BackupSummary | null> {
+		await this.account.connect();
+		const [latest] = await this.drive.listBackups();
+		return latest && latest.id !== this.status.getState().lastBackupFileId ? latest : null;
+	}
+
+	/** Cancels a running job and deletes the token. The backups stay in Drive. */
+	async disconnectDrive(): Promise<void> {
+		await this.jobs.cancelJob();
+		await this.account.disconnect();
+		this.review.setState(this.review.getInitialState());
+	}
+
+	async cleanUpAfterLaunch(): Promise<void> {
+		const { lastBackupRevision } = this.status.getState();
+		// A recreated database counts from zero, and would later reach the recorded revision.
+		if ((await this.context.library.snapshots.getRevision()) < (lastBackupRevision ?? 0)) {
+			this.status.setState({ lastBackupRevision: null });
+		}
+		await this.staging.deleteUnreservedFiles();
+	}
 
 	async stopForReset(): Promise<void> {
-		await this.context.device.secretStore.deleteSecret("backupToken");
+		await this.disconnectDrive();
+		await this.staging.releasePath();
 		this.status.setState(this.status.getInitialState());
 	}
 }

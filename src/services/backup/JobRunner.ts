@@ -11,7 +11,6 @@ export interface JobProgress {
 		| "preparing"
 		| "checking"
 		| "packing"
-		| "hashing"
 		| "uploading"
 		| "pruning"
 		| "downloading"

@@ -1,0 +1,29 @@
+import type { BackupStatus, BackupStatusStore } from "@/stores/backupStatusStore";
+import { AppError, type ErrorCode } from "@/utils/AppError";
+
+/** These reject an operation before it starts, so the previous status still applies. */
+const PRECONDITION_CODES: ErrorCode[] = ["backup.errors.notConnected", "backup.errors.emptyLibrary"];
+
+/** Runs `task` with the status "running", then sets "ok" or "failed". A cancel restores it. */
+export async function trackStatus<Result>(
+	status: BackupStatusStore,
+	operation: BackupStatus["lastOperation"],
+	cancelSignal: AbortSignal,
+	task: () => Promise<Result>,
+): Promise<Result> {
+	const { lastBackupStatus, lastOperation, lastError } = status.getState();
+	try {
+		status.setState({ lastBackupStatus: "running", lastOperation: operation, lastError: null });
+		const result = await task();
+		status.setState({ lastBackupStatus: "ok", isReconnectRequired: false });
+		return result;
+	} catch (error) {
+		const { code = "common.errors.unexpected", values } = error instanceof AppError ? error : {};
+		status.setState(
+			cancelSignal.aborted || PRECONDITION_CODES.includes(code)
+				? { lastBackupStatus, lastOperation, lastError }
+				: { lastBackupStatus: "failed", lastError: { code, values } },
+		);
+		throw error;
+	}
+}

@@ -17,7 +17,6 @@ export const backup: typeof english = {
 				"Une sauvegarde est un simple zip, non chiffré. Elle transite par notre serveur, sans y être enregistrée, jusqu’à votre Drive.",
 			access: "Leafkeep ne voit pas vos autres fichiers Drive et ne sauvegarde qu’à votre demande.",
 		},
-		connected: "Google Drive connecté",
 		connectedAs: "Compte : {{email}}",
 		disconnect: "Déconnecter",
 		disconnectDetail: "Vos sauvegardes restent dans votre Drive",
@@ -27,14 +26,13 @@ export const backup: typeof english = {
 		complete: { backup: "Sauvegarde terminée", restore: "Restauration terminée" },
 		failed: { backup: "Échec de la sauvegarde", restore: "Échec de la restauration" },
 		none: "Pas encore de sauvegarde",
-		onlyOnPhone: "Vos documents n’existent que sur ce téléphone",
-		onlyOnPhoneDetail:
-			"La sauvegarde du téléphone ne les inclut pas. Si vous le perdez, vous les perdez aussi.",
+		noneDetail:
+			"Vos documents n’existent que sur ce téléphone. Sa propre sauvegarde ne les inclut pas.",
 		fileOnly: "Aucune sauvegarde Drive",
 		fileOnlyDetail:
 			"En dehors de vos fichiers de sauvegarde, vos documents n’existent que sur ce téléphone.",
 		changed: "Modifications depuis la dernière sauvegarde",
-		changedDetail: "Ces modifications n’existent que sur ce téléphone.",
+		changedDetail: "Vos dernières modifications n’existent que sur ce téléphone.",
 		incomplete_one: "Sauvegarde faite, mais {{count, number}} document est incomplet",
 		incomplete_other: "Sauvegarde faite, mais {{count, number}} documents sont incomplets",
 		lastBackup: "Dernière sauvegarde : {{time}}",
@@ -94,8 +92,7 @@ export const backup: typeof english = {
 		emptyDetail: "Elles sont peut-être dans un autre compte Google.",
 		switchAccount: "Changer de compte",
 		latest: "Dernière",
-		older: "Ancienne",
-		waitForBackup: "Une sauvegarde est en cours. Vous pourrez restaurer ensuite.",
+		waitForBackup: "Vous pourrez restaurer quand elle sera terminée.",
 		confirmTitle: "Restaurer cette sauvegarde ?",
 		replaces_zero:
 			"Elle remplace les catégories et les dossiers de ce téléphone, qui ne contiennent aucun document.",
@@ -105,7 +102,11 @@ export const backup: typeof english = {
 			"Elle remplace les {{count, number}} documents, les catégories et les dossiers de ce téléphone. Cette action est irréversible.",
 		keeps: "Votre code, vos réglages et vos scans non enregistrés sont conservés.",
 		confirm: "Tout remplacer",
-		running: { restore: "Restauration de vos documents", fileInspection: "Ouverture du fichier" },
+		running: {
+			backup: "Une sauvegarde est en cours",
+			restore: "Restauration de vos documents",
+			fileInspection: "Ouverture du fichier",
+		},
 		runningDetail:
 			"Laissez Leafkeep ouvert. Rien n’est remplacé sur ce téléphone avant la vérification de chaque fichier.",
 		unchanged: "Rien n’a changé sur ce téléphone.",

@@ -41,7 +41,7 @@ export class BackupFiles {
 			fileName: getArchiveName(createdAt),
 			mimeType: ARCHIVE_CONTENT_TYPE,
 			writeFile: (path) =>
-				jobs.runJob("fileBackup", async (controls) => {
+				jobs.runJob("backup", async (controls) => {
 					const { omissions } = await packLibrary(this.dependencies, path, controls);
 					review.setState({ omissions });
 				}),
@@ -104,7 +104,11 @@ export class BackupFiles {
 		const { fileSystem } = this.dependencies.device;
 		const poll = setInterval(async () => {
 			const copiedBytes = await fileSystem.getFileSize(targetPath).catch(() => null);
-			onProgress({ phase: "copying", processedBytes: copiedBytes ?? 0, totalBytes: sizeBytes ?? 0 });
+			onProgress({
+				phase: "copying",
+				processedBytes: copiedBytes ?? 0,
+				totalBytes: sizeBytes ?? 0,
+			});
 		}, COPY_POLL_INTERVAL_MS);
 		try {
 			await rejectOnAbort(signal, fileSystem.copyExternalFile(uri, targetPath));

@@ -32,7 +32,7 @@ export class DriveBackups {
 
 	backUpLibrary(): Promise<ArchiveSummary> {
 		const { jobs, status, staging } = this.dependencies;
-		return jobs.runJob("driveBackup", async (controls) => {
+		return jobs.runJob("backup", async (controls) => {
 			const { summary, upload } = await trackStatus(status, "backup", controls.signal, async () => {
 				// An unreachable server or a refused token must show before minutes of packing.
 				await this.listBackups(controls.signal);
@@ -53,11 +53,11 @@ export class DriveBackups {
 		);
 	}
 
-	/** Deletes the `backupsToConfirm` that the user agreed to. */
+	/** Deletes the backups of a `PruningQuestion`. */
 	async pruneBackups(backups: BackupSummary[]): Promise<void> {
 		const { signal } = new AbortController();
 		for (const backup of backups) await this.requests.pruneBackup(backup, signal);
-		this.dependencies.review.setState({ backupsToConfirm: [] });
+		this.dependencies.review.setState({ pruningQuestion: null });
 	}
 
 	/** Excludes `backups` from this and all later pruning. */
@@ -65,7 +65,7 @@ export class DriveBackups {
 		this.dependencies.status.setState(({ sparedBackupIds }) => ({
 			sparedBackupIds: [...sparedBackupIds, ...backups.map(({ id }) => id)],
 		}));
-		this.dependencies.review.setState({ backupsToConfirm: [] });
+		this.dependencies.review.setState({ pruningQuestion: null });
 	}
 
 	private async uploadLibrary(
@@ -130,6 +130,6 @@ export class DriveBackups {
 			// The new backup is complete, and the next one repeats a deletion that fails.
 			await this.requests.pruneBackup(backup, signal).catch(() => undefined);
 		}
-		this.dependencies.review.setState({ omissions, backupsToConfirm: plan.backupsToConfirm });
+		this.dependencies.review.setState({ omissions, pruningQuestion: plan.pruningQuestion });
 	}
 }

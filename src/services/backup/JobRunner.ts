@@ -21,7 +21,7 @@ export interface JobProgress {
 }
 
 export interface Job extends JobProgress {
-	kind: "driveBackup" | "fileBackup" | "fileInspection" | "restore";
+	kind: "backup" | "fileInspection" | "restore";
 }
 
 export interface JobControls {

@@ -6,10 +6,15 @@ interface PruningOptions {
 	sparedBackupIds: string[];
 }
 
+/** Older backups that are pruned only when the user agrees. */
+export interface PruningQuestion {
+	backups: BackupSummary[];
+	reason: "omissions" | "moreDocuments";
+}
+
 interface PruningPlan {
 	backupsToPrune: BackupSummary[];
-	/** Pruned only when the user agrees. */
-	backupsToConfirm: BackupSummary[];
+	pruningQuestion: PruningQuestion | null;
 }
 
 /** Decides on the backups beyond the latest three, after a verified upload. */
@@ -21,8 +26,10 @@ export function planPruning(
 	const needsConfirmation = ({ documentCount }: BackupSummary): boolean =>
 		hasOmissions || documentCount > 2 * largestRetainedCount;
 	const candidates = prunable.filter(({ id }) => id !== backup.id && !sparedBackupIds.includes(id));
+	const backups = candidates.filter(needsConfirmation);
+	const reason = hasOmissions ? "omissions" : "moreDocuments";
 	return {
 		backupsToPrune: candidates.filter((candidate) => !needsConfirmation(candidate)),
-		backupsToConfirm: candidates.filter(needsConfirmation),
+		pruningQuestion: backups.length > 0 ? { backups, reason } : null,
 	};
 }

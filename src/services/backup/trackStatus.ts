@@ -1,8 +1,13 @@
 import type { BackupStatus, BackupStatusStore } from "@/stores/backupStatusStore";
-import { AppError, type ErrorCode } from "@/utils/AppError";
+import { AppError, hasErrorCode } from "@/utils/AppError";
 
-/** These reject an operation before it starts, so the previous status still applies. */
-const PRECONDITION_CODES: ErrorCode[] = ["backup.errors.notConnected", "backup.errors.emptyLibrary"];
+/** Whether `error` rejected an operation before it started, which does not count as a failure. */
+export function isPreconditionError(error: unknown): boolean {
+	return (
+		hasErrorCode(error, "backup.errors.notConnected") ||
+		hasErrorCode(error, "backup.errors.emptyLibrary")
+	);
+}
 
 /** Runs `task` with the status "running", then sets "ok" or "failed". A cancel restores it. */
 export async function trackStatus<Result>(
@@ -20,7 +25,7 @@ export async function trackStatus<Result>(
 	} catch (error) {
 		const { code = "common.errors.unexpected", values } = error instanceof AppError ? error : {};
 		status.setState(
-			cancelSignal.aborted || PRECONDITION_CODES.includes(code)
+			cancelSignal.aborted || isPreconditionError(error)
 				? { lastBackupStatus, lastOperation, lastError }
 				: { lastBackupStatus: "failed", lastError: { code, values } },
 		);

@@ -32,7 +32,7 @@ export function RestoreScreen(): ReactElement {
 	const [overlay, openOverlay] = useOverlay();
 	const filePick = usePickBackupFile();
 	const restore = useRestoreBackup();
-	const openConnectDialog = (): void => openOverlay(ConnectDialog, {});
+	const openConnectDialog = (): void => openOverlay(ConnectDialog, { onConnect: restore.reset });
 
 	function confirmRestore(backup: BackupSummary | BackupFile, onCancel?: () => void): void {
 		openOverlay(RestoreConfirmDialog, {
@@ -61,8 +61,8 @@ export function RestoreScreen(): ReactElement {
 							<Notice
 								Icon={CircleAlert}
 								tone="error"
-								title={getErrorMessage(restore.error)}
-								details={[t("backup.restore.unchanged")]}
+								title={t("backup.status.failed.restore")}
+								message={getErrorMessage(restore.error)}
 							/>
 						</Section>
 					) : (

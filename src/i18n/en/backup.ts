@@ -102,7 +102,6 @@ export const backup = {
 		},
 		runningDetail:
 			"Keep Leafkeep open. Nothing on this phone is replaced until every file has been checked.",
-		unchanged: "Nothing on this phone was changed.",
 	},
 	errors: {
 		noConnection: "No connection, try again later",

@@ -109,7 +109,6 @@ export const backup: typeof english = {
 		},
 		runningDetail:
 			"Laissez Leafkeep ouvert. Rien n’est remplacé sur ce téléphone avant la vérification de chaque fichier.",
-		unchanged: "Rien n’a changé sur ce téléphone.",
 	},
 	errors: {
 		noConnection: "Pas de connexion, réessayez plus tard",

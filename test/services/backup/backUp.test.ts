@@ -1,0 +1,207 @@
+import { expect, test, vi } from "vitest";
+import { MIN_FREE_BYTES } from "@/constants/limits";
+import { launchPhone } from "../../support/backupPhone";
+import { addDocument } from "../../support/library";
+import { addDamagedDocument, createPhone, listStagedFiles, recordProgress } from "./fixtures";
+
+/** Starts a backup and waits until its upload is blocked. */
+async function startBlockedBackup() {
+	const phone = await createPhone();
+	const uploadStarted = phone.drive.delayNextCall("upload");
+	const outcome = phone.backup.drive.backUpLibrary().catch((error) => error);
+	return { ...phone, outcome, resumeUpload: await uploadStarted };
+}
+
+test("records the backup in the status", async () => {
+	const { backup, drive, library } = await createPhone();
+	await backup.drive.backUpLibrary();
+	const [{ id, createdAt }] = drive.listBackups();
+	expect(backup.status.getState()).toMatchObject({
+		lastBackupStatus: "ok",
+		lastBackupAt: Date.parse(createdAt),
+		lastBackupFileId: id,
+		lastBackupRevision: await library.snapshots.getRevision(),
+	});
+});
+
+test("publishes each phase with its bytes", async () => {
+	const phone = await createPhone();
+	const progress = recordProgress(phone);
+	const { sizeBytes } = await phone.backup.drive.backUpLibrary();
+	expect([...progress.keys()]).toEqual([
+		"preparing",
+		"checking",
+		"packing",
+		"uploading",
+		"pruning",
+	]);
+	expect(progress.get("uploading")).toMatchObject({
+		processedBytes: sizeBytes,
+		totalBytes: sizeBytes,
+	});
+});
+
+test("keeps the screen awake until the backup ends", async () => {
+	const { backup, device, drive } = await createPhone();
+	const backupCounts: [boolean, number][] = [];
+	device.setKeepAwake = async (isEnabled) =>
+		void backupCounts.push([isEnabled, drive.listBackups().length]);
+	await backup.drive.backUpLibrary();
+	expect(backupCounts).toEqual([
+		[true, 0],
+		[false, 1],
+	]);
+});
+
+test("backs up when the wake lock is refused", async () => {
+	const { backup, device, drive } = await createPhone();
+	device.setKeepAwake = () => Promise.reject(new Error("No current activity"));
+	await backup.drive.backUpLibrary();
+	expect(drive.listBackups()).toHaveLength(1);
+});
+
+test("a save during the upload counts as a change since the backup", async () => {
+	const phone = await startBlockedBackup();
+	await addDocument(phone, "Receipt");
+	phone.resumeUpload();
+	await phone.outcome;
+	const revision = await phone.library.snapshots.getRevision();
+	expect(phone.backup.status.getState().lastBackupRevision).toBe(revision - 1);
+});
+
+test("uploads no empty library", async () => {
+	const { backup, drive } = await createPhone([]);
+	await expect(backup.drive.backUpLibrary()).rejects.toHaveProperty(
+		"code",
+		"backup.errors.emptyLibrary",
+	);
+	expect(drive.listBackups()).toEqual([]);
+	expect(backup.status.getState().lastBackupStatus).toBe("none");
+});
+
+test("uploads no library whose pages are all missing", async () => {
+	const phone = await createPhone([]);
+	const { pages } = await addDocument(phone, "Lease");
+	await phone.device.fileSystem.deleteFile(pages[0].filePath);
+	await expect(phone.backup.drive.backUpLibrary()).rejects.toHaveProperty(
+		"code",
+		"backup.errors.nothingReadable",
+	);
+	expect(phone.drive.listBackups()).toEqual([]);
+});
+
+test("backs up the rest and names the document with a missing page", async () => {
+	const phone = await createPhone();
+	await addDamagedDocument(phone, "Passport");
+	await phone.backup.drive.backUpLibrary();
+	expect(phone.backup.review.getState().omissions).toMatchObject([{ documentName: "Passport" }]);
+	expect(phone.backup.status.getState()).toMatchObject({
+		lastBackupStatus: "ok",
+		incompleteDocumentCount: 1,
+	});
+});
+
+test("fails without a request while offline", async () => {
+	const { backup, device, drive } = await createPhone();
+	device.isOnline = async () => false;
+	await expect(backup.drive.backUpLibrary()).rejects.toHaveProperty(
+		"code",
+		"backup.errors.noConnection",
+	);
+	expect(backup.status.getState().lastBackupStatus).toBe("failed");
+	expect(drive.calledMethods).toEqual([]);
+});
+
+test.each(["noConnection", "driveFull", "reconnectRequired"] as const)(
+	"%s sets the status to failed and keeps the last backup's time",
+	async (failure) => {
+		const { backup, drive } = await createPhone();
+		await backup.drive.backUpLibrary();
+		const { lastBackupAt } = backup.status.getState();
+		drive.failCalls("upload", failure);
+		await expect(backup.drive.backUpLibrary()).rejects.toThrow();
+		expect(backup.status.getState()).toMatchObject({
+			lastBackupAt,
+			lastBackupStatus: "failed",
+			lastError: { code: `backup.errors.${failure}` },
+		});
+	},
+);
+
+test("a retry clears the failure", async () => {
+	const { backup, drive } = await createPhone();
+	drive.failCalls("upload", "noConnection");
+	await expect(backup.drive.backUpLibrary()).rejects.toThrow();
+	drive.clearFaults();
+	await backup.drive.backUpLibrary();
+	expect(backup.status.getState()).toMatchObject({ lastBackupStatus: "ok", lastError: null });
+});
+
+test("detects a refusal before it writes the archive", async () => {
+	const { backup, device, drive } = await createPhone();
+	const openWriter = vi.spyOn(device.fileSystem, "openWriter");
+	drive.refuseCalls();
+	await expect(backup.drive.backUpLibrary()).rejects.toThrow();
+	expect(backup.status.getState().isReconnectRequired).toBe(true);
+	expect(openWriter).not.toHaveBeenCalled();
+});
+
+test("states the required space when the phone has too little", async () => {
+	const phone = await createPhone([]);
+	await addDocument(phone, "Lease", { pageBytes: 2 * 1024 * 1024 });
+	phone.device.fileSystem.getFreeBytes = async () => MIN_FREE_BYTES;
+	await expect(phone.backup.drive.backUpLibrary()).rejects.toThrow();
+	expect(phone.backup.status.getState()).toMatchObject({
+		lastBackupStatus: "failed",
+		lastError: { code: "archive.errors.notEnoughStorage", values: { required: "22 MB" } },
+	});
+});
+
+test("a cancel restores the status and deletes the archive", async () => {
+	const phone = await startBlockedBackup();
+	await phone.backup.jobs.cancelJob();
+	expect(await phone.outcome).toHaveProperty("code", "backup.errors.cancelled");
+	expect(phone.backup.status.getState().lastBackupStatus).toBe("none");
+	expect(await listStagedFiles(phone)).toEqual([]);
+});
+
+test("a double tap uploads once", async () => {
+	const { backup, drive } = await createPhone();
+	await Promise.allSettled([backup.drive.backUpLibrary(), backup.drive.backUpLibrary()]);
+	expect(drive.listBackups()).toHaveLength(1);
+	expect(backup.status.getState().lastBackupStatus).toBe("ok");
+});
+
+test("the launch cleanup leaves the archive of a running backup", async () => {
+	const { backup, drive, outcome, resumeUpload } = await startBlockedBackup();
+	await backup.cleanUpAfterLaunch();
+	resumeUpload();
+	await outcome;
+	expect(drive.listBackups()).toHaveLength(1);
+});
+
+test("a running status left by a killed app becomes failed", async () => {
+	const { backup, device } = await startBlockedBackup();
+	const relaunched = await launchPhone(device);
+	expect(relaunched.backup.status.getState()).toMatchObject({
+		lastBackupStatus: "failed",
+		lastError: { code: "backup.errors.interrupted" },
+	});
+	await backup.jobs.cancelJob();
+});
+
+test("a reset ends the running backup before it resolves", async () => {
+	const phone = await startBlockedBackup();
+	await phone.backup.stopForReset();
+	expect(phone.backup.jobs.state.getState().job).toBeNull();
+	expect(await listStagedFiles(phone)).toEqual([]);
+	expect(phone.drive.listBackups()).toEqual([]);
+});
+
+test("a recreated database never counts as backed up", async () => {
+	const { backup, library } = await createPhone();
+	await backup.drive.backUpLibrary();
+	await library.openNewGeneration();
+	await backup.cleanUpAfterLaunch();
+	expect(backup.status.getState().lastBackupRevision).toBeNull();
+});

@@ -1,0 +1,70 @@
+import { describe, expect, test } from "vitest";
+import { launchPhone } from "../../support/backupPhone";
+import type { NodeCoreDevice } from "../../support/devices/core";
+import { FAULT_MODES, runWithEachFault } from "../../support/faults";
+import { assertFilesMatchRows } from "../../support/library";
+import { createPhone, listDocumentNames, listStagedFiles, shareArchive } from "./fixtures";
+
+/** Relaunches, and asserts that the library is whole and that nothing else remains. */
+async function relaunchAndVerify(core: NodeCoreDevice) {
+	const phone = await launchPhone(core);
+	await phone.backup.cleanUpAfterLaunch();
+	phone.library.files.scheduleSweep();
+	await assertFilesMatchRows(phone);
+	expect(await listStagedFiles(phone)).toEqual([]);
+	expect(phone.backup.status.getState().lastBackupStatus).not.toBe("running");
+	return phone;
+}
+
+async function verifyOldOrNewLibrary(core: NodeCoreDevice, _phone: unknown, hasSucceeded: boolean) {
+	const names = await listDocumentNames(await relaunchAndVerify(core));
+	expect(hasSucceeded ? [["New"]] : [["Old"], ["New"]]).toContainEqual(names);
+}
+
+describe.each(FAULT_MODES)("%s at each storage call", (mode) => {
+	test("a backup keeps the library, and prunes only after a restorable upload", () =>
+		runWithEachFault(mode, {
+			async setUp(core) {
+				const phone = await createPhone(["Lease"], { core });
+				for (let index = 0; index < 3; index++) phone.drive.addBackup(1);
+				return { ...phone, earlierBackups: phone.drive.listBackups() };
+			},
+			runOperation: ({ backup }) => backup.drive.backUpLibrary(),
+			async verify(core, { drive, earlierBackups }, hasSucceeded) {
+				const phone = await relaunchAndVerify(core);
+				expect(await listDocumentNames(phone)).toEqual(["Lease"]);
+				const [latest] = drive.listBackups();
+				if (!hasSucceeded) {
+					expect(drive.listBackups()).toEqual(expect.arrayContaining(earlierBackups));
+					expect(phone.backup.status.getState().lastBackupStatus).not.toBe("ok");
+					return;
+				}
+				const newPhone = await createPhone([], { drive });
+				await newPhone.backup.drive.restoreBackup(latest);
+				expect(await listDocumentNames(newPhone)).toEqual(["Lease"]);
+			},
+		}));
+
+	test("a restore from Drive leaves the old library or the new one", async () => {
+		const { backup, drive } = await createPhone(["New"]);
+		await backup.drive.backUpLibrary();
+		await runWithEachFault(mode, {
+			setUp: (core) => createPhone(["Old"], { core, drive }),
+			runOperation: (phone) => phone.backup.drive.restoreBackup(drive.listBackups()[0]),
+			verify: verifyOldOrNewLibrary,
+		});
+	});
+
+	test("a restore from a file leaves the old library or the new one", async () => {
+		const archiveBytes = await shareArchive(await createPhone(["New"]));
+		await runWithEachFault(mode, {
+			async setUp(core) {
+				const { backup, device } = await createPhone(["Old"], { core });
+				await device.addPickedFile("backup.zip", archiveBytes);
+				return backup.files;
+			},
+			runOperation: async (files) => files.restoreBackupFile(await files.pickBackupFile()),
+			verify: verifyOldOrNewLibrary,
+		});
+	});
+});

@@ -9,8 +9,7 @@ import { openAuthSession } from "./openAuthSession";
 /** `?backupPort=N` selects another local server. `?backupPort=0` is a build without a server. */
 const serverPort = Number(new URLSearchParams(window.location.search).get("backupPort") ?? 8787);
 
-preloadAfterLaunch(() => import("@/services/backup/archive/writeArchive"));
-preloadAfterLaunch(() => import("@/services/backup/archive/restoreArchive"));
+preloadAfterLaunch(() => import("@/services/backup/archive"));
 
 export const backupDevice: BackupDevice = {
 	backupServerUrl: serverPort ? `http://127.0.0.1:${serverPort}` : null,

@@ -68,7 +68,7 @@ export class BackupFiles {
 		const { jobs, staging, status } = this.dependencies;
 		return jobs.runJob("restore", async (controls) => {
 			try {
-				const { restoreArchive } = await import("./archive/restoreArchive");
+				const { restoreArchive } = await import("./archive");
 				await restoreArchive(this.dependencies, path, controls);
 				status.setState({ lastBackupFileAt: createdAt });
 			} finally {
@@ -87,8 +87,8 @@ export class BackupFiles {
 			const path = await staging.reservePath();
 			await assertArchiveSpace(device.fileSystem, 2 * (file.sizeBytes ?? 0));
 			await this.copyFile(file, path, controls);
-			const { inspectArchive } = await import("./archive/restoreArchive");
-			return { ...(await inspectArchive(this.dependencies, path)), path };
+			const { inspectArchive } = await import("./archive");
+			return { ...(await inspectArchive(this.dependencies, path, controls)), path };
 		} catch (error) {
 			await staging.releasePath();
 			throw error;

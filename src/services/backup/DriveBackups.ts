@@ -98,7 +98,7 @@ export class DriveBackups {
 				await assertFreeSpace(device.fileSystem);
 				throw error;
 			});
-			const { unpackArchive } = await import("./archive/restoreArchive");
+			const { unpackArchive } = await import("./archive");
 			return unpackArchive(this.dependencies, archivePath, directory, controls);
 		});
 		this.recordBackup(backup, revision, 0);

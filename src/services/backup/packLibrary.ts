@@ -9,7 +9,7 @@ export async function packLibrary(
 	path: string,
 	controls: JobControls,
 ): Promise<ArchiveSummary> {
-	const { writeArchive } = await import("./archive/writeArchive");
+	const { writeArchive } = await import("./archive");
 	const summary = await writeArchive(context, path, controls);
 	if (summary.documentCount > 0) return summary;
 	if (summary.omissions.length > 0) {

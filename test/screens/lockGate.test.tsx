@@ -40,8 +40,18 @@ const CODE = "2580";
 const WRONG_CODE = "1111";
 const describeOnAndroid = Platform.OS === "android" ? describe : () => {};
 
-let device;
-let lock;
+let device: ReturnType<typeof createDevice>;
+let lock: LockService;
+
+function AppSwitcherProtection() {
+	return <View testID="appSwitcherProtection" />;
+}
+
+function createDevice() {
+	const core = createCoreDevice();
+	const playErrorHaptic = jest.fn(async () => {});
+	return { ...core, ...createPrivacyDevice(core), playErrorHaptic, AppSwitcherProtection };
+}
 
 function Gate({ children }) {
 	return (
@@ -83,13 +93,7 @@ function pressBack() {
 beforeEach(async () => {
 	jest.clearAllMocks();
 	hideToast();
-	const core = createCoreDevice();
-	device = {
-		...core,
-		...createPrivacyDevice(core),
-		playErrorHaptic: jest.fn(async () => {}),
-		AppSwitcherProtection: () => <View testID="appSwitcherProtection" />,
-	};
+	device = createDevice();
 	lock = new LockService({ device });
 	await lock.loadStatus();
 	await lock.setCode(CODE);

@@ -1,0 +1,79 @@
+import type { Page } from "@playwright/test";
+import { getButton, listStoredFiles, openApp, pressButtons } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { confirmReset, enterCode, getLockTitle, setCode } from "./support/lock";
+
+const FIRST_LAUNCH_HINT = "Scan or import your first document.";
+const SECRET_KEY = "secret.privacyCode";
+
+/** Writes a key where MMKV keeps it in a browser. */
+function writeSetting(page: Page, key: string, value: string) {
+	return page.evaluate((entry) => localStorage.setItem(`settings\\${entry.key}`, entry.value), {
+		key,
+		value,
+	});
+}
+
+test.beforeEach(async ({ page }) => {
+	await openApp(page, "seed=3");
+	await setCode(page);
+});
+
+test("the reset says how many documents go and when they were backed up", async ({ page }) => {
+	const state = { lastBackupAt: new Date(2026, 2, 14, 21, 4).getTime() };
+	await writeSetting(page, "backupStatus", JSON.stringify({ state, version: 1 }));
+	await page.goto("/");
+	await pressButtons(page, "Forgot your code?");
+	await expect(page.getByText("3 documents will be deleted")).toBeVisible();
+	await expect(page.getByText(/^Last backup: .*14.* 2026/)).toBeVisible();
+});
+
+test("the reset needs the word DELETE", async ({ page }) => {
+	await pressButtons(page, "Lock now", "Forgot your code?");
+	await page.getByText("3 documents will be deleted").waitFor();
+	await page.getByRole("textbox").fill("DELET");
+	await expect(getButton(page, "Delete everything")).toBeDisabled();
+});
+
+test("a reset of a running app ends on an empty Home", async ({ page }) => {
+	await pressButtons(page, "Lock now", "Forgot your code?");
+	await confirmReset(page);
+	await expect(page.getByText(FIRST_LAUNCH_HINT)).toBeVisible();
+	expect(await listStoredFiles(page, "data")).toEqual([]);
+	expect(await page.evaluate(() => Object.keys(localStorage))).not.toContain(SECRET_KEY);
+});
+
+test("an interrupted reset finishes at the next launch", async ({ page }) => {
+	await pressButtons(page, "Lock now", "Forgot your code?");
+	await page.evaluate(() => {
+		Storage.prototype.removeItem = (key) => {
+			if (key === "secret.privacyCode") throw new Error("Key store failed");
+			delete localStorage[key];
+		};
+	});
+	await confirmReset(page);
+	await expect(page.getByText("The reset didn’t finish")).toBeVisible();
+	await page.goto("/");
+	await expect(page.getByText(FIRST_LAUNCH_HINT)).toBeVisible();
+});
+
+test("a missing secret keeps the app locked until a retry finds it", async ({ page }) => {
+	const secret = await page.evaluate((key) => localStorage[key], SECRET_KEY);
+	await page.evaluate((key) => localStorage.removeItem(key), SECRET_KEY);
+	await page.goto("/");
+	await expect(page.getByRole("button")).toHaveText(["Retry", "Reset Leafkeep"]);
+
+	await page.evaluate(([key, value]) => localStorage.setItem(key, value), [SECRET_KEY, secret]);
+	await pressButtons(page, "Retry");
+	await expect(getLockTitle(page)).toBeVisible();
+});
+
+test("the recovery screen is behind the lock", async ({ page }) => {
+	// This generation has no database, although page files exist.
+	await writeSetting(page, "databaseGeneration", "2");
+	await page.goto("/");
+	await getLockTitle(page).waitFor();
+	await expect(getButton(page, "Restore")).toBeHidden();
+	await enterCode(page);
+	await expect(getButton(page, "Restore")).toBeVisible();
+});

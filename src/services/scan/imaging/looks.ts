@@ -17,12 +17,12 @@ interface FlatPage {
 type CleanLook = Exclude<PageLook, "original">;
 
 /** A ramp, because a threshold would drop faint strokes and make letters jagged. */
-const BLACK_WHITE_RAMP = { gain: 1.4, offset: -0.34 };
-const BLACK_WHITE_STROKE_GAIN = 1.5;
+const BLACK_WHITE_RAMP = { gain: 1.5, offset: -0.44 };
+const BLACK_WHITE_STROKE_GAIN = 1.4;
 /** In black and white, filled areas above this fraction of the paper's brightness turn white. */
 const BLACK_WHITE_FILL_LEVEL = 0.85;
-/** Pictures get this fraction of the black level of strokes, which keeps their dark tones. */
-const PICTURE_BLACK_FRACTION = 0.25;
+/** The black level of pictures and filled areas, which is low to keep their dark tones. */
+const PICTURE_BLACK = 0.07;
 
 function createGray(level: number): SkColor {
 	return Float32Array.of(level, level, level, 1);
@@ -67,9 +67,8 @@ function drawDodgeSource(scope: SkiaScope, blankPage: SkImage, white: number): S
 
 /** Colour burn computes `1 - (1 - page) / source`, so the source is 1 minus the black level. */
 function drawBurnSource(scope: SkiaScope, paperMask: SkImage, black: number): SkImage {
-	const pictureBlack = black * PICTURE_BLACK_FRACTION;
 	const paint = scope.createPaint(scope.api.BlendMode.Src);
-	setColorMatrix(scope, paint, { gain: pictureBlack - black, offset: 1 - pictureBlack });
+	setColorMatrix(scope, paint, { gain: PICTURE_BLACK - black, offset: 1 - PICTURE_BLACK });
 	return scope.drawImage(getImageSize(paperMask), (canvas) =>
 		canvas.drawImage(paperMask, 0, 0, paint),
 	);

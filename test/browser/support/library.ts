@@ -1,0 +1,32 @@
+import type { Page } from "@playwright/test";
+import { createPdf } from "../../support/generatedFiles";
+import { getItem, pressButtons, submitName } from "./app";
+import { importFiles } from "./media";
+
+/** Imports a one-page PDF for each name into the open list, or from Home into Other. */
+export async function importPdfs(page: Page, ...names: string[]) {
+	const buffer = await createPdf();
+	await importFiles(
+		page,
+		names.map((name) => ({ name: `${name}.pdf`, buffer })),
+	);
+}
+
+/** Creates a folder in the open category. */
+export async function createFolder(page: Page, name: string) {
+	await pressButtons(page, "Add", "New folder");
+	await submitName(page, name);
+}
+
+export function getDocumentRows(page: Page) {
+	return page.getByRole("button", { name: /, \d+ pages?, / });
+}
+
+export async function swipeRow(page: Page, name: string) {
+	await getItem(page, name).hover();
+	const { x, y, width, height } = await getItem(page, name).boundingBox();
+	await page.mouse.move(x + width - 10, y + height / 2);
+	await page.mouse.down();
+	await page.mouse.move(x + width - 210, y + height / 2, { steps: 10 });
+	await page.mouse.up();
+}

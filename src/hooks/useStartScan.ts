@@ -1,5 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import type { DocumentLocation } from "@/services/library/types";
+import { useServices } from "./useServices";
 
+/** Returns a function that opens the scanner. `location` presets the pickers of Save Document. */
 export function useStartScan(): (location?: DocumentLocation) => void {
-	return () => undefined;
+	const navigation = useNavigation();
+	const { scan } = useServices();
+	return (location) =>
+		navigation.navigate("Scanner", { draftId: scan.startDraft(location ?? null) });
 }

@@ -1,3 +1,120 @@
 import type { scan as english } from "../en/scan";
 
-export const scan: typeof english = {};
+export const scan: typeof english = {
+	pageNumber: "Page {{number}}",
+	addPage: "Autre page",
+	camera: {
+		takePhoto: "Prendre une photo",
+		fromPhotos: "Depuis les photos",
+		torchOn: "Allumer la lampe",
+		torchOff: "Éteindre la lampe",
+		showPages: "Afficher les pages numérisées",
+		addingPhotos: "Ajout des photos… {{percent}} %",
+		overflow_one:
+			"{{count}} page a été placée dans une autre numérisation. Reprenez-la depuis l’accueil.",
+		overflow_other:
+			"{{count}} pages ont été placées dans une autre numérisation. Reprenez-la depuis l’accueil.",
+	},
+	notices: {
+		title: "Scanner",
+		deniedTitle: "L’accès à l’appareil photo est désactivé",
+		deniedMessage:
+			"Leafkeep a besoin de l’appareil photo pour numériser vos papiers. Ils restent sur ce téléphone.",
+		openSettings: "Ouvrir les réglages",
+		unavailableTitle: "L’appareil photo n’a pas démarré",
+		unavailableMessage: "Une autre application l’utilise peut-être. Fermez-la et réessayez.",
+		systemTitle: "Numériser avec le scanner du téléphone",
+		systemMessage:
+			"S’il ne s’ouvre pas, utilisez l’appareil photo intégré, qui fonctionne aussi hors ligne.",
+		openScanner: "Ouvrir le scanner",
+		useBuiltIn: "Utiliser l’appareil intégré",
+	},
+	review: {
+		keep: "Garder",
+		retake: "Refaire",
+		rotate: "Pivoter",
+		wholePhoto: "Photo entière",
+		findPage: "Détecter la page",
+		crop: "Recadrer",
+		preview: "Aperçu",
+		look: "Rendu",
+		applyToAll: "Appliquer à toutes les pages",
+		appliedToAll: "Rendu {{look}} appliqué à toutes les pages",
+		findingPage: "Détection de la page",
+		preparing: "Préparation de la page",
+		previewImage: "Aperçu de la page",
+		failedTitle: "Cette page n’a pas pu être préparée. Sa photo est conservée.",
+		keepPhoto: "Utiliser la photo telle quelle",
+	},
+	looks: { color: "Couleur", gray: "Gris", blackWhite: "N&B", original: "Original" },
+	corners: {
+		topLeft: "Coin supérieur gauche",
+		topRight: "Coin supérieur droit",
+		bottomRight: "Coin inférieur droit",
+		bottomLeft: "Coin inférieur gauche",
+	},
+	directions: {
+		up: "Déplacer vers le haut",
+		left: "Déplacer vers la gauche",
+		right: "Déplacer vers la droite",
+		down: "Déplacer vers le bas",
+	},
+	pages: {
+		failedPage: "Page {{number}}, préparation impossible",
+		preparing: "préparation…",
+		reorderHint: "maintenez et glissez pour réordonner",
+		edit: "Modifier la page",
+		editDetail: "Recadrer, pivoter ou changer le rendu",
+		more: "Autres actions",
+		moveEarlier: "Placer avant",
+		moveLater: "Placer après",
+		moveToStart: "Placer au début",
+		moveToEnd: "Placer à la fin",
+		remove: "Retirer",
+		removePage: "Retirer la page {{number}}",
+		removeTitle: "Retirer la page {{number}} ?",
+		empty: "Ajoutez une page pour enregistrer ce document.",
+	},
+	save: {
+		title: "Enregistrer le document",
+		editTitle: "Modifier les pages",
+		preparing: "Préparation des pages",
+	},
+	drafts: {
+		title: "Numérisation non enregistrée",
+		editTitle: "Modifications non enregistrées",
+		resume: "Reprendre",
+		discard: "Abandonner",
+		discardTitle: "Abandonner cette numérisation ?",
+		discardEditTitle: "Abandonner ces modifications ?",
+		leaveTitle: "Quitter sans enregistrer ?",
+		leaveMessage: "Vous pouvez garder votre travail et le reprendre depuis l’accueil.",
+		keep: "Garder pour plus tard",
+	},
+	settings: {
+		title: "Numérisation",
+		scanner: "Scanner",
+		system: {
+			label: "Scanner du téléphone",
+			detail: "Détecte la page et prend la photo pour vous",
+		},
+		builtIn: {
+			label: "Appareil photo intégré",
+			detail: "Fonctionne hors ligne sur tout téléphone",
+		},
+		quality: "Qualité de numérisation",
+		small: { label: "Réduite", detail: "150 ppp, les fichiers les plus légers" },
+		standard: { label: "Standard", detail: "200 ppp, pour la plupart des papiers" },
+		high: { label: "Élevée", detail: "300 ppp, pour les petits caractères et les photos" },
+	},
+	errors: {
+		photoFailed: "La photo n’a pas été prise. Veuillez réessayer.",
+		scannerFailed:
+			"Le scanner du téléphone est indisponible : l’appareil photo intégré le remplace.",
+		unreadablePhoto: "Une photo est illisible et n’a pas été ajoutée.",
+		pageLimit:
+			"Une numérisation compte au plus {{maxCount}} pages. Enregistrez celle-ci, puis commencez-en une autre.",
+		pageFailed:
+			"La page {{number}} n’a pas pu être préparée. Touchez-la pour réessayer ou la retirer.",
+	},
+};

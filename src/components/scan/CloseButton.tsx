@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "@/components/ui/IconButton";
+import type { TouchableProps } from "@/components/ui/Touchable";
+
+export function CloseButton({ style }: Pick<TouchableProps, "style">): ReactElement {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	return (
+		<IconButton
+			label={t("common.close")}
+			Icon={X}
+			onPress={() => navigation.goBack()}
+			style={style}
+		/>
+	);
+}

@@ -1,0 +1,75 @@
+import Crop from "lucide-react-native/icons/crop";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import FileText from "lucide-react-native/icons/file-text";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { InertView } from "@/components/ui/InertView";
+import { ToolbarButton } from "@/components/ui/Toolbar";
+import { SPACING } from "@/constants/theme";
+import { useServices } from "@/hooks/useServices";
+import type { Draft } from "@/services/scan/types";
+import { EditorLayout } from "./EditorLayout";
+import { PagePreview } from "./PagePreview";
+import { PageTools } from "./PageTools";
+import { RenderProgress } from "./RenderProgress";
+import { PageStrip } from "./strip/PageStrip";
+import { usePageActions } from "./usePageActions";
+
+interface PagesOverviewProps extends PropsWithChildren {
+	draft: Draft;
+	title: string;
+	leading?: ReactNode;
+	initialIndex?: number;
+	isSaving?: boolean;
+}
+
+/** The selected page and the thumbnails of all pages, above the buttons in `children`. */
+export function PagesOverview({
+	draft,
+	initialIndex = 0,
+	isSaving = false,
+	...layoutProps
+}: PagesOverviewProps): ReactElement {
+	const { t } = useTranslation();
+	const { editor } = useServices().scan;
+	const { overlay, editPage, confirmRemoval, openMenu } = usePageActions(draft);
+	const [selectedId, setSelectedId] = useState(draft.pages.at(initialIndex)?.id);
+	const page = draft.pages.find(({ id }) => id === selectedId) ?? draft.pages.at(initialIndex);
+
+	if (!page) {
+		const emptyState = <EmptyState Icon={FileText} title={t("scan.pages.empty")} />;
+		return <EditorLayout {...layoutProps} image={emptyState} controls={null} />;
+	}
+
+	const controls = (
+		<>
+			<InertView isInert={isSaving} style={isSaving && styles.locked}>
+				<PageTools onRotate={() => editor.rotatePage(draft.id, page.id)}>
+					<ToolbarButton label={t("scan.pages.edit")} Icon={Crop} onPress={() => editPage(page)} />
+					<ToolbarButton
+						label={t("scan.pages.more")}
+						Icon={Ellipsis}
+						onPress={() => openMenu(page)}
+					/>
+				</PageTools>
+				<PageStrip
+					draft={draft}
+					selectedIndex={draft.pages.indexOf(page)}
+					onPressPage={({ id }) => setSelectedId(id)}
+					onRemovePage={confirmRemoval}
+				/>
+			</InertView>
+			<View style={styles.progress}>{isSaving && <RenderProgress pages={draft.pages} />}</View>
+			{overlay}
+		</>
+	);
+	const preview = <PagePreview draftId={draft.id} page={page} />;
+	return <EditorLayout {...layoutProps} image={preview} controls={controls} />;
+}
+
+const styles = StyleSheet.create({
+	locked: { pointerEvents: "none" },
+	progress: { paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,120 @@
+import type { Mutex } from "async-mutex";
+import { assertFreeSpace } from "@/services/library/freeSpace";
+import type { DocumentContent, DocumentLocation, Page } from "@/services/library/types";
+import { AppError } from "@/utils/AppError";
+import { mapConcurrently } from "@/utils/mapConcurrently";
+import type { DraftRepository } from "./DraftRepository";
+import {
+	createPage,
+	hasUnsavedPages,
+	IDENTITY_EDIT,
+	isReadyToSave,
+	listFullImages,
+} from "./draftPages";
+import type { RenderQueue } from "./RenderQueue";
+import type { DraftPage, ScanContext } from "./types";
+
+export interface DocumentDetails {
+	name: string;
+	location: DocumentLocation;
+}
+
+function getDocumentContent(pages: DraftPage[]): DocumentContent {
+	const failedIndex = pages.findIndex((page, index) => !isReadyToSave(page, index));
+	if (failedIndex >= 0) {
+		throw new AppError("scan.errors.pageFailed", `The page at index ${failedIndex} has no image`, {
+			values: { number: failedIndex + 1 },
+		});
+	}
+	return {
+		pages: listFullImages(pages).map(({ path, width, height }) => ({
+			sourcePath: path,
+			mimeType: "image/jpeg",
+			width,
+			height,
+		})),
+		thumbnailSourcePath: pages[0].images.thumbnail?.path ?? null,
+	};
+}
+
+/** Copies pages between the drafts and the library. */
+export class DraftSaver {
+	constructor(
+		private readonly context: ScanContext,
+		private readonly drafts: DraftRepository,
+		private readonly renderQueue: RenderQueue,
+		private readonly draftMutex: Mutex,
+	) {}
+
+	/**
+	 * Adds the draft to the library, or replaces the pages of its document if that exists, and then
+	 * deletes the draft. A failure keeps the draft. Does nothing when it has no unsaved pages.
+	 */
+	saveDraft(draftId: string, details: DocumentDetails): Promise<void> {
+		const { device, library } = this.context;
+		const getPages = (): DraftPage[] => this.drafts.getDraft(draftId)?.pages ?? [];
+		return this.draftMutex.runExclusive(async () => {
+			const draft = this.drafts.getDraft(draftId);
+			if (!draft || !hasUnsavedPages(draft)) return;
+			await assertFreeSpace(device.fileSystem);
+			this.renderQueue.openDraft(draftId);
+			await this.renderQueue.waitUntil(() =>
+				getPages().every((page, index) => page.hasFailed || isReadyToSave(page, index)),
+			);
+			// The user may discard the draft while its pages render.
+			if (getPages().length === 0) return;
+
+			const content = getDocumentContent(getPages());
+			if (await library.queries.getDocument(draftId)) {
+				await library.writer.replacePages(draftId, content);
+			} else {
+				await library.writer.addDocument({
+					...content,
+					...details,
+					id: draftId,
+					source: "scan",
+					kind: "images",
+					pageCount: content.pages.length,
+				});
+			}
+			this.drafts.deleteDraft(draftId);
+		});
+	}
+
+	/** Copies a saved scan into a draft with the same id, unless it has unsaved changes already. */
+	createEditDraft(documentId: string): Promise<void> {
+		const { queries, files } = this.context.library;
+		return this.draftMutex.runExclusive(async () => {
+			const existingDraft = this.drafts.getDraft(documentId);
+			if (existingDraft && hasUnsavedPages(existingDraft)) return;
+			this.drafts.deleteDraft(documentId);
+			await files.runWithLease(async () => {
+				const document = await queries.getDocument(documentId);
+				if (!document) {
+					throw new AppError("library.errors.documentNotFound", `No document has id ${documentId}`);
+				}
+				const { id, name, categoryId, folderId } = document;
+				const pages = await mapConcurrently(document.pages, (page) => this.copySavedPage(page));
+				const location = { categoryId, folderId };
+				this.drafts.addDraft({ id, name, location, isEdit: true, hasChanges: false, pages });
+			});
+		});
+	}
+
+	/** A page whose file is missing becomes a page that fails to render, which the user can remove. */
+	private copySavedPage({ filePath, width, height }: Page): Promise<DraftPage> {
+		const { fileSystem, createUuid } = this.context.device;
+		return this.drafts.createFile(async (path) => {
+			const sizeBytes = await fileSystem.getFileSize(filePath);
+			if (sizeBytes !== null) await fileSystem.copyFile(filePath, path);
+			return createPage({
+				id: createUuid(),
+				origin: "document",
+				photoPath: path,
+				edit: IDENTITY_EDIT,
+				analysis: { width, height, corners: null },
+				images: sizeBytes === null ? {} : { full: { path, width, height, sizeBytes, revision: 0 } },
+			});
+		});
+	}
+}

@@ -1,0 +1,144 @@
+import type { Mutex } from "async-mutex";
+import type { ViewfinderHandle } from "@/device/scan/types";
+import { AppError } from "@/utils/AppError";
+import type { DraftRepository } from "./DraftRepository";
+import { createDraft, createPage, IDENTITY_EDIT, isDraftFull } from "./draftPages";
+import type { AddedPages, DraftPage, ScanContext } from "./types";
+
+/** Keeps a 12 MP photo at its size, and bounds the memory that rendering a larger one needs. */
+const PICKED_PHOTO_CONVERSION = { maxSide: 4096, quality: 0.92 };
+
+type ProgressListener = (fraction: number) => void;
+
+interface PageSources {
+	origin: DraftPage["origin"];
+	uris: string[];
+	/** Copies the image at `uri` into a draft file, and returns the path of that file. */
+	storePhoto(uri: string): Promise<string>;
+	/** Called when a draft holds the page of `uris[index]`. */
+	onAdded(index: number): unknown;
+}
+
+/** Adds pages from the camera, the system scanner and the photo picker to drafts. */
+export class PageCapture {
+	constructor(
+		private readonly context: ScanContext,
+		private readonly drafts: DraftRepository,
+		private readonly draftMutex: Mutex,
+	) {}
+
+	async addCameraPhoto(draftId: string, viewfinder: ViewfinderHandle): Promise<AddedPages> {
+		const uri = await viewfinder.takePhoto().catch((cause) => {
+			throw new AppError("scan.errors.photoFailed", "The camera returned no photo", { cause });
+		});
+		return this.addCapturedFiles(draftId, "photo", [uri]);
+	}
+
+	/** Opens the system scanner. The promise may never settle. */
+	async addScannerPages(draftId: string): Promise<AddedPages> {
+		const uris = await this.context.device.systemScanner?.scanPages().catch((cause) => {
+			throw new AppError("scan.errors.scannerFailed", "The system scanner failed", { cause });
+		});
+		return this.addCapturedFiles(draftId, "systemScanner", uris ?? []);
+	}
+
+	async addPickedPhotos(draftId: string, onProgress?: ProgressListener): Promise<AddedPages> {
+		const { device } = this.context;
+		const files = await device.pickPhotos();
+		onProgress?.(0);
+		try {
+			return await this.addPages(draftId, {
+				origin: "photo",
+				uris: files.map((file) => file.uri),
+				storePhoto: (uri) => this.convertPhoto(uri),
+				onAdded: (index) => onProgress?.((index + 1) / files.length),
+			});
+		} finally {
+			await device.releasePickedFiles(files);
+		}
+	}
+
+	/** Moves the pages that the system scanner wrote for an earlier process into a new draft. */
+	async recoverScannerPages(): Promise<void> {
+		const { systemScanner, createUuid } = this.context.device;
+		const uris = await systemScanner?.listLeftoverPages();
+		await this.addCapturedFiles(createUuid(), "systemScanner", uris ?? []);
+	}
+
+	private addCapturedFiles(
+		draftId: string,
+		origin: DraftPage["origin"],
+		uris: string[],
+	): Promise<AddedPages> {
+		const { device } = this.context;
+		return this.addPages(draftId, {
+			origin,
+			uris,
+			storePhoto: (uri) => this.copyPhoto(uri),
+			// The cleanup at the next launch handles a file whose deletion fails.
+			onAdded: (index) => device.deleteCapturedFile(uris[index]).catch(() => undefined),
+		});
+	}
+
+	private addPages(draftId: string, sources: PageSources): Promise<AddedPages> {
+		const { device, preferences } = this.context;
+		const { origin, uris, storePhoto, onAdded } = sources;
+		return this.draftMutex.runExclusive(async () => {
+			const result: AddedPages = { pageIds: [], overflowCount: 0, errors: [] };
+			const edit = { ...IDENTITY_EDIT, look: preferences.getState().pageLook };
+			let targetId = draftId;
+			for (const [index, uri] of uris.entries()) {
+				try {
+					const photoPath = await storePhoto(uri);
+					const page = createPage({ id: device.createUuid(), origin, photoPath, edit });
+					targetId = this.appendPage(targetId, page);
+					if (targetId === draftId) result.pageIds.push(page.id);
+					else result.overflowCount++;
+					await onAdded(index);
+				} catch (error) {
+					result.errors.push(error);
+				}
+			}
+			return result;
+		});
+	}
+
+	/**
+	 * Appends `page` to the draft, or to a new one if that draft is full, saved or discarded. Returns
+	 * the id of the draft that received it.
+	 */
+	private appendPage(draftId: string, page: DraftPage): string {
+		const draft = this.drafts.getDraft(draftId);
+		if (draft && !isDraftFull(draft)) {
+			this.drafts.changePages(draftId, (pages) => [...pages, page]);
+			return draftId;
+		}
+		const nextDraft = createDraft(this.context.device.createUuid(), draft?.location ?? null);
+		this.drafts.addDraft({ ...nextDraft, hasChanges: true, pages: [page] });
+		return nextDraft.id;
+	}
+
+	private copyPhoto(uri: string): Promise<string> {
+		return this.drafts.createFile(async (path) => {
+			await this.context.device.fileSystem.copyExternalFile(uri, path);
+			return path;
+		});
+	}
+
+	/** A picked photo may be HEIC, which Skia cannot decode, or too large to render. */
+	private async convertPhoto(uri: string): Promise<string> {
+		const sourcePath = await this.copyPhoto(uri);
+		try {
+			return await this.drafts.createFile(async (targetPath) => {
+				const conversion = { ...PICKED_PHOTO_CONVERSION, sourcePath, targetPath };
+				await this.context.device.convertImage(conversion);
+				return targetPath;
+			});
+		} catch (cause) {
+			if (cause instanceof AppError) throw cause;
+			throw new AppError("scan.errors.unreadablePhoto", "Cannot convert the photo", { cause });
+		} finally {
+			this.drafts.deleteUnreferencedFiles([sourcePath]);
+		}
+	}
+}

@@ -1,0 +1,62 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { MAX_SCAN_PAGE_COUNT } from "@/constants/limits";
+import type { DocumentLocation } from "@/services/library/types";
+import type { PageEdit } from "./imaging/types";
+import type { Draft, DraftPage, ImageKind, PageImage } from "./types";
+
+/** The edit that leaves a photo as it is. */
+export const IDENTITY_EDIT: PageEdit = { corners: null, rotation: 0, look: "original" };
+
+export function isIdentityEdit({ corners, rotation, look }: PageEdit): boolean {
+	return corners === null && rotation === 0 && look === "original";
+}
+
+export function createDraft(id: string, location: DocumentLocation | null): Draft {
+	const name = `Scan ${lightFormat(Date.now(), "yyyy-MM-dd HH.mm")}`;
+	return { id, name, location, isEdit: false, hasChanges: false, pages: [] };
+}
+
+export function createPage(
+	fields: Pick<DraftPage, "id" | "origin" | "photoPath" | "edit"> & Partial<DraftPage>,
+): DraftPage {
+	return { analysis: null, revision: 0, images: {}, hasFailed: false, ...fields };
+}
+
+/** Returns the image of `kind` only if it shows the current edit. */
+export function getCurrentImage(page: DraftPage, kind: ImageKind): PageImage | undefined {
+	const image = page.images[kind];
+	return image?.revision === page.revision ? image : undefined;
+}
+
+/** Returns the smallest current image that is sharp at screen size. */
+export function getScreenImage(page: DraftPage): PageImage | undefined {
+	return getCurrentImage(page, "preview") ?? getCurrentImage(page, "full");
+}
+
+/** Returns the current full-size images. A page that is not rendered yet has none. */
+export function listFullImages(pages: DraftPage[]): PageImage[] {
+	return pages.flatMap((page) => getCurrentImage(page, "full") ?? []);
+}
+
+export function getSizeBytes(pages: DraftPage[]): number {
+	return listFullImages(pages).reduce((total, image) => total + image.sizeBytes, 0);
+}
+
+/** The first page also supplies the thumbnail of the document. */
+export function isReadyToSave(page: DraftPage, index: number): boolean {
+	return Boolean(
+		getCurrentImage(page, "full") && (index > 0 || getCurrentImage(page, "thumbnail")),
+	);
+}
+
+export function listPageFiles({ photoPath, images }: DraftPage): string[] {
+	return [photoPath, ...Object.values(images).map((image) => image.path)];
+}
+
+export function hasUnsavedPages(draft: Draft): boolean {
+	return draft.hasChanges && draft.pages.length > 0;
+}
+
+export function isDraftFull(draft: Draft): boolean {
+	return draft.pages.length >= MAX_SCAN_PAGE_COUNT;
+}

@@ -1,0 +1,47 @@
+import type { Page } from "@playwright/test";
+import { getButton, getNameField, pressButtons } from "./app";
+
+interface SaveOptions {
+	name: string;
+	/** Without it, the destination stays the list from which the scan started. */
+	category?: string;
+	/** An existing folder of the category. */
+	folder?: string;
+}
+
+/** From Home or a list, opens the scanner. */
+export async function openScanner(page: Page) {
+	await pressButtons(page, "Add");
+	await pressButtons(page.getByRole("dialog"), "Scan");
+}
+
+/** From the camera, takes `pageCount` photos and opens Save Document. */
+export async function scanPages(page: Page, pageCount: number) {
+	for (let index = 1; index < pageCount; index++)
+		await pressButtons(page, "Take photo", "Add page");
+	await pressButtons(page, "Take photo", "Keep", "Done");
+}
+
+/** On Save Document, waits until all pages are rendered. */
+export async function waitForRenderedPages(page: Page) {
+	await page
+		.getByText(/^\d+ pages? · [\d.]+ [KM]B/)
+		.filter({ visible: true })
+		.waitFor({ timeout: 90_000 });
+}
+
+/** Fills Save Document, saves and waits until the target list shows. */
+export async function saveScan(page: Page, { name, category, folder }: SaveOptions) {
+	await getNameField(page).fill(name);
+	if (category) await pressButtons(page, /^Category/, category);
+	if (folder) await pressButtons(page, /^Folder/, folder);
+	await pressButtons(page, "Save");
+	await getButton(page, "Save").waitFor({ state: "detached", timeout: 90_000 });
+}
+
+/** From Home or a list, scans sample papers and saves them. Ends on the target list. */
+export async function scanDocument(page: Page, options: SaveOptions & { pageCount?: number }) {
+	await openScanner(page);
+	await scanPages(page, options.pageCount ?? 1);
+	await saveScan(page, options);
+}

@@ -56,8 +56,12 @@ export function useBackUpToDrive(): Mutation<ArchiveSummary> {
 }
 
 export function useShareBackupFile(): Mutation<void> {
-	const { files } = useServices().backup;
-	return useMutation({ mutationFn: () => files.shareBackupFile(), onError: showFailure });
+	const { backup, lock } = useServices();
+	return useMutation({
+		// The app can lock during packing, and the lock screen cannot cover the share sheet.
+		mutationFn: () => backup.files.shareBackupFile(() => lock.waitUntilUnlocked()),
+		onError: showFailure,
+	});
 }
 
 export function usePickBackupFile(): Mutation<BackupFile> {

@@ -44,6 +44,15 @@ export const EMPTY_DRIVE_HISTORY: DriveHistory = {
 	lastError: null,
 };
 
+/** Returns the status to that of the last backup, when a failed attempt no longer applies. */
+export function clearFailure(status: BackupStatusStore): void {
+	status.setState(({ lastBackupAt }) => ({
+		lastBackupStatus: lastBackupAt === null ? "none" : "ok",
+		lastOperation: "backup",
+		lastError: null,
+	}));
+}
+
 export function createBackupStatusStore(keyValueStore: KeyValueStore): BackupStatusStore {
 	const store = createPersistedStore<BackupStatus>(keyValueStore, "backupStatus", {
 		...EMPTY_DRIVE_HISTORY,

@@ -125,5 +125,5 @@ const styles = StyleSheet.create({
 		borderBottomWidth: 1,
 		borderBottomColor: COLORS.divider,
 	},
-	progress: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+	progress: { gap: SPACING.xs, paddingTop: SPACING.xs },
 });

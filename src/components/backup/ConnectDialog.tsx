@@ -1,7 +1,7 @@
 import FileArchive from "lucide-react-native/icons/file-archive";
 import Folder from "lucide-react-native/icons/folder";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { COLORS, ICON_SIZE, SPACING } from "@/constants/theme";
 import { useConnectDrive } from "@/hooks/useBackupMutations";
 import type { OverlayProps } from "@/hooks/useOverlay";
+import { useServices } from "@/hooks/useServices";
 import type { BackupSummary } from "@/services/backup/apiContract";
 
 const TOPICS = [
@@ -24,6 +25,9 @@ interface ConnectDialogProps extends OverlayProps {
 /** Explains where a backup goes, then opens Google's consent page. */
 export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): ReactElement {
 	const { t } = useTranslation();
+	const { status } = useServices().backup;
+	// Read once, because the flag is cleared shortly before the dialog closes.
+	const [{ isReconnectRequired }] = useState(status.getState);
 	const connection = useConnectDrive();
 
 	function handleSuccess(backupToOffer: BackupSummary | null): void {
@@ -33,20 +37,22 @@ export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): React
 
 	return (
 		<ConfirmDialog
-			title={t("backup.drive.connect")}
+			title={t(isReconnectRequired ? "backup.drive.reconnect" : "backup.drive.connect")}
+			message={isReconnectRequired ? t("backup.errors.reconnectRequired") : undefined}
 			confirmLabel={t("backup.drive.continue")}
 			isBusy={connection.isPending}
 			onConfirm={() => connection.mutate(undefined, { onSuccess: handleSuccess })}
 			onClose={onClose}
 		>
-			{TOPICS.map(({ key, Icon }) => (
-				<View key={key} style={styles.topic}>
-					<Icon size={ICON_SIZE.regular} color={COLORS.link} />
-					<Text tone="muted" style={styles.text}>
-						{t(`backup.drive.explanation.${key}`)}
-					</Text>
-				</View>
-			))}
+			{!isReconnectRequired &&
+				TOPICS.map(({ key, Icon }) => (
+					<View key={key} style={styles.topic}>
+						<Icon size={ICON_SIZE.regular} color={COLORS.link} />
+						<Text tone="muted" style={styles.text}>
+							{t(`backup.drive.explanation.${key}`)}
+						</Text>
+					</View>
+				))}
 		</ConfirmDialog>
 	);
 }

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACING.md,
-		paddingVertical: SPACING.xs,
+		paddingVertical: SPACING.sm,
 	},
 	text: { flex: 1 },
 });

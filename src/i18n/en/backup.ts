@@ -5,7 +5,7 @@ export const backup = {
 	drive: {
 		title: "Google Drive",
 		connect: "Connect Google Drive",
-		connectDetail: "Free, and only if you want it",
+		connectDetail: "Free and optional",
 		reconnect: "Reconnect Google Drive",
 		continue: "Continue",
 		explanation: {
@@ -23,7 +23,7 @@ export const backup = {
 		complete: { backup: "Backup complete", restore: "Restore complete" },
 		failed: { backup: "Backup failed", restore: "Restore failed" },
 		none: "No backup yet",
-		noneDetail: "Your documents exist only on this phone. Its own backup doesn’t include them.",
+		noneDetail: "Your documents exist only on this phone. Phone backups don’t include them.",
 		fileOnly: "No Drive backup",
 		fileOnlyDetail: "Apart from backup files you saved, your documents exist only on this phone.",
 		changed: "Changes since the last backup",
@@ -49,7 +49,7 @@ export const backup = {
 		saveDetail: "One zip to keep wherever you like",
 		lastFile: "Last file: {{time}}",
 		pick: "Choose a backup file",
-		pickDetail: "A zip whose name starts with docs-backup",
+		pickDetail: "A zip made by Leafkeep",
 	},
 	offer: {
 		title: "This Drive has a backup",
@@ -79,7 +79,7 @@ export const backup = {
 		keep: "Keep",
 	},
 	restore: {
-		intro: "A backup replaces everything in this library. You confirm before anything changes.",
+		intro: "Choose the backup to bring back. Nothing changes until you confirm.",
 		connectDetail: "See the backups in your account",
 		loading: "Looking for backups…",
 		empty: "No backups in this Drive",

@@ -27,7 +27,7 @@ export const backup: typeof english = {
 		failed: { backup: "Échec de la sauvegarde", restore: "Échec de la restauration" },
 		none: "Pas encore de sauvegarde",
 		noneDetail:
-			"Vos documents n’existent que sur ce téléphone. Sa propre sauvegarde ne les inclut pas.",
+			"Vos documents n’existent que sur ce téléphone. Les sauvegardes du téléphone ne les incluent pas.",
 		fileOnly: "Aucune sauvegarde Drive",
 		fileOnlyDetail:
 			"En dehors de vos fichiers de sauvegarde, vos documents n’existent que sur ce téléphone.",
@@ -54,7 +54,7 @@ export const backup: typeof english = {
 		saveDetail: "Un zip à garder où vous voulez",
 		lastFile: "Dernier fichier : {{time}}",
 		pick: "Choisir un fichier",
-		pickDetail: "Un zip dont le nom commence par docs-backup",
+		pickDetail: "Un zip créé par Leafkeep",
 	},
 	offer: {
 		title: "Ce Drive contient une sauvegarde",
@@ -85,7 +85,7 @@ export const backup: typeof english = {
 		keep: "Garder",
 	},
 	restore: {
-		intro: "Une sauvegarde remplace toute cette bibliothèque. Rien ne change sans votre accord.",
+		intro: "Choisissez la sauvegarde à restaurer. Rien ne change sans votre accord.",
 		connectDetail: "Voir les sauvegardes de votre compte",
 		loading: "Recherche des sauvegardes…",
 		empty: "Aucune sauvegarde dans ce Drive",

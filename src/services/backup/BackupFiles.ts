@@ -1,6 +1,7 @@
 import type { PickedFile } from "@/device/media/types";
 import { assertFreeSpace } from "@/services/library/freeSpace";
 import type { ShareService } from "@/services/share/ShareService";
+import { clearFailure } from "@/stores/backupStatusStore";
 import { AppError } from "@/utils/AppError";
 import { ARCHIVE_CONTENT_TYPE } from "./apiContract";
 import { getArchiveName } from "./archive/format";
@@ -33,18 +34,20 @@ export class BackupFiles {
 		private readonly sharing: ShareService,
 	) {}
 
-	/** Writes an archive and opens the share sheet. */
-	async shareBackupFile(): Promise<void> {
+	/** Writes an archive, awaits `beforeOpen`, and opens the share sheet. */
+	async shareBackupFile(beforeOpen?: () => Promise<void>): Promise<void> {
 		const { jobs, review, status } = this.dependencies;
 		const createdAt = new Date();
 		await this.sharing.shareFile({
 			fileName: getArchiveName(createdAt),
 			mimeType: ARCHIVE_CONTENT_TYPE,
-			writeFile: (path) =>
-				jobs.runJob("backup", async (controls) => {
-					const { omissions } = await packLibrary(this.dependencies, path, controls);
-					review.setState({ omissions });
-				}),
+			writeFile: async (path) => {
+				const { omissions } = await jobs.runJob("backup", (controls) =>
+					packLibrary(this.dependencies, path, controls),
+				);
+				await beforeOpen?.();
+				review.setState({ omissions });
+			},
 		});
 		status.setState({ lastBackupFileAt: createdAt.getTime() });
 	}
@@ -71,6 +74,7 @@ export class BackupFiles {
 				const { restoreArchive } = await import("./archive");
 				await restoreArchive(this.dependencies, path, controls);
 				status.setState({ lastBackupFileAt: createdAt });
+				clearFailure(status);
 			} finally {
 				await staging.releasePath();
 			}

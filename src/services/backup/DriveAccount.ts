@@ -4,7 +4,11 @@ import { base64urlnopad } from "@scure/base";
 import { Mutex } from "async-mutex";
 import type { BackupDevice, HttpRequest, HttpResponse } from "@/device/backup/types";
 import type { CoreDevice } from "@/device/core/types";
-import { type BackupStatusStore, EMPTY_DRIVE_HISTORY } from "@/stores/backupStatusStore";
+import {
+	type BackupStatusStore,
+	clearFailure,
+	EMPTY_DRIVE_HISTORY,
+} from "@/stores/backupStatusStore";
 import { AppError } from "@/utils/AppError";
 import {
 	assertOnline,
@@ -75,6 +79,7 @@ export class DriveAccount {
 			const token = await secretStore.getSecret("backupToken").catch(() => null);
 			await secretStore.deleteSecret("backupToken");
 			this.status.setState({ backupAccountEmail: null, isReconnectRequired: false });
+			clearFailure(this.status);
 			// When this request fails, the session stays on the server, but nobody has its token.
 			if (token) this.deleteSession(token).catch(() => undefined);
 		});
@@ -108,14 +113,12 @@ export class DriveAccount {
 
 	private async saveSession({ token, email }: SessionResponse): Promise<void> {
 		await this.device.secretStore.setSecret("backupToken", token);
-		const { historyAccountEmail, lastBackupAt } = this.status.getState();
+		const { historyAccountEmail } = this.status.getState();
+		clearFailure(this.status);
 		this.status.setState({
 			backupAccountEmail: email,
 			historyAccountEmail: email,
 			isReconnectRequired: false,
-			lastBackupStatus: lastBackupAt === null ? "none" : "ok",
-			lastOperation: "backup",
-			lastError: null,
 			...(email !== historyAccountEmail && EMPTY_DRIVE_HISTORY),
 		});
 	}

@@ -45,6 +45,20 @@ test("opens no share sheet after a cancel", async () => {
 	expect(device.shareSheets).toEqual([]);
 });
 
+test("opens no share sheet when the wait for the unlock fails", async () => {
+	const { backup, device } = await createOfflinePhone("Lease");
+	const share = backup.files.shareBackupFile(() => Promise.reject(new Error("A reset started")));
+	await expect(share).rejects.toThrow("A reset started");
+	expect(device.shareSheets).toEqual([]);
+});
+
+test("a restored file clears the status of a failed Drive attempt", async () => {
+	const { backup } = await createPhoneWithPickedArchive();
+	await expect(backup.drive.backUpLibrary()).rejects.toThrow();
+	await backup.files.restoreBackupFile(await backup.files.pickBackupFile());
+	expect(backup.status.getState()).toMatchObject({ lastBackupStatus: "none", lastError: null });
+});
+
 test("restores a picked file without a server or a connection", async () => {
 	const phone = await createPhoneWithPickedArchive();
 	await phone.backup.files.restoreBackupFile(await phone.backup.files.pickBackupFile());

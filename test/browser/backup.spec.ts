@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import JSZip from "jszip";
 import { createImage, createPdf } from "../support/generatedFiles";
-import { getButton, getItem, openApp, openItems, pressButtons, submitName } from "./support/app";
+import { getButton, openApp, openItems, pressButtons, submitName } from "./support/app";
 import {
 	backUpNow,
 	connectDrive,

@@ -8,7 +8,7 @@ import { isPasswordError, renderPdfPage } from "./pdfDocuments";
 import { usePdfDocument } from "./usePdfDocument";
 
 // Keeps text legible when the page is zoomed.
-const PIXELS_PER_POINT = 4;
+const PIXELS_PER_POINT = 2 * Math.min(2, devicePixelRatio);
 
 interface PdfCanvasProps extends ImageSize {
 	pdf: PDFDocumentProxy;

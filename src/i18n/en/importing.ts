@@ -1,7 +1,7 @@
 export const importing = {
 	title: "Import",
 	saveTitle_one: "Save document",
-	saveTitle_other: "Save {{count, number}} documents",
+	saveTitle_other: "Save {{count, number}} files",
 	reading: "Reading file {{position, number}} of {{total, number}}",
 	saving: "Saving {{position, number}} of {{total, number}}",
 	nameOf: "Name of {{fileName}}",

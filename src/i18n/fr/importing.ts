@@ -3,7 +3,7 @@ import type { importing as english } from "../en/importing";
 export const importing: typeof english = {
 	title: "Importer",
 	saveTitle_one: "Enregistrer le document",
-	saveTitle_other: "Enregistrer {{count, number}} documents",
+	saveTitle_other: "Enregistrer {{count, number}} fichiers",
 	reading: "Lecture du fichier {{position, number}} sur {{total, number}}",
 	saving: "Enregistrement {{position, number}} sur {{total, number}}",
 	nameOf: "Nom de {{fileName}}",

@@ -1,0 +1,171 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import type { Page } from "@playwright/test";
+import { createImage, createLockedPdf, createPdf } from "../support/generatedFiles";
+import {
+	getButton,
+	listStoredFiles,
+	openApp,
+	openItems,
+	pressButtons,
+	submitName,
+} from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { captureViewerPage, getQuarterColors, getViewerPage, importFiles } from "./support/media";
+
+async function openDocument(page: Page, buffer: Buffer) {
+	await openApp(page);
+	await importFiles(page, [{ name: "Lease", buffer }]);
+	await openItems(page, "Lease");
+}
+
+/** Moves one finger for each pair of x coordinates across the middle of the screen. */
+async function dragFingers(page: Page, ...ranges: [startX: number, endX: number][]) {
+	const session = await page.context().newCDPSession(page);
+	const stepCount = 10;
+	for (let step = 0; step <= stepCount; step++) {
+		await session.send("Input.dispatchTouchEvent", {
+			type: step === 0 ? "touchStart" : "touchMove",
+			touchPoints: ranges.map(([startX, endX], id) => ({
+				id,
+				x: startX + ((endX - startX) * step) / stepCount,
+				y: 380,
+			})),
+		});
+	}
+	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+async function getPageWidth(page: Page) {
+	return (await getViewerPage(page).boundingBox())?.width;
+}
+
+async function deleteStoredFile(page: Page, extension: string) {
+	const [filePath] = (await listStoredFiles(page)).filter((name) => name.endsWith(extension));
+	await page.evaluate(async (segments) => {
+		let directory = await navigator.storage.getDirectory();
+		for (const name of segments.slice(0, -1)) directory = await directory.getDirectoryHandle(name);
+		await directory.removeEntry(segments[segments.length - 1]);
+	}, filePath.split("/"));
+}
+
+test("a swipe shows the next page", async ({ page }) => {
+	await openDocument(page, await createPdf(3));
+	await captureViewerPage(page);
+	await dragFingers(page, [370, 20]);
+	await expect(page.getByText("Page 2 of 3")).toBeVisible();
+	await expect(getViewerPage(page, 2)).toBeInViewport({ ratio: 0.99 });
+});
+
+test("a double tap zooms", async ({ page }) => {
+	await openDocument(page, await createImage());
+	await captureViewerPage(page);
+	await page.mouse.dblclick(195, 380);
+	await expect.poll(() => getPageWidth(page)).toBeGreaterThan(700);
+});
+
+test("a pinch zooms", async ({ page }) => {
+	await openDocument(page, await createImage());
+	await captureViewerPage(page);
+	await dragFingers(page, [175, 20], [215, 370]);
+	await expect.poll(() => getPageWidth(page)).toBeGreaterThan(500);
+});
+
+test("the strip jumps to a page, and a long document draws few pages at once", async ({ page }) => {
+	await openDocument(page, await createPdf(100));
+	await captureViewerPage(page);
+	await pressButtons(page, "Go to page 7");
+	await expect(page.getByText("Page 7 of 100")).toBeVisible();
+	await captureViewerPage(page, 7);
+	await expect(page.getByRole("img", { name: /^Page \d+$/, includeHidden: true })).toHaveCount(3);
+	expect(await getButton(page, /^Go to page/).count()).toBeLessThan(25);
+});
+
+test("shows a photo upright for each EXIF orientation", async ({ page }) => {
+	// The quarter, in reading order, where orientations 1 to 8 put the stored top left corner.
+	const expectedQuarters = [0, 1, 3, 2, 0, 1, 3, 2];
+	const files = await Promise.all(
+		expectedQuarters.map(async (_, index) => ({
+			name: `Photo ${index + 1}`,
+			buffer: await createImage("jpeg", { orientation: index + 1 }),
+		})),
+	);
+	await openApp(page);
+	await importFiles(page, files);
+	const redQuarters = [];
+	for (const { name } of files) {
+		await openItems(page, name);
+		redQuarters.push((await getQuarterColors(await captureViewerPage(page))).indexOf("#f00"));
+		await pressButtons(page, "Back");
+	}
+	expect(redQuarters).toEqual(expectedQuarters);
+});
+
+test("shows a HEIC photo", async ({ page }) => {
+	await openDocument(page, await readFile(path.join(__dirname, "../fixtures/red-corner.heic")));
+	expect(await getQuarterColors(await captureViewerPage(page))).toEqual([
+		"#f00",
+		"#fff",
+		"#fff",
+		"#fff",
+	]);
+});
+
+test("a locked PDF opens with the right password only, and then has its page count", async ({
+	page,
+}) => {
+	await openDocument(page, await createLockedPdf(3, "open sesame"));
+	const passwordField = page.getByLabel("Password", { exact: true });
+	await passwordField.fill("wrong");
+	await pressButtons(page, "Open");
+	await expect(page.getByText("Wrong password. Try again.")).toBeVisible();
+	await passwordField.fill("open sesame");
+	await pressButtons(page, "Open");
+	await expect(page.getByText("Page 1 of 3")).toBeVisible();
+	await pressButtons(page, "Back");
+	await expect(getButton(page, /^Lease, 3 pages/)).toBeVisible();
+});
+
+test("Info reflects a rename and a move", async ({ page }) => {
+	await openDocument(page, await createPdf(2));
+	await pressButtons(page, "Rename");
+	await submitName(page, "Flat");
+	await expect(page.getByRole("heading", { name: "Flat" })).toBeVisible();
+	await pressButtons(page, "Move", "Financial", "Info");
+	await expect(page.getByRole("dialog", { name: "Info" })).toContainText(
+		/NameFlatLocationFinancialSourceImportedTypePDFPages2Size\d KBCreated.*\d{4}/,
+	);
+});
+
+test("Delete returns to the list and leaves no file", async ({ page }) => {
+	await openDocument(page, await createPdf(2));
+	await pressButtons(page, "Delete");
+	await pressButtons(page.getByRole("dialog"), "Delete");
+	await expect(page.getByText("No documents yet")).toBeVisible();
+	await expect.poll(() => listStoredFiles(page)).toEqual([]);
+	expect(await listStoredFiles(page, "cache")).toEqual([]);
+});
+
+for (const [extension, message] of [
+	["pdf", "This file is missing or damaged."],
+	["png", "This page is missing or damaged."],
+]) {
+	test(`a missing ${extension} file affects its own document only`, async ({ page }) => {
+		await openApp(page);
+		await importFiles(page, [
+			{ name: "Lease", buffer: await (extension === "pdf" ? createPdf() : createImage("png")) },
+			{ name: "Receipt", buffer: await createImage("jpeg") },
+		]);
+		await deleteStoredFile(page, extension);
+		await openItems(page, "Lease");
+		await expect(page.getByText(message)).toBeVisible();
+		await pressButtons(page, "Share");
+		await expect(
+			page.getByText("“Lease” can’t be shared: a page is missing or damaged."),
+		).toBeVisible();
+
+		await pressButtons(page, "Back");
+		await openItems(page, "Receipt");
+		expect(await getQuarterColors(await captureViewerPage(page))).toContain("#f00");
+	});
+}

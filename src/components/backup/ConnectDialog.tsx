@@ -25,7 +25,7 @@ interface ConnectDialogProps extends OverlayProps {
 /** Explains where a backup goes, then opens Google's consent page. */
 export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): ReactElement {
 	const { t } = useTranslation();
-	const { status } = useServices().backup;
+	const { account, status } = useServices().backup;
 	// Read once, because the flag is cleared shortly before the dialog closes.
 	const [{ isReconnectRequired }] = useState(status.getState);
 	const connection = useConnectDrive();
@@ -35,6 +35,11 @@ export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): React
 		onConnect?.(backupToOffer);
 	}
 
+	function handleCancel(): void {
+		account.cancelConnect();
+		onClose();
+	}
+
 	return (
 		<ConfirmDialog
 			title={t(isReconnectRequired ? "backup.drive.reconnect" : "backup.drive.connect")}
@@ -42,7 +47,7 @@ export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): React
 			confirmLabel={t("backup.drive.continue")}
 			isBusy={connection.isPending}
 			onConfirm={() => connection.mutate(undefined, { onSuccess: handleSuccess })}
-			onClose={onClose}
+			onClose={handleCancel}
 		>
 			{!isReconnectRequired &&
 				TOPICS.map(({ key, Icon }) => (

@@ -60,7 +60,7 @@ export function DriveBackupList({ onSelect, onSwitchAccount }: DriveBackupListPr
 			</View>
 		);
 	}
-	return backups.map((backup, index) => (
+	return backups.map((backup) => (
 		<Row
 			key={backup.id}
 			aria-label={`${formatBackupTime(backup.createdAt)}, ${formatBackupContent(backup)}`}
@@ -68,13 +68,6 @@ export function DriveBackupList({ onSelect, onSwitchAccount }: DriveBackupListPr
 			label={formatBackupTime(backup.createdAt)}
 			detail={formatBackupContent(backup)}
 			Icon={Archive}
-			trailing={
-				index === 0 && (
-					<Text variant="caption" tone="link">
-						{t("backup.restore.latest")}
-					</Text>
-				)
-			}
 			hasChevron
 			onPress={() => onSelect(backup)}
 		/>

@@ -85,7 +85,6 @@ export const backup = {
 		empty: "No backups in this Drive",
 		emptyDetail: "They may be in another Google account.",
 		switchAccount: "Use another account",
-		latest: "Latest",
 		waitForBackup: "You can restore when it has finished.",
 		confirmTitle: "Restore this backup?",
 		replaces_zero: "It replaces the categories and folders on this phone, which hold no documents.",

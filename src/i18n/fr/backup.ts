@@ -91,7 +91,6 @@ export const backup: typeof english = {
 		empty: "Aucune sauvegarde dans ce Drive",
 		emptyDetail: "Elles sont peut-être dans un autre compte Google.",
 		switchAccount: "Changer de compte",
-		latest: "Dernière",
 		waitForBackup: "Vous pourrez restaurer quand elle sera terminée.",
 		confirmTitle: "Restaurer cette sauvegarde ?",
 		replaces_zero:

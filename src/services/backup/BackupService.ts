@@ -18,7 +18,7 @@ export class BackupService {
 	readonly jobs: JobRunner;
 	readonly drive: DriveBackups;
 	readonly files: BackupFiles;
-	private readonly account: DriveAccount;
+	readonly account: DriveAccount;
 	private readonly staging: StagingArea;
 
 	constructor(

@@ -55,7 +55,7 @@ export class DriveAccount {
 
 	/** Rejects with `backup.errors.cancelled` when the user closes the browser or refuses consent. */
 	async connect(): Promise<void> {
-		this.connectAttempt?.abort();
+		this.cancelConnect();
 		this.connectAttempt = new AbortController();
 		const { signal } = this.connectAttempt;
 		await assertOnline(this.device);
@@ -70,10 +70,14 @@ export class DriveAccount {
 		});
 	}
 
+	cancelConnect(): void {
+		this.connectAttempt?.abort();
+	}
+
 	/** Cancels a pending `connect` and deletes the token. It does not wait for the network. */
 	disconnect(): Promise<void> {
 		const { secretStore } = this.device;
-		this.connectAttempt?.abort();
+		this.cancelConnect();
 		return this.sessionMutex.runExclusive(async () => {
 			// An unreadable token must still be deleted.
 			const token = await secretStore.getSecret("backupToken").catch(() => null);

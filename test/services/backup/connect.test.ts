@@ -93,6 +93,14 @@ test("opens no browser when the server is unreachable", async () => {
 	expect(openAuthSession).not.toHaveBeenCalled();
 });
 
+test("opens no browser after a cancel while the server is slow", async () => {
+	const { backup, device } = await createHttpPhone();
+	const openAuthSession = vi.spyOn(device, "openAuthSession");
+	device.httpClient.sendRequest = () => new Promise(() => backup.account.cancelConnect());
+	await expect(backup.connectDrive()).rejects.toHaveProperty("code", "backup.errors.cancelled");
+	expect(openAuthSession).not.toHaveBeenCalled();
+});
+
 test("reconnecting clears a refusal", async () => {
 	const { backup, backend, account } = await createBackedUpPhone();
 	const statusBefore = backup.status.getState();

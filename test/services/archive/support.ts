@@ -83,8 +83,3 @@ export function overrideFileSystem(context: TestContext, overrides: Partial<File
 	const fileSystem = { ...context.device.fileSystem, ...overrides };
 	return { ...context, device: { ...context.device, fileSystem } };
 }
-
-/** Returns the `FileSystem` path of a library file. */
-export function getLibraryPath({ library }: TestContext, relativePath: string | null) {
-	return library.snapshots.runWithSnapshot(async ({ directory }) => `${directory}/${relativePath}`);
-}

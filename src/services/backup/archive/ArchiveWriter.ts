@@ -12,6 +12,7 @@ import {
 } from "./fileStreams";
 import { FILES_PREFIX, MANIFEST_NAME } from "./format";
 import { omitDamagedFiles } from "./omitDamagedFiles";
+import { parseManifest } from "./parseManifest";
 import { serializeManifest } from "./serializeManifest";
 import { sumSizes } from "./space";
 import type { TaskMonitor } from "./TaskMonitor";
@@ -48,7 +49,10 @@ export class ArchiveWriter {
 	async writeSnapshot(snapshot: LibrarySnapshot): Promise<ArchiveSummary> {
 		const files = await this.addIntactFiles(snapshot.directory, snapshot.tables.files);
 		const { tables, omissions } = await omitDamagedFiles(snapshot.tables, files, this.monitor);
-		await this.addManifest(await serializeManifest(tables, omissions, this.monitor));
+		const manifestText = await serializeManifest(tables, omissions, this.monitor);
+		// An archive that a restore would refuse must not count as a backup.
+		await parseManifest(manifestText, this.monitor);
+		await this.addManifest(manifestText);
 		await this.zipWriter.close();
 		return {
 			sizeBytes: this.sizeBytes,
@@ -65,8 +69,7 @@ export class ArchiveWriter {
 			files,
 			async (file) => {
 				const sourcePath = `${directory}/${file.path}`;
-				const sha256 = await this.fileSystem.hashFile(sourcePath, "sha256").catch(() => null);
-				return { file, sourcePath, isIntact: sha256 === file.sha256 };
+				return { file, sourcePath, isIntact: await this.hasSha256(sourcePath, file.sha256) };
 			},
 			{ concurrency: HASH_LOOKAHEAD },
 		);
@@ -77,6 +80,16 @@ export class ArchiveWriter {
 			else this.monitor.addProcessedBytes(file.sizeBytes);
 		}
 		return addedFiles;
+	}
+
+	/** Retries a failed read once, so that a transient error does not omit an intact file. */
+	private async hasSha256(path: string, expectedSha256: string): Promise<boolean> {
+		const computeSha256 = () => this.fileSystem.hashFile(path, "sha256");
+		try {
+			return (await computeSha256().catch(computeSha256)) === expectedSha256;
+		} catch {
+			return false;
+		}
 	}
 
 	/** Returns `file` with its CRC-32, which zip.js computes when none is recorded yet. */

@@ -41,5 +41,7 @@ export async function omitDamagedFiles(
 			thumbnailPath: thumbnailPath && filesByPath.has(thumbnailPath) ? thumbnailPath : null,
 		});
 	});
-	return { tables: { ...tables, documents, pages, files: intactFiles }, omissions };
+	const documentIds = new Set(documents.map(({ id }) => id));
+	const files = intactFiles.filter(({ documentId }) => documentIds.has(documentId));
+	return { tables: { ...tables, documents, pages, files }, omissions };
 }

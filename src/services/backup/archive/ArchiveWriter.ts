@@ -12,7 +12,6 @@ import {
 } from "./fileStreams";
 import { FILES_PREFIX, MANIFEST_NAME } from "./format";
 import { omitDamagedFiles } from "./omitDamagedFiles";
-import { parseManifest } from "./parseManifest";
 import { serializeManifest } from "./serializeManifest";
 import { sumSizes } from "./space";
 import type { TaskMonitor } from "./TaskMonitor";
@@ -49,10 +48,7 @@ export class ArchiveWriter {
 	async writeSnapshot(snapshot: LibrarySnapshot): Promise<ArchiveSummary> {
 		const files = await this.addIntactFiles(snapshot.directory, snapshot.tables.files);
 		const { tables, omissions } = await omitDamagedFiles(snapshot.tables, files, this.monitor);
-		const manifestText = await serializeManifest(tables, omissions, this.monitor);
-		// An archive that a restore would refuse must not count as a backup.
-		await parseManifest(manifestText, this.monitor);
-		await this.addManifest(manifestText);
+		await this.addManifest(await serializeManifest(tables, omissions, this.monitor));
 		await this.zipWriter.close();
 		return {
 			sizeBytes: this.sizeBytes,

@@ -2,7 +2,8 @@ import { z } from "zod/v3";
 import { FILE_EXTENSIONS, type MimeType } from "@/services/library/mimeTypes";
 import { NAME_SCHEMAS } from "@/services/library/names";
 import { PREDEFINED_KEYS } from "@/services/library/predefinedCategories";
-import { FILES_PREFIX, SCHEMA_VERSION } from "./format";
+import { AppError } from "@/utils/AppError";
+import { FILES_PREFIX, MANIFEST_NAME, SCHEMA_VERSION } from "./format";
 
 // The input of each row schema is a manifest row, and its output is a library row.
 
@@ -87,3 +88,13 @@ export const manifestSchema = z.object({
 	pages: tableSchema,
 	files: tableSchema,
 });
+
+export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
+
+/** Rejects the archive as damaged when `value` does not match `schema`. */
+export function parseValue<Output>(schema: Schema<Output>, value: unknown): Output {
+	const result = schema.safeParse(value);
+	if (result.success) return result.data;
+	const [{ code, path }] = result.error.issues;
+	throw new AppError("archive.errors.damaged", `${MANIFEST_NAME}: ${code} at "${path.join(".")}"`);
+}

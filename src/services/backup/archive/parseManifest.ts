@@ -1,4 +1,3 @@
-import type { z } from "zod/v3";
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { AppError } from "@/utils/AppError";
 import { assertConsistentTables } from "./assertConsistentTables";
@@ -10,6 +9,8 @@ import {
 	folderSchema,
 	manifestSchema,
 	pageSchema,
+	parseValue,
+	type Schema,
 	versionSchema,
 } from "./manifestSchema";
 import type { TaskMonitor } from "./TaskMonitor";
@@ -18,8 +19,6 @@ export interface Manifest {
 	createdAt: number;
 	tables: LibraryTables;
 }
-
-type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
 
 function parseJson(text: string): unknown {
 	try {
@@ -39,13 +38,6 @@ function assertSupportedVersion(json: unknown): void {
 		const message = `schemaVersion ${schemaVersion} is above ${SCHEMA_VERSION}`;
 		throw new AppError("archive.errors.tooNew", message);
 	}
-}
-
-function parseValue<Output>(schema: Schema<Output>, value: unknown): Output {
-	const result = schema.safeParse(value);
-	if (result.success) return result.data;
-	const [{ code, path }] = result.error.issues;
-	throw new AppError("archive.errors.damaged", `${MANIFEST_NAME}: ${code} at "${path.join(".")}"`);
 }
 
 /** Validates the text of `manifest.json`: its version first, then its rows and their relations. */

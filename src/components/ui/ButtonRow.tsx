@@ -4,8 +4,8 @@ import { SPACING } from "@/constants/theme";
 
 /** Lays buttons out side by side, and wraps them when their labels do not fit. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
-	// Equal minimum widths make buttons with short labels equally wide.
-	const minWidth = `${90 / Children.toArray(children).length}%` as const;
+	// Equal minimum widths, less 6% for the gaps, make buttons with short labels equally wide.
+	const minWidth = `${100 / Children.toArray(children).length - 6}%` as const;
 	return (
 		<View style={styles.row}>
 			{Children.map(

@@ -3,14 +3,17 @@ import type { ReactElement } from "react";
 import { getFileUri } from "./paths";
 import type { FileImageProps } from "./types";
 
-export function FileImage({ path, ...imageProps }: FileImageProps): ReactElement {
-	// The default disk cache would keep a copy of a page after its document is deleted.
+export function FileImage({
+	path,
+	cachePolicy = "memory",
+	...imageProps
+}: FileImageProps): ReactElement {
 	return (
 		<Image
 			{...imageProps}
 			source={{ uri: getFileUri(path) }}
 			recyclingKey={path}
-			cachePolicy="memory"
+			cachePolicy={cachePolicy}
 		/>
 	);
 }

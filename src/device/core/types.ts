@@ -76,6 +76,8 @@ export interface SecretStore {
 export interface FileImageProps extends Omit<ImageProps, "source" | "cachePolicy"> {
 	/** `FileSystem` path of a JPEG, PNG or HEIC file whose content never changes. */
 	path: string;
+	/** Defaults to "memory". A disk cache would keep a page after its document is deleted. */
+	cachePolicy?: "memory" | "none";
 }
 
 export interface CoreDevice {

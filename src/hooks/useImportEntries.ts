@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { createStore, type StoreApi } from "zustand";
 import type { ImportBatch } from "@/services/import/ImportBatch";
 import type { ImportEntry } from "@/services/import/types";
 import type { DocumentLocation } from "@/services/library/types";
@@ -17,8 +18,9 @@ interface SaveRequest {
 
 interface ImportEntries {
 	entries: UnsavedEntry[];
-	/** The index in `entries` of the entry that is being saved, or null. */
-	savingIndex: number | null;
+	isSaving: boolean;
+	/** The index of the entry being saved. As React state, each step would render every entry. */
+	savingIndexStore: StoreApi<number>;
 	removeEntry(id: string): void;
 	setOwnDestination(id: string, ownDestination?: DocumentLocation): void;
 	/** After a failure, `entries` holds the entries that were not saved. */
@@ -27,19 +29,18 @@ interface ImportEntries {
 
 export function useImportEntries(batch: ImportBatch, initialEntries: ImportEntry[]): ImportEntries {
 	const [entries, setEntries] = useState<UnsavedEntry[]>(initialEntries);
-	const [savingIndex, setSavingIndex] = useState<number | null>(null);
+	const [savingIndexStore] = useState(() => createStore(() => 0));
 
 	const save = useMutation({
 		async mutationFn({ names, commonDestination }: SaveRequest) {
 			const failures: { entry: UnsavedEntry; error: unknown }[] = [];
 			for (const [index, entry] of entries.entries()) {
-				setSavingIndex(index);
+				savingIndexStore.setState(index);
 				await batch
 					.saveEntry(entry, names[entry.id], entry.ownDestination ?? commonDestination)
 					.catch((error) => failures.push({ entry, error }));
 			}
 			if (failures.length === 0) return;
-			setSavingIndex(null);
 			setEntries(failures.map(({ entry }) => entry));
 			throw failures[0].error;
 		},
@@ -47,7 +48,8 @@ export function useImportEntries(batch: ImportBatch, initialEntries: ImportEntry
 
 	return {
 		entries,
-		savingIndex,
+		isSaving: save.isPending,
+		savingIndexStore,
 		removeEntry: (id) => setEntries((current) => current.filter((entry) => entry.id !== id)),
 		setOwnDestination: (id, ownDestination) =>
 			setEntries((current) =>

@@ -1,18 +1,22 @@
 import FileX from "lucide-react-native/icons/file-x";
+import Layers from "lucide-react-native/icons/layers";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
+import { IconButton } from "@/components/ui/IconButton";
 import { PendingState } from "@/components/ui/PendingState";
 import { Screen } from "@/components/ui/Screen";
 import { ImagePages } from "@/components/viewer/ImagePages";
 import { PdfPages } from "@/components/viewer/PdfPages";
 import { ViewerToolbar } from "@/components/viewer/ViewerToolbar";
+import { useEditPages } from "@/hooks/useEditPages";
 import { useDocument } from "@/hooks/useLibraryQueries";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function ViewerScreen({ route }: ScreenProps<"Viewer">): ReactElement {
 	const { t } = useTranslation();
+	const editPages = useEditPages();
 	const query = useDocument(route.params.documentId);
 	const document = query.data;
 
@@ -33,7 +37,18 @@ export function ViewerScreen({ route }: ScreenProps<"Viewer">): ReactElement {
 	const pagesKey = document.pages[0].filePath;
 	return (
 		<Screen toolbar={<ViewerToolbar document={document} />}>
-			<Header title={document.name} />
+			<Header
+				title={document.name}
+				trailing={
+					document.source === "scan" && (
+						<IconButton
+							label={t("viewer.editPages")}
+							Icon={Layers}
+							onPress={() => editPages(document.id)}
+						/>
+					)
+				}
+			/>
 			{document.kind === "pdf" ? (
 				<PdfPages key={pagesKey} document={document} />
 			) : (

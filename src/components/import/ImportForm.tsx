@@ -8,7 +8,6 @@ import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Header } from "@/components/ui/Header";
 import { InertView } from "@/components/ui/InertView";
-import { ProgressBar } from "@/components/ui/ProgressBar";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
 import { SPACING } from "@/constants/theme";
@@ -24,6 +23,7 @@ import { showToast } from "@/stores/toastStore";
 import { EntryCard } from "./EntryCard";
 import { EntrySummary } from "./EntrySummary";
 import { RejectedFileList } from "./RejectedFileList";
+import { SaveProgress } from "./SaveProgress";
 
 interface ImportFormProps extends PreparedImport {
 	batch: ImportBatch;
@@ -40,16 +40,13 @@ export function ImportForm({
 	const { t } = useTranslation();
 	const showLocation = useShowLocation();
 	const { prompt, allowLeaving } = useLeaveConfirmation(true);
-	const { entries, savingIndex, removeEntry, setOwnDestination, saveEntries } = useImportEntries(
-		batch,
-		initialEntries,
-	);
+	const { entries, isSaving, savingIndexStore, removeEntry, setOwnDestination, saveEntries } =
+		useImportEntries(batch, initialEntries);
 	const defaultDestination = useDefaultDestination(origin);
 	const [chosenDestination, setChosenDestination] = useState<DocumentLocation>();
 	const [wasSubmitted, setWasSubmitted] = useState(false);
 	const commonDestination = chosenDestination ?? defaultDestination;
 	const [firstEntry] = entries;
-	const isSaving = savingIndex !== null;
 
 	function submitNames(names: Record<string, string>): void {
 		setWasSubmitted(true);
@@ -131,10 +128,7 @@ export function ImportForm({
 	}
 
 	const footer = isSaving ? (
-		<ProgressBar
-			label={t("importing.saving", { position: savingIndex + 1, total: entries.length })}
-			fraction={savingIndex / entries.length}
-		/>
+		<SaveProgress indexStore={savingIndexStore} total={entries.length} />
 	) : (
 		<Button label={t("common.save")} onPress={() => form.handleSubmit()} />
 	);

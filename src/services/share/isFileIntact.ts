@@ -1,7 +1,7 @@
 import type { FileSystem } from "@/device/core/types";
 import type { StoredFile } from "@/services/library/types";
 
-/** Whether the file at `path` has the size and SHA-256 that `storedFiles` records for it. */
+/** Whether `path` is readable and has the size and SHA-256 that `storedFiles` records for it. */
 export async function isFileIntact(
 	fileSystem: FileSystem,
 	storedFiles: StoredFile[],
@@ -11,6 +11,6 @@ export async function isFileIntact(
 	return (
 		storedFile !== undefined &&
 		(await fileSystem.getFileSize(path)) === storedFile.sizeBytes &&
-		(await fileSystem.hashFile(path, "sha256")) === storedFile.sha256
+		(await fileSystem.hashFile(path, "sha256").catch(() => null)) === storedFile.sha256
 	);
 }

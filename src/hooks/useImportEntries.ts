@@ -1,6 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { createStore, type StoreApi } from "zustand";
 import type { ImportBatch } from "@/services/import/ImportBatch";
 import type { ImportEntry } from "@/services/import/types";
 import type { DocumentLocation } from "@/services/library/types";
@@ -19,8 +18,8 @@ interface SaveRequest {
 interface ImportEntries {
 	entries: UnsavedEntry[];
 	isSaving: boolean;
-	/** The index of the entry being saved. As React state, each step would render every entry. */
-	savingIndexStore: StoreApi<number>;
+	/** The index of the entry being saved. */
+	savingIndex: number;
 	removeEntry(id: string): void;
 	setOwnDestination(id: string, ownDestination?: DocumentLocation): void;
 	/** After a failure, `entries` holds the entries that were not saved. */
@@ -29,13 +28,13 @@ interface ImportEntries {
 
 export function useImportEntries(batch: ImportBatch, initialEntries: ImportEntry[]): ImportEntries {
 	const [entries, setEntries] = useState<UnsavedEntry[]>(initialEntries);
-	const [savingIndexStore] = useState(() => createStore(() => 0));
+	const [savingIndex, setSavingIndex] = useState(0);
 
 	const save = useMutation({
 		async mutationFn({ names, commonDestination }: SaveRequest) {
 			const failures: { entry: UnsavedEntry; error: unknown }[] = [];
 			for (const [index, entry] of entries.entries()) {
-				savingIndexStore.setState(index);
+				setSavingIndex(index);
 				await batch
 					.saveEntry(entry, names[entry.id], entry.ownDestination ?? commonDestination)
 					.catch((error) => failures.push({ entry, error }));
@@ -49,7 +48,7 @@ export function useImportEntries(batch: ImportBatch, initialEntries: ImportEntry
 	return {
 		entries,
 		isSaving: save.isPending,
-		savingIndexStore,
+		savingIndex,
 		removeEntry: (id) => setEntries((current) => current.filter((entry) => entry.id !== id)),
 		setOwnDestination: (id, ownDestination) =>
 			setEntries((current) =>

@@ -117,12 +117,15 @@ test("refuses a file over 50 MB", async ({ page }, testInfo) => {
 	await expect(getButton(page, "Save")).toHaveCount(0);
 });
 
-test("keeps the entries when storage is low", async ({ page }) => {
+test("keeps the entries and their typed names when storage is low", async ({ page }) => {
 	await openApp(page, "free=10");
 	await pickFiles(page, await createBatch());
+	const nameField = page.getByRole("textbox", { name: "Name of Ticket" });
+	await nameField.fill("Train");
 	await pressButtons(page, "Save");
 	await expect(page.getByText("Not enough storage.")).toBeVisible();
 	await expect(page.getByRole("textbox")).toHaveCount(3);
+	await expect(nameField).toHaveValue("Train");
 	expect(await listStoredFiles(page)).toEqual([]);
 });
 

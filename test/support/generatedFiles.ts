@@ -27,6 +27,7 @@ export async function createLockedPdf(pageCount: number, password: string) {
 			R: 5,
 			Length: 256,
 			P: -4,
+			CF: {},
 			StmF: "Identity",
 			StrF: "Identity",
 			U: toHexString(Buffer.concat([passwordHash, salt, salt])),

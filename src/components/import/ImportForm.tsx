@@ -1,16 +1,15 @@
 import { useForm } from "@tanstack/react-form";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { DestinationFields } from "@/components/library/DestinationFields";
 import { NameField } from "@/components/library/NameField";
 import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Header } from "@/components/ui/Header";
-import { InertView } from "@/components/ui/InertView";
+import { LoadingState } from "@/components/ui/PendingState";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
-import { SPACING } from "@/constants/theme";
 import { useDefaultDestination } from "@/hooks/useDefaultDestination";
 import { useImportEntries } from "@/hooks/useImportEntries";
 import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
@@ -23,7 +22,6 @@ import { showToast } from "@/stores/toastStore";
 import { EntryCard } from "./EntryCard";
 import { EntrySummary } from "./EntrySummary";
 import { RejectedFileList } from "./RejectedFileList";
-import { SaveProgress } from "./SaveProgress";
 
 interface ImportFormProps extends PreparedImport {
 	batch: ImportBatch;
@@ -40,7 +38,7 @@ export function ImportForm({
 	const { t } = useTranslation();
 	const showLocation = useShowLocation();
 	const { prompt, allowLeaving } = useLeaveConfirmation(true);
-	const { entries, isSaving, savingIndexStore, removeEntry, setOwnDestination, saveEntries } =
+	const { entries, isSaving, savingIndex, removeEntry, setOwnDestination, saveEntries } =
 		useImportEntries(batch, initialEntries);
 	const defaultDestination = useDefaultDestination(origin);
 	const [chosenDestination, setChosenDestination] = useState<DocumentLocation>();
@@ -101,6 +99,8 @@ export function ImportForm({
 	}
 
 	function renderEntryCards(): ReactElement {
+		// Each saved entry changes the categories' counts, which would render every card again.
+		if (isSaving) return <LoadingState />;
 		return (
 			<>
 				<DestinationFields
@@ -128,7 +128,10 @@ export function ImportForm({
 	}
 
 	const footer = isSaving ? (
-		<SaveProgress indexStore={savingIndexStore} total={entries.length} />
+		<ProgressBar
+			label={t("importing.saving", { position: savingIndex + 1, total: entries.length })}
+			fraction={savingIndex / entries.length}
+		/>
 	) : (
 		<Button label={t("common.save")} onPress={() => form.handleSubmit()} />
 	);
@@ -137,9 +140,8 @@ export function ImportForm({
 			<Header title={t("importing.saveTitle", { count: entries.length })} />
 			<ScrollContent footer={footer}>
 				<RejectedFileList files={rejectedFiles} />
-				<InertView isInert={isSaving} style={styles.fields}>
-					{entries.length === 1 ? renderSingleEntry() : renderEntryCards()}
-				</InertView>
+
+				{entries.length === 1 ? renderSingleEntry() : renderEntryCards()}
 			</ScrollContent>
 			{prompt && !isSaving && (
 				<ConfirmDialog
@@ -152,7 +154,3 @@ export function ImportForm({
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	fields: { gap: SPACING.md },
-});

@@ -55,9 +55,13 @@ export async function captureViewerPage(page: Page, pageNumber = 1) {
 	const viewerPage = getViewerPage(page, pageNumber);
 	await viewerPage
 		.locator("canvas, img")
-		.evaluate((element) => element instanceof HTMLImageElement && element.decode(), null, {
-			timeout: 60_000,
-		});
+		.evaluate(
+			(element) => (element instanceof HTMLImageElement ? element.decode() : undefined),
+			null,
+			{
+				timeout: 60_000,
+			},
+		);
 	return viewerPage.screenshot();
 }
 

@@ -6,7 +6,7 @@ const A4 = { width: 595.28, height: 841.89 };
 const US_LETTER = { width: 612, height: 792 };
 
 // A crop by hand or by edge detection misses the sheet's aspect ratio by a few percent.
-const ASPECT_RATIO_TOLERANCE = 0.04;
+const ASPECT_RATIO_TOLERANCE = 0.05;
 
 /**
  * Returns A4 or US Letter, in the image's orientation, when the image has about that shape. Any

@@ -6,7 +6,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
+import { formatBackupTime } from "@/components/backup/formatBackup";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { IconBadge } from "@/components/ui/IconBadge";
@@ -16,10 +16,9 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { COLORS, SPACING } from "@/constants/theme";
+import { useBackupStatus, useHasChangesSinceBackup } from "@/hooks/useBackupState";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useResetApp, useResetDocumentCount } from "@/hooks/useReset";
-import { useServices } from "@/hooks/useServices";
-import { formatDateTime } from "@/utils/format";
 
 const CONFIRMATION_WORD = "DELETE";
 
@@ -44,10 +43,34 @@ function SummaryItem({ Icon, tint, title, detail }: SummaryItemProps): ReactElem
 	);
 }
 
+function BackupSummaryItem(): ReactElement {
+	const { t } = useTranslation();
+	const { lastBackupAt } = useBackupStatus();
+	const hasChanges = useHasChangesSinceBackup();
+
+	if (lastBackupAt === null) {
+		return (
+			<SummaryItem
+				Icon={CloudOff}
+				tint={COLORS.warning}
+				title={t("lock.reset.noBackup")}
+				detail={t("lock.reset.noBackupDetail")}
+			/>
+		);
+	}
+	return (
+		<SummaryItem
+			Icon={Cloud}
+			tint={hasChanges ? COLORS.warning : COLORS.link}
+			title={t("lock.reset.lastBackup", { date: formatBackupTime(lastBackupAt) })}
+			detail={t(hasChanges ? "lock.reset.changesDetail" : "lock.reset.lastBackupDetail")}
+		/>
+	);
+}
+
 /** Says what a reset deletes, and starts it after a typed confirmation. */
 export function ResetForm({ onClose }: { onClose(): void }): ReactElement {
 	const { t } = useTranslation();
-	const { lastBackupAt } = useStore(useServices().backup.status);
 	const documentCount = useResetDocumentCount();
 	const resetApp = useResetApp();
 	const [confirmation, setConfirmation] = useState("");
@@ -81,21 +104,7 @@ export function ResetForm({ onClose }: { onClose(): void }): ReactElement {
 						}
 						detail={t("lock.reset.otherData")}
 					/>
-					{lastBackupAt === null ? (
-						<SummaryItem
-							Icon={CloudOff}
-							tint={COLORS.warning}
-							title={t("lock.reset.noBackup")}
-							detail={t("lock.reset.noBackupDetail")}
-						/>
-					) : (
-						<SummaryItem
-							Icon={Cloud}
-							tint={COLORS.link}
-							title={t("lock.reset.lastBackup", { date: formatDateTime(lastBackupAt) })}
-							detail={t("lock.reset.lastBackupDetail")}
-						/>
-					)}
+					<BackupSummaryItem />
 				</Section>
 				<TextField
 					label={t("lock.reset.confirmationLabel", { word: CONFIRMATION_WORD })}

@@ -1,23 +1,17 @@
 import type { Services } from "./createServices";
 
 /** Starts what runs for as long as the app is mounted. Returns the function that stops it. */
-export function startServices({ device, lock, monitoring, backup }: Services): () => void {
-	const stopFunctions = [
-		lock.startAutoLock(),
-		monitoring.startReporting(),
-		backup.status.subscribe(({ lastBackupStatus }, previous) => {
-			if (lastBackupStatus === previous.lastBackupStatus) return;
-			if (lastBackupStatus === "ok") monitoring.trackEvent("backup_completed");
-			if (lastBackupStatus === "failed") monitoring.trackEvent("backup_failed");
-		}),
-	];
+export function startServices({ device, lock, monitoring }: Services): () => void {
+	const stopAutoLock = lock.startAutoLock();
+	const stopReporting = monitoring.startReporting();
 	// iOS can drop the exclusion during file operations, so it is set at each launch.
 	device.fileSystem
 		.createDirectory("data")
 		.then(() => device.excludeFromSystemBackup("data"))
 		.catch((error) => monitoring.reportError(error));
 	return () => {
-		for (const stopService of stopFunctions) stopService();
+		stopAutoLock();
+		stopReporting();
 	};
 }
 

@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { createPdf } from "../support/generatedFiles";
 import { getButton, getNameField, openApp, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
@@ -36,9 +37,11 @@ test("a launch renders no content before the code is right", async ({ page }) =>
 	await expect(page.locator("body")).toHaveAttribute("data-content-rendered");
 });
 
-test("a short time in the background hides the content without locking", async ({ page }) => {
+test("a short time in the background blanks the screen without locking", async ({ page }) => {
 	await setForeground(page, false);
-	await expect(page.getByText("Business")).toBeHidden();
+	await expect(getButton(page, HOME_TILE)).toBeHidden();
+	const { channels } = await sharp(await page.screenshot()).stats();
+	expect(channels.map(({ min }) => min)).toEqual(channels.map(({ max }) => max));
 	await setForeground(page, true);
 	await expect(getButton(page, HOME_TILE)).toBeVisible();
 });
@@ -54,7 +57,7 @@ test("a sheet is hidden by the lock and still open afterwards", async ({ page })
 	await pressButtons(page, "Add");
 	await getButton(page, "New category").hover();
 	await simulateBackground(page, 60);
-	await expect(page.getByText("New category")).toBeHidden();
+	await expect(getButton(page, "New category")).toBeHidden();
 	await enterCode(page);
 	await expect(getButton(page, "New category")).toBeInViewport();
 });
@@ -97,8 +100,28 @@ test("a file that comes back to a locked app is there after unlocking", async ({
 	await (await chooser).setFiles(file);
 	const hiddenField = page.getByRole("textbox", { name: "Name", includeHidden: true });
 	await hiddenField.waitFor({ state: "attached" });
-	await expect(hiddenField).toBeHidden();
+	await expect(getNameField(page)).toBeHidden();
 
 	await enterCode(page);
 	await expect(getNameField(page)).toHaveValue("Lease");
+});
+
+test("a list keeps its scroll position under the lock", async ({ page }) => {
+	await page.goto("/?seed=40");
+	await enterCode(page);
+	await pressButtons(page, "Search documents");
+	await getButton(page, /^More actions/)
+		.first()
+		.hover();
+	await page.mouse.wheel(0, 1500);
+	const getScrollOffset = () =>
+		page
+			.locator("div")
+			.evaluateAll((elements) => Math.max(...elements.map(({ scrollTop }) => scrollTop)));
+	await expect.poll(getScrollOffset).toBeGreaterThan(1000);
+
+	await simulateBackground(page, 60);
+	await enterCode(page);
+	await getButton(page, "Back").waitFor();
+	expect(await getScrollOffset()).toBeGreaterThan(1000);
 });

@@ -44,7 +44,12 @@ function CodePadContent({
 						<LockKeyhole size={28} color={COLORS.text} />
 					</View>
 				)}
-				<Text role="heading" variant={isStandalone ? "title" : "heading"} isCentered>
+				<Text
+					role="heading"
+					variant={isStandalone ? "title" : "heading"}
+					isCentered
+					maxFontSizeMultiplier={1.3}
+				>
 					{title}
 				</Text>
 				<CodeDots dotCount={dotCount} filledCount={code.length} />

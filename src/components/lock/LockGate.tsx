@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useState } from "react";
-import { Platform, StyleSheet, type ViewStyle } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { InertView } from "@/components/ui/InertView";
 import { ContentHiddenContext } from "@/hooks/useIsContentHidden";
@@ -22,7 +22,10 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
 	return (
 		<>
 			{codeLength !== null && <device.AppSwitcherProtection />}
-			<InertView isInert={isHidden} style={[styles.content, isHidden && styles.hidden]}>
+			<InertView
+				isInert={isHidden}
+				style={[styles.content, isHidden && styles.hidden, status !== "unlocked" && styles.locked]}
+			>
 				<ContentHiddenContext value={isHidden}>{isContentMounted && children}</ContentHiddenContext>
 			</InertView>
 			{isHidden && <LockCover status={status} />}
@@ -32,9 +35,8 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
 	content: { flex: 1 },
-	// Android needs `display` to block a hardware keyboard. On iOS, it would destroy native views.
-	hidden: Platform.select<ViewStyle>({
-		ios: { opacity: 0, pointerEvents: "none" },
-		default: { display: "none" },
-	}),
+	// Keeps the layout, and with it scroll positions.
+	hidden: { opacity: 0, pointerEvents: "none" },
+	// On Android, a hardware keyboard can focus a transparent view, but not one without display.
+	locked: { display: Platform.OS === "android" ? "none" : "flex" },
 });

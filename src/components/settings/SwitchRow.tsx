@@ -8,6 +8,7 @@ import { COLORS, ICON_SIZE } from "@/constants/theme";
 const SWITCH_COLORS = {
 	trackColor: { false: COLORS.outline, true: COLORS.primary },
 	thumbColor: COLORS.text,
+	// react-native-web's name for the thumb color of a switch that is on.
 	activeThumbColor: COLORS.text,
 };
 

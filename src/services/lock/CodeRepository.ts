@@ -16,17 +16,20 @@ export class CodeRepository {
 	async readHash(): Promise<CodeHash | null> {
 		const { keyValueStore, secretStore } = this.device;
 		const enabledFlag = keyValueStore.getString(CODE_ENABLED_KEY);
-		const secret = await secretStore.getSecret("privacyCode").catch((error) => {
-			// A failing key store must not lock out a user who has no code.
-			if (enabledFlag === "false") return null;
-			throw error;
-		});
-		if (secret === null && enabledFlag === "true") {
+		const hash = await secretStore
+			.getSecret("privacyCode")
+			.then((secret) => (secret === null ? null : parseCodeHash(secret)))
+			.catch((error) => {
+				// A failing key store must not lock out a user who has no code.
+				if (enabledFlag === "false") return null;
+				throw error;
+			});
+		const isEnabled = hash !== null;
+		if (!isEnabled && enabledFlag === "true") {
 			throw new Error("The code is enabled, but the key store has no privacyCode entry");
 		}
-		const isEnabled = secret !== null;
 		if (enabledFlag !== String(isEnabled)) this.setEnabledFlag(isEnabled);
-		return isEnabled ? parseCodeHash(secret) : null;
+		return hash;
 	}
 
 	/** Sets or replaces the hash. On failure, the previous state stays in effect. */

@@ -76,6 +76,12 @@ test("a failing key store does not lock out a user without a code", async () => 
 	expect((await launchApp(device)).getStatus()).toBe("unlocked");
 });
 
+test("a corrupt hash that was never enabled does not lock the app", async () => {
+	const { device } = await launchApp();
+	await device.secretStore.setSecret("privacyCode", "{");
+	expect((await launchApp(device)).getStatus()).toBe("unlocked");
+});
+
 test("a retry from the recovery screen does not ask for the code again", async () => {
 	const app = await launchLockedApp();
 	await app.lock.unlockApp(CODE);

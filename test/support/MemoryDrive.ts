@@ -4,8 +4,8 @@ import { type BackupSummary, RETAINED_BACKUP_COUNT } from "@/services/backup/api
 import type { BackupStore } from "@/services/backup/BackupStore";
 import { AppError } from "@/utils/AppError";
 
-export type StoreMethod = keyof BackupStore;
-export type StoreFailure = "noConnection" | "driveFull" | "reconnectRequired";
+type StoreMethod = keyof BackupStore;
+type StoreFailure = "noConnection" | "driveFull" | "reconnectRequired";
 
 /** One account's archives, in a map. Several phones can share it through `createStore`. */
 export class MemoryDrive {

@@ -6,7 +6,7 @@ import { createNodeDevice } from "./devices";
 import type { NodeCoreDevice } from "./devices/core";
 import { openContext } from "./library";
 
-export interface PhoneOptions extends Partial<BackupDevice> {
+interface PhoneOptions extends Partial<BackupDevice> {
 	/** Defaults to the HTTP store, which needs `backupServerUrl`. */
 	store?: BackupStore;
 }

@@ -1,6 +1,6 @@
 import { AppError } from "@/utils/AppError";
 
-export const STALL_TIMEOUT_MS = 60_000;
+const STALL_TIMEOUT_MS = 60_000;
 
 export function createCancelledError(): AppError {
 	return new AppError("backup.errors.cancelled", "The operation was cancelled");

@@ -13,7 +13,8 @@ import { URL_OPTIONS } from "./urlOptions";
 const device = { ...coreDevice, ...scanDevice, ...mediaDevice, ...privacyDevice, ...backupDevice };
 
 async function startApp(): Promise<void> {
-	if (URL_OPTIONS.seedDocumentCount) await seedLibrary(device, URL_OPTIONS.seedDocumentCount);
+	const { seedDocumentCount, randomSeed } = URL_OPTIONS;
+	if (seedDocumentCount) await seedLibrary(device, seedDocumentCount, randomSeed);
 	registerRootComponent(() => createElement(App, { device }));
 }
 

@@ -7,6 +7,8 @@ function getNumber(name: string): number | null {
 export const URL_OPTIONS = {
 	/** `?seed=N` fills an empty library with N generated documents. */
 	seedDocumentCount: getNumber("seed"),
+	/** `?randomSeed=N` varies the generated documents. */
+	randomSeed: getNumber("randomSeed") ?? 1,
 	/** `?free=MB` overrides the free storage. */
 	freeMegabytes: getNumber("free"),
 	/** `?camera=samples` shows sample papers; `?camera=denied` denies the permission. */

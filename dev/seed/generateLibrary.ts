@@ -32,9 +32,10 @@ const DOCUMENT_TYPES = [
 	"certificate",
 	"notes",
 ];
-// The first folder receives every second document.
+// The first folder receives half of the documents, and the second a tenth.
 const FOLDERS = [
 	["payments", "Receipts"],
+	["payments", "Invoices"],
 	["financial", "Housing"],
 	["financial", "Taxes"],
 	["education", "Lecture notes"],
@@ -97,6 +98,11 @@ export async function generateLibrary(
 	const tables: LibraryTables = { categories, folders, documents: [], pages: [], files: [] };
 	const fileContents = new Map<string, Uint8Array>();
 
+	function pickLocation(documentIndex: number): DocumentLocation {
+		if (documentIndex % 2 === 0) return locations[0];
+		return documentIndex % 10 === 9 ? locations[1] : pickItem(locations.slice(2));
+	}
+
 	function addFile(
 		documentId: string,
 		{ bytes, ...checksums }: ReturnType<typeof describeFile>,
@@ -113,7 +119,7 @@ export async function generateLibrary(
 		const createdAt = Date.now() - uniformInt(generator, 0, TWO_YEARS_MINUTES) * 60_000;
 		tables.documents.push({
 			id,
-			...(index % 2 === 0 ? locations[0] : pickItem(locations.slice(1))),
+			...pickLocation(index),
 			name: `${pickItem(SUBJECTS)} ${pickItem(DOCUMENT_TYPES)} ${index + 1}`,
 			source: "scan",
 			kind: "images",

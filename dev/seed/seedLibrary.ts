@@ -4,7 +4,6 @@ import { Library } from "@/services/library/Library";
 import { drawPaper, PAPER_COUNT } from "../papers/drawPaper";
 import { generateLibrary, type SamplePage } from "./generateLibrary";
 
-const SEED = 1;
 // Small pages keep 10,000 documents within the storage quota of a browser.
 const PAGE_WIDTH = 420;
 const THUMBNAIL_WIDTH = 132;
@@ -25,7 +24,11 @@ async function createSamplePage(paperIndex: number): Promise<SamplePage> {
 }
 
 /** Fills the library with `documentCount` generated documents, unless it has any. */
-export async function seedLibrary(device: Device, documentCount: number): Promise<void> {
+export async function seedLibrary(
+	device: Device,
+	documentCount: number,
+	seed: number,
+): Promise<void> {
 	const library = new Library(device, (key) => english.predefined[key]);
 	await library.open();
 	const { totalCount } = await library.queries.searchDocuments("", 1);
@@ -33,7 +36,7 @@ export async function seedLibrary(device: Device, documentCount: number): Promis
 		const samplePages = await Promise.all(
 			Array.from({ length: PAPER_COUNT }, (_, index) => createSamplePage(index)),
 		);
-		await generateLibrary({ library, device }, { documentCount, seed: SEED, samplePages });
+		await generateLibrary({ library, device }, { documentCount, seed, samplePages });
 	}
 	await library.close();
 }

@@ -29,6 +29,9 @@ const SCREENS: { [Name in keyof Routes]: ComponentType<ScreenProps<Name>> } = {
 
 const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.page } };
 
+// From iOS 26, a swipe anywhere goes back by default, which conflicts with pagers and crop handles.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const Stack = createNativeStackNavigator();
 
 interface AppNavigatorProps {
@@ -44,7 +47,7 @@ export function AppNavigator({ initialRouteNames }: AppNavigatorProps): ReactEle
 			documentTitle={{ enabled: false }}
 			initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}
 		>
-			<Stack.Navigator screenOptions={{ headerShown: false }}>
+			<Stack.Navigator screenOptions={SCREEN_OPTIONS}>
 				{Object.entries(SCREENS).map(([name, component]) => (
 					<Stack.Screen key={name} name={name} component={component as ComponentType} />
 				))}

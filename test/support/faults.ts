@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { setImmediate } from "node:timers/promises";
+import type { FileWriter } from "@/device/core/types";
 import { createCoreDevice, type NodeCoreDevice } from "./devices/core";
 
 /**
@@ -29,6 +30,7 @@ class FaultInjector {
 	failedCall: string | null = null;
 	remainingCallCount = Number.POSITIVE_INFINITY;
 	private isKilled = false;
+	private readonly writers: FileWriter[] = [];
 	private readonly runningCalls = new Set<Promise<unknown>>();
 
 	constructor(
@@ -54,6 +56,7 @@ class FaultInjector {
 		await Promise.allSettled(this.runningCalls);
 		await setImmediate();
 		this.core.closeDatabases();
+		await Promise.all(this.writers.map((writer) => writer.close()));
 	}
 
 	private shouldFail(method: string, args: unknown[]) {
@@ -83,6 +86,7 @@ class FaultInjector {
 		}
 		if (method === "getFreeBytes" && this.isDiskFull()) return 0;
 		const result = await call();
+		if (method === "openWriter") this.writers.push(result as FileWriter);
 		return method === "openDatabase" || method === "openWriter" ? this.wrapMethods(result) : result;
 	}
 

@@ -7,6 +7,9 @@ import { insertRows, selectRows, selectValues } from "./sql";
 import { getNameColumns } from "./textKeys";
 import type { Category, Document, Folder, Page, StoredFile } from "./types";
 
+// Bounds the time for which preparing one statement blocks the JavaScript thread.
+const ROWS_PER_INSERT = 1000;
+
 export interface CategoryRow extends Category {
 	/** False while the name is a translation that follows the app's language. */
 	hasCustomName: boolean;
@@ -45,12 +48,14 @@ async function readTables(connection: SqlConnection): Promise<LibraryTables> {
 
 async function replaceTables(connection: SqlConnection, tables: LibraryTables): Promise<void> {
 	await connection.executeScript("DELETE FROM categories");
-	for (const table of ["categories", "folders", "documents"] as const) {
-		const rows = tables[table].map((row) => ({ ...row, ...getNameColumns(row.name) }));
-		await insertRows(connection, table, rows);
+	for (const table of ["categories", "folders", "documents", "pages", "files"] as const) {
+		for (let offset = 0; offset < tables[table].length; offset += ROWS_PER_INSERT) {
+			const rows = tables[table]
+				.slice(offset, offset + ROWS_PER_INSERT)
+				.map((row) => ("name" in row ? { ...row, ...getNameColumns(row.name) } : row));
+			await insertRows(connection, table, rows);
+		}
 	}
-	await insertRows(connection, "pages", tables.pages);
-	await insertRows(connection, "files", tables.files);
 }
 
 /** Reads and replaces the library as a whole, for backup and restore. */

@@ -21,7 +21,15 @@ export function useDraft(draftId: string): Draft {
 }
 
 /** Keeps the preview of the page current while the screen has the focus. */
-export function useReviewedPage(pageId: string): void {
+export function useVisiblePage(
+	pageId: string | undefined,
+	{ isEditing }: { isEditing: boolean },
+): void {
 	const { renderQueue } = useServices().scan;
-	useFocusEffect(useCallback(() => renderQueue.startReview(pageId), [renderQueue, pageId]));
+	useFocusEffect(
+		useCallback(
+			() => (pageId === undefined ? undefined : renderQueue.showPage({ pageId, isEditing })),
+			[renderQueue, pageId, isEditing],
+		),
+	);
 }

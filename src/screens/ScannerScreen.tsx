@@ -27,8 +27,9 @@ export function ScannerScreen({ navigation, route }: ScreenProps<"Scanner">): Re
 		setStep(pageIds.length === 1 ? { name: "review", pageId: pageIds[0] } : { name: "overview" }),
 	);
 	const reviewedPage = draft.pages.find(({ id }) => step.name === "review" && id === step.pageId);
-	const showsOverview = step.name === "overview" && draft.pages.length > 0;
+	const showsOverview = step.name === "overview";
 	const isCapturing = !reviewedPage && !showsOverview;
+	if (showsOverview && draft.pages.length === 0) setStep({ name: "capture" });
 
 	// The back swipe of iOS would compete with the corner handles.
 	useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ToolbarButton } from "@/components/ui/Toolbar";
 import { SPACING } from "@/constants/theme";
-import { useReviewedPage } from "@/hooks/useDrafts";
+import { useVisiblePage } from "@/hooks/useDrafts";
 import { useServices } from "@/hooks/useServices";
 import type { Quad } from "@/services/scan/geometry";
 import type { PageLook } from "@/services/scan/imaging/types";
@@ -32,7 +32,7 @@ export function PageReview({ draft, page, leading, children }: PageReviewProps):
 	const { t } = useTranslation();
 	const { editor } = useServices().scan;
 	const [isCropping, setIsCropping] = useState(page.origin === "photo");
-	useReviewedPage(page.id);
+	useVisiblePage(page.id, { isEditing: true });
 
 	const { corners, look } = page.edit;
 	const cornersToRestore = corners === null ? (page.analysis?.corners ?? null) : null;

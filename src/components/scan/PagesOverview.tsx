@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { InertView } from "@/components/ui/InertView";
 import { ToolbarButton } from "@/components/ui/Toolbar";
 import { SPACING } from "@/constants/theme";
+import { useVisiblePage } from "@/hooks/useDrafts";
 import { useServices } from "@/hooks/useServices";
 import type { Draft } from "@/services/scan/types";
 import { EditorLayout } from "./EditorLayout";
@@ -35,8 +36,15 @@ export function PagesOverview({
 	const { t } = useTranslation();
 	const { editor } = useServices().scan;
 	const { overlay, editPage, confirmRemoval, openMenu } = usePageActions(draft);
-	const [selectedId, setSelectedId] = useState(draft.pages.at(initialIndex)?.id);
-	const page = draft.pages.find(({ id }) => id === selectedId) ?? draft.pages.at(initialIndex);
+	const { pages } = draft;
+	const [selection, setSelection] = useState({
+		id: pages.at(initialIndex)?.id,
+		index: initialIndex,
+	});
+	// The selection follows a page that moves, and passes to the successor of one that is removed.
+	const page =
+		pages.find(({ id }) => id === selection.id) ?? pages.at(selection.index) ?? pages.at(-1);
+	useVisiblePage(page?.id, { isEditing: false });
 
 	if (!page) {
 		const emptyState = <EmptyState Icon={FileText} title={t("scan.pages.empty")} />;
@@ -56,12 +64,12 @@ export function PagesOverview({
 				</PageTools>
 				<PageStrip
 					draft={draft}
-					selectedIndex={draft.pages.indexOf(page)}
-					onPressPage={({ id }) => setSelectedId(id)}
+					selectedIndex={pages.indexOf(page)}
+					onPressPage={(pressed) => setSelection({ id: pressed.id, index: pages.indexOf(pressed) })}
 					onRemovePage={confirmRemoval}
 				/>
 			</InertView>
-			<View style={styles.progress}>{isSaving && <RenderProgress pages={draft.pages} />}</View>
+			<View style={styles.progress}>{isSaving && <RenderProgress pages={pages} />}</View>
 			{overlay}
 		</>
 	);

@@ -93,7 +93,8 @@ export class DraftSaver {
 				if (!document) {
 					throw new AppError("library.errors.documentNotFound", `No document has id ${documentId}`);
 				}
-				const { id, name, categoryId, folderId } = document;
+				const { id, name, categoryId, folderId, sizeBytes } = document;
+				await assertFreeSpace(this.context.device.fileSystem, sizeBytes);
 				const pages = await mapConcurrently(document.pages, (page) => this.copySavedPage(page));
 				const location = { categoryId, folderId };
 				this.drafts.addDraft({ id, name, location, isEdit: true, hasChanges: false, pages });

@@ -1,13 +1,14 @@
 import { Mutex } from "async-mutex";
 import type { DraftRepository } from "./DraftRepository";
-import { getCurrentImage, getScreenImage, isReadyToSave } from "./draftPages";
-import type { PageProcessor, PageTask } from "./PageProcessor";
+import type { PageProcessor } from "./PageProcessor";
+import {
+	getJobKey,
+	type Job,
+	listFullSizeJobs,
+	listPreviewJobs,
+	type VisiblePage,
+} from "./renderJobs";
 import type { DraftPage } from "./types";
-
-interface Job {
-	page: DraftPage;
-	task: PageTask;
-}
 
 interface Worker {
 	mutex: Mutex;
@@ -15,50 +16,17 @@ interface Worker {
 	listJobs(pages: DraftPage[]): Job[];
 }
 
-/** Returns the next job of `page`, if any. `imageKind` is the image that it needs. */
-function listNextJob(page: DraftPage, imageKind: "preview" | "full"): Job[] {
-	if (page.hasFailed) return [];
-	if (!page.analysis) return [{ page, task: "analysis" }];
-	const image = imageKind === "preview" ? getScreenImage(page) : getCurrentImage(page, "full");
-	if (!image) return [{ page, task: imageKind }];
-	return getCurrentImage(page, "thumbnail") ? [] : [{ page, task: "thumbnail" }];
-}
-
-function getJobKey({ page, task }: Job): string {
-	return `${page.id} ${page.revision} ${task}`;
-}
-
-/** An unchanged saved page lacks only its thumbnail, which must not delay a save. */
-function sortByUrgency(pages: DraftPage[]): DraftPage[] {
-	const deferredPages = pages.filter(
-		(page, index) => page.origin === "document" && isReadyToSave(page, index),
-	);
-	return [...pages.filter((page) => !deferredPages.includes(page)), ...deferredPages];
-}
-
 /**
- * Keeps the images of the open draft current. One worker serves the page under review and another
- * renders the remaining pages at full size, so at most two photos are decoded at a time.
+ * Keeps the images of the open draft current. One worker previews the page on screen and another
+ * renders the pages at full size, so at most two photos are decoded at a time.
  */
 export class RenderQueue {
 	private draftId: string | null = null;
-	private reviewedPageId: string | null = null;
+	private visiblePage: VisiblePage | null = null;
 	private readonly runningJobKeys = new Set<string>();
 	private readonly workers: Worker[] = [
-		{
-			mutex: new Mutex(),
-			listJobs: (pages) =>
-				pages
-					.filter(({ id }) => id === this.reviewedPageId)
-					.flatMap((page) => listNextJob(page, "preview")),
-		},
-		{
-			mutex: new Mutex(),
-			listJobs: (pages) =>
-				sortByUrgency(pages)
-					.filter(({ id }) => id !== this.reviewedPageId)
-					.flatMap((page) => listNextJob(page, "full")),
-		},
+		{ mutex: new Mutex(), listJobs: (pages) => listPreviewJobs(pages, this.visiblePage) },
+		{ mutex: new Mutex(), listJobs: (pages) => listFullSizeJobs(pages, this.visiblePage) },
 	];
 
 	constructor(
@@ -76,15 +44,12 @@ export class RenderQueue {
 		}));
 	}
 
-	/**
-	 * Renders a preview of the page after each edit, and defers its full-size image until the
-	 * returned function ends the review.
-	 */
-	startReview(pageId: string): () => void {
-		this.reviewedPageId = pageId;
+	/** Keeps the preview of the page current until the returned function is called. */
+	showPage(visiblePage: VisiblePage): () => void {
+		this.visiblePage = visiblePage;
 		this.startWorkers();
 		return () => {
-			if (this.reviewedPageId === pageId) this.reviewedPageId = null;
+			if (this.visiblePage === visiblePage) this.visiblePage = null;
 			this.startWorkers();
 		};
 	}

@@ -46,7 +46,7 @@ export function Magnifier({ photoPath, layout, quad, draggedIndex }: MagnifierPr
 					style={{ width: photoSize.width * scale, height: photoSize.height * scale }}
 				/>
 			</Animated.View>
-			<Plus size={44} strokeWidth={1} color={COLORS.primary} style={styles.crosshair} />
+			<Plus size={44} strokeWidth={1.2} color={COLORS.link} style={styles.crosshair} />
 		</Animated.View>
 	);
 }

@@ -1,0 +1,113 @@
+import { describe, expect, test, vi } from "vitest";
+import { createImage } from "../../support/generatedFiles";
+import {
+	addScannerPages,
+	assertFilesMatchDrafts,
+	createRenderedDraft,
+	getPages,
+	launchScan,
+	readSavedWidths,
+	waitForBackgroundWork,
+	writeScannerFiles,
+} from "./scanContext";
+
+test("a page that is being edited gets a preview but no full-size image", async () => {
+	const context = await launchScan();
+	const {
+		draftId,
+		pageIds: [pageId],
+	} = await createRenderedDraft(context, [30]);
+	context.scan.renderQueue.showPage({ pageId, isEditing: true });
+	context.scan.editor.rotatePage(draftId, pageId);
+	await waitForBackgroundWork(context);
+
+	expect(getPages(context, draftId)[0].images).toMatchObject({
+		preview: { width: 40, revision: 1 },
+		full: { width: 30, revision: 0 },
+	});
+});
+
+test("an edit during a render makes its result obsolete", async () => {
+	const context = await launchScan();
+	const {
+		scan,
+		device: { fileSystem },
+	} = context;
+	const {
+		draftId,
+		pageIds: [pageId],
+	} = await createRenderedDraft(context, [30]);
+	const { writeFile } = fileSystem;
+	vi.spyOn(fileSystem, "writeFile").mockImplementationOnce((path, bytes) => {
+		scan.editor.rotatePage(draftId, pageId);
+		return writeFile(path, bytes);
+	});
+	scan.editor.rotatePage(draftId, pageId);
+	await assertFilesMatchDrafts(context);
+
+	expect(getPages(context, draftId)[0].images.full).toMatchObject({ width: 30, revision: 2 });
+});
+
+test.each([
+	["small", 1240],
+	["standard", 1654],
+])("the %s quality stores an A4 page %i pixels wide", async (pageQuality, expectedWidth) => {
+	const context = await launchScan();
+	context.preferences.setState({ pageQuality, pageLook: "original" });
+	const draftId = context.scan.startDraft(null);
+	await context.device.writeCapturedFile(
+		"scanner",
+		await createImage("jpeg", { width: 2100, height: 2970 }),
+	);
+	await context.scan.capture.addScannerPages(draftId);
+	await context.scan.saver.saveDraft(draftId, context.details);
+
+	expect(await readSavedWidths(context, draftId)).toEqual([expectedWidth]);
+});
+
+describe("a page that cannot be rendered", () => {
+	async function createDraftWithDamagedPage() {
+		const context = await launchScan();
+		await writeScannerFiles(context, [30]);
+		await context.device.writeCapturedFile("scanner", Buffer.from("not an image"));
+		return { context, ...(await createRenderedDraft(context, [32])) };
+	}
+
+	test("fails the save with its page number and stays in the draft", async () => {
+		const { context, draftId } = await createDraftWithDamagedPage();
+
+		await expect(context.scan.saver.saveDraft(draftId, context.details)).rejects.toMatchObject({
+			code: "scan.errors.pageFailed",
+			values: { number: 2 },
+		});
+		expect(getPages(context, draftId).map((page) => page.hasFailed)).toEqual([false, true, false]);
+	});
+
+	test("can be removed so that the other pages are saved", async () => {
+		const { context, draftId, pageIds } = await createDraftWithDamagedPage();
+		context.scan.editor.removePage(draftId, pageIds[1]);
+		await context.scan.saver.saveDraft(draftId, context.details);
+
+		expect(await readSavedWidths(context, draftId)).toEqual([30, 32]);
+	});
+
+	test("is retried by the save", async () => {
+		const context = await launchScan();
+		vi.spyOn(context.device, "loadSkia").mockRejectedValueOnce(new Error("Out of memory"));
+		const { draftId } = await createRenderedDraft(context, [30]);
+		expect(getPages(context, draftId)[0].hasFailed).toBe(true);
+		await context.scan.saver.saveDraft(draftId, context.details);
+
+		expect(await readSavedWidths(context, draftId)).toEqual([30]);
+	});
+
+	test("can be saved as its unprocessed photo without Skia", async () => {
+		const context = await launchScan();
+		vi.spyOn(context.device, "loadSkia").mockRejectedValue(new Error("Out of memory"));
+		const { draftId } = await createRenderedDraft(context, [30]);
+		await context.scan.processor.keepUnprocessedPhoto(draftId, getPages(context, draftId)[0]);
+		await context.scan.saver.saveDraft(draftId, context.details);
+
+		expect(await readSavedWidths(context, draftId)).toEqual([30]);
+	});
+});

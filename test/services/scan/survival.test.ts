@@ -1,0 +1,103 @@
+import { describe, expect, test } from "vitest";
+import { FAULT_MODES, runWithEachFault } from "../../support/faults";
+import {
+	addCameraPhoto,
+	assertFilesMatchDrafts,
+	createPageImage,
+	createRenderedDraft,
+	createSavedScan,
+	getPages,
+	launchScan,
+	listDraftPageCounts,
+	readSavedWidths,
+	relaunchAndCleanUp,
+	waitForBackgroundWork,
+	writeScannerFiles,
+} from "./scanContext";
+
+/** Saves whatever remains of the draft, and returns the page widths of its document. */
+async function finishSave(context, draftId) {
+	await assertFilesMatchDrafts(context);
+	await context.scan.saver.saveDraft(draftId, context.details);
+	await waitForBackgroundWork(context);
+	return readSavedWidths(context, draftId);
+}
+
+describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mode) => {
+	test("a shot that was reported as added can be saved", () =>
+		runWithEachFault(mode, {
+			async setUp(device) {
+				const context = await launchScan(device);
+				return { context, ...(await createRenderedDraft(context, [30])), addedCount: 0 };
+			},
+			async runOperation(fixture) {
+				const { context, draftId } = fixture;
+				const { pageIds } = await addCameraPhoto(context, draftId, await createPageImage(2));
+				fixture.addedCount = pageIds.length;
+				await waitForBackgroundWork(context);
+			},
+			async verify(device, { draftId, addedCount }) {
+				const widths = await finishSave(await relaunchAndCleanUp(device), draftId);
+				expect(widths.length).toBeGreaterThanOrEqual(1 + addedCount);
+			},
+		}));
+
+	test("no page of the system scanner is lost", () =>
+		runWithEachFault(mode, {
+			async setUp(device) {
+				const context = await launchScan(device);
+				const draftId = context.scan.startDraft(null);
+				await context.scan.renderQueue.stop();
+				await writeScannerFiles(context, [30, 31]);
+				return { context, draftId };
+			},
+			runOperation: ({ context, draftId }) => context.scan.capture.addScannerPages(draftId),
+			async verify(device) {
+				const context = await relaunchAndCleanUp(device);
+				const widths = [];
+				for (const { id } of context.scan.drafts.listDrafts()) {
+					widths.push(...(await finishSave(context, id)));
+				}
+				expect(new Set(widths)).toEqual(new Set([30, 31]));
+			},
+		}));
+
+	test("a save leaves either the document or the draft", () =>
+		runWithEachFault(mode, {
+			async setUp(device) {
+				const context = await launchScan(device);
+				return { context, ...(await createRenderedDraft(context, [30, 31])) };
+			},
+			async runOperation({ context, draftId }) {
+				await context.scan.saver.saveDraft(draftId, context.details);
+				await waitForBackgroundWork(context);
+			},
+			async verify(device, { draftId }) {
+				const context = await relaunchAndCleanUp(device);
+				const isSaved = (await readSavedWidths(context, draftId)) !== null;
+				expect(listDraftPageCounts(context)).toEqual(isSaved ? [] : [2]);
+				expect(await finishSave(context, draftId)).toEqual([30, 31]);
+			},
+		}));
+
+	test("an edit of the pages is applied entirely or not at all", () =>
+		runWithEachFault(mode, {
+			async setUp(device) {
+				const context = await launchScan(device);
+				return { context, id: await createSavedScan(context, [30, 31]) };
+			},
+			async runOperation({ context, id }) {
+				await context.scan.startEditDraft(id);
+				const [first, second] = getPages(context, id);
+				context.scan.editor.removePage(id, first.id);
+				context.scan.editor.rotatePage(id, second.id);
+				await context.scan.saver.saveDraft(id, context.details);
+			},
+			async verify(device, { id }, hasSucceeded) {
+				const context = await relaunchAndCleanUp(device);
+				const validStates = hasSucceeded ? [[40]] : [[30, 31], [40]];
+				expect(validStates).toContainEqual(await readSavedWidths(context, id));
+				await assertFilesMatchDrafts(context);
+			},
+		}));
+});

@@ -6,6 +6,9 @@ import { useServices } from "./useServices";
 export function useStartScan(): (location?: DocumentLocation) => void {
 	const navigation = useNavigation();
 	const { scan } = useServices();
-	return (location) =>
+	return (location) => {
+		// The second tap of a double tap would give the open scanner another draft.
+		if (!navigation.isFocused()) return;
 		navigation.navigate("Scanner", { draftId: scan.startDraft(location ?? null) });
+	};
 }

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { FileChooser, Page } from "@playwright/test";
 import { getButton, getNameField, pressButtons } from "./app";
 
 interface SaveOptions {
@@ -22,6 +22,13 @@ export async function scanPages(page: Page, pageCount: number) {
 	await pressButtons(page, "Take photo", "Keep", "Done");
 }
 
+/** From the scanner, adds `files` through "From photos". */
+export async function addPhotos(page: Page, files: Parameters<FileChooser["setFiles"]>[0]) {
+	const chooser = page.waitForEvent("filechooser");
+	await pressButtons(page, "From photos");
+	await (await chooser).setFiles(files);
+}
+
 /** On Save Document, waits until all pages are rendered. */
 export async function waitForRenderedPages(page: Page) {
 	await page
@@ -33,8 +40,8 @@ export async function waitForRenderedPages(page: Page) {
 /** Fills Save Document, saves and waits until the target list shows. */
 export async function saveScan(page: Page, { name, category, folder }: SaveOptions) {
 	await getNameField(page).fill(name);
-	if (category) await pressButtons(page, /^Category/, category);
-	if (folder) await pressButtons(page, /^Folder/, folder);
+	if (category) await pressButtons(page, "Category", category);
+	if (folder) await pressButtons(page, "Folder", folder);
 	await pressButtons(page, "Save");
 	await getButton(page, "Save").waitFor({ state: "detached", timeout: 90_000 });
 }

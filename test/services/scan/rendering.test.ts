@@ -1,7 +1,6 @@
 import { describe, expect, test, vi } from "vitest";
 import { createImage } from "../../support/generatedFiles";
 import {
-	addScannerPages,
 	assertFilesMatchDrafts,
 	createRenderedDraft,
 	getPages,

@@ -63,7 +63,8 @@ describe("editing the pages of a saved scan", () => {
 		const context = await launchScan();
 		const id = await createSavedScan(context, [30, 31, 32]);
 		await context.scan.startEditDraft(id);
-		return { context, id, pageIds: getPages(context, id).map((page) => page.id), ...context.scan };
+		const { editor, saver } = context.scan;
+		return { context, id, pageIds: getPages(context, id).map((page) => page.id), editor, saver };
 	}
 
 	test("adds, reorders, rotates and removes pages", async () => {

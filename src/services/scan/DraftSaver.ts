@@ -51,20 +51,13 @@ export class DraftSaver {
 	 * deletes the draft. A failure keeps the draft. Does nothing when it has no unsaved pages.
 	 */
 	saveDraft(draftId: string, details: DocumentDetails): Promise<void> {
-		const { device, library } = this.context;
-		const getPages = (): DraftPage[] => this.drafts.getDraft(draftId)?.pages ?? [];
+		const { library } = this.context;
 		return this.draftMutex.runExclusive(async () => {
+			await this.finishRendering(draftId);
 			const draft = this.drafts.getDraft(draftId);
 			if (!draft || !hasUnsavedPages(draft)) return;
-			await assertFreeSpace(device.fileSystem);
-			this.renderQueue.openDraft(draftId);
-			await this.renderQueue.waitUntil(() =>
-				getPages().every((page, index) => page.hasFailed || isReadyToSave(page, index)),
-			);
-			// The user may discard the draft while its pages render.
-			if (getPages().length === 0) return;
 
-			const content = getDocumentContent(getPages());
+			const content = getDocumentContent(draft.pages);
 			if (await library.queries.getDocument(draftId)) {
 				await library.writer.replacePages(draftId, content);
 			} else {
@@ -100,6 +93,17 @@ export class DraftSaver {
 				this.drafts.addDraft({ id, name, location, isEdit: true, hasChanges: false, pages });
 			});
 		});
+	}
+
+	/** Resolves when each page of the draft is ready to save or has failed again. */
+	private async finishRendering(draftId: string): Promise<void> {
+		const getPages = (): DraftPage[] => this.drafts.getDraft(draftId)?.pages ?? [];
+		if (getPages().every(isReadyToSave)) return;
+		await assertFreeSpace(this.context.device.fileSystem);
+		this.renderQueue.openDraft(draftId);
+		await this.renderQueue.waitUntil(() =>
+			getPages().every((page, index) => page.hasFailed || isReadyToSave(page, index)),
+		);
 	}
 
 	/** A page whose file is missing becomes a page that fails to render, which the user can remove. */

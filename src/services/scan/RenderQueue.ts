@@ -56,7 +56,6 @@ export class RenderQueue {
 
 	/** Resolves when `isDone` returns true after a change of the drafts, or when no job is left. */
 	waitUntil(isDone: () => boolean): Promise<void> {
-		if (isDone()) return Promise.resolve();
 		return new Promise((resolve) => {
 			const unsubscribe = this.drafts.store.subscribe(() => isDone() && finish());
 			function finish(): void {

@@ -82,6 +82,7 @@ test("a scanned page is reviewed, and Add page opens the system scanner again", 
 	await writeScannedPage();
 	await openScanner();
 	await findButton("Keep");
+	scanPages.mockReturnValue(new Promise(() => undefined));
 	fireEvent.press(await findButton("Add page"));
 	await findButton("Open scanner");
 
@@ -123,6 +124,7 @@ test("the setting selects the built-in camera", async () => {
 });
 
 test("the system scanner opens once the permission is granted in the settings", async () => {
+	scanPages.mockReturnValue(new Promise(() => undefined));
 	context.device.requestCameraPermission = async () => false;
 	await openScanner();
 	await findButton("Open settings");

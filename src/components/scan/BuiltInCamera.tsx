@@ -1,9 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
+import Check from "lucide-react-native/icons/check";
 import Flashlight from "lucide-react-native/icons/flashlight";
 import Images from "lucide-react-native/icons/images";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -25,6 +26,16 @@ export interface CaptureProps {
 	isActive: boolean;
 	onShowPages(): void;
 	onDone(): void;
+}
+
+/** Shows an icon when enlarged text would not fit beside the shutter. */
+function DoneButton({ onPress }: { onPress(): void }): ReactElement {
+	const { t } = useTranslation();
+	return useWindowDimensions().fontScale > 1 ? (
+		<IconButton label={t("common.done")} Icon={Check} onPress={onPress} style={styles.primary} />
+	) : (
+		<Button label={t("common.done")} onPress={onPress} />
+	);
 }
 
 export function BuiltInCamera({
@@ -69,7 +80,7 @@ export function BuiltInCamera({
 								label={t(isTorchOn ? "scan.camera.torchOff" : "scan.camera.torchOn")}
 								Icon={Flashlight}
 								onPress={() => setIsTorchOn(!isTorchOn)}
-								style={isTorchOn ? styles.activeTool : styles.scrim}
+								style={isTorchOn ? styles.primary : styles.scrim}
 							/>
 							<IconButton
 								label={t("scan.camera.fromPhotos")}
@@ -100,9 +111,7 @@ export function BuiltInCamera({
 						>
 							<View style={styles.shutter} />
 						</Touchable>
-						<View style={styles.endCell}>
-							{lastPage && <Button label={t("common.done")} onPress={onDone} />}
-						</View>
+						<View style={styles.endCell}>{lastPage && <DoneButton onPress={onDone} />}</View>
 					</View>
 				</SafeAreaView>
 			)}
@@ -127,7 +136,7 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS.circle,
 	},
 	tools: { gap: SPACING.md },
-	activeTool: { backgroundColor: COLORS.primary },
+	primary: { backgroundColor: COLORS.primary },
 	bottomRow: { flexDirection: "row", alignItems: "center", paddingBottom: SPACING.lg },
 	startCell: { flex: 1, alignItems: "flex-start" },
 	endCell: { flex: 1, alignItems: "flex-end" },

@@ -49,6 +49,7 @@ export function PagePreview({ draftId, page }: PagePreviewProps): ReactElement {
 				accessible
 				accessibilityLabel={t("scan.review.previewImage")}
 				path={image?.path ?? page.photoPath}
+				cachePolicy="none"
 				contentFit="contain"
 				style={styles.image}
 			/>

@@ -14,7 +14,14 @@ export function PageThumbnail({ page, width, height }: Size & { page: DraftPage 
 	function renderContent(): ReactElement {
 		if (page.hasFailed) return <TriangleAlert size={ICON_SIZE.regular} color={COLORS.warning} />;
 		if (!image) return <ActivityIndicator color={COLORS.muted} />;
-		return <FileImage path={image.path} contentFit="contain" style={StyleSheet.absoluteFill} />;
+		return (
+			<FileImage
+				path={image.path}
+				cachePolicy="none"
+				contentFit="contain"
+				style={StyleSheet.absoluteFill}
+			/>
+		);
 	}
 
 	return (

@@ -1,9 +1,12 @@
 import { CameraView } from "expo-camera";
 import { type ReactElement, useImperativeHandle, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import type { ViewfinderProps } from "./types";
 
 const JPEG_QUALITY = 0.9;
+// Android defaults to the largest size, which may be 50 MP, and takes the closest size below this
+// one. iOS accepts only the names of its presets.
+const PICTURE_SIZE = Platform.OS === "android" ? "4096x3072" : undefined;
 
 export function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactElement {
 	const camera = useRef<CameraView>(null);
@@ -20,6 +23,7 @@ export function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps
 		<CameraView
 			ref={camera}
 			facing="back"
+			pictureSize={PICTURE_SIZE}
 			enableTorch={isTorchOn}
 			onCameraReady={onReady}
 			onMountError={onError}

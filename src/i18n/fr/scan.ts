@@ -2,7 +2,7 @@ import type { scan as english } from "../en/scan";
 
 export const scan: typeof english = {
 	pageNumber: "Page {{number}}",
-	addPage: "Autre page",
+	addPage: "Ajouter",
 	camera: {
 		takePhoto: "Prendre une photo",
 		fromPhotos: "Depuis les photos",

@@ -20,7 +20,12 @@ export function CropEditor({ page, onChange }: CropEditorProps): ReactElement {
 	const [viewSize, setViewSize] = useState<Size>({ width: 0, height: 0 });
 	return (
 		<View onLayout={(event) => setViewSize(event.nativeEvent.layout)} style={styles.frame}>
-			<FileImage path={page.photoPath} contentFit="contain" style={styles.photo} />
+			<FileImage
+				path={page.photoPath}
+				cachePolicy="none"
+				contentFit="contain"
+				style={styles.photo}
+			/>
 			{!page.analysis && <BusyBadge label={t("scan.review.findingPage")} />}
 			{page.analysis && viewSize.width > 0 && (
 				<CropOverlay

@@ -43,6 +43,7 @@ export function Magnifier({ photoPath, layout, quad, draggedIndex }: MagnifierPr
 			<Animated.View style={[styles.photo, photoStyle]}>
 				<FileImage
 					path={photoPath}
+					cachePolicy="none"
 					style={{ width: photoSize.width * scale, height: photoSize.height * scale }}
 				/>
 			</Animated.View>

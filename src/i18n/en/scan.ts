@@ -39,7 +39,7 @@ export const scan = {
 		findingPage: "Finding the page",
 		preparing: "Preparing the page",
 		previewImage: "Preview of the page",
-		failedTitle: "This page couldn’t be prepared. Its photo is kept.",
+		failedTitle: "This page couldn’t be prepared",
 		keepPhoto: "Use photo as it is",
 	},
 	looks: { color: "Color", gray: "Gray", blackWhite: "B&W", original: "Original" },

@@ -43,7 +43,7 @@ export const scan: typeof english = {
 		findingPage: "Détection de la page",
 		preparing: "Préparation de la page",
 		previewImage: "Aperçu de la page",
-		failedTitle: "Cette page n’a pas pu être préparée. Sa photo est conservée.",
+		failedTitle: "Cette page n’a pas pu être préparée",
 		keepPhoto: "Utiliser la photo telle quelle",
 	},
 	looks: { color: "Couleur", gray: "Gris", blackWhite: "N&B", original: "Original" },

@@ -77,7 +77,7 @@ export function PageStrip({
 		<Animated.ScrollView
 			ref={scrollView}
 			horizontal
-			showsHorizontalScrollIndicator={false}
+			indicatorStyle="white"
 			keyboardShouldPersistTaps="handled"
 			onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
 			style={styles.strip}

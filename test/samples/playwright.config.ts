@@ -1,9 +1,13 @@
 import { defineConfig } from "@playwright/test";
 import baseConfig from "../../playwright.config";
 
-// Decoding a large HEIC photo in JavaScript takes far longer than any step of the other tests.
 export default defineConfig(baseConfig, {
 	testDir: ".",
 	timeout: 300_000,
-	use: { actionTimeout: 120_000 },
+	use: {
+		// Decoding a large HEIC photo in JavaScript takes longer than any step of the other tests.
+		actionTimeout: 120_000,
+		// As on a phone. At 1, thin lines alias too much for a comparison of pixels.
+		deviceScaleFactor: 3,
+	},
 });

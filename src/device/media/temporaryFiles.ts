@@ -1,4 +1,4 @@
-import { Directory, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { deleteAsync } from "expo-file-system/legacy";
 import { Platform } from "react-native";
 import { fileSystem } from "../core/fileSystem";
@@ -7,8 +7,12 @@ import type { PickedFile } from "./types";
 export async function releasePickedFiles(files: PickedFile[]): Promise<void> {
 	// A `content://` URI is the user's original. A `file://` URI is a copy in the app's sandbox.
 	for (const { uri } of files.filter((file) => file.uri.startsWith("file://"))) {
-		// `clearMediaCaches` repeats a failed deletion at the next launch.
-		await deleteAsync(uri, { idempotent: true }).catch(() => undefined);
+		try {
+			// On iOS, `deleteAsync` fails its permission check for a file in tmp.
+			new File(uri).delete();
+		} catch {
+			// `clearMediaCaches` repeats the deletion at the next launch.
+		}
 	}
 }
 

@@ -1,3 +1,5 @@
+import { appendFileSync, truncateSync } from "node:fs";
+import { join } from "node:path";
 import { TextReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js/lib/zip-core-native.js";
 import fc from "fast-check";
 import JSZip from "jszip";
@@ -113,6 +115,18 @@ test("refuses a manifest that declares more than 256 MB, without inflating it", 
 	const bytes = await compressWithJszip(zip);
 	overwriteHeaders(bytes, { path: "manifest.json", crc32: 0, sizeBytes: 257 * MEGABYTE });
 	await expect(restoreOnNewDevice(bytes)).rejects.toThrow("MAX_MANIFEST_BYTES");
+});
+
+test("refuses a central directory that declares more than 128 MB, without reading it", async () => {
+	const endRecord = await compressWithJszip(new JSZip());
+	const directorySizeOffset = 12;
+	endRecord.writeUInt32LE(129 * MEGABYTE, directorySizeOffset);
+	const target = await openTestContext();
+	await storeArchive(target, Buffer.from("PK"));
+	const sparseFilePath = join(target.device.rootDirectory, ARCHIVE_PATH);
+	truncateSync(sparseFilePath, 129 * MEGABYTE);
+	appendFileSync(sparseFilePath, endRecord);
+	await expect(restoreArchive(target, ARCHIVE_PATH)).rejects.toThrow("MAX_READ_BYTES");
 });
 
 test("refuses a password-protected zip as unsupported", async () => {

@@ -5,13 +5,16 @@ import {
 	type GetEntriesOptions,
 	ZipReader,
 } from "@zip.js/zip.js/lib/zip-core-native.js";
+import { MEGABYTE } from "@/constants/limits";
 import type { FileSystem } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
-import { runStorageCall } from "./errors";
+import { assertIntact, runStorageCall } from "./errors";
 import { RangeReader, readExactRange, type WriteChunk } from "./fileStreams";
 import type { TaskMonitor } from "./TaskMonitor";
 
 const ZIP_SIGNATURE = "PK";
+// zip.js reads the central directory in one piece, and trusts the size that the archive declares.
+const MAX_READ_BYTES = 128 * MEGABYTE;
 const UNSUPPORTED_MESSAGES = [ERR_ENCRYPTED, ERR_UNSUPPORTED_COMPRESSION];
 
 /** Callbacks throw only `AppError`, so any other error is zip.js rejecting the data. */
@@ -35,6 +38,7 @@ export class ZipFile {
 			throw new AppError("archive.errors.storageFailed", "No file exists at path");
 		}
 		const source = new RangeReader(sizeBytes, async (offset, length) => {
+			assertIntact(length <= MAX_READ_BYTES, `length ${length} is above MAX_READ_BYTES`);
 			await monitor.runCheckpoint();
 			return readExactRange(fileSystem, path, offset, length);
 		});

@@ -4,6 +4,7 @@
 		<meta charset="utf-8" />
 		<meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
 		<title>Leafkeep</title>
+		<link rel="icon" href="/favicon.png" />
 		<style>
 			* {
 				scrollbar-width: none;

@@ -1,10 +1,7 @@
 // Renders the app icon, the adaptive icon and splash mark, and the favicon from the logo path.
-import path from "node:path";
 import sharp from "sharp";
 import { LOGO_PATH, LOGO_VIEW_BOXES } from "@/constants/logo";
 import { COLORS } from "@/constants/theme";
-
-const ASSET_DIRECTORY = path.join(__dirname, "../../assets");
 
 function renderLogo(viewBox: string, size: number): ReturnType<typeof sharp> {
 	const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" width="${size}" height="${size}">
@@ -14,11 +11,14 @@ function renderLogo(viewBox: string, size: number): ReturnType<typeof sharp> {
 }
 
 async function generateIcons(): Promise<void> {
-	await renderLogo(LOGO_VIEW_BOXES.adaptive, 1024).toFile(path.join(ASSET_DIRECTORY, "mark.png"));
-	for (const [fileName, size] of Object.entries({ "icon.png": 1024, "favicon.png": 48 })) {
+	await renderLogo(LOGO_VIEW_BOXES.adaptive, 1024).toFile("assets/mark.png");
+	for (const [filePath, size] of Object.entries({
+		"assets/icon.png": 1024,
+		"dev/public/favicon.png": 48,
+	})) {
 		await renderLogo(LOGO_VIEW_BOXES.icon, size)
 			.flatten({ background: COLORS.primary })
-			.toFile(path.join(ASSET_DIRECTORY, fileName));
+			.toFile(filePath);
 	}
 }
 

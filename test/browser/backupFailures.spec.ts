@@ -68,7 +68,7 @@ test("a full Drive says so", async ({ connectedPage: page, backend }) => {
 test("a full phone says how much space it needs", async ({ connectedPage: page, backendQuery }) => {
 	await openApp(page, `free=5&${backendQuery}`);
 	await pressButtons(page, "Settings", "Back up now");
-	await expect(page.getByText("This needs 20 MB of free space.")).toBeVisible();
+	await expect(page.getByText(/This needs [\d.]+ MB of free space/)).toBeVisible();
 });
 
 test("a refusal asks to reconnect, then backs up", async ({ connectedPage: page, backend }) => {

@@ -64,6 +64,16 @@ describe("the color look", () => {
 		expect(await getColorError(page, [10, 10, 190, 30], [150, 165, 185])).toBeLessThan(25);
 	});
 
+	test("does not take a gray picture on a coloured card for paper", async () => {
+		const whiteLines = [180, 210, 240].map((y) => drawRectangle([20, y, 170, 8], "white"));
+		const content =
+			drawRectangle(WHOLE_PAGE, "rgb(60,130,70)") +
+			drawRectangle(BOX, "#777") +
+			whiteLines.join("");
+		const page = await scanScene({ content, lightColor: WHITE }, "color");
+		expect(await getColorError(page, [20, 195, 170, 8], [60, 130, 70])).toBeLessThan(25);
+	});
+
 	test("keeps a stamp in shadow red", async () => {
 		const content = drawRectangle([30, 249, 60, 3], "#d04050") + drawShadow(LOWER_HALF, 10);
 		const [red, green] = (await measureArea(await scanScene({ content }, "color"), STROKE)).color;

@@ -8,10 +8,10 @@ export interface Levels {
 
 /** A prime, so that the samples do not line up with columns of text. */
 const SAMPLE_STRIDE = 17;
-const BLACK_RANGE = { min: 0.33, max: 0.6 };
+const BLACK_RANGE = { min: 0.33, max: 0.78 };
 const WHITE_RANGE = { min: 0.91, max: 0.97 };
 /** Strokes are thinner than the small copy's pixels, and darker by about this factor. */
-const STROKE_CONTRAST_FACTOR = 1.8;
+const STROKE_CONTRAST_FACTOR = 2.6;
 
 function clampToRange(value: number, { min, max }: { min: number; max: number }): number {
 	return Math.min(max, Math.max(min, value));

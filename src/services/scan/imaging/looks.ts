@@ -18,11 +18,13 @@ type CleanLook = Exclude<PageLook, "original">;
 
 /** A ramp, because a threshold would drop faint strokes and make letters jagged. */
 const BLACK_WHITE_RAMP = { gain: 1.5, offset: -0.44 };
-const BLACK_WHITE_STROKE_GAIN = 1.4;
+const BLACK_WHITE_MIN_BLACK = 0.55;
 /** In black and white, filled areas above this fraction of the paper's brightness turn white. */
 const BLACK_WHITE_FILL_LEVEL = 0.85;
 /** The black level of pictures and filled areas, which is low to keep their dark tones. */
 const PICTURE_BLACK = 0.07;
+/** A higher black level would oversaturate coloured paper. */
+const COLORED_PAPER_BLACK = 0.2;
 
 function createGray(level: number): SkColor {
 	return Float32Array.of(level, level, level, 1);
@@ -75,9 +77,8 @@ function drawBurnSource(scope: SkiaScope, paperMask: SkImage, black: number): Sk
 }
 
 function adjustBlackLevel(black: number, paperMap: PaperMap, look: CleanLook): number {
-	if (look === "blackWhite") return 1 - (1 - black) / BLACK_WHITE_STROKE_GAIN;
-	// The full black level would oversaturate coloured paper.
-	return keepsPaperColor(paperMap, look) ? black / 2 : black;
+	if (look === "blackWhite") return Math.max(black, BLACK_WHITE_MIN_BLACK);
+	return keepsPaperColor(paperMap, look) ? COLORED_PAPER_BLACK : black;
 }
 
 /** Returns a shader of `page` with white paper and stronger strokes. */

@@ -14,7 +14,9 @@ export interface Paper {
 const MIN_WHITE_PAPER_FRACTION = 0.04;
 const MIN_COLORED_PAPER_FRACTION = 0.35;
 const MIN_COLORED_PAPER_LIGHTNESS = Math.log(0.45);
-const DARK_AREA_DEPTH = -Math.log(0.45);
+const LIGHTER_CONTRAST = Math.log(1.3);
+const MUCH_LIGHTER_CONTRAST = Math.log(2);
+const MAX_LIGHTER_FRACTION = 0.2;
 const MAX_GLARE_CELL_COUNT = 20;
 /** Anything darker than this, relative to the paper, is ink and not shadow. */
 const MAX_SHADOW_DEPTH = -Math.log(0.3);
@@ -23,10 +25,18 @@ function isColored({ warmth, tint }: LogColor): boolean {
 	return warmth > 0.8 || warmth < -0.45 || tint > 0.13 || tint < -0.25;
 }
 
-/** Whether other parts of the page are so much lighter that `region` cannot be its paper. */
-function isDarkArea({ lightness }: ColorGrid, { color }: Region): boolean {
-	const lighterCells = lightness.filter((value) => value > color.lightness + DARK_AREA_DEPTH);
-	return lighterCells.length > MAX_GLARE_CELL_COUNT;
+/** Whether enough of the page is lighter than all of `region` that it cannot be the paper. */
+function isDarkArea({ lightness }: ColorGrid, { cells }: Region): boolean {
+	const peak = cells.reduce(
+		(max, cell) => Math.max(max, lightness[cell]),
+		Number.NEGATIVE_INFINITY,
+	);
+	const lighter = lightness.filter((value) => value > peak + LIGHTER_CONTRAST);
+	const muchLighter = lighter.filter((value) => value > peak + MUCH_LIGHTER_CONTRAST);
+	return (
+		lighter.length > cells.length * MAX_LIGHTER_FRACTION ||
+		muchLighter.length > MAX_GLARE_CELL_COUNT
+	);
 }
 
 /** The main region is large and light. It is undefined on a page without visible paper. */
@@ -40,7 +50,7 @@ function findMainRegion(grid: ColorGrid, regions: Region[]): Region | undefined 
 	});
 	return candidates
 		.sort((left, right) => getScore(right) - getScore(left))
-		.find((region) => !isDarkArea(grid, region) && !hasLightPrint(grid, region));
+		.find((region) => !isDarkArea(grid, region) && !hasLightPrint(grid, region, LIGHTER_CONTRAST));
 }
 
 /** A shadow is lit by other sources than the paper, so its hue may differ more as it deepens. */

@@ -1,4 +1,5 @@
 import type { BlendMode, SkImage } from "@shopify/react-native-skia";
+import type { RgbaImage } from "../../detection/planes";
 import type { Size } from "../../geometry";
 import { scaleImage } from "../resampling";
 import { getImageSize, type SkiaScope } from "../SkiaScope";
@@ -39,9 +40,13 @@ function blendWindow(scope: SkiaScope, image: SkImage, mode: BlendMode, sign: 1 
 }
 
 /** A morphological closing: it erases thin, dark strokes and leaves a shadow's edge in position. */
-function eraseStrokes(scope: SkiaScope, page: SkImage): SkImage {
+export function eraseStrokes(scope: SkiaScope, page: SkImage): SkImage {
 	const { Lighten, Darken } = scope.api.BlendMode;
 	return blendWindow(scope, blendWindow(scope, page, Lighten, 1), Darken, -1);
+}
+
+export function readCells(scope: SkiaScope, background: SkImage): RgbaImage {
+	return scope.readPixels(scaleImage(scope, background, 1 / CELL_SIZE));
 }
 
 function createMaskImage(scope: SkiaScope, mask: Uint8Array, size: Size): SkImage {
@@ -55,7 +60,7 @@ function createMaskImage(scope: SkiaScope, mask: Uint8Array, size: Size): SkImag
 /** Estimates the light on `page`, a small flattened copy. Returns null if it shows no paper. */
 export function createPaperMap(scope: SkiaScope, page: SkImage): PaperMap | null {
 	const background = eraseStrokes(scope, page);
-	const cells = scope.readPixels(scaleImage(scope, background, 1 / CELL_SIZE));
+	const cells = readCells(scope, background);
 	const paper = findPaper(cells);
 	if (!paper) return null;
 

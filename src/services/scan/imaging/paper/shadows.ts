@@ -17,14 +17,14 @@ const CORNER_TOLERANCE = 3;
 const SHADOW_EDGE_TOLERANCE = 0.06;
 
 /** Whether `region` surrounds marks lighter than itself, which bare paper never does. */
-export function hasLightPrint(grid: ColorGrid, region: Region): boolean {
+export function hasLightPrint(grid: ColorGrid, region: Region, minContrast: number): boolean {
 	const enclosedCells = findEnclosedCells(grid, region);
 	let surroundingLightness = 0;
 	let lightCellCount = 0;
 	enclosedCells.forEach((cell, index) => {
 		const followsRegionCell = enclosedCells[index - 1] !== cell - 1;
 		if (followsRegionCell) surroundingLightness = grid.lightness[cell - 1];
-		if (grid.lightness[cell] > surroundingLightness + LIGHT_PRINT_CONTRAST) lightCellCount++;
+		if (grid.lightness[cell] > surroundingLightness + minContrast) lightCellCount++;
 	});
 	return lightCellCount > region.cells.length * MIN_LIGHT_PRINT_FRACTION;
 }
@@ -65,7 +65,7 @@ export function isShadow(grid: ColorGrid, region: Region, paperMask: Uint8Array)
 	const hasShadowOutline =
 		softCrossings.length > crossings.length / 3 ||
 		(isAtBorder && isLarge && !isUprightRectangle(grid, region));
-	return hasShadowOutline && !hasLightPrint(grid, region);
+	return hasShadowOutline && !hasLightPrint(grid, region, LIGHT_PRINT_CONTRAST);
 }
 
 /** A shadow's edge fades towards the border, or leads from paper to paper without a dip. */

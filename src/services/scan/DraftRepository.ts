@@ -8,7 +8,7 @@ import type { Draft, DraftPage } from "./types";
 
 export const DRAFTS_DIRECTORY = "data/drafts";
 
-export interface DraftsState {
+interface DraftsState {
 	drafts: Draft[];
 }
 

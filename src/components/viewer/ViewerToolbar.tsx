@@ -4,12 +4,11 @@ import Info from "lucide-react-native/icons/info";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteDocumentsDialog, RenameDocumentDialog } from "@/components/library/DocumentDialogs";
 import { MoveSheet } from "@/components/library/MoveSheet";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
-import { useOverlay } from "@/hooks/useOverlay";
 import { useShareDocuments } from "@/hooks/useShareDocuments";
 import type { DocumentWithPages } from "@/services/library/types";
 import { InfoSheet } from "./InfoSheet";
@@ -17,9 +16,15 @@ import { InfoSheet } from "./InfoSheet";
 export function ViewerToolbar({ document }: { document: DocumentWithPages }): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const [overlay, openOverlay] = useOverlay();
 	const shareDocuments = useShareDocuments();
-	const actionProps = { documentIds: [document.id], name: document.name };
+	// `useOverlay` would keep the `document` of the tap, which can predate the last move or rename.
+	const [overlayName, setOverlayName] = useState<"move" | "rename" | "delete" | "info" | null>(
+		null,
+	);
+	// A late close must not remove an overlay that has replaced this one.
+	const onClose = (): void =>
+		setOverlayName((current) => (current === overlayName ? null : current));
+	const actionProps = { documentIds: [document.id], name: document.name, onClose };
 	return (
 		<Toolbar>
 			<ToolbarButton
@@ -30,30 +35,30 @@ export function ViewerToolbar({ document }: { document: DocumentWithPages }): Re
 			<ToolbarButton
 				label={t("common.move")}
 				Icon={FolderInput}
-				onPress={() => openOverlay(MoveSheet, { ...actionProps, currentLocation: document })}
+				onPress={() => setOverlayName("move")}
 			/>
 			<ToolbarButton
 				label={t("common.rename")}
 				Icon={Pencil}
-				onPress={() => openOverlay(RenameDocumentDialog, { document })}
+				onPress={() => setOverlayName("rename")}
 			/>
 			<ToolbarButton
 				label={t("common.delete")}
 				Icon={Trash}
 				tone="error"
-				onPress={() =>
-					openOverlay(DeleteDocumentsDialog, {
-						...actionProps,
-						onCompleted: () => navigation.goBack(),
-					})
-				}
+				onPress={() => setOverlayName("delete")}
 			/>
 			<ToolbarButton
 				label={t("viewer.info.title")}
 				Icon={Info}
-				onPress={() => openOverlay(InfoSheet, { document })}
+				onPress={() => setOverlayName("info")}
 			/>
-			{overlay}
+			{overlayName === "move" && <MoveSheet {...actionProps} currentLocation={document} />}
+			{overlayName === "rename" && <RenameDocumentDialog document={document} onClose={onClose} />}
+			{overlayName === "delete" && (
+				<DeleteDocumentsDialog {...actionProps} onCompleted={() => navigation.goBack()} />
+			)}
+			{overlayName === "info" && <InfoSheet document={document} onClose={onClose} />}
 		</Toolbar>
 	);
 }

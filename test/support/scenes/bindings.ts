@@ -1,5 +1,12 @@
 import { BLACK, type Color, pickColor, pickGray, scaleColor } from "./colors";
-import { type Box, createBox, type Drawing, expandBox, getEllipseOutline } from "./drawing";
+import {
+	type Box,
+	createBox,
+	type Drawing,
+	expandBox,
+	getBoxOutline,
+	getEllipseOutline,
+} from "./drawing";
 import type { Random } from "./random";
 
 // Each function draws the binding on the page's left. The caller mirrors the drawing for the right.
@@ -7,9 +14,12 @@ import type { Random } from "./random";
 /** The cover and the edges of the pages below the top one. */
 export function drawBookBlock(random: Random, drawing: Drawing, page: Box, paper: Color): void {
 	if (random.getBoolean(0.7)) {
-		const cover = expandBox(page, random.getFloat(0.015, 0.09), random.getFloat(0.01, 0.05));
+		const cover = expandBox(page, random.getFloat(0.015, 0.14), random.getFloat(0.01, 0.06));
 		const color = random.getBoolean(0.5) ? pickColor(random) : pickGray(random, 20, 190);
-		drawing.fillBox(cover, color, { opacity: random.pickItem([0.5, 1]) });
+		drawing.fillBox(cover, color, { opacity: random.pickItem([0.4, 0.7, 1]) });
+		drawing.strokePaths([getBoxOutline(cover)], pickGray(random, 10, 240), 0.005, {
+			opacity: random.getFloat(),
+		});
 	}
 	const step = { x: random.getFloat(0, 0.01), y: random.getDeviation(0.006) };
 	for (let layer = 3; layer > 0; layer--) {
@@ -39,11 +49,21 @@ export function getFacingDrawing(
 	});
 }
 
-export function drawSpiral(random: Random, drawing: Drawing, page: Box, gap: number): void {
+export function drawSpiral(random: Random, drawing: Drawing, page: Box, width: number): void {
 	const pitch = random.getFloat(0.028, 0.06);
-	const radius = gap / 2 + random.getFloat(0.018, 0.04);
+	const radius = width / 2;
 	const holeRadius = pitch * random.getFloat(0.12, 0.26);
-	const centerX = page.left - gap / 2;
+	// The page proper ends at the holes, so that a right crop leaves the wire out.
+	const centerX = page.left - radius;
+	const gapBox = expandBox(
+		{ ...page, left: centerX, right: centerX },
+		radius * random.getFloat(0.2, 0.8),
+		0,
+	);
+	drawing.fillBox(gapBox, BLACK, {
+		opacity: random.getFloat(0.05, 0.7),
+		blur: random.getFloat(0.002, 0.012),
+	});
 	const rings = [];
 	for (let y = page.top + pitch / 2; y < page.bottom; y += pitch) {
 		drawing.fillPolygon(getEllipseOutline({ x: centerX + radius, y }, holeRadius), BLACK, {

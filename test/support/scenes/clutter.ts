@@ -103,7 +103,11 @@ export function drawFurniture(random: Random, desk: Drawing, page: Box): void {
 		{ ...surroundings, right: deskTop.left },
 	]) {
 		if (!random.getBoolean(0.25)) continue;
-		drawing.fillBox(expandBox(floor, random.getFloat(0, 0.06)), BLACK, { opacity: 0.35 });
+		for (const maxRimWidth of [0.14, 0.06]) {
+			drawing.fillBox(expandBox(floor, random.getFloat(0, maxRimWidth)), BLACK, {
+				opacity: random.getFloat(0, 0.4),
+			});
+		}
 		drawing.fillBox(
 			floor,
 			random.pickItem([pickGray(random, 5, 50), pickGray(random, 50, 230), pickBrown(random)]),
@@ -131,10 +135,10 @@ export function drawFurniture(random: Random, desk: Drawing, page: Box): void {
 const DESK_OBJECTS = [drawPen, drawCable, drawCup, drawDevice, drawDevice, drawKeyboard];
 
 export function drawDeskObjects(random: Random, desk: Drawing, page: Box): void {
-	for (let count = random.pickItem([0, 0, 1, 2, 4, 7]); count > 0; count--) {
+	for (let count = random.pickItem([0, 0, 1, 2, 4, 8]); count > 0; count--) {
 		random.pickItem(DESK_OBJECTS)(
 			random,
-			placeOnOutline(random, desk, expandBox(page, random.getFloat(0.1, 0.7))),
+			placeOnOutline(random, desk, expandBox(page, random.getFloat(0.1, 0.5 + count / 8))),
 		);
 	}
 }
@@ -144,7 +148,7 @@ export function drawCentralObject(random: Random, desk: Drawing): void {
 }
 
 export function drawNeighboringSheet(random: Random, desk: Drawing, page: Box): void {
-	drawOtherSheet(random, placeOnOutline(random, desk, expandBox(page, random.getFloat(0.5, 0.9))));
+	drawOtherSheet(random, placeOnOutline(random, desk, expandBox(page, random.getFloat(0.5, 1.3))));
 }
 
 export function drawOccluders(random: Random, desk: Drawing, page: Box): void {

@@ -10,6 +10,8 @@ import {
 } from "./pageContent";
 import type { Random } from "./random";
 
+const FLAT_CURL = 0.003;
+
 /** A page is one unit wide and centered on the origin. */
 export function createPageBox(height: number): Box {
 	return createBox(-0.5, -height / 2, 1, height);
@@ -31,7 +33,8 @@ function drawPaper(
 	chamfer = 0,
 ): Drawing {
 	const outline = getBoxOutline(page, chamfer);
-	if (random.getBoolean(0.8)) {
+	// Flat paper lies so close to the desk that it often casts no shadow.
+	if (random.getBoolean(curl > FLAT_CURL ? 0.85 : 0.4)) {
 		const offset = { x: random.getDeviation(0.014), y: random.getDeviation(0.014) };
 		desk.withTransform(createPlacement(offset)).fillPolygon(outline, BLACK, {
 			opacity: random.getFloat(0.1, 0.5),
@@ -57,7 +60,13 @@ function drawFolds(random: Random, drawing: Drawing, page: Box): void {
 }
 
 export const drawSheet: DocumentType["draw"] = (random, desk, page, paper) => {
-	const drawing = drawPaper(random, desk, page, paper, random.pickItem([0.003, 0.01, 0.025]));
+	const drawing = drawPaper(
+		random,
+		desk,
+		page,
+		paper,
+		random.pickItem([FLAT_CURL, FLAT_CURL, 0.01, 0.025]),
+	);
 	const drawContent = random.getBoolean(0.7) ? drawPrintedContent : drawHandwrittenContent;
 	if (random.getBoolean(0.96)) drawContent(random, drawing, page);
 	if (random.getBoolean(0.2)) drawFolds(random, drawing, page);
@@ -84,7 +93,7 @@ const drawReceipt: DocumentType["draw"] = (random, desk, page, paper) => {
 };
 
 const drawCard: DocumentType["draw"] = (random, desk, page, paper) => {
-	const isDark = random.getBoolean(0.2);
+	const isDark = random.getBoolean(0.12);
 	const color = isDark
 		? pickColor(random, 15, 150)
 		: tintColor(random, scaleColor(paper, random.getFloat(0.75, 1)), random.pickItem([25, 80]));
@@ -99,7 +108,7 @@ function mirrorAtRandom(random: Random, drawing: Drawing): Drawing {
 
 const drawNotebook: DocumentType["draw"] = (random, desk, page, paper) => {
 	const drawing = mirrorAtRandom(random, desk);
-	const gap = random.getFloat(0.005, 0.04);
+	const gap = random.getFloat(0.05, 0.11);
 	drawBookBlock(random, drawing, page, paper);
 	if (random.getBoolean(0.75)) {
 		const facing = getFacingDrawing(random, drawing, page, gap);
@@ -107,6 +116,10 @@ const drawNotebook: DocumentType["draw"] = (random, desk, page, paper) => {
 		drawHandwrittenContent(random, facing, page);
 	}
 	drawHandwrittenContent(random, drawPaper(random, drawing, page, paper, 0.02), page);
+	drawing.fillBox(
+		{ ...page, left: page.left - gap * random.getFloat(0.3, 1), right: page.left + 0.015 },
+		paper,
+	);
 	drawSpiral(random, drawing, page, gap);
 };
 
@@ -132,7 +145,7 @@ const drawSpread: DocumentType["draw"] = (random, desk, spread, paper) => {
 	const drawContent = random.pickItem([drawPrintedContent, drawHandwrittenContent]);
 	drawContent(random, left, page);
 	drawContent(random, right, page);
-	if (random.getBoolean(0.3)) drawSpiral(random, right, page, 0);
+	if (random.getBoolean(0.3)) drawSpiral(random, right, page, 0.06);
 	else drawGutter(random, right, page);
 };
 

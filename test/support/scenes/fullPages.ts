@@ -26,20 +26,23 @@ export function drawFullPage(
 	(random.getBoolean(0.85) ? drawPrintedContent : drawHandwrittenContent)(random, drawing, page);
 }
 
-/** An app's screen: a toolbar, then headings and light panels on a slightly darker background. */
+/** An app's screen: a toolbar, then headings and panels on a slightly darker background. */
 export function drawScreenshot(random: Random, photo: Drawing, { width, height }: Size): void {
 	const drawing = photo.withTransform(createPlacement({ x: 0, y: 0 }, 0, width));
 	const screenHeight = height / width;
 	const style = pickTextStyle(random, random.getFloat(0.025, 0.06));
+	const isDark = random.getBoolean(0.25);
+	if (isDark) style.color = pickGray(random, 200, 255);
 	const toolbar = createBox(0, 0, 1, screenHeight * random.getFloat(0.06, 0.14));
-	const background = pickGray(random, 225, 260);
+	const background = isDark ? pickGray(random, 0, 25) : pickGray(random, 220, 260);
+	const panelColor = isDark ? pickGray(random, 30, 60) : pickGray(random, 252, 265);
 	drawing.fillBox(createBox(0, 0, 1, screenHeight), background);
 	drawing.fillBox(toolbar, random.pickItem([background, pickColor(random)]));
 	drawText(random, drawing, expandBox(toolbar, -0.05, -0.015), style);
 	const margin = random.getFloat(0.03, 0.1);
 	for (let top = toolbar.bottom + margin; top < screenHeight - 0.1;) {
 		const panel = createBox(margin, top, 1 - 2 * margin, screenHeight * random.getFloat(0.1, 0.7));
-		if (random.getBoolean(0.7)) drawing.fillPolygon(getBoxOutline(panel, 0.012), [255, 255, 255]);
+		if (random.getBoolean(0.7)) drawing.fillPolygon(getBoxOutline(panel, 0.012), panelColor);
 		drawText(random, drawing, expandBox(panel, -0.04), style);
 		top = panel.bottom + margin;
 	}

@@ -47,7 +47,9 @@ const SCENE_KINDS: SceneKind[] = [
 	"spread",
 	"emptyDesk",
 	"emptyDesk",
+	"emptyDesk",
 	"flatbedScan",
+	"closeUp",
 	"closeUp",
 	"screenshot",
 ];
@@ -95,6 +97,28 @@ function drawEmptyDesk(random: Random, photo: Drawing, size: Size): void {
 	if (random.getBoolean(0.5)) drawCentralObject(random, desk);
 }
 
+/** Adds the halos of a phone's sharpening and the color noise of its compression. */
+async function applyCameraProcessing(
+	random: Random,
+	{ data, width, height }: RgbaImage,
+): Promise<RgbaImage> {
+	const amount = random.pickItem([0, 0.3, 0.8]);
+	const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
+		.removeAlpha()
+		.convolve({
+			width: 3,
+			height: 3,
+			kernel: [-amount, 0, -amount, 0, 4 + 4 * amount, 0, -amount, 0, -amount],
+			scale: 4,
+		})
+		.jpeg({
+			quality: random.getInteger(88, 100),
+			chromaSubsampling: random.pickItem(["4:4:4", "4:4:4", "4:2:0"]),
+		})
+		.toBuffer();
+	return { data: await sharp(jpeg).ensureAlpha().raw().toBuffer(), width, height };
+}
+
 /** Renders the scene of `seed`. Its layout does not depend on `longSide`, which is in pixels. */
 export async function generateScene(
 	seed: number,
@@ -127,6 +151,6 @@ export async function generateScene(
 		.raw()
 		.toBuffer();
 	const image = { data: blurred, ...size };
-	applyLighting(random, image);
-	return { kind, image, corners };
+	if (random.getBoolean(0.95)) applyLighting(random, image);
+	return { kind, image: await applyCameraProcessing(random, image), corners };
 }

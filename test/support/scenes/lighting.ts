@@ -35,7 +35,7 @@ function createShadow(random: Random): Shadow {
 export function applyLighting(random: Random, { data, width, height }: RgbaImage): void {
 	const exposure = random.getBoolean(0.12)
 		? random.getFloat(0.28, 0.7)
-		: random.getFloat(0.72, 1.12);
+		: random.getFloat(0.72, 1.2);
 	const warmth = random.getDeviation(0.14);
 	const channelGains = [1 + warmth, 1 + random.getDeviation(0.07), 1 - warmth];
 	// Shadows are lit by ambient light, whose color differs from the lamp's.
@@ -43,6 +43,7 @@ export function applyLighting(random: Random, { data, width, height }: RgbaImage
 	const shadowGains = [1 + shadowTint, 1, 1 - shadowTint];
 	const slope = { x: random.getDeviation(0.6), y: random.getDeviation(0.6) };
 	const vignette = random.getFloat(0, 0.6);
+	const mottling = random.pickItem([0, 0.04, 0.14]);
 	const noise = random.getFloat(0.3, 2.2);
 	const shadows = Array.from({ length: random.pickItem([0, 0, 1, 1, 2]) }, () =>
 		createShadow(random),
@@ -52,7 +53,7 @@ export function applyLighting(random: Random, { data, width, height }: RgbaImage
 		const x = ((index % width) - width / 2) / longSide;
 		const y = (Math.floor(index / width) - height / 2) / longSide;
 		const light = exposure * (1 + slope.x * x + slope.y * y - vignette * (x * x + y * y));
-		let shade = 0;
+		let shade = mottling && mottling * getNoise(9 * x + 100 * warmth, 9 * y);
 		for (const shadow of shadows) shade = Math.max(shade, shadow(x, y));
 		const grain = random.getFloat(-noise, noise);
 		for (let channel = 0; channel < 3; channel++) {

@@ -98,13 +98,14 @@ const BLOCKS: DrawBlock[] = [
 
 /** A colored header or footer that reaches the edge of the paper. */
 function drawBanner(random: Random, drawing: Drawing, page: Box): void {
-	const height = random.getFloat(0.05, 0.2);
+	const height = random.getFloat(0.05, random.pickItem([0.2, 0.2, 0.7 * page.bottom]));
 	const top = random.getBoolean(0.7) ? page.top : page.bottom - height;
 	const banner = { ...page, top, bottom: top + height };
-	drawing.fillBox(banner, pickColor(random));
+	if (height > 0.2) drawPicture(random, drawing, banner);
+	else drawing.fillBox(banner, pickColor(random));
 	const color = random.pickItem([pickGray(random, 220, 240), pickGray(random, 10, 40)]);
 	drawText(random, drawing, expandBox(banner, -0.06, -height / 4), {
-		...pickTextStyle(random, height / 2),
+		...pickTextStyle(random, Math.min(0.1, height / 2)),
 		color,
 	});
 }
@@ -112,6 +113,9 @@ function drawBanner(random: Random, drawing: Drawing, page: Box): void {
 export function drawPrintedContent(random: Random, drawing: Drawing, page: Box): void {
 	const body = expandBox(page, -random.getFloat(0.03, 0.14), -random.getFloat(0.04, 0.15));
 	const style = pickTextStyle(random, random.getFloat(0.017, 0.042));
+	const isTintedForm = random.getBoolean(0.08);
+	if (isTintedForm)
+		drawing.fillBox(page, pickColor(random), { opacity: random.getFloat(0.1, 0.4) });
 	if (random.getBoolean(0.1))
 		drawing.strokePaths([getBoxOutline(expandBox(body, 0.015))], style.color, 0.003);
 	if (random.getBoolean(0.25))
@@ -129,6 +133,9 @@ export function drawPrintedContent(random: Random, drawing: Drawing, page: Box):
 	}
 	while (top < end - 0.06) {
 		const bottom = Math.min(end, top + random.getFloat(0.12, 0.8));
+		if (isTintedForm && random.getBoolean(0.6)) {
+			drawing.fillBox(expandBox({ ...body, top, bottom }, 0.02, 0.007), pickGray(random, 220, 240));
+		}
 		random.pickItem(blocks)(random, drawing, { ...body, top, bottom }, style);
 		top = bottom + random.getFloat(0.015, 0.07);
 	}

@@ -1,6 +1,6 @@
 import type { Point } from "../geometry";
 import { COARSE_SCALE, type ImageAnalysis } from "./imageAnalysis";
-import { getPosition, type Line } from "./lineGeometry";
+import { getOffset, getPosition, type Line } from "./lineGeometry";
 import { selectLines } from "./lines";
 import { measureProfile, type Profile, SAMPLE_SPACING } from "./profiles";
 import { traceSegments } from "./segments";
@@ -15,6 +15,8 @@ export interface Border {
 	isFrame: boolean;
 }
 
+/** How far outside a border the center of the photo may lie, as a share of the long side. */
+const MAX_CENTER_DISTANCE = 0.25;
 /** The number of samples that count as next to a corner. */
 const CORNER_SAMPLE_COUNT = 5;
 
@@ -65,5 +67,10 @@ export function findBorders(analysis: ImageAnalysis): Border[] {
 			isFrame: true,
 		}),
 	);
-	return [...edgeBorders, ...frameBorders];
+	const center = { x: planes.width / 2, y: planes.height / 2 };
+	const minOffset = -MAX_CENTER_DISTANCE * Math.max(planes.width, planes.height);
+	return [
+		...edgeBorders.filter(({ line }) => getOffset(line, center) > minOffset),
+		...frameBorders,
+	];
 }

@@ -1,6 +1,6 @@
 import type { Size } from "../geometry";
 import { saturate } from "./contrast";
-import type { Planes } from "./planes";
+import { getPixelIndex, type Planes } from "./planes";
 
 /** Side of a cell in pixels: a cell within text nearly always includes some bare paper. */
 export const CELL_SIZE = 6;
@@ -63,4 +63,9 @@ export function summarizeCells(planes: Planes): CellGrid {
 		cells.ink[cell] = saturate(depthSum, HALF_INK_DEPTH * (maxLuma + 1));
 	}
 	return cells;
+}
+
+/** Index of the cell that contains the pixel (x, y), or of the nearest cell. */
+export function getCellIndex(cells: CellGrid, x: number, y: number): number {
+	return getPixelIndex(cells.width, cells.height, x / CELL_SIZE, y / CELL_SIZE);
 }

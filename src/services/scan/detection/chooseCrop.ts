@@ -1,14 +1,16 @@
-import type { Size } from "../geometry";
+import { getRectangleCorners, type Size } from "../geometry";
 import type { Candidate } from "./candidates";
 import { applySoftmax, evaluateModel, type Model } from "./model";
-import { getFrame, measureOverlap, type Polygon } from "./polygons";
+import { measureOverlap, type Polygon } from "./polygons";
 
 /** The cost of losing page area, on top of the cost that it shares with including background. */
-const LOST_AREA_PENALTY = 1.5;
+const LOST_AREA_PENALTY = 2;
+/** Nothing is cropped if the chance that the photo has no page outline is above this. */
+const MAX_NO_PAGE_PROBABILITY = 0.15;
 /** Less likely outlines are too improbable to change the decision. */
 const MAX_HYPOTHESIS_COUNT = 8;
 
-export function getCropCost(crop: Polygon, page: Polygon, size: Size): number {
+function getCropCost(crop: Polygon, page: Polygon, size: Size): number {
 	const { intersectionOverUnion, keptShare } = measureOverlap(crop, page, size);
 	return 1 - intersectionOverUnion + LOST_AREA_PENALTY * (1 - keptShare);
 }
@@ -18,10 +20,12 @@ export function getCropCost(crop: Polygon, page: Polygon, size: Size): number {
  * two outlines therefore resolves to the larger one, and doubt about all of them to null.
  */
 export function chooseCrop(model: Model, candidates: Candidate[], size: Size): Polygon | null {
-	const frame = getFrame(size);
+	const frame = getRectangleCorners(size);
 	const polygons = [frame, ...candidates.map(({ polygon }) => polygon)];
 	const logits = [0, ...candidates.map(({ features }) => evaluateModel(model, features).logit)];
-	const hypotheses = applySoftmax(logits)
+	const probabilities = applySoftmax(logits);
+	if (probabilities[0] > MAX_NO_PAGE_PROBABILITY) return null;
+	const hypotheses = probabilities
 		.map((probability, index) => ({ probability, polygon: polygons[index] }))
 		.sort((first, second) => second.probability - first.probability)
 		.slice(0, MAX_HYPOTHESIS_COUNT);

@@ -5,6 +5,8 @@ import { getPosition, getTurnSine, intersectLines } from "./lineGeometry";
 /** A clockwise turn from one border onto another. */
 export interface Corner {
 	point: Point;
+	/** The angle minus a right angle, in radians. */
+	skew: number;
 	/** Indices of the borders that enter and leave the corner. */
 	incomingIndex: number;
 	outgoingIndex: number;
@@ -30,17 +32,21 @@ export interface Side {
 
 /** Perspective keeps the corners of a usable photo between 50 and 130 degrees. */
 const MIN_CORNER_SINE = Math.sin((50 * Math.PI) / 180);
+/** It also keeps opposite sides within this angle of parallel. */
+const MAX_CONVERGENCE = (36 * Math.PI) / 180;
 /** As shares of the image's long side. */
 const MAX_CORNER_OVERHANG = 0.12;
-const MIN_SIDE_LENGTH = 0.07;
+const MIN_SIDE_LENGTH = 0.06;
 /** A side with less mean evidence is rejected; one with more than the neutral value adds score. */
-const MIN_MEAN_EVIDENCE = 0.3;
-const NEUTRAL_MEAN_EVIDENCE = 0.3;
+const MIN_MEAN_EVIDENCE = 0.22;
+const NEUTRAL_MEAN_EVIDENCE = 0;
 /** Paper is usually, but not always, brighter than its surroundings. */
 const POLARITY_WEIGHT = 0.1;
-const OVERSHOOT_WEIGHT = 0.9;
-/** The frame shows no edge, so it scores like a mediocre one. */
-const FRAME_SIDE_SCORE = 1;
+/** A page has a plain margin, and edges that stop at its corners. */
+const ROUGHNESS_WEIGHT = 0.5;
+const OVERSHOOT_WEIGHT = 0.37;
+/** Length counts for little, so that a small card can compete with the long edges of furniture. */
+const LENGTH_EXPONENT = 0.25;
 /** Bounds the running time on grids and tables, where every crossing is a corner. */
 const MAX_SIDES_PER_CORNER = 12;
 
@@ -59,6 +65,10 @@ function findCorners(borders: Border[], { width, height }: Size): Corner[][] {
 			const outgoingSample = getSampleIndex(outgoing.profile, point);
 			corners.push({
 				point,
+				skew: Math.asin(
+					incoming.line.directionX * outgoing.line.directionX +
+						incoming.line.directionY * outgoing.line.directionY,
+				),
 				incomingIndex,
 				outgoingIndex,
 				incomingPosition: getPosition(incoming.line, point),
@@ -77,30 +87,38 @@ function findCorners(borders: Border[], { width, height }: Size): Corner[][] {
 function findSides(border: Border, start: Corner, ends: Corner[], minLength: number): Side[] {
 	const { direction, isFrame } = border;
 	const { evidence, lumaStep } = border.profile.edge;
+	const { roughness } = direction > 0 ? border.profile.right : border.profile.left;
 	const { outgoingSample: startSample, outgoingOvershoot } = start;
 	const minPosition = start.outgoingPosition + minLength;
 	const sides: Side[] = [];
 	for (let index = 0; index < ends.length; index++) {
 		const end = ends[index];
 		if (end.incomingPosition < minPosition) continue;
+		const convergence = start.skew + end.skew;
+		if (convergence > MAX_CONVERGENCE || convergence < -MAX_CONVERGENCE) continue;
 		const endSample = end.incomingSample;
 		const sampleCount = direction * (endSample - startSample);
 		if (sampleCount === 0) continue;
 		if (isFrame) {
-			sides.push({ border, start, end, score: FRAME_SIDE_SCORE });
+			sides.push({ border, start, end, score: 0 });
 			continue;
 		}
 		const meanEvidence = (direction * (evidence[endSample] - evidence[startSample])) / sampleCount;
 		if (meanEvidence < MIN_MEAN_EVIDENCE) continue;
 		const polarity = (lumaStep[endSample] - lumaStep[startSample]) / sampleCount;
-		const quality = meanEvidence - NEUTRAL_MEAN_EVIDENCE + POLARITY_WEIGHT * polarity;
+		const marginRoughness =
+			(direction * (roughness[endSample] - roughness[startSample])) / sampleCount;
+		const quality =
+			meanEvidence -
+			NEUTRAL_MEAN_EVIDENCE +
+			POLARITY_WEIGHT * polarity -
+			ROUGHNESS_WEIGHT * marginRoughness;
 		const overshoot = outgoingOvershoot + end.incomingOvershoot;
-		// The square root lets a small card compete with the long edges of furniture.
 		sides.push({
 			border,
 			start,
 			end,
-			score: quality * Math.sqrt(sampleCount) - OVERSHOOT_WEIGHT * overshoot,
+			score: quality * sampleCount ** LENGTH_EXPONENT - OVERSHOOT_WEIGHT * overshoot,
 		});
 	}
 	return sides.sort((first, second) => second.score - first.score).slice(0, MAX_SIDES_PER_CORNER);

@@ -6,6 +6,7 @@ import { analyzeImage } from "./imageAnalysis";
 import modelWeights from "./modelWeights.json";
 import type { RgbaImage } from "./planes";
 import { getArea } from "./polygons";
+import { refineOutline } from "./refineOutline";
 
 /** Length in pixels of the long side of the image that `detectCorners` expects. */
 export const DETECTION_LONG_SIDE = 384;
@@ -21,7 +22,7 @@ export function detectCorners(image: RgbaImage): Quad | null {
 	const analysis = analyzeImage(image);
 	const page = chooseCrop(modelWeights, findCandidates(analysis), image);
 	if (!page) return null;
-	const crop = fitToFrame(page, image);
+	const crop = fitToFrame(refineOutline(analysis, page), image);
 	if (getArea(crop) > MAX_CROP_SHARE * image.width * image.height) return null;
 	return [crop[0], crop[1], crop[2], crop[3]];
 }

@@ -1,4 +1,4 @@
-import type { Size } from "../geometry";
+import type { Point, Size } from "../geometry";
 import type { Planes } from "./planes";
 
 export interface EdgeMap extends Size {
@@ -12,9 +12,11 @@ export interface EdgeMap extends Size {
 }
 
 /** The Sobel response to a step of one level. */
-export const SOBEL_GAIN = 4;
+const SOBEL_GAIN = 4;
 /** White paper on a white desk can differ from it by as little as two or three levels. */
 const MIN_ENERGY = (2 * SOBEL_GAIN) ** 2;
+/** An edge supports a line if their directions are within 22 degrees. */
+const MIN_SQUARED_COSINE = Math.cos((22 * Math.PI) / 180) ** 2;
 
 /** Writes the Sobel gradient of `plane` wherever it is stronger than the one already in `edges`. */
 function accumulateGradient(edges: EdgeMap, plane: Int16Array): void {
@@ -85,4 +87,37 @@ export function findEdges({ width, height, luma, chroma }: Planes): EdgeMap {
 	accumulateGradient(edges, chroma);
 	markLocalMaxima(edges);
 	return edges;
+}
+
+/** The signed step in levels along the given normal, or 0 if the gradient points elsewhere. */
+export function getAlignedStep(
+	edges: EdgeMap,
+	index: number,
+	normalX: number,
+	normalY: number,
+): number {
+	const projection = edges.gradientX[index] * normalX + edges.gradientY[index] * normalY;
+	if (projection * projection < MIN_SQUARED_COSINE * edges.energy[index]) return 0;
+	return projection / SOBEL_GAIN;
+}
+
+/** Locates an edge pixel at the vertex of a parabola through the energy across the edge. */
+export function locateEdgePixel(
+	{ width, energy }: EdgeMap,
+	index: number,
+	isVertical: boolean,
+	scale: number,
+): Point {
+	const stride = isVertical ? 1 : width;
+	const before = energy[index - stride];
+	const after = energy[index + stride];
+	const peak = energy[index];
+	const isPeak = peak > before && peak >= after;
+	const shift = isPeak ? (after - before) / (2 * (2 * peak - before - after)) : 0;
+	const column = index % width;
+	const row = (index - column) / width;
+	return {
+		x: (column + 0.5 + (isVertical ? shift : 0)) * scale,
+		y: (row + 0.5 + (isVertical ? 0 : shift)) * scale,
+	};
 }

@@ -67,6 +67,7 @@ function describeSide(side: Side, inside: Region, { width, height }: Size): numb
 		getMean(profile.edge.absoluteLumaStep),
 		getMean(profile.edge.chromaStep),
 		getMean(profile.edge.distantStep),
+		getMean(profile.edge.centering),
 		Math.min(startEvidence, endEvidence),
 		Math.max(startEvidence, endEvidence),
 		Math.min(start.outgoingOvershoot, end.incomingOvershoot),

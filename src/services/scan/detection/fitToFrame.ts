@@ -1,6 +1,6 @@
-import type { Size } from "../geometry";
+import { getRectangleCorners, type Size } from "../geometry";
 import { getOffset, getTurnSine, intersectLines, type Line } from "./lineGeometry";
-import { getArea, getFrame, getSideLines, intersectPolygons, type Polygon } from "./polygons";
+import { getArea, getSideLines, intersectPolygons, type Polygon } from "./polygons";
 
 /** The deepest cut into the page, as a share of its mean side. Margins are wider than this. */
 const MAX_CUT_DEPTH = 0.02;
@@ -37,11 +37,11 @@ function isEnclosing(crop: Polygon, page: Polygon): boolean {
  * out of frame would cut across the page, so sides are replaced with the frame's until none does.
  */
 export function fitToFrame(page: Polygon, size: Size): Polygon {
-	const frame = getFrame(size);
+	const frame = getRectangleCorners(size);
 	const frameSides = getSideLines(frame);
 	const pageSides = getOrderedSides(page);
 	const visiblePage = intersectPolygons(page, frame);
-	let smallest = frame;
+	let smallest: Polygon = frame;
 	for (let replacementMask = 0; replacementMask < 2 ** SIDE_COUNT; replacementMask++) {
 		const sides = pageSides.map((side, index) =>
 			replacementMask & (1 << index) ? frameSides[index] : side,

@@ -12,11 +12,16 @@ interface WeightedSegment extends Segment {
 /** These limits bound the running time on cluttered photos. */
 const MAX_SEGMENT_COUNT = 260;
 const MAX_LINE_COUNT = 44;
-const SAMPLES_PER_SEGMENT = 4;
+const SAMPLES_PER_SEGMENT = 3;
+/** In levels. The minimum keeps white paper on a white desk, where only a thin shadow shows. */
+const MIN_DIFFERENCE = 2;
+const HALF_DIFFERENCE = 10;
 /** Collinear segments differ by under 8 degrees, and by this offset plus a drift per pixel apart. */
 const MAX_MERGE_SINE = Math.sin((8 * Math.PI) / 180);
 const MAX_MERGE_OFFSET = 1.3;
 const MAX_MERGE_DRIFT = 0.008;
+/** The distance along a line from the center, in long sides, at which a segment has half weight. */
+const CENTRAL_REACH = 0.25;
 const SECTOR_COUNT = 8;
 /** Each stronger line in the same sector scales a line's priority by this factor. */
 const SECTOR_DISCOUNT = 0.85;
@@ -29,9 +34,16 @@ function weighSegment(planes: Planes, { line, points, length }: Segment): Weight
 		const right = sampleBand(planes, x, y, -line.directionY, line.directionX);
 		const left = sampleBand(planes, x, y, line.directionY, -line.directionX);
 		const roughness = Math.min(left.lumaRange, right.lumaRange);
-		resemblance += saturate(getBandDifference(left, right) + 2, 10 + 2 * roughness);
+		resemblance += saturate(
+			getBandDifference(left, right) + MIN_DIFFERENCE,
+			HALF_DIFFERENCE + 2 * roughness,
+		);
 	}
-	return { line, points, length, weight: (length * resemblance) / SAMPLES_PER_SEGMENT };
+	// A page's borders pass by the center of the photo; the edges of clutter often point toward it.
+	const { width, height } = planes;
+	const reach = CENTRAL_REACH * Math.max(width, height);
+	const centrality = 1 / (1 + (getPosition(line, { x: width / 2, y: height / 2 }) / reach) ** 2);
+	return { line, points, length, weight: length * resemblance * centrality };
 }
 
 function isOnLine(line: Line, segment: Segment): boolean {

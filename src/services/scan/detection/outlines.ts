@@ -1,3 +1,4 @@
+import type { Border } from "./borders";
 import type { Corner, Side } from "./cornerGraph";
 
 /** Four sides in clockwise order. */
@@ -8,6 +9,9 @@ export interface Outline {
 
 /** Bounds the number of outlines that the model has to rate. */
 const MAX_OUTLINE_COUNT = 100;
+const MAX_OUTLINES_PER_BORDER = 40;
+/** One visible edge could be anything, such as a toolbar or the end of a desk. */
+const MAX_FRAME_SIDE_COUNT = 2;
 
 /** Appends the cycles of four sides from `start` in which its border has the lowest index. */
 function collectCycles(start: Corner, outlines: Outline[]): void {
@@ -28,8 +32,8 @@ function collectCycles(start: Corner, outlines: Outline[]): void {
 }
 
 /**
- * Shortlists closed outlines, best first. Each must add a side that no better one has, so that
- * variations of one strong rectangle do not fill the list.
+ * Shortlists closed outlines, best first. Each must add a side that no better one has, and no border
+ * may be used too often, so that variations of one strong rectangle do not fill the list.
  */
 export function findOutlines(corners: Corner[]): Outline[] {
 	const outlines: Outline[] = [];
@@ -37,10 +41,18 @@ export function findOutlines(corners: Corner[]): Outline[] {
 		if (corner.outgoingIndex < corner.incomingIndex) collectCycles(corner, outlines);
 	}
 	const usedSides = new Set<Side>();
+	const useCounts = new Map<Border, number>();
+	const isUsed = (side: Side) => usedSides.has(side);
+	const isExhausted = ({ border }: Side) => useCounts.get(border) === MAX_OUTLINES_PER_BORDER;
 	const shortlist: Outline[] = [];
 	for (const outline of outlines.sort((first, second) => second.score - first.score)) {
-		if (outline.sides.every((side) => usedSides.has(side))) continue;
-		for (const side of outline.sides) usedSides.add(side);
+		const { sides } = outline;
+		if (sides.some(isExhausted) || sides.every(isUsed)) continue;
+		if (sides.filter(({ border }) => border.isFrame).length > MAX_FRAME_SIDE_COUNT) continue;
+		for (const side of sides) {
+			usedSides.add(side);
+			useCounts.set(side.border, (useCounts.get(side.border) ?? 0) + 1);
+		}
 		shortlist.push(outline);
 		if (shortlist.length === MAX_OUTLINE_COUNT) break;
 	}

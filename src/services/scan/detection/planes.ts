@@ -7,7 +7,7 @@ export interface RgbaImage extends Size {
 /** The two channels that detection reads, one value per pixel in row-major order. */
 export interface Planes extends Size {
 	luma: Int16Array;
-	/** Red minus blue. It separates paper from wood, skin and off-white desks of equal luma. */
+	/** Blue minus red. It separates paper from wood, skin and off-white desks of equal luma. */
 	chroma: Int16Array;
 }
 
@@ -19,7 +19,7 @@ export function extractPlanes({ data, width, height }: RgbaImage): Planes {
 		const red = data[offset];
 		const blue = data[offset + 2];
 		luma[index] = (red + 2 * data[offset + 1] + blue) >> 2;
-		chroma[index] = red - blue;
+		chroma[index] = blue - red;
 	}
 	return { width, height, luma, chroma };
 }

@@ -1,17 +1,8 @@
-import type { Point, Size } from "../geometry";
+import { getRectangleCorners, type Point, type Size } from "../geometry";
 import { createLine, getOffset, type Line } from "./lineGeometry";
 
 /** The vertices of a convex polygon, clockwise. */
 export type Polygon = readonly Point[];
-
-export function getFrame({ width, height }: Size): Polygon {
-	return [
-		{ x: 0, y: 0 },
-		{ x: width, y: 0 },
-		{ x: width, y: height },
-		{ x: 0, y: height },
-	];
-}
 
 /** Line `i` runs from vertex `i` to the next one, with the interior on its right. */
 export function getSideLines(polygon: Polygon): Line[] {
@@ -52,7 +43,7 @@ export interface Overlap {
 
 /** Compares the parts that are inside the photo. A null `detected` keeps the whole photo. */
 export function measureOverlap(detected: Polygon | null, expected: Polygon, size: Size): Overlap {
-	const frame = getFrame(size);
+	const frame = getRectangleCorners(size);
 	const crop = intersectPolygons(detected ?? frame, frame);
 	const pageArea = getArea(intersectPolygons(expected, frame));
 	const sharedArea = getArea(intersectPolygons(crop, expected));

@@ -1,8 +1,8 @@
 import type { Size } from "../geometry";
 import { type Band, getBandDifference, sampleBand } from "./bands";
-import { CELL_SIZE } from "./cells";
+import { getCellIndex } from "./cells";
 import { saturate } from "./contrast";
-import { type EdgeMap, SOBEL_GAIN } from "./edges";
+import { getAlignedStep } from "./edges";
 import { COARSE_SCALE, type ImageAnalysis } from "./imageAnalysis";
 import { getPointAt, type Line } from "./lineGeometry";
 import { getPixelIndex } from "./planes";
@@ -19,6 +19,7 @@ const EDGE_CHANNELS = [
 	"absoluteLumaStep",
 	"chromaStep",
 	"distantStep",
+	"centering",
 ] as const;
 const SURFACE_CHANNELS = [
 	"luma",
@@ -44,8 +45,6 @@ export interface Profile {
 
 /** Paper is rarely flat, so its edge may lie this far from the line. Nearest offsets come first. */
 const EDGE_SEARCH_OFFSETS = [0, 1, -1, 2, -2];
-/** An edge supports a line if their directions are within 22 degrees. */
-const MIN_SQUARED_COSINE = Math.cos((22 * Math.PI) / 180) ** 2;
 /** Distances of the sampled cells in pixels: within a typical margin, and past it. */
 const NEAR_CELL_DISTANCE = 9;
 const DISTANT_CELL_DISTANCE = 22;
@@ -73,13 +72,6 @@ function clipLine(line: Line, { width, height }: Size): { start: number; end: nu
 	return { start, end };
 }
 
-/** The step in levels across a line with the given normal, or 0 if the gradient points elsewhere. */
-function getAlignedStep(edges: EdgeMap, index: number, normalX: number, normalY: number): number {
-	const projection = edges.gradientX[index] * normalX + edges.gradientY[index] * normalY;
-	if (projection * projection < MIN_SQUARED_COSINE * edges.energy[index]) return 0;
-	return Math.abs(projection) / SOBEL_GAIN;
-}
-
 function appendSurfaceSample(
 	{ planes, cells }: ImageAnalysis,
 	sums: SurfaceSums,
@@ -90,17 +82,15 @@ function appendSurfaceSample(
 	normalY: number,
 ): Band {
 	const band = sampleBand(planes, x, y, normalX, normalY);
-	const nearCell = getPixelIndex(
-		cells.width,
-		cells.height,
-		(x + normalX * NEAR_CELL_DISTANCE) / CELL_SIZE,
-		(y + normalY * NEAR_CELL_DISTANCE) / CELL_SIZE,
+	const nearCell = getCellIndex(
+		cells,
+		x + normalX * NEAR_CELL_DISTANCE,
+		y + normalY * NEAR_CELL_DISTANCE,
 	);
-	const distantCell = getPixelIndex(
-		cells.width,
-		cells.height,
-		(x + normalX * DISTANT_CELL_DISTANCE) / CELL_SIZE,
-		(y + normalY * DISTANT_CELL_DISTANCE) / CELL_SIZE,
+	const distantCell = getCellIndex(
+		cells,
+		x + normalX * DISTANT_CELL_DISTANCE,
+		y + normalY * DISTANT_CELL_DISTANCE,
 	);
 	const { luma, chroma, roughness, ink, distantLuma, distantInk } = sums;
 	const next = sample + 1;
@@ -137,7 +127,7 @@ export function measureProfile(analysis: ImageAnalysis, unclippedLine: Line): Pr
 		for (let attempt = 0; attempt < EDGE_SEARCH_OFFSETS.length && fineStep === 0; attempt++) {
 			offset = EDGE_SEARCH_OFFSETS[attempt];
 			const index = getPixelIndex(width, height, x + offset * normalX, y + offset * normalY);
-			if (isEdge[index]) fineStep = getAlignedStep(fineEdges, index, normalX, normalY);
+			if (isEdge[index]) fineStep = Math.abs(getAlignedStep(fineEdges, index, normalX, normalY));
 		}
 		const proximity = fineStep === 0 ? 0 : 1 - (offset * offset) / 8;
 		const coarseIndex = getPixelIndex(
@@ -146,13 +136,19 @@ export function measureProfile(analysis: ImageAnalysis, unclippedLine: Line): Pr
 			x / COARSE_SCALE,
 			y / COARSE_SCALE,
 		);
-		const coarseStrength = saturate(getAlignedStep(coarseEdges, coarseIndex, normalX, normalY), 8);
+		const coarseStrength = saturate(
+			Math.abs(getAlignedStep(coarseEdges, coarseIndex, normalX, normalY)),
+			8,
+		);
 		const lumaStep = saturate(rightBand.luma - leftBand.luma, 12);
 		const chromaStep = saturate(Math.abs(rightBand.chroma - leftBand.chroma), 10);
 		const rightDistantLuma = right.distantLuma[next] - right.distantLuma[sample];
 		const leftDistantLuma = left.distantLuma[next] - left.distantLuma[sample];
 		const distantStep = saturate(Math.abs(rightDistantLuma - leftDistantLuma), 16);
-		const surfaceChange = saturate(getBandDifference(leftBand, rightBand), 8);
+		const bandDifference = getBandDifference(leftBand, rightBand);
+		const surfaceChange = saturate(bandDifference, 8);
+		edge.centering[next] =
+			edge.centering[sample] + saturate(proximity * fineStep, 0.5 * bandDifference + 2);
 		const evidence = Math.max(proximity, 0.8 * coarseStrength) * (0.5 + 0.5 * surfaceChange);
 
 		edge.evidence[next] = edge.evidence[sample] + evidence;

@@ -1,5 +1,5 @@
 import type { Point } from "../geometry";
-import type { EdgeMap } from "./edges";
+import { type EdgeMap, locateEdgePixel } from "./edges";
 import { createLine, fitLine, getPosition, type Line } from "./lineGeometry";
 
 /** A straight run of edge pixels. */
@@ -10,7 +10,7 @@ export interface Segment {
 }
 
 /** Shorter chains are mostly letters and surface texture. */
-const MIN_CHAIN_LENGTH = 9;
+const MIN_CHAIN_LENGTH = 7;
 /** A pixel extends a chain if its gradient is within 28 degrees of the chain's mean gradient. */
 const MIN_SQUARED_COSINE = Math.cos((28 * Math.PI) / 180) ** 2;
 /** A chain is split where it leaves its chord by this many pixels plus this share of its length. */
@@ -36,35 +36,15 @@ function followEdge(
 		}
 		const dotProduct = sumX * gradientX[next] + sumY * gradientY[next];
 		const minSquaredDotProduct = MIN_SQUARED_COSINE * (sumX * sumX + sumY * sumY) * energy[next];
-		if (dotProduct < 0 || dotProduct * dotProduct < minSquaredDotProduct) return;
-		sumX += gradientX[next];
-		sumY += gradientY[next];
+		if (dotProduct * dotProduct < minSquaredDotProduct) return;
+		// The gradient reverses where the background changes, or where chroma takes over from luma.
+		const sign = dotProduct < 0 ? -1 : 1;
+		sumX += sign * gradientX[next];
+		sumY += sign * gradientY[next];
 		isUnvisited[next] = 0;
 		chain.push(next);
 		current = next;
 	}
-}
-
-/** Locates each pixel of `chain` at the vertex of a parabola through the energy across the edge. */
-function locateChain(
-	{ width, energy }: EdgeMap,
-	chain: number[],
-	lateralStride: number,
-	scale: number,
-): Point[] {
-	return chain.map((index) => {
-		const before = energy[index - lateralStride];
-		const after = energy[index + lateralStride];
-		const peak = energy[index];
-		const isPeak = peak > before && peak >= after;
-		const shift = isPeak ? (after - before) / (2 * (2 * peak - before - after)) : 0;
-		const column = index % width;
-		const row = (index - column) / width;
-		return {
-			x: (column + 0.5 + (lateralStride === 1 ? shift : 0)) * scale,
-			y: (row + 0.5 + (lateralStride === 1 ? 0 : shift)) * scale,
-		};
-	});
 }
 
 function splitIntoSegments(points: Point[], scale: number, segments: Segment[]): void {
@@ -109,7 +89,8 @@ export function traceSegments(edges: EdgeMap, scale: number): Segment[] {
 		}
 		followEdge(edges, isUnvisited, seed, forwardStride, lateralStride, chain);
 		if (chain.length >= MIN_CHAIN_LENGTH) {
-			splitIntoSegments(locateChain(edges, chain, lateralStride, scale), scale, segments);
+			const points = chain.map((index) => locateEdgePixel(edges, index, isVertical, scale));
+			splitIntoSegments(points, scale, segments);
 		}
 	}
 	return segments;

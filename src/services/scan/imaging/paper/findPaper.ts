@@ -16,7 +16,7 @@ const MIN_COLORED_PAPER_FRACTION = 0.35;
 const MIN_COLORED_PAPER_LIGHTNESS = Math.log(0.45);
 const LIGHTER_CONTRAST = Math.log(1.3);
 const MUCH_LIGHTER_CONTRAST = Math.log(2);
-const MAX_LIGHTER_FRACTION = 0.2;
+const MAX_LIGHTER_FRACTION = 0.1;
 const MAX_GLARE_CELL_COUNT = 20;
 /** Anything darker than this, relative to the paper, is ink and not shadow. */
 const MAX_SHADOW_DEPTH = -Math.log(0.3);

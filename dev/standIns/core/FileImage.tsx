@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import type { FileImageProps } from "@/device/core/types";
+import { readBlob } from "./opfs";
 import { readImageBlob } from "./readImageBlob";
 
 /** OPFS files have no URL, so each image is shown through a temporary object URL. */
@@ -13,7 +14,8 @@ export function FileImage({ path, ...imageProps }: FileImageProps): ReactElement
 	useEffect(() => {
 		let isCurrent = true;
 		let uri = "";
-		readImageBlob(path).then(
+		const readImage = path.endsWith(".heic") ? readImageBlob : readBlob;
+		readImage(path).then(
 			(blob) => {
 				if (!isCurrent) return;
 				uri = URL.createObjectURL(blob);

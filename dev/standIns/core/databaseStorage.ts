@@ -14,6 +14,8 @@ export const databaseStorage: DatabaseStorage = {
 			openSqlConnection(name),
 			fileSystem.createDirectory(`${MARKER_DIRECTORY}/${name}`),
 		]);
+		// Only one tab can open the database, and each file lock is a slow call in a browser.
+		await connection.executeScript("PRAGMA locking_mode = EXCLUSIVE");
 		return connection;
 	},
 	async deleteDatabase(name) {

@@ -1,14 +1,50 @@
-import { useRecyclingState } from "@shopify/flash-list";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, useEffect, useId, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
+import Animated, {
+	clamp,
+	type SharedValue,
+	useAnimatedStyle,
+	useSharedValue,
+	withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { createStore, useStore } from "zustand";
 import { ToolbarButton } from "@/components/ui/Toolbar";
 import { COLORS } from "@/constants/theme";
 
-const ACTION_WIDTH = 84;
+const ACTIONS_WIDTH = 168;
+const ACTIVATION_DISTANCE = 10;
+// A release is projected this far along its velocity, so that a short flick opens the row.
+const PROJECTION_SECONDS = 0.1;
+const ANIMATION = { duration: 160 };
+
+// At most one row shows its actions.
+const swipeStore = createStore<{ rowId: string | null }>(() => ({ rowId: null }));
+
+function setRowSwiped(rowId: string, isSwiped: boolean): void {
+	if (isSwiped) swipeStore.setState({ rowId });
+	else if (swipeStore.getState().rowId === rowId) swipeStore.setState({ rowId: null });
+}
+
+function createSwipeGesture(rowId: string, offset: SharedValue<number>): PanGesture {
+	return Gesture.Pan()
+		.activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+		.failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+		.onStart(() => scheduleOnRN(setRowSwiped, rowId, true))
+		.onChange(({ changeX }) => offset.set(clamp(offset.get() + changeX, -ACTIONS_WIDTH, 0)))
+		.onEnd(({ velocityX }) => {
+			const isOpen = offset.get() + velocityX * PROJECTION_SECONDS < -ACTIONS_WIDTH / 2;
+			offset.set(
+				withTiming(isOpen ? -ACTIONS_WIDTH : 0, ANIMATION, (hasFinished) => {
+					if (hasFinished && !isOpen) scheduleOnRN(setRowSwiped, rowId, false);
+				}),
+			);
+		});
+}
 
 interface SwipeActionsProps {
 	/** The row closes when the list recycles it for another item. */
@@ -19,6 +55,10 @@ interface SwipeActionsProps {
 	children(isSwiped: boolean): ReactNode;
 }
 
+/**
+ * Reveals Rename and Delete on a left swipe. It needs one gesture and one animated style for each
+ * row; ReanimatedSwipeable needs several of each, which slows down opening a list.
+ */
 export function SwipeActions({
 	itemId,
 	isEnabled,
@@ -27,62 +67,55 @@ export function SwipeActions({
 	children,
 }: SwipeActionsProps): ReactElement {
 	const { t } = useTranslation();
-	const swipeableRef = useRef<SwipeableMethods>(null);
-	const [isSwiped, setIsSwiped] = useRecyclingState(false, [itemId, isEnabled]);
-	// Swipeable rebuilds its gestures when a callback changes.
-	const markSwiped = useCallback(() => setIsSwiped(true), [setIsSwiped]);
-	const markClosed = useCallback(() => setIsSwiped(false), [setIsSwiped]);
+	const rowId = useId();
+	const isSwiped = useStore(swipeStore, (state) => state.rowId === rowId);
+	const offset = useSharedValue(0);
+	const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+	const gesture = useMemo(
+		() => createSwipeGesture(rowId, offset).enabled(isEnabled),
+		[rowId, offset, isEnabled],
+	);
 
 	useEffect(() => {
-		if (isSwiped) return () => swipeableRef.current?.close();
-	}, [isSwiped]);
+		if (isSwiped) return () => offset.set(withTiming(0, ANIMATION));
+	}, [isSwiped, offset]);
+
+	// biome-ignore lint/correctness/useExhaustiveDependencies: A change of either prop closes the row.
+	useEffect(() => () => setRowSwiped(rowId, false), [rowId, itemId, isEnabled]);
 
 	function runAction(action: () => void): void {
-		markClosed();
+		setRowSwiped(rowId, false);
 		action();
 	}
 
-	function renderActions(): ReactElement {
-		return (
-			<View style={styles.actions}>
-				{isSwiped && (
-					<>
-						<ToolbarButton
-							label={t("common.rename")}
-							Icon={Pencil}
-							onPress={() => runAction(onRename)}
-							style={styles.rename}
-						/>
-						<ToolbarButton
-							label={t("common.delete")}
-							Icon={Trash}
-							onPress={() => runAction(onDelete)}
-							style={styles.delete}
-						/>
-					</>
-				)}
-			</View>
-		);
-	}
-
 	return (
-		<Swipeable
-			ref={swipeableRef}
-			enabled={isEnabled}
-			overshootRight={false}
-			renderRightActions={renderActions}
-			onSwipeableOpenStartDrag={markSwiped}
-			onSwipeableClose={markClosed}
-			childrenContainerStyle={styles.content}
-		>
-			{children(isSwiped)}
-		</Swipeable>
+		<View>
+			{isSwiped && (
+				<View style={styles.actions}>
+					<ToolbarButton
+						label={t("common.rename")}
+						Icon={Pencil}
+						onPress={() => runAction(onRename)}
+						style={styles.rename}
+					/>
+					<ToolbarButton
+						label={t("common.delete")}
+						Icon={Trash}
+						onPress={() => runAction(onDelete)}
+						style={styles.delete}
+					/>
+				</View>
+			)}
+			<GestureDetector gesture={gesture} touchAction="pan-y">
+				<Animated.View style={[styles.content, offsetStyle]}>{children(isSwiped)}</Animated.View>
+			</GestureDetector>
+		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	content: { backgroundColor: COLORS.page },
-	actions: { width: 2 * ACTION_WIDTH, flexDirection: "row" },
-	rename: { width: ACTION_WIDTH, backgroundColor: COLORS.control },
-	delete: { width: ACTION_WIDTH, backgroundColor: COLORS.destructive },
+	actions: { position: "absolute", top: 0, right: 0, bottom: 0, flexDirection: "row" },
+	rename: { width: ACTIONS_WIDTH / 2, backgroundColor: COLORS.control },
+	delete: { width: ACTIONS_WIDTH / 2, backgroundColor: COLORS.destructive },
 });

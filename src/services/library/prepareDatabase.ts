@@ -3,6 +3,14 @@ import { AppError } from "@/utils/AppError";
 import { MIGRATIONS } from "./migrations";
 import { runTransaction } from "./sql";
 
+// The cache (in KiB) holds the database of 10,000 documents, so a large transaction does not spill.
+const CONNECTION_PRAGMAS = `
+	PRAGMA journal_mode = WAL;
+	PRAGMA synchronous = FULL;
+	PRAGMA foreign_keys = ON;
+	PRAGMA temp_store = MEMORY;
+	PRAGMA cache_size = -16384;`;
+
 /**
  * Configures `connection` and migrates its schema in one transaction. `populateNewDatabase` runs
  * in that transaction when the database had no schema. A database from a newer release is
@@ -21,9 +29,7 @@ export async function prepareDatabase(
 			`user_version ${version} is above the supported version ${MIGRATIONS.length}`,
 		);
 	}
-	await connection.executeScript(
-		"PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;",
-	);
+	await connection.executeScript(CONNECTION_PRAGMAS);
 	if (version === MIGRATIONS.length) return;
 
 	await runTransaction(connection, async () => {

@@ -24,7 +24,9 @@ export function getDocumentRows(page: Page) {
 
 export async function swipeRow(page: Page, name: string) {
 	await getItem(page, name).hover();
-	const { x, y, width, height } = await getItem(page, name).boundingBox();
+	const { x, y, width, height } = await getItem(page, name).evaluate((row) =>
+		row.getBoundingClientRect(),
+	);
 	await page.mouse.move(x + width - 10, y + height / 2);
 	await page.mouse.down();
 	await page.mouse.move(x + width - 210, y + height / 2, { steps: 10 });

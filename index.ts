@@ -1,6 +1,5 @@
 import { registerRootComponent } from "expo";
-import { createElement } from "react";
-import { App } from "@/App";
+import { createApp } from "@/App";
 import { backupDevice } from "@/device/backup";
 import { coreDevice } from "@/device/core";
 import { mediaDevice } from "@/device/media";
@@ -9,4 +8,4 @@ import { scanDevice } from "@/device/scan";
 
 const device = { ...coreDevice, ...scanDevice, ...mediaDevice, ...privacyDevice, ...backupDevice };
 
-registerRootComponent(() => createElement(App, { device }));
+registerRootComponent(createApp(device));

@@ -1,7 +1,6 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
-import { createElement } from "react";
-import { App } from "@/App";
+import { createApp } from "@/App";
 import { seedLibrary } from "./seed/seedLibrary";
 import { backupDevice } from "./standIns/backup";
 import { coreDevice } from "./standIns/core";
@@ -15,7 +14,7 @@ const device = { ...coreDevice, ...scanDevice, ...mediaDevice, ...privacyDevice,
 async function startApp(): Promise<void> {
 	const { seedDocumentCount, randomSeed } = URL_OPTIONS;
 	if (seedDocumentCount) await seedLibrary(device, seedDocumentCount, randomSeed);
-	registerRootComponent(() => createElement(App, { device }));
+	registerRootComponent(createApp(device));
 }
 
 void startApp();

@@ -2,11 +2,11 @@ import "@/config/i18n";
 import { Inter_300Light } from "@expo-google-fonts/inter/300Light";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import { QueryClientProvider } from "@tanstack/react-query";
+import { type QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ComponentType, type ReactElement, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -19,22 +19,35 @@ import { createQueryClient } from "@/config/queryClient";
 import { COLORS } from "@/constants/theme";
 import type { Device } from "@/device/types";
 import { useApplyLanguage } from "@/hooks/useApplyLanguage";
-import { getLaunchQueryOptions } from "@/hooks/useLaunch";
+import { getLaunchQueryOptions, invalidateLibraryQueries } from "@/hooks/useLaunch";
 import { ServicesContext } from "@/hooks/useServices";
 import { LibraryGate } from "@/navigation/LibraryGate";
-import { createServices } from "@/services/createServices";
+import { createServices, type Services } from "@/services/createServices";
 import { startServices } from "@/services/launch";
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App({ device }: { device: Device }): ReactElement | null {
-	const [services] = useState(() => createServices(device));
-	const [queryClient] = useState(createQueryClient);
+/**
+ * Starts the services and returns the root component. Android mounts that component again for each
+ * new activity, in the same JavaScript runtime, and two sets of services would corrupt the library.
+ */
+export function createApp(device: Device): ComponentType {
+	const services = createServices(device);
+	const queryClient = createQueryClient();
+	services.library.subscribe(() => invalidateLibraryQueries(queryClient));
+	startServices(services);
+	return () => <App services={services} queryClient={queryClient} />;
+}
+
+interface AppProps {
+	services: Services;
+	queryClient: QueryClient;
+}
+
+function App({ services, queryClient }: AppProps): ReactElement | null {
 	const [areFontsLoaded, fontError] = useFonts({ Inter_300Light, Inter_400Regular, Inter_700Bold });
 	const isReady = areFontsLoaded || fontError !== null;
 	useApplyLanguage(services.preferences);
-
-	useEffect(() => startServices(services), [services]);
 
 	// The library opens while the fonts load and the user enters the code.
 	useEffect(() => {

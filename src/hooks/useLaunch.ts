@@ -1,8 +1,8 @@
 import {
+	type QueryClient,
 	type UseQueryOptions,
 	type UseQueryResult,
 	useQuery,
-	useQueryClient,
 } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,25 +22,19 @@ export function getLaunchQueryOptions(services: Services): UseQueryOptions<boole
 	};
 }
 
-/** Opens the library and keeps the query cache current. Resetting the query launches again. */
+export function invalidateLibraryQueries(queryClient: QueryClient): void {
+	// An inactive query would show its stale rows for a frame when its screen reopens.
+	queryClient.removeQueries({ queryKey: [LIBRARY_QUERY_KEY], type: "inactive" });
+	void queryClient.invalidateQueries({ queryKey: [LIBRARY_QUERY_KEY] });
+}
+
+/** Opens the library. Resetting the query launches again. */
 export function useLaunch(): UseQueryResult<boolean> {
 	const services = useServices();
 	const { library, monitoring } = services;
-	const queryClient = useQueryClient();
 	const { resolvedLanguage } = useTranslation().i18n;
 	const launch = useQuery(getLaunchQueryOptions(services));
 	const isOpen = launch.isSuccess;
-
-	useEffect(
-		() =>
-			library.subscribe(() => {
-				// An inactive query would show its stale rows for a frame when its screen reopens.
-				queryClient.removeQueries({ queryKey: [LIBRARY_QUERY_KEY], type: "inactive" });
-				void queryClient.invalidateQueries({ queryKey: [LIBRARY_QUERY_KEY] });
-				library.checksums.scheduleBackfill();
-			}),
-		[library, queryClient],
-	);
 
 	useEffect(() => {
 		if (!isOpen) return;

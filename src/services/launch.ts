@@ -1,18 +1,15 @@
 import type { Services } from "./createServices";
 
-/** Starts what runs for as long as the app is mounted. Returns the function that stops it. */
-export function startServices({ device, lock, monitoring }: Services): () => void {
-	const stopAutoLock = lock.startAutoLock();
-	const stopReporting = monitoring.startReporting();
+/** Starts what runs until the process ends. */
+export function startServices({ device, library, lock, monitoring }: Services): void {
+	lock.startAutoLock();
+	monitoring.startReporting();
+	library.subscribe(() => library.checksums.scheduleBackfill());
 	// iOS can drop the exclusion during file operations, so it is set at each launch.
 	device.fileSystem
 		.createDirectory("data")
 		.then(() => device.excludeFromSystemBackup("data"))
 		.catch((error) => monitoring.reportError(error));
-	return () => {
-		stopAutoLock();
-		stopReporting();
-	};
 }
 
 /** The work that must end before the first screen shows. */

@@ -10,10 +10,7 @@ export const portableAdapters: Omit<
 > = {
 	clock: { getWallTime: () => Date.now(), getMonotonicTime: () => performance.now() },
 	subscribeToForeground(listener) {
-		const subscription = AppState.addEventListener("change", (state) =>
-			listener(state === "active"),
-		);
-		return () => subscription.remove();
+		AppState.addEventListener("change", (state) => listener(state === "active"));
 	},
 	getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
 	playErrorHaptic: () => notificationAsync(NotificationFeedbackType.Error),

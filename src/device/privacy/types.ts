@@ -21,8 +21,8 @@ export interface MonitoringClient {
 
 export interface PrivacyDevice {
 	clock: Clock;
-	/** Returns the unsubscribe function. `listener` may receive the same value twice in a row. */
-	subscribeToForeground(listener: (isInForeground: boolean) => void): () => void;
+	/** `listener` may receive the same value twice in a row. */
+	subscribeToForeground(listener: (isInForeground: boolean) => void): void;
 	/** Cryptographically secure. */
 	getRandomBytes(byteCount: number): Uint8Array;
 	playErrorHaptic(): Promise<void>;

@@ -53,10 +53,10 @@ export class LockService {
 		}
 	}
 
-	/** Locks on a return from the background after the timeout. Returns the unsubscribe function. */
-	startAutoLock(): () => void {
+	/** Locks on a return from the background after the timeout. */
+	startAutoLock(): void {
 		let hasTimedOut: (() => boolean) | null = null;
-		return this.device.subscribeToForeground((isInForeground) => {
+		this.device.subscribeToForeground((isInForeground) => {
 			if (isInForeground) {
 				if (hasTimedOut?.()) this.lockApp();
 				hasTimedOut = null;

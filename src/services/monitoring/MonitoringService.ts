@@ -13,11 +13,11 @@ export class MonitoringService {
 
 	constructor(private readonly context: MonitoringContext) {}
 
-	/** Reports the launch and, from then on, uncaught errors. Returns the unsubscribe function. */
-	startReporting(): () => void {
+	/** Reports the launch and, from then on, uncaught errors. */
+	startReporting(): void {
 		this.trackEvent("app_launched");
 		// Starts the client when the user turns reports on later.
-		return this.context.preferences.subscribe(() => this.runWithClient(() => {}));
+		this.context.preferences.subscribe(() => this.runWithClient(() => {}));
 	}
 
 	reportError(error: unknown): void {

@@ -102,7 +102,6 @@ test.each(["privacyCode", "backupToken"] as const)(
 test("each launch excludes the data directory from the system backup", async () => {
 	const app = await launchLockedApp();
 	const excludeDirectory = vi.spyOn(app.device, "excludeFromSystemBackup");
-	const stopServices = startServices(app);
+	startServices(app);
 	await expect.poll(() => excludeDirectory.mock.calls, { timeout: 20_000 }).toEqual([["data"]]);
-	stopServices();
 });

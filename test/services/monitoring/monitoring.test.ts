@@ -1,5 +1,5 @@
 import { setImmediate } from "node:timers/promises";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 import { startServices } from "@/services/launch";
 import { launchApp } from "../lock/launchApp";
 
@@ -9,7 +9,7 @@ async function startMonitoredApp({ isMonitoringEnabled }) {
 	const startClient = vi.fn(async () => client);
 	app.device.startMonitoringClient = startClient;
 	app.preferences.setState({ isMonitoringEnabled });
-	onTestFinished(startServices(app));
+	startServices(app);
 	return { ...app, client, startClient };
 }
 

@@ -27,7 +27,6 @@ export function createPrivacyDevice(_core: NodeCoreDevice): NodePrivacyDevice {
 		clock: new ManualClock(),
 		subscribeToForeground(listener) {
 			listeners.add(listener);
-			return () => listeners.delete(listener);
 		},
 		setForeground(isInForeground) {
 			for (const listener of listeners) listener(isInForeground);

@@ -1,11 +1,35 @@
+import { File } from "expo-file-system";
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
+import { Platform } from "react-native";
 import { limitSize } from "@/utils/fitSize";
+import { fileSystem } from "../core/fileSystem";
 import { getFileUri } from "../core/paths";
-import { moveTemporaryFile } from "./temporaryFiles";
+import { flattenPng } from "./flattenPng";
 import type { ConvertedImage, ImageConversion } from "./types";
 
+const PNG_FIRST_BYTE = 0x89;
+
+// Android's JPEG encoder turns transparent pixels black, which hides dark text. iOS uses white.
+async function needsFlattening(sourcePath: string): Promise<boolean> {
+	if (Platform.OS !== "android") return false;
+	const [firstByte] = await fileSystem.readRange(sourcePath, 0, 1);
+	return firstByte === PNG_FIRST_BYTE;
+}
+
+async function writeJpeg(image: ImageRef, conversion: ImageConversion): Promise<void> {
+	const { sourcePath, targetPath, quality } = conversion;
+	const format = (await needsFlattening(sourcePath)) ? SaveFormat.PNG : SaveFormat.JPEG;
+	const savedFile = new File((await image.saveAsync({ format, compress: quality })).uri);
+	try {
+		if (format === SaveFormat.JPEG) await fileSystem.copyExternalFile(savedFile.uri, targetPath);
+		else await fileSystem.writeFile(targetPath, await flattenPng(await savedFile.bytes(), quality));
+	} finally {
+		savedFile.delete();
+	}
+}
+
 export async function convertImage(conversion: ImageConversion): Promise<ConvertedImage> {
-	const { sourcePath, targetPath, maxSide, quality } = conversion;
+	const { sourcePath, maxSide } = conversion;
 	const context = ImageManipulator.manipulate(getFileUri(sourcePath));
 	let source: ImageRef | undefined;
 	let resized: ImageRef | undefined;
@@ -13,9 +37,8 @@ export async function convertImage(conversion: ImageConversion): Promise<Convert
 		source = await context.renderAsync();
 		const sourceSize = { width: source.width, height: source.height };
 		resized = await context.resize(limitSize(sourceSize, maxSide)).renderAsync();
-		const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-		await moveTemporaryFile(saved.uri, targetPath);
-		return { width: saved.width, height: saved.height, sourceSize };
+		await writeJpeg(resized, conversion);
+		return { width: resized.width, height: resized.height, sourceSize };
 	} finally {
 		// The garbage collector would free the native bitmaps too late for a batch of photos.
 		resized?.release();

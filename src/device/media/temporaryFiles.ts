@@ -16,15 +16,6 @@ export async function releasePickedFiles(files: PickedFile[]): Promise<void> {
 	}
 }
 
-/** Moves a library's output file to the `FileSystem` path `targetPath`. */
-export async function moveTemporaryFile(uri: string, targetPath: string): Promise<void> {
-	try {
-		await fileSystem.copyExternalFile(uri, targetPath);
-	} finally {
-		await deleteAsync(uri, { idempotent: true });
-	}
-}
-
 export async function clearMediaCaches(): Promise<void> {
 	await fileSystem.deleteDirectory("cache/ImagePicker");
 	await fileSystem.deleteDirectory("cache/ImageManipulator");

@@ -5,6 +5,8 @@ export function startServices({ device, library, lock, monitoring }: Services): 
 	lock.startAutoLock();
 	monitoring.startReporting();
 	library.subscribe(() => library.checksums.scheduleBackfill());
+	// Any later, this could delete a file that a picker has just returned.
+	device.clearMediaCaches().catch((error) => monitoring.reportError(error));
 	// iOS can drop the exclusion during file operations, so it is set at each launch.
 	device.fileSystem
 		.createDirectory("data")

@@ -34,14 +34,12 @@ export class ImportService {
 		return new ImportBatch(this.context, `${IMPORT_DIRECTORY}/${batchId}`, files);
 	}
 
-	/** Deletes the copies that an earlier run left in the caches. */
+	/** Deletes the batches that an earlier run left in the cache. */
 	async cleanUpAfterLaunch(): Promise<void> {
-		const { fileSystem, clearMediaCaches } = this.context.device;
+		const { fileSystem } = this.context.device;
 		for (const batchId of await fileSystem.listDirectory(IMPORT_DIRECTORY)) {
 			if (this.ownBatchIds.has(batchId)) continue;
 			await fileSystem.deleteDirectory(`${IMPORT_DIRECTORY}/${batchId}`);
 		}
-		// A batch of this run may still be reading the picker's copies.
-		if (this.ownBatchIds.size === 0) await clearMediaCaches();
 	}
 }

@@ -177,6 +177,7 @@ test.each(["error", "kill", "diskFull"] as const)(
 			async verify(device, _context, hasSucceeded) {
 				await reopenAndSweep(device);
 				const { importer, library } = await openMediaContext(device);
+				await device.clearMediaCaches();
 				await importer.cleanUpAfterLaunch();
 				const { documents } = await library.queries.searchDocuments("", 10);
 				const sizes = documents.map((document) => document.sizeBytes);

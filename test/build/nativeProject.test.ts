@@ -12,7 +12,12 @@ const ALLOWED_ANDROID_PERMISSIONS = [
 	"android.permission.INTERNET",
 	"android.permission.VIBRATE",
 ];
-const ALLOWED_IOS_PERMISSIONS = ["NSCameraUsageDescription", "NSPhotoLibraryUsageDescription"];
+const ALLOWED_IOS_PERMISSIONS = [
+	"NSCameraUsageDescription",
+	// Without it, iOS ends the app when the user chooses Save Image in the share sheet.
+	"NSPhotoLibraryAddUsageDescription",
+	"NSPhotoLibraryUsageDescription",
+];
 
 const projectDirectory = createTemporaryDirectory();
 
@@ -98,9 +103,16 @@ describe("the Android project", () => {
 
 describe("the iOS project", () => {
 	test("describes only the allowed permissions", () => {
-		expect(readProjectFile("ios/Leafkeep/Info.plist").match(/\w+UsageDescription/g)).toEqual(
-			ALLOWED_IOS_PERMISSIONS,
-		);
+		expect(
+			readProjectFile("ios/Leafkeep/Info.plist")
+				.match(/\w+UsageDescription/g)
+				.sort(),
+		).toEqual(ALLOWED_IOS_PERMISSIONS);
+	});
+
+	test("describes each permission in French", () => {
+		const strings = readProjectFile("ios/Leafkeep/Supporting/fr.lproj/InfoPlist.strings");
+		expect(strings.match(/\w+UsageDescription/g).sort()).toEqual(ALLOWED_IOS_PERMISSIONS);
 	});
 
 	test("does not expose the Documents directory to the Files app", () => {

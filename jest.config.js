@@ -3,24 +3,38 @@ const TRANSFORMED_PACKAGES = [
 	"@?react-native",
 	"@?expo",
 	"@react-navigation",
-	"@shopify",
+	"@shopify/flash-list",
 	"@gorhom",
 	"@rn-primitives",
 	"@sentry",
 	"@noble",
+	"@scure",
 	"@zip.js",
 	"lucide",
 	"p-map",
+	"react-freeze",
+	"standard-navigation",
 ];
 
-module.exports = {
-	testTimeout: 120_000,
-	projects: ["ios", "android"].map((platform) => ({
+function createProject(platform) {
+	const babelOptions = {
+		caller: { name: "metro", bundler: "jest", platform },
+		// Jest's CommonJS runtime has no `import()`.
+		plugins: ["@babel/plugin-transform-dynamic-import"],
+	};
+	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
-		testMatch: ["<rootDir>/test/screens/**/*.test.{ts,tsx}"],
+		resolver: "<rootDir>/test/screens/support/resolveModule.js",
+		roots: ["<rootDir>/test/screens"],
+		testMatch: ["**/*.test.{ts,tsx}"],
 		moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
-		transform: { "\\.mjs$": "babel-jest" },
+		transform: {
+			"\\.[jt]sx?$": ["babel-jest", babelOptions],
+			"\\.mjs$": ["babel-jest", babelOptions],
+		},
 		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
-	})),
-};
+	};
+}
+
+module.exports = { testTimeout: 120_000, projects: ["ios", "android"].map(createProject) };

@@ -1,0 +1,47 @@
+import { act, render, screen } from "@testing-library/react-native";
+import type { ComponentType } from "react";
+import { AppRegistry, DeviceEventEmitter } from "react-native";
+import * as appModule from "@/App";
+import type { Device } from "@/device/types";
+import { hideToast } from "@/stores/toastStore";
+import { abandonNativeCalls, setAppState } from "../fakes/phone";
+import { closeDatabases } from "../fakes/storage";
+
+let device: Device | undefined;
+let Root: ComponentType;
+
+function runEntryPoint() {
+	const createApp = jest.spyOn(appModule, "createApp");
+	const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
+	require("../../../index");
+	[device] = createApp.mock.lastCall;
+	const [, getRootComponent] = registerComponent.mock.lastCall;
+	return getRootComponent();
+}
+
+/** A module runs only once, so later launches reuse the device that index.ts has assembled. */
+export function launchApp() {
+	Root = device ? appModule.createApp(device) : runEntryPoint();
+	render(<Root />);
+}
+
+export function killApp() {
+	screen.unmount();
+	abandonNativeCalls();
+	closeDatabases();
+	DeviceEventEmitter.removeAllListeners("appStateDidChange");
+	hideToast();
+}
+
+export function relaunchApp() {
+	killApp();
+	launchApp();
+}
+
+/** Android destroys the activity and creates another, while the JavaScript runtime keeps running. */
+export function recreateActivity() {
+	act(() => setAppState("background"));
+	screen.unmount();
+	setAppState("active");
+	render(<Root />);
+}

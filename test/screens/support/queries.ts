@@ -1,0 +1,62 @@
+import { setTimeout } from "node:timers/promises";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { unstable_IdlePriority, unstable_scheduleCallback } from "scheduler";
+
+const TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 10;
+const LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
+
+const measuredElements = new WeakSet();
+
+/** The test renderer has no layout engine, so each new view receives the size of the screen. */
+function dispatchLayoutEvents() {
+	const elements = screen.UNSAFE_root.findAll(
+		(element) =>
+			typeof element.type === "string" && element.props.onLayout && !measuredElements.has(element),
+	);
+	const handlers = elements.map((element) => element.props.onLayout);
+	for (const element of elements) measuredElements.add(element);
+	for (const onLayout of handlers) act(() => void onLayout({ nativeEvent: { layout: LAYOUT } }));
+}
+
+/** An element appears before its effects have run, and those subscribe to native events. */
+function waitForPendingEffects() {
+	return new Promise((resolve) => unstable_scheduleCallback(unstable_IdlePriority, resolve));
+}
+
+/** Polls until `getValue` returns a truthy value, and returns that value. */
+export async function waitUntil<Value>(description: string, getValue: () => Value) {
+	const deadline = process.uptime() + TIMEOUT_MS / 1000;
+	while (process.uptime() < deadline) {
+		await waitForPendingEffects();
+		dispatchLayoutEvents();
+		const value = getValue();
+		if (value) return value;
+		await setTimeout(POLL_INTERVAL_MS);
+	}
+	const texts = screen.queryAllByText(/./).flatMap(({ children }) => children);
+	const visibleText = texts.filter((text) => typeof text === "string").join(" | ");
+	throw new Error(`Timed out waiting for ${description}. The screen shows: ${visibleText}`);
+}
+
+export function findText(text: string | RegExp) {
+	return waitUntil(`the text ${text}`, () => screen.queryAllByText(text)[0]);
+}
+
+export function queryButton(name: string | RegExp) {
+	return screen.queryByRole(/^(button|checkbox)$/, { name, disabled: false });
+}
+
+export function findButton(name: string | RegExp) {
+	return waitUntil(`the button ${name}`, () => queryButton(name));
+}
+
+/** Presses the buttons with these accessible names, in order. */
+export async function pressButtons(...names: (string | RegExp)[]) {
+	for (const name of names) fireEvent.press(await findButton(name));
+}
+
+export async function enterText(label: string, text: string) {
+	const field = await waitUntil(`the field ${label}`, () => screen.queryByLabelText(label));
+	fireEvent.changeText(field, text);
+}

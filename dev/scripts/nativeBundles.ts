@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
 export const PLATFORMS = ["android", "ios"] as const;
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 export interface NativeBundle {
 	bytecodeBytes: number;
@@ -30,7 +31,12 @@ export function readNativeBundle(platform: (typeof PLATFORMS)[number]): NativeBu
 export function listBundledPackageDirectories(): string[] {
 	const modules = PLATFORMS.flatMap((platform) => readNativeBundle(platform).modules);
 	const directories = modules.flatMap(
-		(module) => module.path.match(/^.*node_modules\/(?:@[^/]+\/)?[^/]+/) ?? [],
+		(module) => module.path.match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? [],
 	);
 	return [...new Set(directories)];
+}
+
+/** Returns undefined for a path outside node_modules. */
+export function getPackageName(modulePath: string): string | undefined {
+	return modulePath.match(PACKAGE_DIRECTORY_PATTERN)?.[1];
 }

@@ -153,6 +153,33 @@ test("a keyboard that a hidden field opens is dismissed", () => {
 	expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
+describe("a hardware keyboard", () => {
+	/** `fireEvent` has no capture phase and skips views that take no touches. */
+	function callAncestorHandlers(handlerName: string, event: object) {
+		let element = screen.getByText("Lease", { includeHiddenElements: true });
+		for (; element; element = element.parent) {
+			if (typeof element.type === "string") element.props[handlerName]?.(event);
+		}
+	}
+
+	test.each([
+		["cannot press locked content", renderLocked, 1],
+		["can press unlocked content", renderUnlocked, 0],
+	])("%s", (_description, renderContent, stopCount) => {
+		const stopPropagation = jest.fn();
+		renderContent();
+		callAncestorHandlers("onClickCapture", { stopPropagation });
+		expect(stopPropagation).toHaveBeenCalledTimes(stopCount);
+	});
+
+	test("cannot keep the focus in a locked field", () => {
+		const blur = jest.fn();
+		renderLocked();
+		callAncestorHandlers("onFocus", { target: { blur } });
+		expect(blur).toHaveBeenCalledTimes(1);
+	});
+});
+
 test("the app switcher is protected only while a code is set", async () => {
 	renderUnlocked();
 	expect(screen.getByTestId("appSwitcherProtection")).toBeOnTheScreen();

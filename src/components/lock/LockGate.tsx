@@ -1,11 +1,17 @@
 import { type PropsWithChildren, type ReactElement, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { type FocusEvent, type GestureResponderEvent, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { InertView } from "@/components/ui/InertView";
 import { ContentHiddenContext } from "@/hooks/useIsContentHidden";
 import { useServices } from "@/hooks/useServices";
 import { isContentHidden } from "@/services/lock/LockService";
 import { LockCover } from "./LockCover";
+
+// On Android, a hardware keyboard reaches transparent views, and Enter arrives as a click event.
+const KEYBOARD_BLOCKING_PROPS = {
+	onClickCapture: (event: GestureResponderEvent) => event.stopPropagation(),
+	onFocus: (event: FocusEvent) => event.target.blur(),
+};
 
 /**
  * Mounts `children` at the first unlock. Later locks only hide them, so that work in progress
@@ -24,7 +30,8 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
 			{codeLength !== null && <device.AppSwitcherProtection />}
 			<InertView
 				isInert={isHidden}
-				style={[styles.content, isHidden && styles.hidden, status !== "unlocked" && styles.locked]}
+				style={[styles.content, isHidden && styles.hidden]}
+				{...(isHidden && KEYBOARD_BLOCKING_PROPS)}
 			>
 				<ContentHiddenContext value={isHidden}>{isContentMounted && children}</ContentHiddenContext>
 			</InertView>
@@ -35,8 +42,6 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
 	content: { flex: 1 },
-	// Keeps the layout, and with it scroll positions.
+	// Keeps the layout. Without display, a list measures its rows as empty and mounts all of them.
 	hidden: { opacity: 0, pointerEvents: "none" },
-	// On Android, a hardware keyboard can focus a transparent view, but not one without display.
-	locked: { display: Platform.OS === "android" ? "none" : "flex" },
 });

@@ -37,4 +37,9 @@ function createProject(platform) {
 	};
 }
 
-module.exports = { testTimeout: 120_000, projects: ["ios", "android"].map(createProject) };
+module.exports = {
+	// One for each platform. The default is a single worker on two cores.
+	maxWorkers: 2,
+	testTimeout: 120_000,
+	projects: ["ios", "android"].map(createProject),
+};

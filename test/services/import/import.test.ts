@@ -176,8 +176,8 @@ test.each(["error", "kill", "diskFull"] as const)(
 			runOperation: (context) => importDocument(context, "a.jpg", image),
 			async verify(device, _context, hasSucceeded) {
 				await reopenAndSweep(device);
-				const { importer, library } = await openMediaContext(device);
-				await device.clearMediaCaches();
+				const { importer, library, device: mediaDevice } = await openMediaContext(device);
+				await mediaDevice.clearMediaCaches();
 				await importer.cleanUpAfterLaunch();
 				const { documents } = await library.queries.searchDocuments("", 10);
 				const sizes = documents.map((document) => document.sizeBytes);

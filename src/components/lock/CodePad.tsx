@@ -8,6 +8,9 @@ import { CodeDots } from "./CodeDots";
 import { getCodePadLayout } from "./codePadLayout";
 import { Keypad } from "./Keypad";
 
+/** A larger `message` would push the last keys off a small screen. */
+export const MAX_MESSAGE_FONT_SCALE = 1.3;
+
 export interface CodePadProps {
 	title: string;
 	/** Whether `title` is the title of the screen, with no header above it. */

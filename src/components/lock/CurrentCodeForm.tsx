@@ -7,7 +7,7 @@ import { useServices } from "@/hooks/useServices";
 import type { AttemptSummary } from "@/services/lock/AttemptLimiter";
 import { MIN_CODE_LENGTH } from "@/services/lock/codeHash";
 import { getErrorMessage } from "@/utils/getErrorMessage";
-import { CodePad, type CodePadProps } from "./CodePad";
+import { CodePad, type CodePadProps, MAX_MESSAGE_FONT_SCALE } from "./CodePad";
 import { useCodeRejection } from "./useCodeRejection";
 
 const FIRST_WARNING_COUNT = 3;
@@ -72,7 +72,13 @@ export function CurrentCodeForm({ onSubmit, ...padProps }: CurrentCodeFormProps)
 			onChangeCode={changeCode}
 			message={
 				message !== null && (
-					<Text role={isBlocked ? "timer" : "alert"} tone="error" isCentered style={styles.message}>
+					<Text
+						role={isBlocked ? "timer" : "alert"}
+						tone="error"
+						isCentered
+						maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+						style={styles.message}
+					>
 						{message}
 					</Text>
 				)

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { MAX_CODE_LENGTH, MIN_CODE_LENGTH } from "@/services/lock/codeHash";
 import { getErrorMessage } from "@/utils/getErrorMessage";
-import { CodePad } from "./CodePad";
+import { CodePad, MAX_MESSAGE_FONT_SCALE } from "./CodePad";
 import { useCodeRejection } from "./useCodeRejection";
 
 /** Asks for a new code twice. */
@@ -52,11 +52,11 @@ export function NewCodeForm({ onSubmit }: { onSubmit(code: string): Promise<void
 			onChangeCode={changeCode}
 			message={
 				errorMessage === null ? (
-					<Text tone="muted" isCentered>
+					<Text tone="muted" isCentered maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}>
 						{t("lock.noRecovery")}
 					</Text>
 				) : (
-					<Text role="alert" tone="error" isCentered>
+					<Text role="alert" tone="error" isCentered maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}>
 						{errorMessage}
 					</Text>
 				)

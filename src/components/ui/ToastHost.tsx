@@ -38,7 +38,9 @@ export function ToastHost(): ReactElement | null {
 					{toast.tone === "error" && <CircleAlert size={ICON_SIZE.small} color={COLORS.error} />}
 					{toast.tone === "progress" && <ActivityIndicator color={COLORS.text} />}
 				</View>
-				<Text style={styles.message}>{toast.message}</Text>
+				<Text maxFontSizeMultiplier={1.5} style={styles.message}>
+					{toast.message}
+				</Text>
 			</View>
 		</KeyboardStickyView>
 	);
@@ -59,6 +61,8 @@ const styles = StyleSheet.create({
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.md,
 		paddingVertical: 10,
+		borderWidth: 1,
+		borderColor: COLORS.outline,
 		borderRadius: RADIUS.control,
 		backgroundColor: COLORS.control,
 	},

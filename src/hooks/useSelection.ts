@@ -22,5 +22,7 @@ export function useSelection(): Selection {
 		});
 	}, []);
 
-	return { selectedIds, toggleId, selectIds: (ids) => setSelectedIds(new Set(ids)), endSelection };
+	const selectIds = useCallback((ids: string[]) => setSelectedIds(new Set(ids)), []);
+
+	return { selectedIds, toggleId, selectIds, endSelection };
 }

@@ -15,11 +15,13 @@ import { useDescribeLocation } from "@/hooks/useDescribeLocation";
 import { useFolders, useLocationDocuments } from "@/hooks/useLibraryQueries";
 import { usePreference } from "@/hooks/usePreference";
 import { useSelection } from "@/hooks/useSelection";
+import { useServices } from "@/hooks/useServices";
 import type { ScreenProps } from "@/navigation/routes";
 
 /** Lists a category or a folder. */
 export function LocationScreen({ route }: ScreenProps<"Location">): ReactElement {
 	const { t } = useTranslation();
+	const { queries } = useServices().library;
 	const location = route.params;
 	const { category, folder } = useDescribeLocation()(location);
 	const [sort] = usePreference("documentSort");
@@ -48,6 +50,7 @@ export function LocationScreen({ route }: ScreenProps<"Location">): ReactElement
 			<LocationList
 				folders={folders}
 				documents={query.data.documents}
+				documentCount={query.data.totalCount}
 				folderTint={getCategoryAppearance(category?.icon ?? "").tint}
 				selection={selection}
 				onEndReached={loadMore}
@@ -60,7 +63,7 @@ export function LocationScreen({ route }: ScreenProps<"Location">): ReactElement
 			{isSelecting ? (
 				<SelectionHeader
 					selection={selection}
-					location={location}
+					listAllIds={() => queries.listDocumentIds(location)}
 					totalCount={query.data?.totalCount ?? 0}
 				/>
 			) : (

@@ -2,20 +2,23 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { DocumentRow } from "@/components/library/DocumentRow";
+import { ListHeading } from "@/components/library/ListHeading";
+import { SelectionHeader, SelectionToolbar } from "@/components/library/SelectionControls";
 import { useDocumentRowActions } from "@/components/library/useRowActions";
 import { BackButton } from "@/components/ui/BackButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PendingState } from "@/components/ui/PendingState";
 import { Screen } from "@/components/ui/Screen";
-import { Text } from "@/components/ui/Text";
 import { TextInput } from "@/components/ui/TextInput";
 import { ICON_BUTTON_MARGIN, SPACING } from "@/constants/theme";
 import { useDescribeLocation } from "@/hooks/useDescribeLocation";
 import { useSearchResults } from "@/hooks/useLibraryQueries";
 import { useOverlay } from "@/hooks/useOverlay";
+import { useSelection } from "@/hooks/useSelection";
+import { useServices } from "@/hooks/useServices";
 import type { Document } from "@/services/library/types";
 
 // Keeps the number of SQL conditions far below SQLite's expression depth limit.
@@ -27,12 +30,37 @@ export function SearchScreen(): ReactElement {
 	const { query, loadMore } = useSearchResults(inputText.trim());
 	const listRef = useRef<FlashListRef<Document>>(null);
 	const [overlay, openOverlay] = useOverlay();
-	const actions = useDocumentRowActions(openOverlay);
+	const { queries } = useServices().library;
+	const selection = useSelection();
+	const isSelecting = selection.selectedIds !== null;
+	const actions = useDocumentRowActions(openOverlay, selection, { canSelectMonth: false });
 	const describeLocation = useDescribeLocation();
 
 	function changeInputText(text: string): void {
 		setInputText(text);
 		listRef.current?.scrollToTop();
+	}
+
+	function renderSearchField(): ReactElement {
+		return (
+			<View style={styles.header}>
+				<BackButton />
+				<View style={styles.fill}>
+					<TextInput
+						label={t("library.search.label")}
+						placeholder={t("library.search.placeholder")}
+						Icon={Search}
+						value={inputText}
+						onChangeText={changeInputText}
+						maxLength={MAX_SEARCH_LENGTH}
+						autoFocus={inputText === ""}
+						autoCapitalize="none"
+						autoCorrect={false}
+						returnKeyType="search"
+					/>
+				</View>
+			</View>
+		);
 	}
 
 	function renderResults(): ReactElement {
@@ -46,11 +74,14 @@ export function SearchScreen(): ReactElement {
 		}
 		return (
 			<>
-				<Text aria-live="polite" variant="caption" tone="muted" style={styles.summary}>
-					{searchText
-						? t("common.documentCount", { count: totalCount })
-						: t("library.search.recent")}
-				</Text>
+				<ListHeading
+					title={
+						searchText
+							? t("common.documentCount", { count: totalCount })
+							: t("library.search.recent")
+					}
+					selection={selection}
+				/>
 				<FlashList
 					ref={listRef}
 					data={documents}
@@ -58,6 +89,7 @@ export function SearchScreen(): ReactElement {
 						<DocumentRow
 							document={item}
 							actions={actions}
+							isSelected={selection.selectedIds?.has(item.id)}
 							searchText={searchText}
 							path={describeLocation(item).path}
 						/>
@@ -67,6 +99,7 @@ export function SearchScreen(): ReactElement {
 					onEndReachedThreshold={2}
 					maintainVisibleContentPosition={{ disabled: true }}
 					keyboardShouldPersistTaps="handled"
+					onScrollBeginDrag={Keyboard.dismiss}
 				/>
 			</>
 		);
@@ -74,24 +107,16 @@ export function SearchScreen(): ReactElement {
 
 	return (
 		<KeyboardAvoidingView behavior="padding" style={styles.fill}>
-			<Screen>
-				<View style={styles.header}>
-					<BackButton />
-					<View style={styles.fill}>
-						<TextInput
-							label={t("library.search.label")}
-							placeholder={t("library.search.label")}
-							Icon={Search}
-							value={inputText}
-							onChangeText={changeInputText}
-							maxLength={MAX_SEARCH_LENGTH}
-							autoFocus
-							autoCapitalize="none"
-							autoCorrect={false}
-							returnKeyType="search"
-						/>
-					</View>
-				</View>
+			<Screen toolbar={isSelecting && <SelectionToolbar selection={selection} />}>
+				{isSelecting ? (
+					<SelectionHeader
+						selection={selection}
+						totalCount={query.data?.totalCount ?? 0}
+						listAllIds={() => queries.searchDocumentIds(inputText)}
+					/>
+				) : (
+					renderSearchField()
+				)}
 				{renderResults()}
 				{overlay}
 			</Screen>

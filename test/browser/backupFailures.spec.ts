@@ -1,7 +1,14 @@
 import type { Page, Route } from "@playwright/test";
 import { TEST_ACCOUNTS } from "../../dev/google/testAccounts";
 import { createPdf } from "../support/generatedFiles";
-import { getButton, listStoredFiles, openApp, pressButtons, submitName } from "./support/app";
+import {
+	deleteStoredFile,
+	getButton,
+	listStoredFiles,
+	openApp,
+	pressButtons,
+	submitName,
+} from "./support/app";
 import { backUpNow, getBackupRows, grantDriveAccess, test } from "./support/backup";
 import { expect } from "./support/fixtures";
 import { importFiles } from "./support/media";
@@ -13,14 +20,6 @@ async function startBlockedBackup(page: Page) {
 	await pressButtons(page, "Back up now");
 	await expect.poll(() => routes).toHaveLength(1);
 	return routes[0];
-}
-
-function deleteStoredFile(page: Page, filePath: string) {
-	return page.evaluate(async (segments) => {
-		let directory = await navigator.storage.getDirectory();
-		for (const name of segments.slice(0, -1)) directory = await directory.getDirectoryHandle(name);
-		await directory.removeEntry(segments[segments.length - 1]);
-	}, filePath.split("/"));
 }
 
 test("shows the phase and bytes until Cancel", async ({ connectedPage: page }) => {

@@ -1,18 +1,8 @@
-import type { Page } from "@playwright/test";
-import { getButton, listStoredFiles, openApp, pressButtons } from "./support/app";
+import { getButton, listStoredFiles, openApp, pressButtons, writeSetting } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { confirmReset, enterCode, getLockTitle, setCode } from "./support/lock";
+import { confirmReset, enterCode, getLockTitle, SECRET_KEY, setCode } from "./support/lock";
 
 const FIRST_LAUNCH_HINT = "Scan or import your first document.";
-const SECRET_KEY = "secret.privacyCode";
-
-/** Writes a key where MMKV keeps it in a browser. */
-function writeSetting(page: Page, key: string, value: string) {
-	return page.evaluate((entry) => localStorage.setItem(`settings\\${entry.key}`, entry.value), {
-		key,
-		value,
-	});
-}
 
 test.beforeEach(async ({ page }) => {
 	await openApp(page, "seed=3");

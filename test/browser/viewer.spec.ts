@@ -3,6 +3,7 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 import { createImage, createLockedPdf, createPdf } from "../support/generatedFiles";
 import {
+	deleteStoredFile,
 	getButton,
 	listStoredFiles,
 	openApp,
@@ -38,15 +39,6 @@ async function dragFingers(page: Page, ...ranges: [startX: number, endX: number]
 
 async function getPageWidth(page: Page) {
 	return (await getViewerPage(page).boundingBox())?.width;
-}
-
-async function deleteStoredFile(page: Page, extension: string) {
-	const [filePath] = (await listStoredFiles(page)).filter((name) => name.endsWith(extension));
-	await page.evaluate(async (segments) => {
-		let directory = await navigator.storage.getDirectory();
-		for (const name of segments.slice(0, -1)) directory = await directory.getDirectoryHandle(name);
-		await directory.removeEntry(segments[segments.length - 1]);
-	}, filePath.split("/"));
 }
 
 test("a swipe shows the next page", async ({ page }) => {
@@ -156,7 +148,8 @@ for (const [extension, message] of [
 			{ name: "Lease", buffer: await (extension === "pdf" ? createPdf() : createImage("png")) },
 			{ name: "Receipt", buffer: await createImage("jpeg") },
 		]);
-		await deleteStoredFile(page, extension);
+		const filePath = (await listStoredFiles(page)).find((name) => name.endsWith(extension));
+		await deleteStoredFile(page, filePath);
 		await openItems(page, "Lease");
 		await expect(page.getByText(message)).toBeVisible();
 		await pressButtons(page, "Share");

@@ -26,6 +26,7 @@ function OmissionsDialog({ omissions }: Pick<BackupReview, "omissions">): ReactE
 		<Dialog
 			title={t("backup.omissions.title")}
 			message={t("backup.omissions.message")}
+			buttons={<Button label={t("common.ok")} onPress={closeDialog} />}
 			onClose={closeDialog}
 		>
 			<Section>
@@ -46,7 +47,6 @@ function OmissionsDialog({ omissions }: Pick<BackupReview, "omissions">): ReactE
 			{unnamedCount > 0 && (
 				<Text tone="muted">{t("backup.omissions.more", { count: unnamedCount })}</Text>
 			)}
-			<Button label={t("common.ok")} onPress={closeDialog} />
 		</Dialog>
 	);
 }
@@ -61,21 +61,23 @@ function PruningDialog({ backups, reason }: PruningQuestion): ReactElement {
 		<Dialog
 			title={t("backup.pruning.title", { count })}
 			message={t(`backup.pruning.${reason}`, { count })}
+			buttons={
+				<ButtonRow>
+					<Button label={t("backup.pruning.keep")} onPress={spareBackups} />
+					<Button
+						label={t("common.delete")}
+						variant="destructive"
+						isBusy={pruning.isPending}
+						onPress={() => pruning.mutate()}
+					/>
+				</ButtonRow>
+			}
 			onClose={spareBackups}
 		>
 			<BackupCard backups={backups} />
 			<Text variant="caption" tone="muted">
 				{t("backup.pruning.consequence")}
 			</Text>
-			<ButtonRow>
-				<Button label={t("backup.pruning.keep")} onPress={spareBackups} />
-				<Button
-					label={t("common.delete")}
-					variant="destructive"
-					isBusy={pruning.isPending}
-					onPress={() => pruning.mutate()}
-				/>
-			</ButtonRow>
 		</Dialog>
 	);
 }

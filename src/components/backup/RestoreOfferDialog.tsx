@@ -22,12 +22,18 @@ export function RestoreOfferDialog({ backup, onClose }: RestoreOfferDialogProps)
 	}
 
 	return (
-		<Dialog title={t("backup.offer.title")} message={t("backup.offer.message")} onClose={onClose}>
+		<Dialog
+			title={t("backup.offer.title")}
+			message={t("backup.offer.message")}
+			buttons={
+				<ButtonRow isMainActionLast>
+					<Button label={t("backup.offer.decline")} variant="secondary" onPress={() => onClose()} />
+					<Button label={t("common.restore")} onPress={openRestoreScreen} />
+				</ButtonRow>
+			}
+			onClose={onClose}
+		>
 			<BackupCard backups={[backup]} />
-			<ButtonRow>
-				<Button label={t("backup.offer.decline")} variant="secondary" onPress={() => onClose()} />
-				<Button label={t("common.restore")} onPress={openRestoreScreen} />
-			</ButtonRow>
 		</Dialog>
 	);
 }

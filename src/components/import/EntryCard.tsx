@@ -67,6 +67,7 @@ export function EntryCard({
 			{isDialogOpen && (
 				<Dialog
 					title={t("importing.destinationOf", { fileName })}
+					buttons={<Button label={t("common.done")} onPress={() => setIsDialogOpen(false)} />}
 					onClose={() => setIsDialogOpen(false)}
 				>
 					<DestinationFields value={destination} onChange={onDestinationChange} />
@@ -77,7 +78,6 @@ export function EntryCard({
 							onPress={resetDestination}
 						/>
 					)}
-					<Button label={t("common.done")} onPress={() => setIsDialogOpen(false)} />
 				</Dialog>
 			)}
 		</Section>

@@ -46,10 +46,9 @@ export function DeleteCategoryDialog({ category, onClose }: CategoryDialogProps)
 			<Dialog
 				title={t("library.category.cannotDelete", { name })}
 				message={t("library.errors.predefinedCategoryInUse")}
+				buttons={<Button label={t("common.ok")} onPress={onClose} />}
 				onClose={onClose}
-			>
-				<Button label={t("common.ok")} onPress={onClose} />
-			</Dialog>
+			/>
 		);
 	}
 	return (

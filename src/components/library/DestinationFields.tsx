@@ -13,6 +13,7 @@ import type { DocumentLocation } from "@/services/library/types";
 import { CategoryPickerSheet } from "./CategoryPickerSheet";
 import { NewFolderDialog } from "./FolderDialogs";
 import { NewCategoryDialog } from "./NewCategoryDialog";
+import { RecentDestinations } from "./RecentDestinations";
 
 interface DestinationFieldsProps {
 	value: DocumentLocation | null;
@@ -84,6 +85,7 @@ export function DestinationFields({
 				disabled={!category}
 				onPress={() => category && openFolderPicker(category.id)}
 			/>
+			<RecentDestinations onSelect={onChange} />
 			{overlay}
 		</>
 	);

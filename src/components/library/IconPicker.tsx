@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Field } from "@/components/ui/Field";
@@ -8,19 +8,47 @@ import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "@/constants/category
 import { COLORS, RADIUS, TOUCH_SIZE } from "@/constants/theme";
 
 const ROW_COUNT = 2;
+const COLUMN_COUNT = Math.ceil(CATEGORY_ICON_NAMES.length / ROW_COUNT);
 
 interface IconPickerProps {
 	value: string;
 	onChange(iconName: string): void;
 }
 
+/** Cuts the last visible column in half, which shows that the grid scrolls. */
+function getColumnWidth(visibleWidth: number): number {
+	const visibleColumnCount = Math.round(visibleWidth / TOUCH_SIZE) - 0.5;
+	return Math.max(TOUCH_SIZE, visibleWidth / visibleColumnCount);
+}
+
 export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
 	const { t } = useTranslation();
 	const label = t("library.fields.icon");
+	const scrollRef = useRef<ScrollView>(null);
+	const [visibleWidth, setVisibleWidth] = useState(0);
+	const columnWidth = getColumnWidth(visibleWidth);
+
+	function centerSelectedIcon(): void {
+		const iconNames: readonly string[] = CATEGORY_ICON_NAMES;
+		const columnIndex = Math.floor(iconNames.indexOf(value) / ROW_COUNT);
+		const x = (columnIndex - Math.floor(visibleWidth / columnWidth / 2)) * columnWidth;
+		scrollRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
+	}
+
 	return (
 		<Field label={label}>
-			<ScrollView horizontal keyboardShouldPersistTaps="handled">
-				<View role="radiogroup" aria-label={label} style={styles.grid}>
+			<ScrollView
+				ref={scrollRef}
+				horizontal
+				onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
+				onContentSizeChange={centerSelectedIcon}
+				keyboardShouldPersistTaps="handled"
+			>
+				<View
+					role="radiogroup"
+					aria-label={label}
+					style={[styles.grid, { width: COLUMN_COUNT * columnWidth }]}
+				>
 					{CATEGORY_ICON_NAMES.map((iconName) => (
 						<Touchable
 							key={iconName}
@@ -41,7 +69,7 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
 
 const styles = StyleSheet.create({
 	grid: {
-		width: Math.ceil(CATEGORY_ICON_NAMES.length / ROW_COUNT) * TOUCH_SIZE,
+		alignContent: "space-around",
 		height: ROW_COUNT * TOUCH_SIZE,
 		flexWrap: "wrap",
 	},

@@ -5,13 +5,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { InertView } from "@/components/ui/InertView";
-import { Text } from "@/components/ui/Text";
-import { SPACING } from "@/constants/theme";
 import { useOverlay } from "@/hooks/useOverlay";
 import type { Selection } from "@/hooks/useSelection";
 import type { Document, FolderSummary } from "@/services/library/types";
 import { ADD_BUTTON_CLEARANCE } from "./AddButton";
 import { DocumentRow } from "./DocumentRow";
+import { ListHeading } from "./ListHeading";
 import { ListRow } from "./ListRow";
 import { useDocumentRowActions, useFolderRowActions } from "./useRowActions";
 
@@ -23,6 +22,8 @@ type ListItem =
 interface LocationListProps {
 	folders: FolderSummary[];
 	documents: Document[];
+	/** Includes the documents that are not loaded yet. */
+	documentCount: number;
 	folderTint: string;
 	selection: Selection;
 	onEndReached(): void;
@@ -32,9 +33,7 @@ function getListItems(folders: FolderSummary[], documents: Document[]): ListItem
 	const documentItems = documents.map(
 		(document): ListItem => ({ type: "document", id: document.id, document }),
 	);
-	if (folders.length === 0) return documentItems;
-
-	const items: ListItem[] = [{ type: "heading", id: "folders" }];
+	const items: ListItem[] = folders.length > 0 ? [{ type: "heading", id: "folders" }] : [];
 	for (const folder of folders) items.push({ type: "folder", id: folder.id, folder });
 	if (documents.length > 0) items.push({ type: "heading", id: "documents" });
 	return items.concat(documentItems);
@@ -44,23 +43,28 @@ function getListItems(folders: FolderSummary[], documents: Document[]): ListItem
 export function LocationList({
 	folders,
 	documents,
+	documentCount,
 	folderTint,
-	selection: { selectedIds, toggleId },
+	selection,
 	onEndReached,
 }: LocationListProps): ReactElement {
 	const { t } = useTranslation();
+	const { selectedIds } = selection;
 	const [overlay, openOverlay] = useOverlay();
 	const folderActions = useFolderRowActions(openOverlay);
-	const documentActions = useDocumentRowActions(openOverlay, toggleId);
+	const documentActions = useDocumentRowActions(openOverlay, selection, { canSelectMonth: true });
 	const items = useMemo(() => getListItems(folders, documents), [folders, documents]);
 
 	function renderItem({ item }: { item: ListItem }): ReactElement {
 		switch (item.type) {
 			case "heading":
-				return (
-					<Text role="heading" variant="label" style={styles.heading}>
-						{t(`library.list.${item.id}`)}
-					</Text>
+				return item.id === "folders" ? (
+					<ListHeading title={t("library.list.folders")} />
+				) : (
+					<ListHeading
+						title={t("common.documentCount", { count: documentCount })}
+						selection={selection}
+					/>
 				);
 			case "folder":
 				return (
@@ -104,6 +108,5 @@ export function LocationList({
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: ADD_BUTTON_CLEARANCE },
-	heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 	unselectable: { opacity: 0.4, pointerEvents: "none" },
 });

@@ -22,7 +22,7 @@ import { NewFolderDialog } from "./FolderDialogs";
 import { NewCategoryDialog } from "./NewCategoryDialog";
 
 interface MoveSheetProps extends DocumentsActionProps {
-	currentLocation: DocumentLocation;
+	currentLocation?: DocumentLocation;
 }
 
 export function MoveSheet({
@@ -62,7 +62,7 @@ export function MoveSheet({
 	}
 
 	function getTargetProps(target: DocumentLocation): Partial<RowProps> {
-		if (getParentId(target) !== getParentId(currentLocation))
+		if (!currentLocation || getParentId(target) !== getParentId(currentLocation))
 			return { onPress: () => move.mutate(target) };
 		const marker = t("library.move.current");
 		return {

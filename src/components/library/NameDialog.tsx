@@ -2,13 +2,14 @@ import { useForm } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import type { PropsWithChildren, ReactElement } from "react";
 import { ConfirmButtons } from "@/components/ui/ConfirmDialog";
-import { Dialog } from "@/components/ui/Dialog";
+import { DialogContent, DialogFrame } from "@/components/ui/Dialog";
 import type { OverlayProps } from "@/hooks/useOverlay";
 import { NAME_SCHEMAS, type NameKind } from "@/services/library/names";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 import { NameField } from "./NameField";
 
 interface NameFormProps extends OverlayProps, PropsWithChildren {
+	title: string;
 	kind: NameKind;
 	initialName?: string;
 	submitLabel: string;
@@ -18,6 +19,7 @@ interface NameFormProps extends OverlayProps, PropsWithChildren {
 }
 
 function NameForm({
+	title,
 	kind,
 	initialName = "",
 	submitLabel,
@@ -32,8 +34,16 @@ function NameForm({
 		defaultValues: { name: initialName },
 		onSubmit: ({ value }) => submission.mutate(value.name),
 	});
+	const buttons = (
+		<ConfirmButtons
+			confirmLabel={submitLabel}
+			isBusy={submission.isPending}
+			onConfirm={form.handleSubmit}
+			onClose={onClose}
+		/>
+	);
 	return (
-		<>
+		<DialogContent title={title} buttons={buttons} startsWithTextField>
 			<form.Field
 				name="name"
 				validators={{ onSubmit: NAME_SCHEMAS[kind] }}
@@ -50,23 +60,14 @@ function NameForm({
 				)}
 			</form.Field>
 			{children}
-			<ConfirmButtons
-				confirmLabel={submitLabel}
-				isBusy={submission.isPending}
-				onConfirm={form.handleSubmit}
-				onClose={onClose}
-			/>
-		</>
+		</DialogContent>
 	);
 }
 
-export function NameDialog({
-	title,
-	...formProps
-}: NameFormProps & { title: string }): ReactElement {
+export function NameDialog(formProps: NameFormProps): ReactElement {
 	return (
-		<Dialog title={title} onClose={formProps.onClose}>
+		<DialogFrame onClose={formProps.onClose}>
 			<NameForm {...formProps} />
-		</Dialog>
+		</DialogFrame>
 	);
 }

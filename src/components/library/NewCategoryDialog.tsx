@@ -1,11 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { Button } from "@/components/ui/Button";
-import { Field } from "@/components/ui/Field";
+import { Chip, ChipField } from "@/components/ui/ChipField";
 import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "@/constants/categoryIcons";
-import { SPACING } from "@/constants/theme";
 import { useCategories } from "@/hooks/useLibraryQueries";
 import type { OverlayProps } from "@/hooks/useOverlay";
 import { useServices } from "@/hooks/useServices";
@@ -49,31 +46,20 @@ export function NewCategoryDialog({ onCreated, onClose }: NewCategoryDialogProps
 		>
 			<IconPicker value={icon} onChange={setIcon} />
 			{deletedKeys.length > 0 && (
-				<Field label={t("library.category.bringBack")}>
-					<ScrollView
-						horizontal
-						keyboardShouldPersistTaps="handled"
-						contentContainerStyle={styles.suggestions}
-					>
-						{deletedKeys.map((key) => (
-							<Button
-								key={key}
-								label={t(`library.predefined.${key}`)}
-								aria-label={t("library.category.bringBackNamed", {
-									name: t(`library.predefined.${key}`),
-								})}
-								variant="secondary"
-								Icon={getCategoryAppearance(PREDEFINED_ICONS[key]).Icon}
-								onPress={() => restoration.mutate(key)}
-							/>
-						))}
-					</ScrollView>
-				</Field>
+				<ChipField label={t("library.category.bringBack")}>
+					{deletedKeys.map((key) => (
+						<Chip
+							key={key}
+							label={t(`library.predefined.${key}`)}
+							aria-label={t("library.category.bringBackNamed", {
+								name: t(`library.predefined.${key}`),
+							})}
+							{...getCategoryAppearance(PREDEFINED_ICONS[key])}
+							onPress={() => restoration.mutate(key)}
+						/>
+					))}
+				</ChipField>
 			)}
 		</NameDialog>
 	);
 }
-
-const styles = StyleSheet.create({
-	suggestions: { gap: SPACING.sm },
-});

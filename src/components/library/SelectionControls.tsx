@@ -12,30 +12,32 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
 import { useOverlay } from "@/hooks/useOverlay";
 import type { Selection } from "@/hooks/useSelection";
-import { useServices } from "@/hooks/useServices";
 import { useShareDocuments } from "@/hooks/useShareDocuments";
 import type { DocumentLocation } from "@/services/library/types";
 import { DeleteDocumentsDialog } from "./DocumentDialogs";
 import { MoveSheet } from "./MoveSheet";
 
-interface SelectionProps {
+interface SelectionHeaderProps {
 	selection: Selection;
-	location: DocumentLocation;
+	totalCount: number;
+	/** Reads the database, because a list holds only the rows that the user has scrolled to. */
+	listAllIds(): Promise<string[]>;
+}
+
+interface SelectionToolbarProps {
+	selection: Selection;
+	/** Undefined when the documents can be in different locations. */
+	location?: DocumentLocation;
 }
 
 export function SelectionHeader({
 	selection,
-	location,
 	totalCount,
-}: SelectionProps & { totalCount: number }): ReactElement {
+	listAllIds,
+}: SelectionHeaderProps): ReactElement {
 	const { t } = useTranslation();
-	const { queries } = useServices().library;
 	const count = selection.selectedIds?.size ?? 0;
-	// The list holds only the rows that the user has scrolled to, so the ids come from the database.
-	const selectAll = useMutation({
-		mutationFn: () => queries.listDocumentIds(location),
-		onSuccess: selection.selectIds,
-	});
+	const selectAll = useMutation({ mutationFn: listAllIds, onSuccess: selection.selectIds });
 	return (
 		<Header
 			title={t("library.list.selectedCount", { count })}
@@ -65,7 +67,7 @@ export function SelectionHeader({
 	);
 }
 
-export function SelectionToolbar({ selection, location }: SelectionProps): ReactElement {
+export function SelectionToolbar({ selection, location }: SelectionToolbarProps): ReactElement {
 	const { t } = useTranslation();
 	const [overlay, openOverlay] = useOverlay();
 	const shareDocuments = useShareDocuments();

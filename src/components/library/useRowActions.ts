@@ -1,5 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { t } from "i18next";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -8,6 +10,8 @@ import Trash from "lucide-react-native/icons/trash";
 import { useMemo } from "react";
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import type { OpenOverlay } from "@/hooks/useOverlay";
+import type { Selection } from "@/hooks/useSelection";
+import { useServices } from "@/hooks/useServices";
 import { useShareDocuments } from "@/hooks/useShareDocuments";
 import type { Document, FolderSummary } from "@/services/library/types";
 import { DeleteDocumentsDialog, RenameDocumentDialog } from "./DocumentDialogs";
@@ -31,8 +35,11 @@ function getSwipeMenuItems<Item>(actions: RowActions<Item>, item: Item): MenuIte
 export function useFolderRowActions(openOverlay: OpenOverlay): RowActions<FolderSummary> {
 	const navigation = useNavigation();
 	const actions: RowActions<FolderSummary> = {
-		openItem: ({ id, categoryId }) =>
-			navigation.dispatch(StackActions.push("Location", { categoryId, folderId: id })),
+		openItem({ id, categoryId }) {
+			// The second tap of a double tap would push the folder again.
+			if (!navigation.isFocused()) return;
+			navigation.dispatch(StackActions.push("Location", { categoryId, folderId: id }));
+		},
 		renameItem: (folder) => openOverlay(RenameFolderDialog, { folder }),
 		deleteItem: (folder) => openOverlay(DeleteFolderDialog, { folder }),
 		openMenu: (folder) =>
@@ -41,18 +48,31 @@ export function useFolderRowActions(openOverlay: OpenOverlay): RowActions<Folder
 	return actions;
 }
 
-/** Rows can be selected when `toggleId` is given. */
 export function useDocumentRowActions(
 	openOverlay: OpenOverlay,
-	toggleId?: (id: string) => void,
+	{ toggleId, selectIds }: Selection,
+	{ canSelectMonth }: { canSelectMonth: boolean },
 ): RowActions<Document> {
 	const navigation = useNavigation();
 	const shareDocuments = useShareDocuments();
+	const { queries } = useServices().library;
+	const { mutate: selectMonth } = useMutation({
+		mutationFn: (document: Document) => queries.listSameMonthIds(document),
+		onSuccess: selectIds,
+	});
 
 	return useMemo(() => {
 		function openMenu(document: Document): void {
 			const { id, name } = document;
+			const monthItem: MenuItem = {
+				label: t("library.list.selectMonth"),
+				detail: t("library.list.month", { date: document.updatedAt }),
+				Icon: CalendarCheck,
+				onPress: () => selectMonth(document),
+			};
 			const items: MenuItem[] = [
+				{ label: t("library.list.select"), Icon: CircleCheck, onPress: () => toggleId(id) },
+				...(canSelectMonth ? [monthItem] : []),
 				{ label: t("common.share"), Icon: Share2, onPress: () => shareDocuments([id]) },
 				{
 					label: t("common.move"),
@@ -62,12 +82,6 @@ export function useDocumentRowActions(
 				},
 				...getSwipeMenuItems(actions, document),
 			];
-			if (toggleId)
-				items.unshift({
-					label: t("library.list.select"),
-					Icon: CircleCheck,
-					onPress: () => toggleId(id),
-				});
 			openOverlay(MenuSheet, { title: name, items });
 		}
 
@@ -75,9 +89,9 @@ export function useDocumentRowActions(
 			openItem: ({ id }) => navigation.navigate("Viewer", { documentId: id }),
 			renameItem: (document) => openOverlay(RenameDocumentDialog, { document }),
 			deleteItem: ({ id, name }) => openOverlay(DeleteDocumentsDialog, { documentIds: [id], name }),
-			toggleSelection: toggleId && (({ id }) => toggleId(id)),
+			toggleSelection: ({ id }) => toggleId(id),
 			openMenu,
 		};
 		return actions;
-	}, [navigation, openOverlay, shareDocuments, toggleId]);
+	}, [canSelectMonth, navigation, openOverlay, selectMonth, shareDocuments, toggleId]);
 }

@@ -7,7 +7,11 @@ import { IconButton } from "./IconButton";
 export function BackButton(): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	return (
-		<IconButton label={t("common.back")} Icon={ArrowLeft} onPress={() => navigation.goBack()} />
-	);
+
+	function goBack(): void {
+		// The second tap of a double tap would also close the screen below.
+		if (navigation.isFocused()) navigation.goBack();
+	}
+
+	return <IconButton label={t("common.back")} Icon={ArrowLeft} onPress={goBack} />;
 }

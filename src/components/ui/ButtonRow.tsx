@@ -2,12 +2,17 @@ import { Children, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/theme";
 
+interface ButtonRowProps extends PropsWithChildren {
+	/** Puts the last button on top when the buttons wrap. */
+	isMainActionLast?: boolean;
+}
+
 /** Lays buttons out side by side, and wraps them when their labels do not fit. */
-export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+export function ButtonRow({ isMainActionLast, children }: ButtonRowProps): ReactElement {
 	// Equal minimum widths, less 6% for the gaps, make buttons with short labels equally wide.
 	const minWidth = `${100 / Children.toArray(children).length - 6}%` as const;
 	return (
-		<View style={styles.row}>
+		<View style={[styles.row, { flexWrap: isMainActionLast ? "wrap-reverse" : "wrap" }]}>
 			{Children.map(
 				children,
 				(child) => child && <View style={[styles.cell, { minWidth }]}>{child}</View>,
@@ -17,6 +22,6 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	row: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+	row: { alignSelf: "stretch", flexDirection: "row", gap: SPACING.sm },
 	cell: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -21,7 +21,7 @@ export function ConfirmButtons({
 }: ConfirmButtonsProps): ReactElement {
 	const { t } = useTranslation();
 	return (
-		<ButtonRow>
+		<ButtonRow isMainActionLast>
 			<Button label={t("common.cancel")} variant="secondary" onPress={() => onClose()} />
 			<Button
 				label={confirmLabel}
@@ -38,11 +38,15 @@ export function ConfirmDialog({
 	message,
 	children,
 	...buttonProps
-}: DialogProps & ConfirmButtonsProps): ReactElement {
+}: Omit<DialogProps, "buttons"> & ConfirmButtonsProps): ReactElement {
 	return (
-		<Dialog title={title} message={message} onClose={buttonProps.onClose}>
+		<Dialog
+			title={title}
+			message={message}
+			buttons={<ConfirmButtons {...buttonProps} />}
+			onClose={buttonProps.onClose}
+		>
 			{children}
-			<ConfirmButtons {...buttonProps} />
 		</Dialog>
 	);
 }

@@ -1,66 +1,122 @@
 import * as DialogPrimitive from "@rn-primitives/dialog";
-import type { PropsWithChildren, ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useRef, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { COLORS, RADIUS, SPACING } from "@/constants/theme";
 import { Overlay } from "./OverlayHost";
 import { Text } from "./Text";
 
-export interface DialogProps extends PropsWithChildren {
-	title: string;
-	message?: string;
+interface DialogFrameProps extends PropsWithChildren {
 	onClose(): void;
 }
 
+interface DialogContentProps extends PropsWithChildren {
+	title: string;
+	message?: string;
+	/** Stay visible below the content, which scrolls when the keyboard or large text needs room. */
+	buttons: ReactNode;
+	/** Scrolls the title out of view when there is too little room, so that the field shows. */
+	startsWithTextField?: boolean;
+}
+
+export type DialogProps = DialogFrameProps & DialogContentProps;
+
 /**
- * A dialog that is open while it is mounted. A press outside does not close it, so typed text is
- * not lost by accident. `children` render in a portal one commit after their parent, so a text
- * field and its state must be in the same child component.
+ * `children` render in a portal one commit after their parent, so a text field and its state must
+ * be in the same child component, which then renders the `DialogContent`.
  */
-export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
+export function DialogFrame({ onClose, children }: DialogFrameProps): ReactElement {
+	const [maxHeight, setMaxHeight] = useState<number>();
 	return (
 		<Overlay>
 			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-				<ScrollView
-					keyboardShouldPersistTaps="handled"
-					contentContainerStyle={styles.scrollContent}
-				>
-					<SafeAreaView style={styles.safeArea}>
+				<SafeAreaView style={styles.safeArea}>
+					<View
+						onLayout={({ nativeEvent }) => setMaxHeight(nativeEvent.layout.height)}
+						style={styles.availableArea}
+					>
 						<DialogPrimitive.Root open onOpenChange={onClose} style={styles.frame}>
 							<DialogPrimitive.Content
 								onInteractOutside={(event) => event.preventDefault()}
-								style={styles.dialog}
+								style={[styles.dialog, { maxHeight }]}
 							>
-								<DialogPrimitive.Title asChild>
-									<Text role="heading" variant="heading">
-										{title}
-									</Text>
-								</DialogPrimitive.Title>
-								{message !== undefined && (
-									<DialogPrimitive.Description asChild>
-										<Text tone="muted">{message}</Text>
-									</DialogPrimitive.Description>
-								)}
 								{children}
 							</DialogPrimitive.Content>
 						</DialogPrimitive.Root>
-					</SafeAreaView>
-				</ScrollView>
+					</View>
+				</SafeAreaView>
 			</KeyboardAvoidingView>
 		</Overlay>
 	);
 }
 
+export function DialogContent({
+	title,
+	message,
+	buttons,
+	startsWithTextField = false,
+	children,
+}: DialogContentProps): ReactElement {
+	const scrollRef = useRef<ScrollView>(null);
+	const [headingHeight, setHeadingHeight] = useState(0);
+
+	function revealTextField(): void {
+		if (!startsWithTextField) return;
+		scrollRef.current?.scrollTo({ y: headingHeight + SPACING.lg, animated: false });
+	}
+
+	return (
+		<>
+			<ScrollView
+				ref={scrollRef}
+				alwaysBounceVertical={false}
+				persistentScrollbar
+				keyboardShouldPersistTaps="handled"
+				onLayout={revealTextField}
+				contentContainerStyle={styles.content}
+			>
+				<View
+					onLayout={({ nativeEvent }) => setHeadingHeight(nativeEvent.layout.height)}
+					style={styles.heading}
+				>
+					<DialogPrimitive.Title asChild>
+						<Text role="heading" variant="heading">
+							{title}
+						</Text>
+					</DialogPrimitive.Title>
+					{message !== undefined && (
+						<DialogPrimitive.Description asChild>
+							<Text tone="muted">{message}</Text>
+						</DialogPrimitive.Description>
+					)}
+				</View>
+				{children}
+			</ScrollView>
+			<View style={styles.buttons}>{buttons}</View>
+		</>
+	);
+}
+
+/**
+ * A dialog that is open while it is mounted. A press outside does not close it, so typed text is
+ * not lost by accident.
+ */
+export function Dialog({ onClose, ...contentProps }: DialogProps): ReactElement {
+	return (
+		<DialogFrame onClose={onClose}>
+			<DialogContent {...contentProps} />
+		</DialogFrame>
+	);
+}
+
 const styles = StyleSheet.create({
 	scrim: { flex: 1, backgroundColor: COLORS.scrim },
-	scrollContent: { flexGrow: 1 },
-	safeArea: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: SPACING.md },
+	safeArea: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+	availableArea: { flex: 1, alignItems: "center", justifyContent: "center" },
 	frame: { width: "100%", maxWidth: 400 },
-	dialog: {
-		gap: SPACING.md,
-		padding: SPACING.lg,
-		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.sheet,
-	},
+	dialog: { overflow: "hidden", borderRadius: RADIUS.control, backgroundColor: COLORS.sheet },
+	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+	heading: { gap: SPACING.sm },
+	buttons: { padding: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -11,13 +11,19 @@ interface HeaderProps {
 	trailing?: ReactNode;
 }
 
+/** A longer title is smaller, so that two lines show most of a document's name. */
+function getTitleVariant(title: string): "title" | "heading" | "strong" {
+	if (title.length > 26) return "strong";
+	return title.length > 16 ? "heading" : "title";
+}
+
 export function Header({ title, leading = <BackButton />, trailing }: HeaderProps): ReactElement {
 	return (
 		<View style={styles.header}>
 			<View style={styles.side}>{leading}</View>
 			<Text
 				role="heading"
-				variant="title"
+				variant={getTitleVariant(title)}
 				isCentered
 				numberOfLines={2}
 				maxFontSizeMultiplier={1.3}

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COLORS, RADIUS, SPACING } from "@/constants/theme";
 import { Text } from "./Text";
@@ -10,6 +11,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
+	const { t } = useTranslation();
 	const percent = Math.round(fraction * 100);
 	return (
 		<View
@@ -25,7 +27,9 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
 				<Text variant="caption" style={styles.label}>
 					{label}
 				</Text>
-				<Text variant="caption" tone="muted">{`${percent}%`}</Text>
+				<Text variant="caption" tone="muted">
+					{t("common.percent", { percent })}
+				</Text>
 			</View>
 			<View style={styles.track}>
 				<View style={[styles.fill, { width: `${percent}%` }]} />

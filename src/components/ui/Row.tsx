@@ -64,7 +64,6 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACING.md,
-		paddingVertical: SPACING.xs,
 	},
-	text: { flex: 1 },
+	text: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -67,7 +67,9 @@ export function Sheet({
 					handleComponent={SheetHandle}
 					style={styles.sheet}
 				>
-					<BottomSheetScrollView>
+					<BottomSheetScrollView
+						contentContainerStyle={{ paddingLeft: insets.left, paddingRight: insets.right }}
+					>
 						<View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
 							{!isTitleHidden && (
 								<Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>

@@ -24,10 +24,15 @@ export function Text({
 		<NativeText
 			maxFontSizeMultiplier={MAX_FONT_SCALE}
 			{...textProps}
-			style={[variants[variant], { color: COLORS[tone], textAlign }, style]}
+			style={[styles.text, variants[variant], { color: COLORS[tone], textAlign }, style]}
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	// Lets a word that is wider than its row break.
+	text: { minWidth: 0 },
+});
 
 const variants = StyleSheet.create({
 	title: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 28 },

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
@@ -25,14 +25,16 @@ export function PageStrip({
 }: PageStripProps): ReactElement {
 	const { t } = useTranslation();
 	const listRef = useRef<FlatList<number>>(null);
+	const [listWidth, setListWidth] = useState(0);
 	const pageIndexes = useMemo(
 		() => Array.from({ length: pageCount }, (_, index) => index),
 		[pageCount],
 	);
 
 	useEffect(() => {
-		listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 });
-	}, [currentIndex]);
+		// Before its layout, the list would center the page on its left edge.
+		if (listWidth > 0) listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 });
+	}, [currentIndex, listWidth]);
 
 	return (
 		<FlatList
@@ -45,6 +47,7 @@ export function PageStrip({
 				length: TOUCH_SIZE,
 				offset: SPACING.md + index * TOUCH_SIZE,
 			})}
+			onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
 			initialNumToRender={8}
 			windowSize={2}
 			showsHorizontalScrollIndicator={false}

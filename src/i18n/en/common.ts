@@ -22,6 +22,7 @@ export const common = {
 	documentCount_other: "{{count, number}} documents",
 	pageCount_one: "{{count, number}} page",
 	pageCount_other: "{{count, number}} pages",
+	percent: "{{percent}}%",
 	today: "Today, {{time}}",
 	yesterday: "Yesterday, {{time}}",
 	sizes: {

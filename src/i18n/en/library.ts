@@ -29,6 +29,8 @@ export const library = {
 		chooseCategory: "Choose a category",
 		folder: "Folder",
 		chooseFolder: "Choose a folder",
+		recent: "Recently used",
+		fileUnder: "File under {{path}}",
 		noFolder: "No folder",
 	},
 	category: {
@@ -43,11 +45,12 @@ export const library = {
 	},
 	list: {
 		folders: "Folders",
-		documents: "Documents",
 		empty: "No documents yet",
 		moreActions: "More actions for {{name}}",
 		uncountedPdf: "PDF",
 		select: "Select",
+		selectMonth: "Select the whole month",
+		month: "{{date, datetime(month: long; year: numeric)}}",
 		selectAll: "Select all",
 		deselectAll: "Deselect all",
 		cancelSelection: "Cancel selection",
@@ -90,6 +93,7 @@ export const library = {
 	},
 	search: {
 		label: "Search documents",
+		placeholder: "Search by name",
 		recent: "Recent documents",
 		noMatch: "No documents match '{{query}}'.",
 	},

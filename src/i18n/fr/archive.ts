@@ -10,7 +10,7 @@ export const archive: typeof english = {
 		unsupported:
 			"Ce fichier zip utilise un mot de passe ou une compression que Leafkeep ne prend pas en charge. Décompressez-le sur un ordinateur, puis recompressez-le avec les réglages par défaut.",
 		notEnoughStorage:
-			"Stockage insuffisant. Il faut {{required}} d’espace libre. Libérez {{missing}}, puis réessayez.",
+			"Espace de stockage insuffisant. Il faut {{required}} d’espace libre. Libérez {{missing}}, puis réessayez.",
 		storageFailed:
 			"Impossible de lire ou d’écrire un fichier. Vos documents sont inchangés. Réessayez.",
 		cancelled: "Opération annulée.",

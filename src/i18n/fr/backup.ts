@@ -33,8 +33,8 @@ export const backup: typeof english = {
 			"En dehors de vos fichiers de sauvegarde, vos documents n’existent que sur ce téléphone.",
 		changed: "Modifications depuis la dernière sauvegarde",
 		changedDetail: "Vos dernières modifications n’existent que sur ce téléphone.",
-		incomplete_one: "Sauvegarde faite, mais {{count, number}} document est incomplet",
-		incomplete_other: "Sauvegarde faite, mais {{count, number}} documents sont incomplets",
+		incomplete_one: "Sauvegarde terminée, mais {{count, number}} document est incomplet",
+		incomplete_other: "Sauvegarde terminée, mais {{count, number}} documents sont incomplets",
 		lastBackup: "Dernière sauvegarde : {{time}}",
 	},
 	progress: {
@@ -73,13 +73,13 @@ export const backup: typeof english = {
 		title_one: "Garder cette ancienne sauvegarde ?",
 		title_other: "Garder ces anciennes sauvegardes ?",
 		moreDocuments_one:
-			"Leafkeep garde d’ordinaire les trois dernières, mais celle-ci contient bien plus de documents.",
+			"Leafkeep garde normalement les trois dernières, mais celle-ci contient bien plus de documents.",
 		moreDocuments_other:
-			"Leafkeep garde d’ordinaire les trois dernières, mais celles-ci contiennent bien plus de documents.",
+			"Leafkeep garde normalement les trois dernières, mais celles-ci contiennent bien plus de documents.",
 		omissions_one:
-			"Leafkeep garde d’ordinaire les trois dernières, mais celle-ci contient peut-être les pages manquantes.",
+			"Leafkeep garde normalement les trois dernières, mais celle-ci contient peut-être les pages manquantes.",
 		omissions_other:
-			"Leafkeep garde d’ordinaire les trois dernières, mais celles-ci contiennent peut-être les pages manquantes.",
+			"Leafkeep garde normalement les trois dernières, mais celles-ci contiennent peut-être les pages manquantes.",
 		consequence:
 			"Une sauvegarde gardée reste dans Drive jusqu’à ce que vous l’en retiriez. La suppression est définitive.",
 		keep: "Garder",
@@ -99,7 +99,7 @@ export const backup: typeof english = {
 			"Elle remplace {{count, number}} document ainsi que les catégories et les dossiers de ce téléphone. Cette action est irréversible.",
 		replaces_other:
 			"Elle remplace les {{count, number}} documents, les catégories et les dossiers de ce téléphone. Cette action est irréversible.",
-		keeps: "Votre code, vos réglages et vos scans non enregistrés sont conservés.",
+		keeps: "Votre code, vos réglages et vos numérisations non enregistrées sont conservés.",
 		confirm: "Tout remplacer",
 		running: {
 			backup: "Une sauvegarde est en cours",
@@ -111,7 +111,7 @@ export const backup: typeof english = {
 	},
 	errors: {
 		noConnection: "Pas de connexion, réessayez plus tard",
-		timeout: "Rien n’a avancé depuis 60 secondes. Vérifiez votre connexion et réessayez.",
+		timeout: "Le transfert est bloqué depuis 60 secondes. Vérifiez votre connexion et réessayez.",
 		reconnectRequired: "Leafkeep n’a plus accès à votre Drive. Reconnectez-le pour continuer.",
 		driveFull: "Votre Google Drive est plein. Libérez-y de l’espace et réessayez.",
 		tooLarge: "Une sauvegarde Drive est limitée à 15 Go. Enregistrez plutôt un fichier.",
@@ -119,7 +119,7 @@ export const backup: typeof english = {
 		backupNotFound: "Cette sauvegarde n’est plus dans votre Drive.",
 		serverError: "Le service de sauvegarde ne fonctionne pas pour le moment. Réessayez plus tard.",
 		interrupted: "Leafkeep a été fermé avant la fin.",
-		notSetUp: "La sauvegarde Drive n’est pas configurée dans cette version de l’app.",
+		notSetUp: "La sauvegarde Drive n’est pas configurée dans cette version de l’application.",
 		notConnected: "Connectez d’abord Google Drive.",
 		connectFailed: "Google Drive n’a pas été connecté. Réessayez.",
 		driveScopeDenied: "Leafkeep doit accéder à Drive. Recommencez en cochant la case Drive.",

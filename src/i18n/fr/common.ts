@@ -24,6 +24,7 @@ export const common: typeof english = {
 	documentCount_other: "{{count, number}} documents",
 	pageCount_one: "{{count, number}} page",
 	pageCount_other: "{{count, number}} pages",
+	percent: "{{percent}} %",
 	today: "Aujourd’hui, {{time}}",
 	yesterday: "Hier, {{time}}",
 	sizes: {
@@ -32,7 +33,7 @@ export const common: typeof english = {
 		gigabytes: "{{value, number}} Go",
 	},
 	crash: {
-		title: "Cet écran ne répond plus",
+		title: "Cet écran a cessé de fonctionner",
 		message: "Vos documents et vos numérisations en cours sont toujours sur ce téléphone.",
 		action: "Revenir à l’accueil",
 	},

@@ -31,6 +31,8 @@ export const library: typeof english = {
 		chooseCategory: "Choisir une catégorie",
 		folder: "Dossier",
 		chooseFolder: "Choisir un dossier",
+		recent: "Emplacements récents",
+		fileUnder: "Classer dans {{path}}",
 		noFolder: "Aucun dossier",
 	},
 	category: {
@@ -39,17 +41,18 @@ export const library: typeof english = {
 		reorder: "Réorganiser",
 		moveUp: "Monter {{name}}",
 		moveDown: "Descendre {{name}}",
-		bringBack: "Ou en rétablir une",
+		bringBack: "Ou rétablir une catégorie",
 		bringBackNamed: "Rétablir {{name}}",
 		cannotDelete: "« {{name}} » ne peut pas encore être supprimée",
 	},
 	list: {
 		folders: "Dossiers",
-		documents: "Documents",
 		empty: "Aucun document pour l’instant",
 		moreActions: "Plus d’actions pour {{name}}",
 		uncountedPdf: "PDF",
 		select: "Sélectionner",
+		selectMonth: "Sélectionner tout le mois",
+		month: "{{date, datetime(month: long; year: numeric)}}",
 		selectAll: "Tout sélectionner",
 		deselectAll: "Tout désélectionner",
 		cancelSelection: "Annuler la sélection",
@@ -59,8 +62,8 @@ export const library: typeof english = {
 	sort: {
 		title: "Trier",
 		date: {
-			descending: "Date, récents d’abord",
-			ascending: "Date, anciens d’abord",
+			descending: "Date, les plus récents d’abord",
+			ascending: "Date, les plus anciens d’abord",
 		},
 		name: {
 			ascending: "Nom, de A à Z",
@@ -92,6 +95,7 @@ export const library: typeof english = {
 	},
 	search: {
 		label: "Rechercher des documents",
+		placeholder: "Rechercher par nom",
 		recent: "Documents récents",
 		noMatch: "Aucun document ne correspond à « {{query}} ».",
 	},
@@ -126,7 +130,7 @@ export const library: typeof english = {
 	},
 	errors: {
 		nameEmpty: "Saisissez un nom.",
-		nameTooLong: "Utilisez {{maxLength}} caractères au plus.",
+		nameTooLong: "Utilisez {{maxLength}} caractères au maximum.",
 		categoryRequired: "Choisissez une catégorie.",
 		categoryNameTaken: "Une catégorie porte déjà ce nom.",
 		folderNameTaken: "Un dossier de cette catégorie porte déjà ce nom.",
@@ -138,6 +142,6 @@ export const library: typeof english = {
 		restoreInProgress: "Une restauration est en cours. Réessayez quand elle sera terminée.",
 		databaseUnavailable: "Leafkeep ne peut pas lire sa liste de documents. Rien n’a été supprimé.",
 		databaseTooNew:
-			"Cette bibliothèque provient d’une version plus récente de Leafkeep. Mettez l’app à jour pour l’ouvrir.",
+			"Cette bibliothèque provient d’une version plus récente de Leafkeep. Mettez à jour l’application pour l’ouvrir.",
 	},
 };

@@ -46,7 +46,7 @@ export const lock: typeof english = {
 		documentCount_one: "{{count, number}} document sera supprimé",
 		documentCount_other: "{{count, number}} documents seront supprimés",
 		allDocuments: "Tous les documents seront supprimés",
-		otherData: "Les scans non enregistrés, les réglages et le code aussi.",
+		otherData: "Les numérisations non enregistrées, les réglages et le code le seront aussi.",
 		lastBackup: "Dernière sauvegarde : {{date}}",
 		lastBackupDetail: "Pour la restaurer, il faudra vous reconnecter à Google Drive.",
 		changesDetail: "Tout ce qui a été ajouté ou modifié depuis sera perdu définitivement.",

@@ -1,3 +1,5 @@
+import { endOfMonth } from "date-fns/endOfMonth";
+import { startOfMonth } from "date-fns/startOfMonth";
 import type { SqlValue } from "@/device/core/types";
 import type { LibraryDatabase } from "./LibraryDatabase";
 import { getParentId } from "./locations";
@@ -12,6 +14,13 @@ import type {
 	Page,
 	StoredFile,
 } from "./types";
+
+// Bounds the cost of `listRecentLocations` in a large library.
+const RECENT_DOCUMENT_COUNT = 200;
+
+function getSearchCondition(terms: string[]): string {
+	return ["TRUE", ...terms.map(() => "instr(searchKey, ?)")].join(" AND ");
+}
 
 /** Reads documents. Every path in a result is a `FileSystem` path. */
 export class DocumentQueries {
@@ -30,16 +39,41 @@ export class DocumentQueries {
 	}
 
 	listDocumentIds(location: DocumentLocation): Promise<string[]> {
+		return this.selectIds("parentId = ?", [getParentId(location)]);
+	}
+
+	/** Returns the ids of the documents that have the location and modification month of `document`. */
+	listSameMonthIds(document: Document): Promise<string[]> {
+		return this.selectIds("parentId = ? AND updatedAt BETWEEN ? AND ?", [
+			getParentId(document),
+			startOfMonth(document.updatedAt).getTime(),
+			endOfMonth(document.updatedAt).getTime(),
+		]);
+	}
+
+	/** Returns the locations of the most recently modified documents, the most recent first. */
+	listRecentLocations(limit: number): Promise<DocumentLocation[]> {
 		return this.database.read((connection) =>
-			selectValues(connection, "id", "documents WHERE parentId = ?", [getParentId(location)]),
+			selectValues(
+				connection,
+				"json_object('categoryId', categoryId, 'folderId', folderId)",
+				`(SELECT categoryId, folderId, updatedAt FROM documents ORDER BY updatedAt DESC LIMIT ?)
+				GROUP BY categoryId, folderId ORDER BY max(updatedAt) DESC LIMIT ?`,
+				[RECENT_DOCUMENT_COUNT, limit],
+			),
 		);
 	}
 
 	/** Returns the `limit` most recent documents whose name contains every word of `query`. */
 	searchDocuments(query: string, limit: number): Promise<DocumentList> {
 		const terms = getSearchTerms(query);
-		const condition = ["TRUE", ...terms.map(() => "instr(searchKey, ?)")].join(" AND ");
-		return this.selectDocuments(condition, terms, "updatedAt DESC, searchKey DESC", limit);
+		const order = "updatedAt DESC, searchKey DESC";
+		return this.selectDocuments(getSearchCondition(terms), terms, order, limit);
+	}
+
+	searchDocumentIds(query: string): Promise<string[]> {
+		const terms = getSearchTerms(query);
+		return this.selectIds(getSearchCondition(terms), terms);
 	}
 
 	getDocument(id: string): Promise<DocumentWithPages | null> {
@@ -62,6 +96,12 @@ export class DocumentQueries {
 			const files = await selectRows<StoredFile>(connection, "files", clauses, [documentId]);
 			return files.map((file) => ({ ...file, path: this.resolvePath(file.path) }));
 		});
+	}
+
+	private selectIds(condition: string, parameters: SqlValue[]): Promise<string[]> {
+		return this.database.read((connection) =>
+			selectValues(connection, "id", `documents WHERE ${condition}`, parameters),
+		);
 	}
 
 	private selectDocuments(

@@ -57,3 +57,19 @@ export function listStoredFiles(page: Page, directory = "data/libraries") {
 		return filePaths.filter((filePath) => filePath.startsWith(`${rootPath}/`)).sort();
 	}, directory);
 }
+
+export function deleteStoredFile(page: Page, filePath: string) {
+	return page.evaluate(async (segments) => {
+		let directory = await navigator.storage.getDirectory();
+		for (const name of segments.slice(0, -1)) directory = await directory.getDirectoryHandle(name);
+		await directory.removeEntry(segments[segments.length - 1]);
+	}, filePath.split("/"));
+}
+
+/** Writes a key where MMKV keeps it in a browser. */
+export function writeSetting(page: Page, key: string, value: string) {
+	return page.evaluate((entry) => localStorage.setItem(`settings\\${entry.key}`, entry.value), {
+		key,
+		value,
+	});
+}

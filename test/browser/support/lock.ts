@@ -3,6 +3,7 @@ import { pressButtons } from "./app";
 
 export const CODE = "2580";
 export const WRONG_CODE = "1111";
+export const SECRET_KEY = "secret.privacyCode";
 
 export function getLockTitle(page: Page) {
 	return page.getByRole("heading", { name: "Enter your code" });

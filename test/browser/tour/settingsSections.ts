@@ -1,0 +1,102 @@
+import { openApp, pressButtons, writeSetting } from "../support/app";
+import { getBackupRows } from "../support/backup";
+import { enterCode, SECRET_KEY, WRONG_CODE } from "../support/lock";
+import type { Tour } from "./Tour";
+
+export async function visitSettings(tour: Tour) {
+	const { page } = tour;
+	await openApp(page, "seed=12&backupPort=0");
+	await tour.pressButtons("settings.title");
+	await tour.reportState("settings without a server");
+	await tour.visitSheet("scan.settings.quality", "scan quality");
+	await tour.visitSheet("settings.language", "language");
+	await tour.reportState("end of settings");
+	await tour.pressButtons("settings.about.title");
+	await tour.reportState("about");
+	await tour.pressButtons("settings.about.licenses");
+	await tour.reportState("licenses");
+	await page.getByText("MIT", { exact: true }).first().click();
+	await tour.reportState("license text");
+
+	// This generation has no database, although page files exist.
+	await writeSetting(page, "databaseGeneration", "2");
+	await page.goto("/");
+	await tour.waitForText("library.recovery.title");
+	await tour.reportState("recovery");
+	await tour.visitDialog("common.restore", "confirm recovery");
+}
+
+async function enterWrongCode(tour: Tour) {
+	await enterCode(tour.page, WRONG_CODE);
+	await tour.page.getByRole("img", { name: tour.t("lock.enteredDigits", { count: 0 }) }).waitFor();
+}
+
+export async function visitLock(tour: Tour) {
+	const { page } = tour;
+	await tour.openApp("seed=3");
+	await tour.pressButtons("settings.title", "lock.privacyCode");
+	await tour.reportState("code off");
+	await tour.pressButtons("lock.set.action");
+	await enterCode(page);
+	await tour.reportState("new code");
+	await tour.pressButtons("lock.confirm");
+	await enterCode(page);
+	await tour.pressButtons("lock.confirm", "lock.privacyCode");
+	await tour.reportState("code on");
+	await tour.pressButtons("lock.change.action");
+	await tour.reportState("current code");
+
+	await tour.pressButtons("common.back", "common.back", "lock.lockNow");
+	await tour.reportState("lock");
+	await enterWrongCode(tour);
+	await tour.reportState("wrong code");
+	for (let index = 0; index < 4; index++) await enterWrongCode(tour);
+	await tour.reportState("lockout");
+	await tour.pressButtons("lock.forgotCode");
+	await tour.waitForText("lock.reset.documentCount", { count: 3 });
+	await tour.reportState("reset");
+
+	await page.evaluate((key) => localStorage.removeItem(key), SECRET_KEY);
+	await page.goto("/");
+	await tour.waitForText("lock.unreadable.title");
+	await tour.reportState("unreadable code");
+}
+
+export async function visitBackup(tour: Tour) {
+	const { page } = tour;
+	await tour.openApp("seed=3");
+	await tour.pressButtons("settings.title");
+	await tour.getButton("common.restore").scrollIntoViewIfNeeded();
+	await tour.reportState("no backup");
+	await tour.pressButtons("common.restore");
+	await tour.reportState("restore before connecting");
+	await tour.pressButtons("backup.drive.connect");
+	await tour.reportState("connect Drive");
+	const popup = page.waitForEvent("popup");
+	await tour.pressButtons("backup.drive.continue");
+	await pressButtons(await popup, "Allow");
+	await tour.waitForText("backup.restore.empty");
+	await tour.reportState("empty Drive");
+
+	const upload = new Promise((resolve) => page.route("**/backup/upload", resolve, { times: 1 }));
+	await tour.pressButtons("common.back", "backup.backUpNow");
+	const blockedUpload = await upload;
+	await tour.reportState("backup running");
+	await blockedUpload.abort("connectionreset");
+	await tour.waitForText("backup.status.failed.backup");
+	await tour.reportState("backup failed");
+	await tour.pressButtons("backup.backUpNow");
+	await tour.waitForText("backup.status.complete.backup");
+	await tour.reportState("backup complete");
+	await tour.visitSheet("backup.drive.title", "Drive account");
+
+	await tour.pressButtons("common.restore");
+	await getBackupRows(page).waitFor();
+	await tour.reportState("backup list");
+	await getBackupRows(page).click();
+	await tour.reportState("confirm restore");
+	await page.route("**/backup/*", () => {});
+	await tour.pressButtons("backup.restore.confirm");
+	await tour.waitForText("backup.restore.running.restore");
+	await tour.reportState("restore running");
+}

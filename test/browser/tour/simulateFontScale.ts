@@ -1,0 +1,32 @@
+import type { Page } from "@playwright/test";
+
+/** Runs in the page. Scales each text by `fontScale`, up to its `maxFontSizeMultiplier`. */
+function scaleTextElements(fontScale: number) {
+	const scaledElements = new WeakSet();
+	new MutationObserver(() => {
+		for (const element of document.querySelectorAll("[dir=auto], [dir=auto] span")) {
+			if (scaledElements.has(element)) continue;
+			scaledElements.add(element);
+
+			// react-native-web drops the prop, so only the React tree has it.
+			let fiber = element[Object.keys(element).find((key) => key.startsWith("__reactFiber"))];
+			while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+			const scale = Math.min(fontScale, fiber?.memoizedProps.maxFontSizeMultiplier ?? fontScale);
+
+			const { fontSize, lineHeight } = getComputedStyle(element);
+			element.style.fontSize = `${Number.parseFloat(fontSize) * scale}px`;
+			element.style.lineHeight = `${Number.parseFloat(lineHeight) * scale}px`;
+		}
+	}).observe(document, { childList: true, subtree: true });
+}
+
+/** Applies a phone's text size setting, which has no equivalent in a browser. */
+export async function simulateFontScale(page: Page, fontScale: number) {
+	await page.addInitScript(scaleTextElements, fontScale);
+	// `useWindowDimensions` reports a constant `fontScale` on the web.
+	await page.route("**/_expo/static/js/**", async (route) => {
+		const response = await route.fetch();
+		const body = (await response.text()).replaceAll("fontScale:1,", `fontScale:${fontScale},`);
+		await route.fulfill({ response, body });
+	});
+}

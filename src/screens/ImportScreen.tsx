@@ -8,12 +8,14 @@ import { LoadingState } from "@/components/ui/PendingState";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
+import { useGoBack } from "@/hooks/useGoBack";
 import { useImportBatch } from "@/hooks/useImportBatch";
 import { useServices } from "@/hooks/useServices";
 import type { ScreenProps } from "@/navigation/routes";
 
-function ImportContent({ route, navigation }: ScreenProps<"Import">): ReactElement {
+function ImportContent({ route }: ScreenProps<"Import">): ReactElement {
 	const { t } = useTranslation();
+	const goBack = useGoBack();
 	const { files, origin } = route.params;
 	const { preparedCount, result } = useImportBatch(files);
 	if (result && result.entries.length > 0) return <ImportForm {...result} origin={origin} />;
@@ -27,9 +29,7 @@ function ImportContent({ route, navigation }: ScreenProps<"Import">): ReactEleme
 		<>
 			<Header title={t("importing.title")} />
 			{result ? (
-				<ScrollContent
-					footer={<Button label={t("common.close")} onPress={() => navigation.goBack()} />}
-				>
+				<ScrollContent footer={<Button label={t("common.close")} onPress={goBack} />}>
 					<RejectedFileList files={result.rejectedFiles} />
 				</ScrollContent>
 			) : (

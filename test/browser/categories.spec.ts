@@ -120,3 +120,17 @@ test.describe("on a French phone", () => {
 		await expect(getButton(page, "Études, 0 document")).toBeVisible();
 	});
 });
+
+test("the icon picker opens on the selected icon", async ({ page }) => {
+	await pressButtons(page, "Edit categories", "Other", "Change icon");
+	await expect(page.getByRole("radio", { checked: true })).toBeInViewport({ ratio: 0.95 });
+});
+
+test("the name and its button stay visible in the height that a keyboard leaves", async ({
+	page,
+}) => {
+	await pressButtons(page, "Add", "New category");
+	await page.setViewportSize({ width: 844, height: 180 });
+	await expect(page.getByRole("textbox", { name: "Name" })).toBeInViewport({ ratio: 0.95 });
+	await expect(getButton(page, "Create")).toBeInViewport({ ratio: 0.95 });
+});

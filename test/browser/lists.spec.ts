@@ -9,6 +9,7 @@ import {
 	submitName,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { pressTwice } from "./support/gestures";
 import { createFolder, getDocumentRows, importPdfs, swipeRow } from "./support/library";
 
 function confirmDeletion(page: Page) {
@@ -88,12 +89,23 @@ test("a selection moves into a folder created from the Move sheet", async ({ pag
 test("Select all includes the rows that have not been scrolled to", async ({ page }) => {
 	await openApp(page, "seed=140");
 	await openItems(page, "Payments", "Receipts");
-	await getButton(page, /^More actions/)
-		.first()
-		.click();
 	await pressButtons(page, "Select", "Select all");
 	await expect(page.getByRole("heading", { name: "70 selected" })).toBeVisible();
 	await pressButtons(page, "Delete");
 	await confirmDeletion(page);
 	await expect(page.getByText("No documents yet")).toBeVisible();
+});
+
+test("a double tap opens a folder once", async ({ page }) => {
+	await createFolder(page, "Invoices");
+	await pressTwice(getItem(page, "Invoices"));
+	await pressButtons(page, "Back");
+	await expect(page.getByRole("heading", { name: "Business" })).toBeVisible();
+});
+
+test("a double tap on Back closes one screen", async ({ page }) => {
+	await createFolder(page, "Invoices");
+	await openItems(page, "Invoices");
+	await pressTwice(getButton(page, "Back"));
+	await expect(page.getByRole("heading", { name: "Business" })).toBeVisible();
 });

@@ -9,6 +9,7 @@ import {
 	submitName,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { pressTwice } from "./support/gestures";
 import {
 	openScanner,
 	saveScan,
@@ -121,10 +122,7 @@ test.describe("in the scanner", () => {
 	test("a double tap on Save saves once", async ({ page }) => {
 		await scanPages(page, 1);
 		await waitForRenderedPages(page);
-		await getButton(page, "Save").evaluate((button: HTMLElement) => {
-			button.click();
-			button.click();
-		});
+		await pressTwice(getButton(page, "Save"));
 		await getButton(page, "Sort").waitFor();
 		await openApp(page);
 

@@ -1,6 +1,7 @@
 import { createImage } from "../support/generatedFiles";
 import { getButton, getItem, openApp, openItems, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { dragFingers } from "./support/gestures";
 import { captureViewerPage, getQuarterColors } from "./support/media";
 import { addPhotos, openScanner, saveScan, scanPages, waitForRenderedPages } from "./support/scan";
 
@@ -108,4 +109,12 @@ test("photos past the 100th go to a second draft", async ({ page }) => {
 
 	await openApp(page);
 	await expect(page.getByText(/· \d+ pages$/)).toHaveText([/· 100 pages$/, /· 2 pages$/]);
+});
+
+test("a swipe that starts on a thumbnail scrolls the strip", async ({ page }) => {
+	await scanPhotos(page, Array(5).fill(100));
+	const { y, height } = await getButton(page, "Page 5").boundingBox();
+	await expect(getButton(page, "Page 1")).not.toBeInViewport();
+	await dragFingers(page, y + height / 2, [120, 370]);
+	await expect(getButton(page, "Page 1")).toBeInViewport();
 });

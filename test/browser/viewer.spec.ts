@@ -12,29 +12,13 @@ import {
 	submitName,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { dragFingers } from "./support/gestures";
 import { captureViewerPage, getQuarterColors, getViewerPage, importFiles } from "./support/media";
 
 async function openDocument(page: Page, buffer: Buffer) {
 	await openApp(page);
 	await importFiles(page, [{ name: "Lease", buffer }]);
 	await openItems(page, "Lease");
-}
-
-/** Moves one finger for each pair of x coordinates across the middle of the screen. */
-async function dragFingers(page: Page, ...ranges: [startX: number, endX: number][]) {
-	const session = await page.context().newCDPSession(page);
-	const stepCount = 10;
-	for (let step = 0; step <= stepCount; step++) {
-		await session.send("Input.dispatchTouchEvent", {
-			type: step === 0 ? "touchStart" : "touchMove",
-			touchPoints: ranges.map(([startX, endX], id) => ({
-				id,
-				x: startX + ((endX - startX) * step) / stepCount,
-				y: 380,
-			})),
-		});
-	}
-	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
 async function getPageWidth(page: Page) {
@@ -44,7 +28,7 @@ async function getPageWidth(page: Page) {
 test("a swipe shows the next page", async ({ page }) => {
 	await openDocument(page, await createPdf(3));
 	await captureViewerPage(page);
-	await dragFingers(page, [370, 20]);
+	await dragFingers(page, 380, [370, 20]);
 	await expect(page.getByText("Page 2 of 3")).toBeVisible();
 	await expect(getViewerPage(page, 2)).toBeInViewport({ ratio: 0.99 });
 });
@@ -59,7 +43,7 @@ test("a double tap zooms", async ({ page }) => {
 test("a pinch zooms", async ({ page }) => {
 	await openDocument(page, await createImage());
 	await captureViewerPage(page);
-	await dragFingers(page, [175, 20], [215, 370]);
+	await dragFingers(page, 380, [175, 20], [215, 370]);
 	await expect.poll(() => getPageWidth(page)).toBeGreaterThan(500);
 });
 
@@ -162,3 +146,9 @@ for (const [extension, message] of [
 		expect(await getQuarterColors(await captureViewerPage(page))).toContain("#f00");
 	});
 }
+
+test("the strip starts with the whole first page in view", async ({ page }) => {
+	await openDocument(page, await createPdf(20));
+	await captureViewerPage(page);
+	await expect(getButton(page, "Go to page 1")).toBeInViewport({ ratio: 1 });
+});

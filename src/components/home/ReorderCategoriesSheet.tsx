@@ -11,12 +11,14 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { getCategoryAppearance } from "@/constants/categoryIcons";
 import { SPACING } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useCategories } from "@/hooks/useLibraryQueries";
 import type { OverlayProps } from "@/hooks/useOverlay";
 import { useServices } from "@/hooks/useServices";
 
 export function ReorderCategoriesSheet({ onClose }: OverlayProps): ReactElement {
 	const { t } = useTranslation();
+	const hasLargeText = useHasLargeText();
 	const { library } = useServices();
 	const { data: categories = [] } = useCategories();
 	const reordering = useMutation({
@@ -33,7 +35,11 @@ export function ReorderCategoriesSheet({ onClose }: OverlayProps): ReactElement 
 		<Sheet title={t("library.category.reorder")} onClose={onClose}>
 			{categories.map(({ id, name, icon }, index) => (
 				<View key={id} style={styles.row}>
-					<IconBadge {...getCategoryAppearance(icon)} />
+					{!hasLargeText && (
+						<View style={styles.badge}>
+							<IconBadge {...getCategoryAppearance(icon)} />
+						</View>
+					)}
 					<Text style={styles.name}>{name}</Text>
 					<IconButton
 						label={t("library.category.moveUp", { name })}
@@ -56,6 +62,7 @@ export function ReorderCategoriesSheet({ onClose }: OverlayProps): ReactElement 
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", paddingVertical: 2 },
-	name: { flex: 1, marginLeft: SPACING.md },
+	badge: { marginRight: SPACING.md },
+	name: { flex: 1 },
 	doneButton: { marginTop: SPACING.md },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Field } from "@/components/ui/Field";
@@ -6,8 +6,10 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { Touchable } from "@/components/ui/Touchable";
 import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "@/constants/categoryIcons";
 import { COLORS, RADIUS, TOUCH_SIZE } from "@/constants/theme";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 
 const ROW_COUNT = 2;
+const MIN_COLUMN_WIDTH = TOUCH_SIZE + 2;
 const COLUMN_COUNT = Math.ceil(CATEGORY_ICON_NAMES.length / ROW_COUNT);
 
 interface IconPickerProps {
@@ -17,7 +19,7 @@ interface IconPickerProps {
 
 /** Cuts the last visible column in half, which shows that the grid scrolls. */
 function getColumnWidth(visibleWidth: number): number {
-	const visibleColumnCount = Math.round(visibleWidth / TOUCH_SIZE) - 0.5;
+	const visibleColumnCount = Math.round(visibleWidth / MIN_COLUMN_WIDTH) - 0.5;
 	return Math.max(TOUCH_SIZE, visibleWidth / visibleColumnCount);
 }
 
@@ -25,7 +27,7 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
 	const { t } = useTranslation();
 	const label = t("library.fields.icon");
 	const scrollRef = useRef<ScrollView>(null);
-	const [visibleWidth, setVisibleWidth] = useState(0);
+	const [{ width: visibleWidth }, updateSize] = useLayoutSize();
 	const columnWidth = getColumnWidth(visibleWidth);
 
 	function centerSelectedIcon(): void {
@@ -40,7 +42,7 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
 			<ScrollView
 				ref={scrollRef}
 				horizontal
-				onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
+				onLayout={updateSize}
 				onContentSizeChange={centerSelectedIcon}
 				keyboardShouldPersistTaps="handled"
 			>

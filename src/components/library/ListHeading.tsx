@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "@/components/ui/Text";
+import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING, TOUCH_SIZE } from "@/constants/theme";
 import type { Selection } from "@/hooks/useSelection";
@@ -16,12 +16,18 @@ export function ListHeading({ title, selection }: ListHeadingProps): ReactElemen
 	const { t } = useTranslation();
 	return (
 		<View style={styles.row}>
-			<Text role="heading" aria-live="polite" variant="label" style={styles.title}>
+			<Text
+				role="heading"
+				aria-live="polite"
+				variant="label"
+				maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+				style={styles.title}
+			>
 				{title}
 			</Text>
 			{selection?.selectedIds === null && (
 				<Touchable onPress={() => selection.selectIds([])} style={styles.button}>
-					<Text variant="label" tone="link">
+					<Text variant="label" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} tone="link">
 						{t("library.list.select")}
 					</Text>
 				</Touchable>

@@ -34,6 +34,23 @@ function NameForm({
 		defaultValues: { name: initialName },
 		onSubmit: ({ value }) => submission.mutate(value.name),
 	});
+	const nameField = (
+		<form.Field
+			name="name"
+			validators={{ onSubmit: NAME_SCHEMAS[kind] }}
+			listeners={{ onChange: submission.reset }}
+		>
+			{(field) => (
+				<NameField
+					kind={kind}
+					field={field}
+					errorMessage={submission.isError ? getErrorMessage(submission.error) : undefined}
+					autoFocus={autoFocus}
+					onSubmitEditing={() => form.handleSubmit()}
+				/>
+			)}
+		</form.Field>
+	);
 	const buttons = (
 		<ConfirmButtons
 			confirmLabel={submitLabel}
@@ -43,22 +60,7 @@ function NameForm({
 		/>
 	);
 	return (
-		<DialogContent title={title} buttons={buttons} startsWithTextField>
-			<form.Field
-				name="name"
-				validators={{ onSubmit: NAME_SCHEMAS[kind] }}
-				listeners={{ onChange: submission.reset }}
-			>
-				{(field) => (
-					<NameField
-						kind={kind}
-						field={field}
-						errorMessage={submission.isError ? getErrorMessage(submission.error) : undefined}
-						autoFocus={autoFocus}
-						onSubmitEditing={() => form.handleSubmit()}
-					/>
-				)}
-			</form.Field>
+		<DialogContent title={title} buttons={buttons} textField={nameField}>
 			{children}
 		</DialogContent>
 	);

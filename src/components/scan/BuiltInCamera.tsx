@@ -13,6 +13,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { COLORS, RADIUS, SPACING } from "@/constants/theme";
 import type { ViewfinderHandle } from "@/device/scan/types";
 import { useIsContentHidden } from "@/hooks/useIsContentHidden";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { PageCaptureControls } from "@/hooks/usePageCapture";
 import { useServices } from "@/hooks/useServices";
 import type { DraftPage } from "@/services/scan/types";
@@ -53,11 +54,13 @@ export function BuiltInCamera({
 	const viewfinder = useRef<ViewfinderHandle>(null);
 	const [isReady, setIsReady] = useState(false);
 	const [isTorchOn, setIsTorchOn] = useState(false);
+	const [size, updateSize] = useLayoutSize();
+	const layout = size.width > size.height ? landscapeStyles : portraitStyles;
 	const lastPage = pages.at(-1);
 	if (isReady && !isVisible) setIsReady(false);
 
 	return (
-		<View style={styles.screen}>
+		<View onLayout={updateSize} style={styles.screen}>
 			{isVisible && (
 				<Viewfinder
 					ref={viewfinder}
@@ -67,7 +70,7 @@ export function BuiltInCamera({
 				/>
 			)}
 			{isActive && (
-				<SafeAreaView style={styles.controls}>
+				<SafeAreaView style={[styles.controls, layout.controls]}>
 					<View style={styles.topRow}>
 						<CloseButton style={styles.scrim} />
 						<View style={[styles.scrim, styles.pageNumber]}>
@@ -90,8 +93,8 @@ export function BuiltInCamera({
 							/>
 						</View>
 					</View>
-					<View style={styles.bottomRow}>
-						<View style={styles.startCell}>
+					<View style={layout.shutterBar}>
+						<View style={layout.startCell}>
 							{lastPage && (
 								<Touchable aria-label={t("scan.camera.showPages")} onPress={onShowPages}>
 									<PageThumbnail page={lastPage} width={48} height={66} />
@@ -111,7 +114,7 @@ export function BuiltInCamera({
 						>
 							<View style={styles.shutter} />
 						</Touchable>
-						<View style={styles.endCell}>{lastPage && <DoneButton onPress={onDone} />}</View>
+						<View style={layout.endCell}>{lastPage && <DoneButton onPress={onDone} />}</View>
 					</View>
 				</SafeAreaView>
 			)}
@@ -121,13 +124,13 @@ export function BuiltInCamera({
 
 const styles = StyleSheet.create({
 	screen: { flex: 1, backgroundColor: COLORS.page },
-	controls: { flex: 1, justifyContent: "space-between", paddingHorizontal: SPACING.md },
+	controls: { flex: 1, gap: SPACING.md, padding: SPACING.md },
 	scrim: { backgroundColor: COLORS.scrim },
 	topRow: {
+		flex: 1,
 		flexDirection: "row",
 		alignItems: "flex-start",
 		justifyContent: "space-between",
-		paddingTop: SPACING.md,
 	},
 	pageNumber: {
 		marginTop: 6,
@@ -137,9 +140,6 @@ const styles = StyleSheet.create({
 	},
 	tools: { gap: SPACING.md },
 	primary: { backgroundColor: COLORS.primary },
-	bottomRow: { flexDirection: "row", alignItems: "center", paddingBottom: SPACING.lg },
-	startCell: { flex: 1, alignItems: "flex-start" },
-	endCell: { flex: 1, alignItems: "flex-end" },
 	badge: {
 		position: "absolute",
 		top: -10,
@@ -158,4 +158,19 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS.circle,
 	},
 	shutter: { flex: 1, borderRadius: RADIUS.circle, backgroundColor: COLORS.text },
+});
+
+const portraitStyles = StyleSheet.create({
+	controls: { flexDirection: "column" },
+	shutterBar: { flexDirection: "row", alignItems: "center", paddingBottom: SPACING.sm },
+	startCell: { flex: 1, alignItems: "flex-start" },
+	endCell: { flex: 1, alignItems: "flex-end" },
+});
+
+// The shutter moves to the side, where it does not cover the page.
+const landscapeStyles = StyleSheet.create({
+	controls: { flexDirection: "row" },
+	shutterBar: { flexDirection: "column-reverse", alignItems: "center" },
+	startCell: { flex: 1, justifyContent: "flex-end" },
+	endCell: { flex: 1 },
 });

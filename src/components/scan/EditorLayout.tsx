@@ -1,9 +1,11 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
+import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext } from "@/components/ui/Text";
 import { COLORS, SPACING } from "@/constants/theme";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 
 interface EditorLayoutProps extends PropsWithChildren {
 	title: string;
@@ -21,28 +23,27 @@ export function EditorLayout({
 	controls,
 	children,
 }: EditorLayoutProps): ReactElement {
-	const [isLandscape, setIsLandscape] = useState(false);
+	const [size, updateSize] = useLayoutSize();
+	const isLandscape = size.width > size.height;
 	const header = <Header title={title} leading={leading} />;
-
-	function updateOrientation({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-		setIsLandscape(layout.width > layout.height);
-	}
 
 	return (
 		<Screen>
-			<View onLayout={updateOrientation} style={[styles.fill, isLandscape && styles.row]}>
-				{!isLandscape && header}
-				<View style={styles.image}>{image}</View>
-				<View style={isLandscape ? styles.fill : styles.bottomPanel}>
-					{isLandscape && header}
-					<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.controls}>
-						{controls}
-					</ScrollView>
-					<View style={styles.buttons}>
-						<ButtonRow>{children}</ButtonRow>
+			<MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>
+				<View onLayout={updateSize} style={[styles.fill, isLandscape && styles.row]}>
+					{!isLandscape && header}
+					<View style={styles.image}>{image}</View>
+					<View style={isLandscape ? styles.fill : styles.bottomPanel}>
+						{isLandscape && header}
+						<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.controls}>
+							{controls}
+						</ScrollView>
+						<View style={styles.buttons}>
+							<ButtonRow>{children}</ButtonRow>
+						</View>
 					</View>
 				</View>
-			</View>
+			</MaxFontScaleContext>
 		</Screen>
 	);
 }

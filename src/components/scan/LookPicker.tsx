@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
 	},
 	segment: {
 		flexGrow: 1,
-		minWidth: "22%",
+		minWidth: "18%",
 		minHeight: TOUCH_SIZE,
 		alignItems: "center",
 		justifyContent: "center",

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { ConfirmButtons } from "@/components/ui/ConfirmDialog";
+import { Dialog } from "@/components/ui/Dialog";
 import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
 import { useServices } from "@/hooks/useServices";
 import { hasUnsavedPages } from "@/services/scan/draftPages";
@@ -31,16 +32,22 @@ export function useLeaveDraft(
 	}
 
 	const dialog = prompt && (
-		<ConfirmDialog
+		<Dialog
 			title={t("scan.drafts.leaveTitle")}
 			message={t("scan.drafts.leaveMessage")}
-			confirmLabel={t("scan.drafts.discard")}
-			isDestructive
-			onConfirm={discardDraft}
+			buttons={
+				<>
+					<Button label={t("scan.drafts.keep")} onPress={prompt.onConfirm} />
+					<ConfirmButtons
+						confirmLabel={t("scan.drafts.discard")}
+						isDestructive
+						onConfirm={discardDraft}
+						onClose={prompt.onClose}
+					/>
+				</>
+			}
 			onClose={prompt.onClose}
-		>
-			<Button label={t("scan.drafts.keep")} onPress={prompt.onConfirm} />
-		</ConfirmDialog>
+		/>
 	);
 	return { dialog, allowLeaving };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, Switch } from "react-native";
 import { InertView } from "@/components/ui/InertView";
 import { Row } from "@/components/ui/Row";
 import { COLORS, ICON_SIZE } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 
 const SWITCH_COLORS = {
 	trackColor: { false: COLORS.outline, true: COLORS.primary },
@@ -22,13 +23,14 @@ interface SwitchRowProps {
 
 /** A settings row that is one switch over its whole width. */
 export function SwitchRow({ label, detail, Icon, value, onChange }: SwitchRowProps): ReactElement {
+	const hasLargeText = useHasLargeText();
 	return (
 		<Row
 			role="switch"
 			aria-checked={value}
 			label={label}
 			detail={detail}
-			leading={<Icon size={ICON_SIZE.regular} color={COLORS.muted} />}
+			leading={!hasLargeText && <Icon size={ICON_SIZE.regular} color={COLORS.muted} />}
 			trailing={
 				<InertView isInert style={styles.indicator}>
 					<Switch value={value} focusable={false} {...SWITCH_COLORS} />

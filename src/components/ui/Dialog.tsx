@@ -1,9 +1,17 @@
 import * as DialogPrimitive from "@rn-primitives/dialog";
-import { type PropsWithChildren, type ReactElement, type ReactNode, useRef, useState } from "react";
+import {
+	type PropsWithChildren,
+	type ReactElement,
+	type ReactNode,
+	useEffect,
+	useRef,
+	useState,
+} from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { COLORS, RADIUS, SPACING } from "@/constants/theme";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { Overlay } from "./OverlayHost";
 import { Text } from "./Text";
 
@@ -16,8 +24,8 @@ interface DialogContentProps extends PropsWithChildren {
 	message?: string;
 	/** Stay visible below the content, which scrolls when the keyboard or large text needs room. */
 	buttons: ReactNode;
-	/** Scrolls the title out of view when there is too little room, so that the field shows. */
-	startsWithTextField?: boolean;
+	/** Precedes `children`, and is scrolled into view when the keyboard opens. */
+	textField?: ReactNode;
 }
 
 export type DialogProps = DialogFrameProps & DialogContentProps;
@@ -55,16 +63,17 @@ export function DialogContent({
 	title,
 	message,
 	buttons,
-	startsWithTextField = false,
+	textField,
 	children,
 }: DialogContentProps): ReactElement {
 	const scrollRef = useRef<ScrollView>(null);
-	const [headingHeight, setHeadingHeight] = useState(0);
+	const [{ height: visibleHeight }, updateVisibleSize] = useLayoutSize();
+	const [fieldBottom, setFieldBottom] = useState(0);
 
-	function revealTextField(): void {
-		if (!startsWithTextField) return;
-		scrollRef.current?.scrollTo({ y: headingHeight + SPACING.lg, animated: false });
-	}
+	useEffect(() => {
+		if (visibleHeight === 0) return;
+		scrollRef.current?.scrollTo({ y: Math.max(0, fieldBottom - visibleHeight), animated: false });
+	}, [fieldBottom, visibleHeight]);
 
 	return (
 		<>
@@ -73,13 +82,10 @@ export function DialogContent({
 				alwaysBounceVertical={false}
 				persistentScrollbar
 				keyboardShouldPersistTaps="handled"
-				onLayout={revealTextField}
+				onLayout={updateVisibleSize}
 				contentContainerStyle={styles.content}
 			>
-				<View
-					onLayout={({ nativeEvent }) => setHeadingHeight(nativeEvent.layout.height)}
-					style={styles.heading}
-				>
+				<View style={styles.heading}>
 					<DialogPrimitive.Title asChild>
 						<Text role="heading" variant="heading">
 							{title}
@@ -91,6 +97,13 @@ export function DialogContent({
 						</DialogPrimitive.Description>
 					)}
 				</View>
+				{textField && (
+					<View
+						onLayout={({ nativeEvent: { layout } }) => setFieldBottom(layout.y + layout.height)}
+					>
+						{textField}
+					</View>
+				)}
 				{children}
 			</ScrollView>
 			<View style={styles.buttons}>{buttons}</View>
@@ -118,5 +131,5 @@ const styles = StyleSheet.create({
 	dialog: { overflow: "hidden", borderRadius: RADIUS.control, backgroundColor: COLORS.sheet },
 	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 	heading: { gap: SPACING.sm },
-	buttons: { padding: SPACING.lg, paddingTop: SPACING.md },
+	buttons: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
 });

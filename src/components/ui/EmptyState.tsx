@@ -1,9 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { COLORS, SPACING } from "@/constants/theme";
 import { IconBadge } from "./IconBadge";
 import { Text } from "./Text";
+
+// In landscape or with large text, the actions need the space of the icon.
+const MIN_HEIGHT_WITH_ICON = 480;
 
 interface EmptyStateProps extends PropsWithChildren {
 	Icon: LucideIcon;
@@ -13,9 +16,12 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Fills the available space with an explanation, followed by the actions in `children`. */
 export function EmptyState({ Icon, title, message, children }: EmptyStateProps): ReactElement {
+	const { height, fontScale } = useWindowDimensions();
 	return (
 		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-			<IconBadge Icon={Icon} tint={COLORS.muted} size={64} />
+			{height / fontScale >= MIN_HEIGHT_WITH_ICON && (
+				<IconBadge Icon={Icon} tint={COLORS.muted} size={64} />
+			)}
 			<Text variant="heading" isCentered style={styles.block}>
 				{title}
 			</Text>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ICON_BUTTON_MARGIN, SPACING, TOUCH_SIZE } from "@/constants/theme";
 import { BackButton } from "./BackButton";
-import { Text } from "./Text";
+import { MAX_CHROME_FONT_SCALE, Text } from "./Text";
 
 interface HeaderProps {
 	title: string;
@@ -26,7 +26,7 @@ export function Header({ title, leading = <BackButton />, trailing }: HeaderProp
 				variant={getTitleVariant(title)}
 				isCentered
 				numberOfLines={2}
-				maxFontSizeMultiplier={1.3}
+				maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
 				style={styles.title}
 			>
 				{title}

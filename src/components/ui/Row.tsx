@@ -4,6 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS, ICON_SIZE, SPACING } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -32,6 +33,7 @@ export function Row({
 	style,
 	...touchableProps
 }: RowProps): ReactElement {
+	const hasLargeText = useHasLargeText();
 	const tone = isDestructive ? "error" : "text";
 	return (
 		<Touchable
@@ -42,7 +44,9 @@ export function Row({
 			{...touchableProps}
 		>
 			{leading}
-			{Icon && <Icon size={ICON_SIZE.regular} color={hasChevron ? COLORS.muted : COLORS[tone]} />}
+			{Icon && !hasLargeText && (
+				<Icon size={ICON_SIZE.regular} color={hasChevron ? COLORS.muted : COLORS[tone]} />
+			)}
 			<View style={styles.text}>
 				<Text tone={tone}>{label}</Text>
 				{detail !== undefined && (

@@ -7,16 +7,22 @@ import { COLORS, SPACING } from "@/constants/theme";
 interface ScrollContentProps extends PropsWithChildren {
 	/** Stays below the scrolling content and above the keyboard. */
 	footer?: ReactNode;
+	/** The height below a focused field that the keyboard must also leave visible. */
+	keyboardClearance?: number;
 }
 
 /** The padded, scrolling body of a screen. It scrolls a focused field clear of the keyboard. */
-export function ScrollContent({ children, footer }: ScrollContentProps): ReactElement {
+export function ScrollContent({
+	children,
+	footer,
+	keyboardClearance = 0,
+}: ScrollContentProps): ReactElement {
 	const { bottom } = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(0);
 	return (
 		<>
 			<KeyboardAwareScrollView
-				bottomOffset={footerHeight + SPACING.xl}
+				bottomOffset={footerHeight + keyboardClearance + SPACING.xl}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.content}
 			>

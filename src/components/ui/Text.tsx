@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { createContext, type ReactElement, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 import { COLORS, FONTS } from "@/constants/theme";
 
@@ -11,6 +11,13 @@ interface TextProps extends NativeTextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+/** For headers and tools, which must leave room for the content. */
+export const MAX_CHROME_FONT_SCALE = 1.3;
+// Headings stop growing at the size of enlarged body text, so that their words do not break.
+const MAX_FONT_SIZE = 32;
+
+/** Lowers the default `maxFontSizeMultiplier` of each `Text` below it. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export function Text({
 	variant = "body",
@@ -20,9 +27,13 @@ export function Text({
 	...textProps
 }: TextProps): ReactElement {
 	const textAlign = isCentered ? "center" : "left";
+	const maxFontScale = Math.min(
+		use(MaxFontScaleContext),
+		MAX_FONT_SIZE / variants[variant].fontSize,
+	);
 	return (
 		<NativeText
-			maxFontSizeMultiplier={MAX_FONT_SCALE}
+			maxFontSizeMultiplier={maxFontScale}
 			{...textProps}
 			style={[styles.text, variants[variant], { color: COLORS[tone], textAlign }, style]}
 		/>

@@ -27,7 +27,7 @@ export function ToolbarButton({
 				tone={tone}
 				numberOfLines={1}
 				adjustsFontSizeToFit
-				maxFontSizeMultiplier={1.2}
+				maxFontSizeMultiplier={1.1}
 			>
 				{label}
 			</Text>

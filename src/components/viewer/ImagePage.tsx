@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LoadingState } from "@/components/ui/PendingState";
-import { Text } from "@/components/ui/Text";
+import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
 import { COLORS, RADIUS, SPACING } from "@/constants/theme";
 import type { ImageSize } from "@/device/media/types";
 import { useServices } from "@/hooks/useServices";
@@ -24,7 +24,7 @@ export function ImagePage({ page, bounds }: { page: Page; bounds: ImageSize }): 
 		return (
 			<View style={[styles.page, styles.placeholder, size]}>
 				<ImageOff size={40} color={COLORS.muted} />
-				<Text tone="muted" isCentered>
+				<Text tone="muted" isCentered maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
 					{t("viewer.cannotShowPage")}
 				</Text>
 			</View>

@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { COLORS, RADIUS, SPACING, TOUCH_SIZE } from "@/constants/theme";
 import type { ImageSize } from "@/device/media/types";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 
 const PREVIEW_SIZE = { width: 38, height: 52 };
 
@@ -25,7 +26,7 @@ export function PageStrip({
 }: PageStripProps): ReactElement {
 	const { t } = useTranslation();
 	const listRef = useRef<FlatList<number>>(null);
-	const [listWidth, setListWidth] = useState(0);
+	const [{ width: listWidth }, updateSize] = useLayoutSize();
 	const pageIndexes = useMemo(
 		() => Array.from({ length: pageCount }, (_, index) => index),
 		[pageCount],
@@ -47,7 +48,7 @@ export function PageStrip({
 				length: TOUCH_SIZE,
 				offset: SPACING.md + index * TOUCH_SIZE,
 			})}
-			onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
+			onLayout={updateSize}
 			initialNumToRender={8}
 			windowSize={2}
 			showsHorizontalScrollIndicator={false}

@@ -9,6 +9,8 @@ import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { COLORS, SPACING } from "@/constants/theme";
 
+const ERROR_AND_BUTTON_HEIGHT = 96;
+
 interface PasswordFormProps {
 	wasPasswordWrong: boolean;
 	onSubmit(password: string): void;
@@ -18,7 +20,7 @@ export function PasswordForm({ wasPasswordWrong, onSubmit }: PasswordFormProps):
 	const { t } = useTranslation();
 	const [password, setPassword] = useState("");
 	return (
-		<ScrollContent>
+		<ScrollContent keyboardClearance={ERROR_AND_BUTTON_HEIGHT}>
 			<View style={styles.heading}>
 				<IconBadge Icon={FileLock} tint={COLORS.link} size={48} />
 				<Text variant="strong" style={styles.title}>

@@ -62,8 +62,8 @@ export const scan: typeof english = {
 	pages: {
 		failedPage: "Page {{number}}, préparation impossible",
 		preparing: "préparation…",
-		reorderHint: "maintenez et glissez pour réordonner",
-		edit: "Modifier la page",
+		reorderHint: "appui long pour déplacer",
+		edit: "Retoucher",
 		editDetail: "Recadrer, pivoter ou changer le rendu",
 		more: "Autres actions",
 		moveEarlier: "Placer avant",

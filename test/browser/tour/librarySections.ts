@@ -1,3 +1,4 @@
+import { createPdf } from "../../support/generatedFiles";
 import { getItem, openItems, pressButtons } from "../support/app";
 import { swipeRow } from "../support/library";
 import { LONG_NAMES, type Tour } from "./Tour";
@@ -86,4 +87,8 @@ export async function visitLists(tour: Tour) {
 	await tour.pressButtons("common.back", "library.home.editCategories");
 	await tour.pressButtons("library.predefined.payments", "common.delete");
 	await tour.reportState("category in use");
+	await tour.pressButtons("common.ok", "common.add");
+	await tour.pickFiles("library.add.import", [{ name: "Week 3.pdf", buffer: await createPdf() }]);
+	await page.getByText(tour.t("library.fields.recent")).scrollIntoViewIfNeeded();
+	await tour.reportState("recent destinations");
 }

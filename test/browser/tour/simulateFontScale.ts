@@ -2,11 +2,12 @@ import type { Page } from "@playwright/test";
 
 /** Runs in the page. Scales each text by `fontScale`, up to its `maxFontSizeMultiplier`. */
 function scaleTextElements(fontScale: number) {
-	const scaledElements = new WeakSet();
+	const scaledClassNames = new WeakMap();
 	new MutationObserver(() => {
 		for (const element of document.querySelectorAll("[dir=auto], [dir=auto] span")) {
-			if (scaledElements.has(element)) continue;
-			scaledElements.add(element);
+			if (scaledClassNames.get(element) === element.className) continue;
+			scaledClassNames.set(element, element.className);
+			Object.assign(element.style, { fontSize: "", lineHeight: "" });
 
 			// react-native-web drops the prop, so only the React tree has it.
 			let fiber = element[Object.keys(element).find((key) => key.startsWith("__reactFiber"))];
@@ -17,7 +18,7 @@ function scaleTextElements(fontScale: number) {
 			element.style.fontSize = `${Number.parseFloat(fontSize) * scale}px`;
 			element.style.lineHeight = `${Number.parseFloat(lineHeight) * scale}px`;
 		}
-	}).observe(document, { childList: true, subtree: true });
+	}).observe(document, { childList: true, attributeFilter: ["class"], subtree: true });
 }
 
 /** Applies a phone's text size setting, which has no equivalent in a browser. */

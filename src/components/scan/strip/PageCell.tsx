@@ -72,7 +72,7 @@ export function PageCell({
 	});
 
 	return (
-		<GestureDetector gesture={gesture}>
+		<GestureDetector gesture={gesture} touchAction="pan-x">
 			<Animated.View style={[styles.cell, positionStyle]}>
 				<Touchable
 					aria-label={t(page.hasFailed ? "scan.pages.failedPage" : "scan.pageNumber", { number })}

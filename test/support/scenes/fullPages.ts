@@ -2,7 +2,7 @@ import type { Size } from "@/services/scan/geometry";
 import { type Color, pickColor, pickGray } from "./colors";
 import { createPageBox } from "./documents";
 import { createBox, createPlacement, type Drawing, expandBox, getBoxOutline } from "./drawing";
-import { drawHandwrittenContent, drawPrintedContent } from "./pageContent";
+import { drawBoxedContent, drawHandwrittenContent, drawPrintedContent } from "./pageContent";
 import type { Random } from "./random";
 import { drawText, pickTextStyle } from "./text";
 
@@ -23,7 +23,13 @@ export function drawFullPage(
 		.withTransform(({ x, y }) => ({ x: x / (1 + tilt * y), y: y / (1 + tilt * y) }));
 	photo.fillBox(createBox(0, 0, width, height), paper);
 	const page = expandBox(createPageBox(height / width), -random.getFloat(0, (zoom - 1) / 2), 0);
-	(random.getBoolean(0.85) ? drawPrintedContent : drawHandwrittenContent)(random, drawing, page);
+	random.pickItem([
+		drawPrintedContent,
+		drawPrintedContent,
+		drawPrintedContent,
+		drawHandwrittenContent,
+		drawBoxedContent,
+	])(random, drawing, page);
 }
 
 /** An app's screen: a toolbar, then headings and panels on a slightly darker background. */

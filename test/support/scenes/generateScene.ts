@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import type { RgbaImage } from "@/services/scan/detection/planes";
-import type { Quad, Size } from "@/services/scan/geometry";
+import { getRectangleCorners, type Quad, type Size } from "@/services/scan/geometry";
 import { createCamera } from "./camera";
 import {
 	drawCentralObject,
@@ -10,16 +10,17 @@ import {
 	drawNeighboringSheet,
 	drawOccluders,
 } from "./clutter";
-import { type Color, pickGray } from "./colors";
+import { type Color, pickBrown, pickGray } from "./colors";
 import { createPageBox, DOCUMENT_TYPES } from "./documents";
-import { Drawing, getBoxCorners } from "./drawing";
+import { type Box, Drawing, getBoxCorners } from "./drawing";
 import { drawFullPage, drawScreenshot } from "./fullPages";
 import { applyLighting } from "./lighting";
 import { Random } from "./random";
 import { renderSurface } from "./surfaces";
 
 type DocumentKind = keyof typeof DOCUMENT_TYPES;
-export type SceneKind = DocumentKind | "emptyDesk" | "flatbedScan" | "closeUp" | "screenshot";
+export type SceneKind =
+	DocumentKind | "backdrop" | "emptyDesk" | "flatbedScan" | "closeUp" | "screenshot";
 
 export interface Scene {
 	kind: SceneKind;
@@ -54,6 +55,8 @@ const SCENE_KINDS: SceneKind[] = [
 	"screenshot",
 ];
 
+const NOISELESS_KINDS: SceneKind[] = ["flatbedScan", "screenshot", "backdrop"];
+
 /** One page of an open book is the subject only if the photo is framed closely on it. */
 function isBoundPage(kind: SceneKind): boolean {
 	return kind === "book" || kind === "notebook";
@@ -64,6 +67,11 @@ function pickSize(random: Random, longSide: number, isLandscape: boolean): Size 
 	return isLandscape
 		? { width: longSide, height: shortSide }
 		: { width: shortSide, height: longSide };
+}
+
+function projectCorners(desk: Drawing, page: Box): Quad {
+	const [topLeft, topRight, bottomRight, bottomLeft] = getBoxCorners(page).map(desk.transform);
+	return [topLeft, topRight, bottomRight, bottomLeft];
 }
 
 function drawDocumentScene(
@@ -85,8 +93,25 @@ function drawDocumentScene(
 	DOCUMENT_TYPES[kind].draw(random, desk, page, paper);
 	if (random.getBoolean(kind === "stack" ? 0.4 : 0.12)) drawOccluders(random, desk, page);
 	if (random.getBoolean(0.18)) drawHand(random, desk, page);
-	const [topLeft, topRight, bottomRight, bottomLeft] = getBoxCorners(page).map(desk.transform);
-	return [topLeft, topRight, bottomRight, bottomLeft];
+	return projectCorners(desk, page);
+}
+
+/** An evenly lit page on a plain backdrop, which is as free of noise as a screenshot. */
+function drawBackdropScene(random: Random, photo: Drawing, size: Size, paper: Color): Quad {
+	const { heights, draw } = random.pickItem([
+		DOCUMENT_TYPES.sheet,
+		DOCUMENT_TYPES.sheet,
+		DOCUMENT_TYPES.receipt,
+	]);
+	const page = createPageBox(random.pickItem(heights));
+	const desk = photo.withTransform(createCamera(random, size, page, random.getFloat(0.55, 1.1)));
+	photo.fillPolygon(
+		[...getRectangleCorners(size)],
+		random.pickItem([pickBrown(random), pickGray(random, 10, 200), pickGray(random, 190, 230)]),
+	);
+	if (random.getBoolean(0.12)) desk.fillBox(page, paper);
+	else draw(random, desk, page, paper);
+	return projectCorners(desk, page);
 }
 
 function drawEmptyDesk(random: Random, photo: Drawing, size: Size): void {
@@ -135,6 +160,7 @@ export async function generateScene(
 	else if (kind === "screenshot") drawScreenshot(random, photo, size);
 	else if (kind === "flatbedScan") drawFullPage(random, photo, size, pickGray(random, 240, 265), 1);
 	else if (kind === "closeUp") drawFullPage(random, photo, size, paper, random.getFloat(1, 1.35));
+	else if (kind === "backdrop") corners = drawBackdropScene(random, photo, size, paper);
 	else corners = drawDocumentScene(random, photo, size, kind, paper);
 
 	const svg = `<svg width="${size.width}" height="${size.height}">${photo.elements.join("")}</svg>`;
@@ -142,8 +168,7 @@ export async function generateScene(
 		.composite([{ input: Buffer.from(svg) }])
 		.raw()
 		.toBuffer();
-	if (kind === "flatbedScan" || kind === "screenshot")
-		return { kind, image: { data, ...size }, corners };
+	if (NOISELESS_KINDS.includes(kind)) return { kind, image: { data, ...size }, corners };
 
 	const lensBlur = Math.max(0.3, longSide * random.getFloat(0.0005, 0.002));
 	const blurred = await sharp(data, { raw: { ...size, channels: 4 } })

@@ -168,6 +168,28 @@ export function drawHandwrittenContent(random: Random, drawing: Drawing, page: B
 	);
 }
 
+/** A heading and one box on an otherwise blank page, which resembles a card on a white desk. */
+export function drawBoxedContent(random: Random, drawing: Drawing, page: Box): void {
+	const style = pickTextStyle(random, random.getFloat(0.025, 0.08), random.getBoolean(0.3));
+	const body = expandBox(page, -0.08);
+	const heading = { ...body, right: random.getFloat(0, body.right), bottom: body.top + 0.07 };
+	const box = {
+		left: body.left * random.getFloat(0.2, 1),
+		top: Math.max(heading.bottom, body.top * random.getFloat(0.1, 0.8)),
+		right: body.right * random.getFloat(0.4, 1),
+		bottom: body.bottom * random.getFloat(0.3, 1),
+	};
+	drawText(random, drawing, heading, style);
+	random.pickItem([drawText, drawPanel, drawTable, drawPicture])(random, drawing, box, style);
+	if (random.getBoolean(0.6)) {
+		drawing.strokePaths(
+			[getBoxOutline(expandBox(box, random.getFloat(0, 0.05)))],
+			style.color,
+			random.getFloat(0.002, 0.012),
+		);
+	}
+}
+
 export function drawReceiptContent(random: Random, drawing: Drawing, page: Box): void {
 	const body = expandBox(page, -random.getFloat(0.02, 0.1), -random.getFloat(0.06, 0.25));
 	const style = {

@@ -11,7 +11,7 @@ const TRACKING_RADIUS = 2;
 const MAX_MISSED_STEPS = 3;
 /** In levels. Smaller differences are the texture of one surface rather than the end of the paper. */
 const MIN_SURFACE_DIFFERENCE = 10;
-/** Paper counts as outside a side from the first depth; past the second, it is another object. */
+/** In pixels outside a side. Shallower bulges are left to the line fit; deeper ones are not followed. */
 const MIN_BULGE_DEPTH = 3.5;
 const MAX_BULGE_DEPTH = 18;
 /** Print darkens the paper by at least this share. */

@@ -3,7 +3,7 @@ import { type EdgeMap, getAlignedStep, locateEdgePixel } from "./edges";
 import { getPointAt, type Line } from "./lineGeometry";
 import { getPixelIndex } from "./planes";
 
-interface Crossing {
+export interface Crossing {
 	point: Point;
 	/** Signed contrast in levels, from the left of the side to its right. */
 	step: number;

@@ -23,6 +23,5 @@ export function detectCorners(image: RgbaImage): Quad | null {
 	const page = chooseCrop(modelWeights, findCandidates(analysis), image);
 	if (!page) return null;
 	const crop = fitToFrame(refineOutline(analysis, page), image);
-	if (getArea(crop) > MAX_CROP_SHARE * image.width * image.height) return null;
-	return [crop[0], crop[1], crop[2], crop[3]];
+	return getArea(crop) > MAX_CROP_SHARE * image.width * image.height ? null : crop;
 }

@@ -1,6 +1,6 @@
-import { getRectangleCorners, type Size } from "../geometry";
-import { getOffset, getTurnSine, intersectLines, type Line } from "./lineGeometry";
-import { getArea, getSideLines, intersectPolygons, type Polygon } from "./polygons";
+import { getRectangleCorners, type Quad, type Size } from "../geometry";
+import { getOffset, getTurnSine, type Line } from "./lineGeometry";
+import { getArea, getSideLines, getVertices, intersectPolygons, type Polygon } from "./polygons";
 
 /** The deepest cut into the page, as a share of its mean side. Margins are wider than this. */
 const MAX_CUT_DEPTH = 0.02;
@@ -16,11 +16,12 @@ function getOrderedSides(polygon: Polygon): Line[] {
 	return [...sides.slice(topIndex), ...sides.slice(0, topIndex)];
 }
 
-function getClampedCorners(sides: Line[], { width, height }: Size): Polygon {
-	return sides.map((side, index) => {
-		const { x, y } = intersectLines(sides[(index + SIDE_COUNT - 1) % SIDE_COUNT], side);
-		return { x: Math.max(0, Math.min(width, x)), y: Math.max(0, Math.min(height, y)) };
-	});
+function getClampedCorners(sides: Line[], { width, height }: Size): Quad {
+	const [topLeft, topRight, bottomRight, bottomLeft] = getVertices(sides).map(({ x, y }) => ({
+		x: Math.max(0, Math.min(width, x)),
+		y: Math.max(0, Math.min(height, y)),
+	}));
+	return [topLeft, topRight, bottomRight, bottomLeft];
 }
 
 function isEnclosing(crop: Polygon, page: Polygon): boolean {
@@ -36,12 +37,12 @@ function isEnclosing(crop: Polygon, page: Polygon): boolean {
  * Returns four corners inside the image, clockwise from the top left. Clamping a corner that is far
  * out of frame would cut across the page, so sides are replaced with the frame's until none does.
  */
-export function fitToFrame(page: Polygon, size: Size): Polygon {
+export function fitToFrame(page: Polygon, size: Size): Quad {
 	const frame = getRectangleCorners(size);
 	const frameSides = getSideLines(frame);
 	const pageSides = getOrderedSides(page);
 	const visiblePage = intersectPolygons(page, frame);
-	let smallest: Polygon = frame;
+	let smallest = frame;
 	for (let replacementMask = 0; replacementMask < 2 ** SIDE_COUNT; replacementMask++) {
 		const sides = pageSides.map((side, index) =>
 			replacementMask & (1 << index) ? frameSides[index] : side,

@@ -10,7 +10,7 @@ export interface Model {
 	output: Layer;
 }
 
-export interface Activations {
+interface Activations {
 	sides: number[][];
 	/** For each side unit, its mean over the sides; then its maximum; then the overall features. */
 	pooled: number[];

@@ -1,5 +1,5 @@
 import { getRectangleCorners, type Point, type Size } from "../geometry";
-import { createLine, getOffset, type Line } from "./lineGeometry";
+import { createLine, getOffset, intersectLines, type Line } from "./lineGeometry";
 
 /** The vertices of a convex polygon, clockwise. */
 export type Polygon = readonly Point[];
@@ -7,6 +7,13 @@ export type Polygon = readonly Point[];
 /** Line `i` runs from vertex `i` to the next one, with the interior on its right. */
 export function getSideLines(polygon: Polygon): Line[] {
 	return polygon.map((point, index) => createLine(point, polygon[(index + 1) % polygon.length]));
+}
+
+/** The inverse of `getSideLines`. */
+export function getVertices(sides: Line[]): Polygon {
+	return sides.map((side, index) =>
+		intersectLines(sides[(index + sides.length - 1) % sides.length], side),
+	);
 }
 
 export function getArea(polygon: Polygon): number {
@@ -35,7 +42,7 @@ export function intersectPolygons(subject: Polygon, clip: Polygon): Polygon {
 	return getSideLines(clip).reduce(clipPolygon, subject);
 }
 
-export interface Overlap {
+interface Overlap {
 	intersectionOverUnion: number;
 	/** The share of the visible page that the crop keeps. */
 	keptShare: number;

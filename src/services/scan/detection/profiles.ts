@@ -11,14 +11,19 @@ import { getPixelIndex } from "./planes";
 export const SAMPLE_SPACING = 4;
 
 const EDGE_CHANNELS = [
+	// An edge at either scale, weighted by how much the two surfaces differ.
 	"evidence",
+	// How near the line a fine edge runs.
 	"exactEdge",
 	"edgeStrength",
 	"coarseStrength",
+	// Positive where the right side is brighter.
 	"lumaStep",
 	"absoluteLumaStep",
 	"chromaStep",
+	// The luma difference between the distant cells.
 	"distantStep",
+	// How much of the change of surface happens on the line itself.
 	"centering",
 ] as const;
 const SURFACE_CHANNELS = [
@@ -45,9 +50,23 @@ export interface Profile {
 
 /** Paper is rarely flat, so its edge may lie this far from the line. Nearest offsets come first. */
 const EDGE_SEARCH_OFFSETS = [0, 1, -1, 2, -2];
+const MAX_EDGE_OFFSET = Math.max(...EDGE_SEARCH_OFFSETS);
 /** Distances of the sampled cells in pixels: within a typical margin, and past it. */
 const NEAR_CELL_DISTANCE = 9;
 const DISTANT_CELL_DISTANCE = 22;
+/** The differences in levels that measure 0.5: about those of white paper on a light desk. */
+const HALF_LEVELS = {
+	fineEdge: 16,
+	coarseEdge: 8,
+	luma: 12,
+	chroma: 10,
+	distantLuma: 16,
+	surface: 8,
+	roughness: 12,
+};
+const NOISE_LEVEL = 2;
+/** A coarse edge counts for less, because blocks of text and soft shadows have one too. */
+const COARSE_EDGE_WEIGHT = 0.8;
 
 function createPrefixSums<Channel extends string>(
 	channels: readonly Channel[],
@@ -96,7 +115,7 @@ function appendSurfaceSample(
 	const next = sample + 1;
 	luma[next] = luma[sample] + band.luma;
 	chroma[next] = chroma[sample] + band.chroma;
-	roughness[next] = roughness[sample] + saturate(band.lumaRange, 12);
+	roughness[next] = roughness[sample] + saturate(band.lumaRange, HALF_LEVELS.roughness);
 	ink[next] = ink[sample] + cells.ink[nearCell];
 	distantLuma[next] = distantLuma[sample] + cells.luma[distantCell];
 	distantInk[next] = distantInk[sample] + cells.ink[distantCell];
@@ -129,7 +148,7 @@ export function measureProfile(analysis: ImageAnalysis, unclippedLine: Line): Pr
 			const index = getPixelIndex(width, height, x + offset * normalX, y + offset * normalY);
 			if (isEdge[index]) fineStep = Math.abs(getAlignedStep(fineEdges, index, normalX, normalY));
 		}
-		const proximity = fineStep === 0 ? 0 : 1 - (offset * offset) / 8;
+		const proximity = fineStep === 0 ? 0 : 1 - 0.5 * (offset / MAX_EDGE_OFFSET) ** 2;
 		const coarseIndex = getPixelIndex(
 			coarseEdges.width,
 			coarseEdges.height,
@@ -138,27 +157,31 @@ export function measureProfile(analysis: ImageAnalysis, unclippedLine: Line): Pr
 		);
 		const coarseStrength = saturate(
 			Math.abs(getAlignedStep(coarseEdges, coarseIndex, normalX, normalY)),
-			8,
+			HALF_LEVELS.coarseEdge,
 		);
-		const lumaStep = saturate(rightBand.luma - leftBand.luma, 12);
-		const chromaStep = saturate(Math.abs(rightBand.chroma - leftBand.chroma), 10);
+		const lumaStep = saturate(rightBand.luma - leftBand.luma, HALF_LEVELS.luma);
+		const chromaStep = saturate(Math.abs(rightBand.chroma - leftBand.chroma), HALF_LEVELS.chroma);
 		const rightDistantLuma = right.distantLuma[next] - right.distantLuma[sample];
 		const leftDistantLuma = left.distantLuma[next] - left.distantLuma[sample];
-		const distantStep = saturate(Math.abs(rightDistantLuma - leftDistantLuma), 16);
+		const distantStep = saturate(
+			Math.abs(rightDistantLuma - leftDistantLuma),
+			HALF_LEVELS.distantLuma,
+		);
 		const bandDifference = getBandDifference(leftBand, rightBand);
-		const surfaceChange = saturate(bandDifference, 8);
-		edge.centering[next] =
-			edge.centering[sample] + saturate(proximity * fineStep, 0.5 * bandDifference + 2);
-		const evidence = Math.max(proximity, 0.8 * coarseStrength) * (0.5 + 0.5 * surfaceChange);
+		const surfaceChange = saturate(bandDifference, HALF_LEVELS.surface);
+		const evidence =
+			Math.max(proximity, COARSE_EDGE_WEIGHT * coarseStrength) * (0.5 + 0.5 * surfaceChange);
 
 		edge.evidence[next] = edge.evidence[sample] + evidence;
 		edge.exactEdge[next] = edge.exactEdge[sample] + proximity;
-		edge.edgeStrength[next] = edge.edgeStrength[sample] + saturate(fineStep, 16);
+		edge.edgeStrength[next] = edge.edgeStrength[sample] + saturate(fineStep, HALF_LEVELS.fineEdge);
 		edge.coarseStrength[next] = edge.coarseStrength[sample] + coarseStrength;
 		edge.lumaStep[next] = edge.lumaStep[sample] + lumaStep;
 		edge.absoluteLumaStep[next] = edge.absoluteLumaStep[sample] + Math.abs(lumaStep);
 		edge.chromaStep[next] = edge.chromaStep[sample] + chromaStep;
 		edge.distantStep[next] = edge.distantStep[sample] + distantStep;
+		edge.centering[next] =
+			edge.centering[sample] + saturate(proximity * fineStep, bandDifference / 2 + NOISE_LEVEL);
 	}
 	return {
 		line: { x: origin.x, y: origin.y, directionX, directionY },

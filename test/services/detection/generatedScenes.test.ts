@@ -1,0 +1,33 @@
+import { describe, expect, it } from "vitest";
+import { DETECTION_LONG_SIDE, detectCorners } from "@/services/scan/detection/detectCorners";
+import { measureOverlap } from "@/services/scan/detection/polygons";
+import { generateScene, type SceneKind } from "../../support/scenes/generateScene";
+
+/** The model is not trained on these seeds. */
+const SEEDS = Array.from({ length: 12 }, (_, index) => index);
+
+function generateScenes(kind: SceneKind) {
+	return Promise.all(SEEDS.map((seed) => generateScene(seed, DETECTION_LONG_SIDE, kind)));
+}
+
+describe("detection in generated scenes", () => {
+	it.each(["sheet", "stack", "receipt", "card", "notebook", "book", "spread"] as const)(
+		"reaches an IoU of 0.85 in at least 9 of 12 %s scenes",
+		async (kind) => {
+			const accurate = (await generateScenes(kind)).filter(
+				({ image, corners }) =>
+					corners &&
+					measureOverlap(detectCorners(image), corners, image).intersectionOverUnion >= 0.85,
+			);
+			expect(accurate.length).toBeGreaterThanOrEqual(9);
+		},
+	);
+
+	it.each(["emptyDesk", "flatbedScan", "closeUp", "screenshot"] as const)(
+		"crops no %s scene",
+		async (kind) => {
+			const detections = (await generateScenes(kind)).map(({ image }) => detectCorners(image));
+			expect(detections).toEqual(SEEDS.map(() => null));
+		},
+	);
+});

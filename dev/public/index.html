@@ -21,6 +21,13 @@
 				width: 100%;
 				overflow: clip;
 			}
+			/* As on a phone, a covered screen keeps its layout. Without one, its list measures every row
+			   as 0 pixels high and renders all of them. */
+			[aria-hidden="true"][style*="display: none"] {
+				/* biome-ignore lint/complexity/noImportantStyles: It overrides an inline style. */
+				display: flex !important;
+				visibility: hidden;
+			}
 			/* A desktop window shows the app at phone size. */
 			@media (min-width: 900px) and (pointer: fine) {
 				body {

@@ -1,38 +1,29 @@
 import { DarkTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ComponentType, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { COLORS } from "@/constants/theme";
 import { AboutScreen } from "@/screens/AboutScreen";
+import { EditCodeScreen } from "@/screens/EditCodeScreen";
+import { EditPageScreen } from "@/screens/EditPageScreen";
 import { HomeScreen } from "@/screens/HomeScreen";
+import { ImportScreen } from "@/screens/ImportScreen";
 import { LicensesScreen } from "@/screens/LicensesScreen";
 import { LocationScreen } from "@/screens/LocationScreen";
+import { PrivacyCodeScreen } from "@/screens/PrivacyCodeScreen";
+import { RestoreScreen } from "@/screens/RestoreScreen";
+import { SaveScanScreen } from "@/screens/SaveScanScreen";
+import { ScannerScreen } from "@/screens/ScannerScreen";
 import { SearchScreen } from "@/screens/SearchScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
-import { BACKUP_SCREENS } from "./backupRoutes";
-import { MEDIA_SCREENS } from "./mediaRoutes";
-import { PRIVACY_SCREENS } from "./privacyRoutes";
-import type { Routes, ScreenProps } from "./routes";
-import { SCAN_SCREENS } from "./scanRoutes";
-
-const SCREENS: { [Name in keyof Routes]: ComponentType<ScreenProps<Name>> } = {
-	Home: HomeScreen,
-	Location: LocationScreen,
-	Search: SearchScreen,
-	Settings: SettingsScreen,
-	About: AboutScreen,
-	Licenses: LicensesScreen,
-	...SCAN_SCREENS,
-	...MEDIA_SCREENS,
-	...PRIVACY_SCREENS,
-	...BACKUP_SCREENS,
-};
+import { ViewerScreen } from "@/screens/ViewerScreen";
+import type { Routes } from "./routes";
 
 const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.page } };
 
 // From iOS 26, a swipe anywhere goes back by default, which conflicts with pagers and crop handles.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-const Stack = createNativeStackNavigator();
+const Stack = createNativeStackNavigator<Routes>();
 
 interface AppNavigatorProps {
 	/** The initial stack, from the bottom. */
@@ -48,9 +39,20 @@ export function AppNavigator({ initialRouteNames }: AppNavigatorProps): ReactEle
 			initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}
 		>
 			<Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-				{Object.entries(SCREENS).map(([name, component]) => (
-					<Stack.Screen key={name} name={name} component={component as ComponentType} />
-				))}
+				<Stack.Screen name="Home" component={HomeScreen} />
+				<Stack.Screen name="Location" component={LocationScreen} />
+				<Stack.Screen name="Search" component={SearchScreen} />
+				<Stack.Screen name="Viewer" component={ViewerScreen} />
+				<Stack.Screen name="Scanner" component={ScannerScreen} />
+				<Stack.Screen name="SaveScan" component={SaveScanScreen} />
+				<Stack.Screen name="EditPage" component={EditPageScreen} />
+				<Stack.Screen name="Import" component={ImportScreen} />
+				<Stack.Screen name="Settings" component={SettingsScreen} />
+				<Stack.Screen name="PrivacyCode" component={PrivacyCodeScreen} />
+				<Stack.Screen name="EditCode" component={EditCodeScreen} />
+				<Stack.Screen name="Restore" component={RestoreScreen} />
+				<Stack.Screen name="About" component={AboutScreen} />
+				<Stack.Screen name="Licenses" component={LicensesScreen} />
 			</Stack.Navigator>
 		</NavigationContainer>
 	);

@@ -1,21 +1,26 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { PickedFile } from "@/device/media/types";
 import type { DocumentLocation } from "@/services/library/types";
-import type { BackupRoutes } from "./backupRoutes";
-import type { MediaRoutes } from "./mediaRoutes";
-import type { PrivacyRoutes } from "./privacyRoutes";
-import type { ScanRoutes } from "./scanRoutes";
 
-type LibraryRoutes = {
+export type Routes = {
 	Home: undefined;
 	/** A category, or one of its folders. */
 	Location: DocumentLocation;
 	Search: undefined;
+	Viewer: { documentId: string };
+	/** `returnsToSave` is set when `SaveScan` is below the scanner in the stack. */
+	Scanner: { draftId: string; returnsToSave?: boolean };
+	SaveScan: { draftId: string };
+	EditPage: { draftId: string; pageId: string };
+	/** `origin` is the list where the user started, or null for Home. */
+	Import: { files: PickedFile[]; origin: DocumentLocation | null };
 	Settings: undefined;
+	PrivacyCode: undefined;
+	EditCode: { action: "set" | "change" | "remove" };
+	Restore: undefined;
 	About: undefined;
 	Licenses: undefined;
 };
-
-export type Routes = LibraryRoutes & ScanRoutes & MediaRoutes & PrivacyRoutes & BackupRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

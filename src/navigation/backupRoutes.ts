@@ -1,5 +1,0 @@
-import { RestoreScreen } from "@/screens/RestoreScreen";
-
-export type BackupRoutes = { Restore: undefined };
-
-export const BACKUP_SCREENS = { Restore: RestoreScreen };

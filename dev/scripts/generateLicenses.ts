@@ -22,10 +22,12 @@ function readLicenseParagraphs(directory: string): string[] {
 const packagesByName = new Map<string, object>();
 for (const directory of listBundledPackageDirectories().sort()) {
 	const { name, license } = JSON.parse(readFileSync(path.join(directory, "package.json"), "utf8"));
+	// The WTFPL requires no notice, and its text is profane.
+	const notice = license.includes("WTFPL") ? [] : readLicenseParagraphs(directory);
 	packagesByName.set(name, {
 		name,
 		license,
-		paragraphIndexes: readLicenseParagraphs(directory).map(internParagraph),
+		paragraphIndexes: notice.map(internParagraph),
 	});
 }
 const packages = [...packagesByName.keys()].sort().map((name) => packagesByName.get(name));

@@ -6,7 +6,7 @@ async function waitUntilIdle({ page }: Tour) {
 	await page.getByRole("progressbar").first().waitFor({ state: "hidden", timeout: 90_000 });
 }
 
-async function takePhoto(tour: Tour) {
+export async function takePhoto(tour: Tour) {
 	await tour.pressButtons("scan.camera.takePhoto");
 	await tour.getButton("scan.review.keep").waitFor();
 	await waitUntilIdle(tour);

@@ -84,6 +84,12 @@ test.describe("a second phone with one document", () => {
 		await expect(freshPage.getByRole("dialog")).toContainText("It replaces the 1 document and all");
 	});
 
+	test("is told that the backup brings no privacy code", async ({ freshPage }) => {
+		await pressButtons(freshPage.getByRole("dialog"), "Restore");
+		await getBackupRows(freshPage).click();
+		await expect(freshPage.getByRole("dialog")).toContainText("A backup holds no privacy code");
+	});
+
 	test("asks before pruning the larger backup, and lists it when kept", async ({ freshPage }) => {
 		await pressButtons(freshPage, "Not now");
 		for (let index = 0; index < 3; index++) await backUpNow(freshPage);

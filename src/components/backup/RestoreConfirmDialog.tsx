@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Text } from "@/components/ui/Text";
 import { useLibraryTotals } from "@/hooks/useLibraryQueries";
+import { useCodeLength } from "@/hooks/useLock";
 import type { OverlayProps } from "@/hooks/useOverlay";
 import { BackupCard } from "./BackupCard";
 import type { BackupDescription } from "./formatBackup";
@@ -21,6 +22,7 @@ export function RestoreConfirmDialog({
 }: RestoreConfirmDialogProps): ReactElement | null {
 	const { t } = useTranslation();
 	const totals = useLibraryTotals();
+	const hasCode = useCodeLength() !== null;
 	if (!totals) return null;
 
 	function closeAndCall(callback?: () => void): void {
@@ -39,7 +41,7 @@ export function RestoreConfirmDialog({
 		>
 			<BackupCard backups={[backup]} />
 			<Text variant="caption" tone="muted">
-				{t("backup.restore.keeps")}
+				{t(hasCode ? "backup.restore.keeps" : "backup.restore.keepsWithoutCode")}
 			</Text>
 		</ConfirmDialog>
 	);

@@ -28,7 +28,7 @@ export function HomeHeader(): ReactElement {
 			<Touchable
 				aria-label={t("library.search.label")}
 				onPress={() => navigation.navigate("Search")}
-				style={fieldStyles.control}
+				style={[fieldStyles.control, styles.search]}
 			>
 				<Search size={ICON_SIZE.small} color={COLORS.muted} />
 				<Text tone="muted" numberOfLines={1} style={fieldStyles.value}>
@@ -41,6 +41,7 @@ export function HomeHeader(): ReactElement {
 
 const styles = StyleSheet.create({
 	header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+	search: { borderColor: COLORS.control },
 	titleRow: {
 		flexDirection: "row",
 		alignItems: "center",

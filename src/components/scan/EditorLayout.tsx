@@ -7,12 +7,17 @@ import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext } from "@/components/ui/Text
 import { COLORS, SPACING } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 
+// In a narrower panel, three buttons fit on one line only with half the margin.
+const MIN_WIDTH_WITH_FULL_MARGIN = 360;
+
 interface EditorLayoutProps extends PropsWithChildren {
 	title: string;
 	/** Replaces the back button. */
 	leading?: ReactNode;
 	image: ReactNode;
 	controls: ReactNode;
+	/** Follows `controls`, with the margins of the buttons. */
+	picker?: ReactNode;
 }
 
 /** An image above its controls and the buttons in `children`, or beside them in landscape. */
@@ -21,10 +26,13 @@ export function EditorLayout({
 	leading,
 	image,
 	controls,
+	picker,
 	children,
 }: EditorLayoutProps): ReactElement {
 	const [size, updateSize] = useLayoutSize();
 	const isLandscape = size.width > size.height;
+	const panelWidth = isLandscape ? size.width / 2 : size.width;
+	const paddingHorizontal = panelWidth < MIN_WIDTH_WITH_FULL_MARGIN ? SPACING.lg / 2 : SPACING.lg;
 	const header = <Header title={title} leading={leading} />;
 
 	return (
@@ -37,8 +45,9 @@ export function EditorLayout({
 						{isLandscape && header}
 						<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.controls}>
 							{controls}
+							<View style={{ paddingHorizontal }}>{picker}</View>
 						</ScrollView>
-						<View style={styles.buttons}>
+						<View style={[styles.buttons, { paddingHorizontal }]}>
 							<ButtonRow>{children}</ButtonRow>
 						</View>
 					</View>
@@ -54,5 +63,5 @@ const styles = StyleSheet.create({
 	image: { flex: 1, minHeight: 160, backgroundColor: COLORS.card },
 	bottomPanel: { flexShrink: 1 },
 	controls: { flexGrow: 1, justifyContent: "center", paddingTop: SPACING.xs },
-	buttons: { padding: 12, paddingBottom: SPACING.md },
+	buttons: { paddingTop: 12, paddingBottom: SPACING.md },
 });

@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		flexWrap: "wrap",
 		marginTop: SPACING.xs,
-		marginHorizontal: 12,
 		borderRadius: RADIUS.control,
 		backgroundColor: COLORS.sheet,
 	},

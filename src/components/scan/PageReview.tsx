@@ -72,22 +72,19 @@ export function PageReview({ draft, page, leading, children }: PageReviewProps):
 		</>
 	);
 	const controls = (
-		<>
-			<PageTools onRotate={rotatePage}>
-				<ToolbarButton
-					label={t(cornersToRestore ? "scan.review.findPage" : "scan.review.wholePhoto")}
-					Icon={cornersToRestore ? ScanLine : Maximize}
-					disabled={corners === cornersToRestore}
-					onPress={() => setCorners(cornersToRestore)}
-				/>
-				<ToolbarButton
-					label={t(isCropping ? "scan.review.preview" : "scan.review.crop")}
-					Icon={isCropping ? Eye : Crop}
-					onPress={() => setIsCropping(!isCropping)}
-				/>
-			</PageTools>
-			<LookPicker value={look} onChange={setLook} />
-		</>
+		<PageTools onRotate={rotatePage}>
+			<ToolbarButton
+				label={t(cornersToRestore ? "scan.review.findPage" : "scan.review.wholePhoto")}
+				Icon={cornersToRestore ? ScanLine : Maximize}
+				disabled={corners === cornersToRestore}
+				onPress={() => setCorners(cornersToRestore)}
+			/>
+			<ToolbarButton
+				label={t(isCropping ? "scan.review.preview" : "scan.review.crop")}
+				Icon={isCropping ? Eye : Crop}
+				onPress={() => setIsCropping(!isCropping)}
+			/>
+		</PageTools>
 	);
 	return (
 		<EditorLayout
@@ -97,6 +94,7 @@ export function PageReview({ draft, page, leading, children }: PageReviewProps):
 				isCropping && !page.hasFailed ? <CropEditor page={page} onChange={setCorners} /> : preview
 			}
 			controls={controls}
+			picker={<LookPicker value={look} onChange={setLook} />}
 		>
 			{children}
 		</EditorLayout>

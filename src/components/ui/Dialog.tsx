@@ -68,6 +68,8 @@ export function DialogContent({
 }: DialogContentProps): ReactElement {
 	const scrollRef = useRef<ScrollView>(null);
 	const [{ height: visibleHeight }, updateVisibleSize] = useLayoutSize();
+	const [contentHeight, setContentHeight] = useState(0);
+	const isScrollable = visibleHeight > 0 && contentHeight - visibleHeight > 1;
 	const [fieldBottom, setFieldBottom] = useState(0);
 
 	useEffect(() => {
@@ -83,6 +85,8 @@ export function DialogContent({
 				persistentScrollbar
 				keyboardShouldPersistTaps="handled"
 				onLayout={updateVisibleSize}
+				onContentSizeChange={(_width, height) => setContentHeight(height)}
+				style={styles.scrollView}
 				contentContainerStyle={styles.content}
 			>
 				<View style={styles.heading}>
@@ -106,7 +110,7 @@ export function DialogContent({
 				)}
 				{children}
 			</ScrollView>
-			<View style={styles.buttons}>{buttons}</View>
+			<View style={[styles.buttons, isScrollable && styles.divided]}>{buttons}</View>
 		</>
 	);
 }
@@ -129,7 +133,15 @@ const styles = StyleSheet.create({
 	availableArea: { flex: 1, alignItems: "center", justifyContent: "center" },
 	frame: { width: "100%", maxWidth: 400 },
 	dialog: { overflow: "hidden", borderRadius: RADIUS.control, backgroundColor: COLORS.sheet },
+	scrollView: { flexGrow: 0 },
 	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 	heading: { gap: SPACING.sm },
-	buttons: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
+	buttons: {
+		gap: SPACING.sm,
+		padding: SPACING.lg,
+		paddingTop: SPACING.md,
+		borderTopWidth: 1,
+		borderTopColor: COLORS.sheet,
+	},
+	divided: { borderTopColor: COLORS.outline },
 });

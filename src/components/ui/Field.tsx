@@ -43,9 +43,10 @@ export const fieldStyles = StyleSheet.create({
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.md,
 		borderWidth: 1,
-		borderColor: COLORS.control,
+		borderColor: COLORS.outline,
 		borderRadius: RADIUS.control,
 		backgroundColor: COLORS.card,
 	},
+	invalid: { borderColor: COLORS.error },
 	value: { flex: 1 },
 });

@@ -32,7 +32,7 @@ export function SelectField({
 				accessibilityValue={{ text: value ?? placeholder }}
 				disabled={disabled}
 				onPress={onPress}
-				style={fieldStyles.control}
+				style={[fieldStyles.control, fieldProps.errorMessage !== undefined && fieldStyles.invalid]}
 			>
 				{Icon && <Icon size={ICON_SIZE.small} color={tint} />}
 				<Text

@@ -7,7 +7,7 @@ export type TextFieldProps = TextInputProps & Pick<FieldProps, "errorMessage">;
 export function TextField({ errorMessage, ...inputProps }: TextFieldProps): ReactElement {
 	return (
 		<Field label={inputProps.label} errorMessage={errorMessage}>
-			<TextInput {...inputProps} />
+			<TextInput isInvalid={errorMessage !== undefined} {...inputProps} />
 		</Field>
 	);
 }

@@ -19,9 +19,10 @@ export interface TextInputProps extends Omit<NativeTextInputProps, "onFocus" | "
 	value: string;
 	onChangeText(value: string): void;
 	Icon?: LucideIcon;
+	isInvalid?: boolean;
 }
 
-export function TextInput({ label, Icon, ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({ label, Icon, isInvalid, ...inputProps }: TextInputProps): ReactElement {
 	const { t } = useTranslation();
 	const inputRef = useRef<NativeTextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
@@ -32,7 +33,9 @@ export function TextInput({ label, Icon, ...inputProps }: TextInputProps): React
 	}
 
 	return (
-		<View style={[fieldStyles.control, isFocused && styles.focused]}>
+		<View
+			style={[fieldStyles.control, isFocused && styles.focused, isInvalid && fieldStyles.invalid]}
+		>
 			{Icon && <Icon size={ICON_SIZE.small} color={COLORS.muted} />}
 			<NativeTextInput
 				ref={inputRef}

@@ -93,6 +93,8 @@ export const backup = {
 		replaces_other:
 			"It replaces the {{count, number}} documents and all categories and folders on this phone. This can’t be undone.",
 		keeps: "Your privacy code, settings and unsaved scans stay.",
+		keepsWithoutCode:
+			"Your settings and unsaved scans stay. A backup holds no privacy code, so set one in Settings if you want it.",
 		confirm: "Replace all data",
 		running: {
 			backup: "A backup is running",

@@ -100,6 +100,8 @@ export const backup: typeof english = {
 		replaces_other:
 			"Elle remplace les {{count, number}} documents, les catégories et les dossiers de ce téléphone. Cette action est irréversible.",
 		keeps: "Votre code, vos réglages et vos numérisations non enregistrées sont conservés.",
+		keepsWithoutCode:
+			"Vos réglages et vos numérisations non enregistrées sont conservés. Une sauvegarde ne contient pas de code secret : vous pouvez en définir un dans les réglages.",
 		confirm: "Tout remplacer",
 		running: {
 			backup: "Une sauvegarde est en cours",

@@ -28,9 +28,9 @@ export const common: typeof english = {
 	today: "Aujourd’hui, {{time}}",
 	yesterday: "Hier, {{time}}",
 	sizes: {
-		kilobytes: "{{value, number}} Ko",
-		megabytes: "{{value, number}} Mo",
-		gigabytes: "{{value, number}} Go",
+		kilobytes: "{{value, number}} Ko",
+		megabytes: "{{value, number}} Mo",
+		gigabytes: "{{value, number}} Go",
 	},
 	crash: {
 		title: "Cet écran a cessé de fonctionner",

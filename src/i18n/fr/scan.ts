@@ -38,7 +38,7 @@ export const scan: typeof english = {
 		crop: "Recadrer",
 		preview: "Aperçu",
 		look: "Rendu",
-		applyToAll: "Appliquer à toutes les pages",
+		applyToAll: "Appliquer à toutes",
 		appliedToAll: "Rendu {{look}} appliqué à toutes les pages",
 		findingPage: "Détection de la page",
 		preparing: "Préparation de la page",

@@ -9,7 +9,7 @@ import { setCode } from "../support/lock";
 import { captureViewerPage } from "../support/media";
 import { openScanner, saveScan, scanDocument, scanPages } from "../support/scan";
 import { runInBrowser, setSafeAreaInsets } from "./runInBrowser";
-import { takePhoto } from "./scanSections";
+import { takePhoto } from "./scanSection";
 import { LOCALES, Tour } from "./Tour";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../../docs/images");
@@ -41,8 +41,8 @@ async function visitReadmeScreens(tour: Tour) {
 	const { page } = tour;
 	await tour.openApp("seed=120&camera=samples");
 	await openItems(page, "Financial");
-	await createFolder(page, "Harbour Road");
-	await openItems(page, "Harbour Road");
+	await createFolder(page, "Alder Row");
+	await openItems(page, "Alder Row");
 	await openScanner(page);
 	await takePhoto(tour);
 	await tour.reportState("review");

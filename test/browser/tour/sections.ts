@@ -1,7 +1,8 @@
+import { visitBackup } from "./backupSection";
+import { visitImportAndViewer } from "./importSection";
 import { visitHome, visitLists } from "./librarySections";
-import { visitImportAndViewer } from "./mediaSections";
-import { visitScanner } from "./scanSections";
-import { visitBackup, visitLock, visitSettings } from "./settingsSections";
+import { visitScanner } from "./scanSection";
+import { visitLock, visitSettings } from "./settingsSections";
 
 /** Each section starts from an empty browser profile. */
 export const TOUR_SECTIONS = {

@@ -1,5 +1,4 @@
-import { openApp, pressButtons, writeSetting } from "../support/app";
-import { getBackupRows } from "../support/backup";
+import { openApp, writeSetting } from "../support/app";
 import { enterCode, SECRET_KEY, WRONG_CODE } from "../support/lock";
 import type { Tour } from "./Tour";
 
@@ -60,43 +59,4 @@ export async function visitLock(tour: Tour) {
 	await page.goto("/");
 	await tour.waitForText("lock.unreadable.title");
 	await tour.reportState("unreadable code");
-}
-
-export async function visitBackup(tour: Tour) {
-	const { page } = tour;
-	await tour.openApp("seed=3");
-	await tour.pressButtons("settings.title");
-	await tour.getButton("common.restore").scrollIntoViewIfNeeded();
-	await tour.reportState("no backup");
-	await tour.pressButtons("common.restore");
-	await tour.reportState("restore before connecting");
-	await tour.pressButtons("backup.drive.connect");
-	await tour.reportState("connect Drive");
-	const popup = page.waitForEvent("popup");
-	await tour.pressButtons("backup.drive.continue");
-	await pressButtons(await popup, "Allow");
-	await tour.waitForText("backup.restore.empty");
-	await tour.reportState("empty Drive");
-
-	const upload = new Promise((resolve) => page.route("**/backup/upload", resolve, { times: 1 }));
-	await tour.pressButtons("common.back", "backup.backUpNow");
-	const blockedUpload = await upload;
-	await tour.reportState("backup running");
-	await blockedUpload.abort("connectionreset");
-	await tour.waitForText("backup.status.failed.backup");
-	await tour.reportState("backup failed");
-	await tour.pressButtons("backup.backUpNow");
-	await tour.waitForText("backup.status.complete.backup");
-	await tour.reportState("backup complete");
-	await tour.visitSheet("backup.drive.title", "Drive account");
-
-	await tour.pressButtons("common.restore");
-	await getBackupRows(page).waitFor();
-	await tour.reportState("backup list");
-	await getBackupRows(page).click();
-	await tour.reportState("confirm restore");
-	await page.route("**/backup/*", () => {});
-	await tour.pressButtons("backup.restore.confirm");
-	await tour.waitForText("backup.restore.running.restore");
-	await tour.reportState("restore running");
 }

@@ -93,7 +93,7 @@ export const library = {
 	},
 	search: {
 		label: "Search documents",
-		placeholder: "Search by name",
+		placeholder: "Search documents",
 		recent: "Recent documents",
 		noMatch: "No documents match '{{query}}'.",
 	},

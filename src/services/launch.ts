@@ -15,9 +15,10 @@ export function startServices({ device, library, lock, monitoring }: Services): 
 }
 
 /** The work that must end before the first screen shows. */
-export async function openLibraryAtLaunch({ reset, library }: Services): Promise<void> {
+export async function openLibraryAtLaunch({ reset, library, scan }: Services): Promise<void> {
 	await reset.prepareLaunch();
 	await library.open();
+	await scan.drafts.recoverLostDrafts();
 }
 
 /** Removes what an earlier run left behind. It runs in idle time, after Home shows. */

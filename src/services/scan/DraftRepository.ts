@@ -1,12 +1,17 @@
 import type { StoreApi } from "zustand/vanilla";
+import { MAX_SCAN_PAGE_COUNT } from "@/constants/limits";
 import type { CoreDevice } from "@/device/core/types";
 import { detectFullDisk } from "@/services/library/freeSpace";
 import { createPersistedStore } from "@/stores/createPersistedStore";
 import { mapConcurrently } from "@/utils/mapConcurrently";
-import { listPageFiles } from "./draftPages";
+import { type DraftFileRole, getDraftFileName, getPhotoOrigin } from "./draftFiles";
+import { createDraft, createPage, IDENTITY_EDIT, listPageFiles } from "./draftPages";
 import type { Draft, DraftPage } from "./types";
 
 export const DRAFTS_DIRECTORY = "data/drafts";
+
+/** The store holds this array only when its key-value entry is missing or unreadable. */
+const UNLOADED_DRAFTS: Draft[] = [];
 
 interface DraftsState {
 	drafts: Draft[];
@@ -23,7 +28,9 @@ export class DraftRepository {
 	private runningDeletions: Promise<unknown> = Promise.resolve();
 
 	constructor(private readonly device: CoreDevice) {
-		this.store = createPersistedStore<DraftsState>(device.keyValueStore, "drafts", { drafts: [] });
+		this.store = createPersistedStore<DraftsState>(device.keyValueStore, "drafts", {
+			drafts: UNLOADED_DRAFTS,
+		});
 	}
 
 	listDrafts(): Draft[] {
@@ -57,9 +64,13 @@ export class DraftRepository {
 	}
 
 	/** Calls `write` with a new path, and deletes the file if it rejects. */
-	async createFile<Result>(write: (path: string) => Promise<Result>): Promise<Result> {
+	async createFile<Result>(
+		role: DraftFileRole,
+		write: (path: string) => Promise<Result>,
+	): Promise<Result> {
 		const { fileSystem, createUuid } = this.device;
-		const path = `${DRAFTS_DIRECTORY}/${createUuid()}.jpg`;
+		const fileName = getDraftFileName(role, this.createdPaths.size, createUuid());
+		const path = `${DRAFTS_DIRECTORY}/${fileName}`;
 		this.createdPaths.add(path);
 		try {
 			await fileSystem.createDirectory(DRAFTS_DIRECTORY);
@@ -85,6 +96,30 @@ export class DraftRepository {
 
 	async waitForDeletions(): Promise<void> {
 		await this.runningDeletions;
+	}
+
+	/**
+	 * When the key-value entry is lost, puts the photos on disk into new drafts, without their edits.
+	 * Call it before any change of the drafts, which writes a new entry.
+	 */
+	async recoverLostDrafts(): Promise<void> {
+		if (this.listDrafts() !== UNLOADED_DRAFTS) return;
+		const { fileSystem, createUuid } = this.device;
+		const fileNames = await fileSystem.listDirectory(DRAFTS_DIRECTORY);
+		const allPages: DraftPage[] = [];
+		for (const fileName of fileNames.sort()) {
+			const origin = getPhotoOrigin(fileName);
+			if (!origin) continue;
+			const photoPath = `${DRAFTS_DIRECTORY}/${fileName}`;
+			allPages.push(createPage({ id: createUuid(), origin, photoPath, edit: IDENTITY_EDIT }));
+		}
+
+		const recoveredDrafts: Draft[] = [];
+		for (let offset = 0; offset < allPages.length; offset += MAX_SCAN_PAGE_COUNT) {
+			const pages = allPages.slice(offset, offset + MAX_SCAN_PAGE_COUNT);
+			recoveredDrafts.push({ ...createDraft(createUuid(), null), hasChanges: true, pages });
+		}
+		this.setDrafts(recoveredDrafts);
 	}
 
 	/** Deletes the unreferenced files of earlier processes. */

@@ -109,7 +109,7 @@ export class DraftSaver {
 	/** A page whose file is missing becomes a page that fails to render, which the user can remove. */
 	private copySavedPage({ filePath, width, height }: Page): Promise<DraftPage> {
 		const { fileSystem, createUuid } = this.context.device;
-		return this.drafts.createFile(async (path) => {
+		return this.drafts.createFile("document", async (path) => {
 			const sizeBytes = await fileSystem.getFileSize(filePath);
 			if (sizeBytes !== null) await fileSystem.copyFile(filePath, path);
 			return createPage({

@@ -2,6 +2,7 @@ import type { Mutex } from "async-mutex";
 import type { ViewfinderHandle } from "@/device/scan/types";
 import { AppError } from "@/utils/AppError";
 import type { DraftRepository } from "./DraftRepository";
+import type { DraftFileRole } from "./draftFiles";
 import { createDraft, createPage, IDENTITY_EDIT, isDraftFull } from "./draftPages";
 import type { AddedPages, DraftPage, ScanContext } from "./types";
 
@@ -74,7 +75,7 @@ export class PageCapture {
 		return this.addPages(draftId, {
 			origin,
 			uris,
-			storePhoto: (uri) => this.copyPhoto(uri),
+			storePhoto: (uri) => this.copyPhoto(uri, origin),
 			// The cleanup at the next launch handles a file whose deletion fails.
 			onAdded: (index) => device.deleteCapturedFile(uris[index]).catch(() => undefined),
 		});
@@ -118,8 +119,8 @@ export class PageCapture {
 		return nextDraft.id;
 	}
 
-	private copyPhoto(uri: string): Promise<string> {
-		return this.drafts.createFile(async (path) => {
+	private copyPhoto(uri: string, role: DraftFileRole): Promise<string> {
+		return this.drafts.createFile(role, async (path) => {
 			await this.context.device.fileSystem.copyExternalFile(uri, path);
 			return path;
 		});
@@ -127,9 +128,9 @@ export class PageCapture {
 
 	/** A picked photo may be HEIC, which Skia cannot decode, or too large to render. */
 	private async convertPhoto(uri: string): Promise<string> {
-		const sourcePath = await this.copyPhoto(uri);
+		const sourcePath = await this.copyPhoto(uri, "derived");
 		try {
-			return await this.drafts.createFile(async (targetPath) => {
+			return await this.drafts.createFile("photo", async (targetPath) => {
 				const conversion = { ...PICKED_PHOTO_CONVERSION, sourcePath, targetPath };
 				await this.context.device.convertImage(conversion);
 				return targetPath;

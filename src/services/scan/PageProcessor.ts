@@ -92,7 +92,7 @@ export class PageProcessor {
 		const { fileSystem, loadSkia } = this.context.device;
 		const sourceBytes = await fileSystem.readFile(sourcePath);
 		const { bytes, width, height } = await renderPage(await loadSkia(), sourceBytes, edit, output);
-		return this.drafts.createFile(async (path) => {
+		return this.drafts.createFile("derived", async (path) => {
 			await fileSystem.writeFile(path, bytes);
 			return { path, width, height, sizeBytes: bytes.length };
 		});
@@ -100,7 +100,9 @@ export class PageProcessor {
 
 	private convertPhoto(page: DraftPage, kind: "full" | "thumbnail"): Promise<ImageFile> {
 		const conversion = { ...UNPROCESSED_CONVERSIONS[kind], sourcePath: page.photoPath };
-		return this.drafts.createFile(async (targetPath) => {
+		// The full-size image replaces the photo of the page.
+		const role = kind === "full" ? page.origin : "derived";
+		return this.drafts.createFile(role, async (targetPath) => {
 			const size = await this.context.device.convertImage({ ...conversion, targetPath });
 			return this.describeFile(targetPath, size);
 		});

@@ -55,9 +55,10 @@ export class Library {
 	}
 
 	/** Opens an empty library. The database that failed to open and its files stay on disk. */
-	openNewGeneration(): Promise<void> {
-		this.device.keyValueStore.set(GENERATION_KEY, String(this.getGeneration() + 1));
-		return this.openDatabase({ allowOrphanedFiles: true });
+	async openNewGeneration(): Promise<void> {
+		const generation = await this.findGeneration();
+		this.device.keyValueStore.set(GENERATION_KEY, String(generation + 1));
+		await this.openDatabase({ allowOrphanedFiles: true });
 	}
 
 	/** Waits for a running save or restore and for background deletions, then closes. */
@@ -70,14 +71,14 @@ export class Library {
 	async deleteAllData(): Promise<void> {
 		await this.close();
 		await this.device.fileSystem.deleteDirectory(LIBRARIES_DIRECTORY);
-		for (let generation = this.getGeneration(); generation > 0; generation--) {
+		for (let generation = await this.findGeneration(); generation > 0; generation--) {
 			await this.device.databaseStorage.deleteDatabase(getDatabaseName(generation));
 		}
 	}
 
 	/** Whether a database or a page file exists. Does not need an open library. */
 	async hasStoredData(): Promise<boolean> {
-		const databaseName = getDatabaseName(this.getGeneration());
+		const databaseName = getDatabaseName(await this.findGeneration());
 		return (await this.device.databaseStorage.hasDatabase(databaseName)) || this.hasPageFiles();
 	}
 
@@ -86,8 +87,12 @@ export class Library {
 		return this.database.subscribe(listener);
 	}
 
-	private getGeneration(): number {
-		return Number(this.device.keyValueStore.getString(GENERATION_KEY) ?? 1);
+	private async findGeneration(): Promise<number> {
+		const { keyValueStore, databaseStorage } = this.device;
+		let generation = Number(keyValueStore.getString(GENERATION_KEY)) || 1;
+		// After a loss of the settings, only the database files show the later generations.
+		while (await databaseStorage.hasDatabase(getDatabaseName(generation + 1))) generation++;
+		return generation;
 	}
 
 	private async hasPageFiles(): Promise<boolean> {
@@ -103,7 +108,8 @@ export class Library {
 		await this.database.close();
 		let openedConnection: SqlConnection | undefined;
 		try {
-			const connection = await databaseStorage.openDatabase(getDatabaseName(this.getGeneration()));
+			const databaseName = getDatabaseName(await this.findGeneration());
+			const connection = await databaseStorage.openDatabase(databaseName);
 			openedConnection = connection;
 			await prepareDatabase(connection, async () => {
 				// An empty library would hide from the user that the database was lost.

@@ -60,7 +60,7 @@ export class ResetService {
 		await this.context.library.deleteAllData();
 		// The key-value store keeps its files in `settings` open.
 		await this.emptyDirectory("data", ["settings", "database"]);
-		// After a loss of settings, the library no longer knows its later database generations.
+		// After a loss of settings, the library finds no generation that follows a missing file.
 		await this.emptyDirectory("data/database");
 		// iOS owns `Snapshots` and refuses to delete it.
 		await this.emptyDirectory("cache", ["Snapshots"]);

@@ -51,6 +51,18 @@ test("a new generation keeps the corrupt database and its pages on disk", async 
 	expect(await device.fileSystem.getFileSize(pagePath)).toBe(1000);
 });
 
+test("the latest generation opens after a loss of the settings", async () => {
+	const { device } = await createClosedLibrary();
+	const context = createContext(device);
+	await context.library.openNewGeneration();
+	const { id } = await addDocument(context, "Passport");
+	await context.library.close();
+	device.keyValueStore.remove("databaseGeneration");
+
+	const { library } = await openContext(device);
+	expect(await library.queries.getDocument(id)).toMatchObject({ name: "Passport" });
+});
+
 test("deleteAllData deletes every generation", async () => {
 	const { device } = await createClosedLibrary();
 	const { library } = createContext(device);

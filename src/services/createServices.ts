@@ -33,6 +33,6 @@ export function createServices(device: Device): Services {
 	const sharing = new ShareService(context);
 	const backup = new BackupService(context, sharing);
 	const lock = new LockService(context);
-	const reset = new ResetService(context, lock, [scan, backup]);
+	const reset = new ResetService(context, lock, [sharing, scan, backup]);
 	return { ...context, monitoring, scan, importer, sharing, backup, lock, reset };
 }

@@ -14,14 +14,18 @@ type ProgressListener = (fraction: number) => void;
 interface PageSources {
 	origin: DraftPage["origin"];
 	uris: string[];
+	/** Aborted by a reset that started after the capture did. */
+	resetSignal: AbortSignal;
 	/** Copies the image at `uri` into a draft file, and returns the path of that file. */
 	storePhoto(uri: string): Promise<string>;
-	/** Called when a draft holds the page of `uris[index]`. */
-	onAdded(index: number): unknown;
+	/** Called when a draft holds the page of `uris[index]`, or a reset has dropped it. */
+	onConsumed(index: number): unknown;
 }
 
 /** Adds pages from the camera, the system scanner and the photo picker to drafts. */
 export class PageCapture {
+	private resetController = new AbortController();
+
 	constructor(
 		private readonly context: ScanContext,
 		private readonly drafts: DraftRepository,
@@ -29,30 +33,34 @@ export class PageCapture {
 	) {}
 
 	async addCameraPhoto(draftId: string, viewfinder: ViewfinderHandle): Promise<AddedPages> {
+		const { signal } = this.resetController;
 		const uri = await viewfinder.takePhoto().catch((cause) => {
 			throw new AppError("scan.errors.photoFailed", "The camera returned no photo", { cause });
 		});
-		return this.addCapturedFiles(draftId, "photo", [uri]);
+		return this.addCapturedFiles(draftId, "photo", [uri], signal);
 	}
 
 	/** Opens the system scanner. The promise may never settle. */
 	async addScannerPages(draftId: string): Promise<AddedPages> {
+		const { signal } = this.resetController;
 		const uris = await this.context.device.systemScanner?.scanPages().catch((cause) => {
 			throw new AppError("scan.errors.scannerFailed", "The system scanner failed", { cause });
 		});
-		return this.addCapturedFiles(draftId, "systemScanner", uris ?? []);
+		return this.addCapturedFiles(draftId, "systemScanner", uris ?? [], signal);
 	}
 
 	async addPickedPhotos(draftId: string, onProgress?: ProgressListener): Promise<AddedPages> {
 		const { device } = this.context;
+		const { signal } = this.resetController;
 		const files = await device.pickPhotos();
 		onProgress?.(0);
 		try {
 			return await this.addPages(draftId, {
 				origin: "photo",
+				resetSignal: signal,
 				uris: files.map((file) => file.uri),
 				storePhoto: (uri) => this.convertPhoto(uri),
-				onAdded: (index) => onProgress?.((index + 1) / files.length),
+				onConsumed: (index) => onProgress?.((index + 1) / files.length),
 			});
 		} finally {
 			await device.releasePickedFiles(files);
@@ -62,40 +70,53 @@ export class PageCapture {
 	/** Moves the pages that the system scanner wrote for an earlier process into a new draft. */
 	async recoverScannerPages(): Promise<void> {
 		const { systemScanner, createUuid } = this.context.device;
+		const { signal } = this.resetController;
 		const uris = await systemScanner?.listLeftoverPages();
-		await this.addCapturedFiles(createUuid(), "systemScanner", uris ?? []);
+		await this.addCapturedFiles(createUuid(), "systemScanner", uris ?? [], signal);
+	}
+
+	/** Makes each capture that has started drop its remaining sources, whenever they arrive. */
+	cancelForReset(): void {
+		this.resetController.abort();
+		this.resetController = new AbortController();
 	}
 
 	private addCapturedFiles(
 		draftId: string,
 		origin: DraftPage["origin"],
 		uris: string[],
+		resetSignal: AbortSignal,
 	): Promise<AddedPages> {
 		const { device } = this.context;
 		return this.addPages(draftId, {
 			origin,
 			uris,
+			resetSignal,
 			storePhoto: (uri) => this.copyPhoto(uri, origin),
 			// The cleanup at the next launch handles a file whose deletion fails.
-			onAdded: (index) => device.deleteCapturedFile(uris[index]).catch(() => undefined),
+			onConsumed: (index) => device.deleteCapturedFile(uris[index]).catch(() => undefined),
 		});
 	}
 
 	private addPages(draftId: string, sources: PageSources): Promise<AddedPages> {
 		const { device, preferences } = this.context;
-		const { origin, uris, storePhoto, onAdded } = sources;
+		const { origin, uris, resetSignal, storePhoto, onConsumed } = sources;
 		return this.draftMutex.runExclusive(async () => {
 			const result: AddedPages = { pageIds: [], overflowCount: 0, errors: [] };
 			const edit = { ...IDENTITY_EDIT, look: preferences.getState().pageLook };
 			let targetId = draftId;
 			for (const [index, uri] of uris.entries()) {
+				if (resetSignal.aborted) {
+					await onConsumed(index);
+					continue;
+				}
 				try {
 					const photoPath = await storePhoto(uri);
 					const page = createPage({ id: device.createUuid(), origin, photoPath, edit });
 					targetId = this.appendPage(targetId, page);
 					if (targetId === draftId) result.pageIds.push(page.id);
 					else result.overflowCount++;
-					await onAdded(index);
+					await onConsumed(index);
 				} catch (error) {
 					result.errors.push(error);
 				}

@@ -19,16 +19,16 @@ export class ScanService {
 	readonly saver: DraftSaver;
 	/** The drafts that this process has opened. The cleanup after launch skips them. */
 	private readonly openedDraftIds = new Set<string>();
+	// A page that arrived during a save would be deleted with the saved draft.
+	private readonly draftMutex = new Mutex();
 
 	constructor(private readonly context: ScanContext) {
-		// A page that arrived during a save would be deleted with the saved draft.
-		const draftMutex = new Mutex();
 		this.drafts = new DraftRepository(context.device);
-		this.capture = new PageCapture(context, this.drafts, draftMutex);
+		this.capture = new PageCapture(context, this.drafts, this.draftMutex);
 		this.editor = new DraftEditor(this.drafts, context.preferences);
 		this.processor = new PageProcessor(context, this.drafts);
 		this.renderQueue = new RenderQueue(this.drafts, this.processor);
-		this.saver = new DraftSaver(context, this.drafts, this.renderQueue, draftMutex);
+		this.saver = new DraftSaver(context, this.drafts, this.renderQueue, this.draftMutex);
 	}
 
 	/** Creates and opens an empty draft, and returns its id. */
@@ -70,11 +70,16 @@ export class ScanService {
 		await this.drafts.sweepOrphans();
 	}
 
-	/** Stops rendering, and deletes the drafts and all captured files. */
+	/** Stops capturing and rendering, and deletes the drafts and all captured files. */
 	async stopForReset(): Promise<void> {
 		const { systemScanner, deleteCapturedFile, clearCameraCache } = this.context.device;
+		this.capture.cancelForReset();
+		// A running save holds the mutex until rendering ends, and a queued save restarts rendering.
 		await this.renderQueue.stop();
-		await this.drafts.deleteAllData();
+		await this.draftMutex.runExclusive(async () => {
+			await this.renderQueue.stop();
+			await this.drafts.deleteAllData();
+		});
 		await clearCameraCache();
 		for (const uri of (await systemScanner?.listLeftoverPages()) ?? []) {
 			await deleteCapturedFile(uri);

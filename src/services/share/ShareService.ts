@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import type { CoreDevice } from "@/device/core/types";
 import type { MediaDevice, SharedFile } from "@/device/media/types";
 import { detectFullDisk } from "@/services/library/freeSpace";
@@ -24,9 +25,15 @@ interface GeneratedFile {
 	writeFile(path: string): Promise<unknown>;
 }
 
+function assertNotReset(resetSignal: AbortSignal): void {
+	if (resetSignal.aborted) throw new Error("A reset started during the share");
+}
+
 /** Hands files to other apps through the share sheet. */
 export class ShareService {
 	private readonly cache: ShareCache;
+	private readonly stagingMutex = new Mutex();
+	private resetController = new AbortController();
 
 	constructor(private readonly context: ServiceContext<CoreDevice & MediaDevice>) {
 		this.cache = new ShareCache(context.device);
@@ -45,13 +52,21 @@ export class ShareService {
 			);
 		}
 		const stager = new DocumentStager(this.context);
+		const { files } = this.context.library;
+		const resetSignal = this.resetController.signal;
+
+		async function stageDocuments(directory: string): Promise<void> {
+			for (const [index, documentId] of documentIds.entries()) {
+				callbacks.onProgress?.(index);
+				await stager.stageDocument(documentId, directory);
+				assertNotReset(resetSignal);
+			}
+		}
+
 		await this.stageAndShare(async (directory) => {
-			await this.context.library.files.runWithLease(async () => {
-				for (const [index, documentId] of documentIds.entries()) {
-					callbacks.onProgress?.(index);
-					await stager.stageDocument(documentId, directory);
-				}
-			});
+			await this.stagingMutex.runExclusive(() =>
+				files.runWithLease(() => stageDocuments(directory)),
+			);
 			if (stager.files.length === 0) {
 				stager.assertNoneDamaged();
 				throw new AppError("library.errors.documentNotFound", "None of documentIds exists");
@@ -59,7 +74,8 @@ export class ShareService {
 			await callbacks.onPrepared?.();
 			return stager.files;
 		});
-		stager.assertNoneDamaged();
+		// The error names a document, which must not show after a reset.
+		if (!resetSignal.aborted) stager.assertNoneDamaged();
 	}
 
 	shareFile({ fileName, mimeType, writeFile }: GeneratedFile): Promise<void> {
@@ -72,6 +88,13 @@ export class ShareService {
 
 	cleanUpAfterLaunch(): Promise<void> {
 		return this.cache.sweepEarlierRuns();
+	}
+
+	/** Resolves when no share reads a document or writes a file any more. */
+	stopForReset(): Promise<void> {
+		this.resetController.abort();
+		this.resetController = new AbortController();
+		return this.stagingMutex.waitForUnlock();
 	}
 
 	private async stageAndShare(

@@ -26,3 +26,8 @@ export async function launchLockedApp() {
 export async function submitWrongCodes({ lock }, count: number) {
 	for (let index = 0; index < count; index++) await lock.unlockApp(WRONG_CODE);
 }
+
+export async function resetApp({ reset }) {
+	reset.requestReset();
+	await reset.prepareLaunch();
+}

@@ -5,7 +5,7 @@ import { showToast, toastStore } from "@/stores/toastStore";
 import { createNodeDevice } from "../../support/devices";
 import { runWithEachFault } from "../../support/faults";
 import { addDocument, assertFilesMatchRows } from "../../support/library";
-import { CODE, launchApp, submitWrongCodes } from "./launchApp";
+import { CODE, launchApp, resetApp, submitWrongCodes } from "./launchApp";
 
 const DOCUMENT_NAME = "Confidential lease";
 
@@ -23,11 +23,6 @@ async function launchUsedApp(device?) {
 	await app.lock.setCode(CODE);
 	app.lock.lockApp();
 	return app;
-}
-
-async function resetApp({ reset }) {
-	reset.requestReset();
-	await reset.prepareLaunch();
 }
 
 function listFiles({ rootDirectory }) {

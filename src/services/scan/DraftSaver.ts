@@ -1,6 +1,11 @@
 import type { Mutex } from "async-mutex";
 import { assertFreeSpace } from "@/services/library/freeSpace";
-import type { DocumentContent, DocumentLocation, Page } from "@/services/library/types";
+import type {
+	DocumentContent,
+	DocumentLocation,
+	DocumentWithPages,
+	Page,
+} from "@/services/library/types";
 import { AppError } from "@/utils/AppError";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import type { DraftRepository } from "./DraftRepository";
@@ -9,10 +14,11 @@ import {
 	hasUnsavedPages,
 	IDENTITY_EDIT,
 	isReadyToSave,
+	isSavedAs,
 	listFullImages,
 } from "./draftPages";
 import type { RenderQueue } from "./RenderQueue";
-import type { DraftPage, ScanContext } from "./types";
+import type { Draft, DraftPage, ScanContext } from "./types";
 
 export interface DocumentDetails {
 	name: string;
@@ -37,6 +43,13 @@ function getDocumentContent(pages: DraftPage[]): DocumentContent {
 	};
 }
 
+/** Whether a restore has given `document` pages that `draft` did not start from. */
+function hasConflictingPages(document: DocumentWithPages, draft: Draft): boolean {
+	const { basePageIds } = draft;
+	if (!basePageIds || isSavedAs(draft, document)) return false;
+	return document.pages.some(({ id }) => !basePageIds.includes(id));
+}
+
 /** Copies pages between the drafts and the library. */
 export class DraftSaver {
 	constructor(
@@ -49,26 +62,25 @@ export class DraftSaver {
 	/**
 	 * Adds the draft to the library, or replaces the pages of its document if that exists, and then
 	 * deletes the draft. A failure keeps the draft. Does nothing when it has no unsaved pages.
+	 * An edit that conflicts with a restore becomes a new document beside the restored one.
 	 */
 	saveDraft(draftId: string, details: DocumentDetails): Promise<void> {
-		const { library } = this.context;
+		const { library, device } = this.context;
 		return this.draftMutex.runExclusive(async () => {
 			await this.finishRendering(draftId);
 			const draft = this.drafts.getDraft(draftId);
 			if (!draft || !hasUnsavedPages(draft)) return;
 
 			const content = getDocumentContent(draft.pages);
-			if (await library.queries.getDocument(draftId)) {
-				await library.writer.replacePages(draftId, content);
+			const document = await library.queries.getDocument(draftId);
+			if (!document) {
+				await this.addScan(draftId, content, details);
+			} else if (hasConflictingPages(document, draft)) {
+				const { name, categoryId, folderId } = document;
+				const location = { categoryId, folderId };
+				await this.addScan(device.createUuid(), content, { name, location });
 			} else {
-				await library.writer.addDocument({
-					...content,
-					...details,
-					id: draftId,
-					source: "scan",
-					kind: "images",
-					pageCount: content.pages.length,
-				});
+				await library.writer.replacePages(draftId, content);
 			}
 			this.drafts.deleteDraft(draftId);
 		});
@@ -89,9 +101,27 @@ export class DraftSaver {
 				const { id, name, categoryId, folderId, sizeBytes } = document;
 				await assertFreeSpace(this.context.device.fileSystem, sizeBytes);
 				const pages = await mapConcurrently(document.pages, (page) => this.copySavedPage(page));
-				const location = { categoryId, folderId };
-				this.drafts.addDraft({ id, name, location, isEdit: true, hasChanges: false, pages });
+				this.drafts.addDraft({
+					id,
+					name,
+					location: { categoryId, folderId },
+					isEdit: true,
+					basePageIds: document.pages.map((page) => page.id),
+					hasChanges: false,
+					pages,
+				});
 			});
+		});
+	}
+
+	private addScan(id: string, content: DocumentContent, details: DocumentDetails): Promise<void> {
+		return this.context.library.writer.addDocument({
+			...content,
+			...details,
+			id,
+			source: "scan",
+			kind: "images",
+			pageCount: content.pages.length,
 		});
 	}
 

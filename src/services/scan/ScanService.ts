@@ -3,7 +3,7 @@ import type { DocumentLocation } from "@/services/library/types";
 import { DraftEditor } from "./DraftEditor";
 import { DraftRepository } from "./DraftRepository";
 import { DraftSaver } from "./DraftSaver";
-import { createDraft, getSizeBytes, hasUnsavedPages } from "./draftPages";
+import { createDraft, hasUnsavedPages, isSavedAs } from "./draftPages";
 import { PageCapture } from "./PageCapture";
 import { PageProcessor } from "./PageProcessor";
 import { RenderQueue } from "./RenderQueue";
@@ -87,8 +87,9 @@ export class ScanService {
 	}
 
 	/** Whether the process ended between the commit of the draft's document and its deletion. */
-	private async isSaved({ id, isEdit, pages }: Draft): Promise<boolean> {
-		const document = isEdit ? null : await this.context.library.queries.getDocument(id);
-		return document?.pageCount === pages.length && document.sizeBytes === getSizeBytes(pages);
+	private async isSaved(draft: Draft): Promise<boolean> {
+		if (draft.isEdit) return false;
+		const document = await this.context.library.queries.getDocument(draft.id);
+		return document !== null && isSavedAs(draft, document);
 	}
 }

@@ -1,6 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { MAX_SCAN_PAGE_COUNT } from "@/constants/limits";
-import type { DocumentLocation } from "@/services/library/types";
+import type { Document, DocumentLocation } from "@/services/library/types";
 import type { PageEdit } from "./imaging/types";
 import type { Draft, DraftPage, ImageKind, PageImage } from "./types";
 
@@ -55,6 +55,11 @@ export function listPageFiles({ photoPath, images }: DraftPage): string[] {
 
 export function hasUnsavedPages(draft: Draft): boolean {
 	return draft.hasChanges && draft.pages.length > 0;
+}
+
+/** Whether `document` is the result of saving `draft` in its current state. */
+export function isSavedAs({ pages }: Draft, document: Document): boolean {
+	return document.pageCount === pages.length && document.sizeBytes === getSizeBytes(pages);
 }
 
 export function isDraftFull(draft: Draft): boolean {

@@ -42,6 +42,8 @@ export interface Draft {
 	location: DocumentLocation | null;
 	/** Whether the draft started as a copy of a saved document. */
 	isEdit: boolean;
+	/** In an edit, the ids of the saved pages that the draft started from. */
+	basePageIds?: string[];
 	/** Whether the user has changed `pages`. */
 	hasChanges: boolean;
 	pages: DraftPage[];

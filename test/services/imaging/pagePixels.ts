@@ -19,8 +19,18 @@ export function createPlainImage(width: number, height: number, background = "wh
 	return sharp({ create: { width, height, channels: 4, background } });
 }
 
+// Generating a photo is slow, and the tests of each look share their scenes.
+const photosBySceneJson = new Map();
+
+async function getScenePhoto(scene: PageScene) {
+	const sceneJson = JSON.stringify(scene);
+	const photo = photosBySceneJson.get(sceneJson) ?? (await photographPage(scene));
+	photosBySceneJson.set(sceneJson, photo);
+	return photo;
+}
+
 export async function scanScene(scene: PageScene, look: PageLook, output: PageOutput = "standard") {
-	const { bytes, corners } = await photographPage(scene);
+	const { bytes, corners } = await getScenePhoto(scene);
 	return renderPage(skia, bytes, { corners, rotation: 0, look }, output);
 }
 

@@ -5,7 +5,7 @@ export const RIGHT_MARGIN = PAPER_WIDTH_MM - LEFT_MARGIN;
 const INK_COLOR = "#1c1f26";
 export const PEN_COLOR = "#1e3a9e";
 
-export interface TextStyle {
+interface TextStyle {
 	/** In millimetres. */
 	size?: number;
 	family?: string;

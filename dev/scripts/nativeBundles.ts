@@ -4,7 +4,7 @@ import path from "node:path";
 export const PLATFORMS = ["android", "ios"] as const;
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
-export interface NativeBundle {
+interface NativeBundle {
 	bytecodeBytes: number;
 	/** Each bundled module, with its path relative to the project root. */
 	modules: { path: string; source: string }[];

@@ -50,7 +50,7 @@ export interface SamplePage {
 	height: number;
 }
 
-export interface GenerateOptions {
+interface GenerateOptions {
 	documentCount: number;
 	seed: number;
 	/** JPEG pages that the documents repeat. */

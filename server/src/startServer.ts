@@ -27,7 +27,7 @@ interface ServerOptions {
 	logStream?: LogStream;
 }
 
-export interface RunningServer {
+interface RunningServer {
 	port: number;
 	/** Refuses new requests and gives running ones `SHUTDOWN_TIMEOUT_MS` to finish. */
 	close(): Promise<void>;

@@ -11,7 +11,7 @@ import { createCoreDevice, type NodeCoreDevice } from "./devices/core";
  * A file write that is interrupted leaves a truncated file.
  */
 export const FAULT_MODES = ["error", "kill", "diskFull"] as const;
-export type FaultMode = (typeof FAULT_MODES)[number];
+type FaultMode = (typeof FAULT_MODES)[number];
 
 /** The index of the target path among the arguments of each method that writes a whole file. */
 const TARGET_ARGUMENT_INDEXES: Record<string, number> = {

@@ -63,7 +63,7 @@ export interface PdfPagePreviewProps {
 	size: ImageSize;
 }
 
-export interface PdfDevice {
+interface PdfDevice {
 	/** Rejects for a damaged file. Null when only `PdfPager` can tell, as for a locked file. */
 	countPdfPages(path: string): Promise<number | null>;
 	/** Writes a small JPEG of the first page. Needs a mounted `PdfThumbnailHost`. */

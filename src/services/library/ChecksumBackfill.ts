@@ -9,7 +9,7 @@ import type { StoredFile } from "./types";
 const SLICE_BYTES = 128 * 1024;
 
 /** Awaited before each slice. It yields the thread, and may throw to stop the backfill. */
-export type BeforeSlice = (processedBytes: number, totalBytes: number) => Promise<void>;
+type BeforeSlice = (processedBytes: number, totalBytes: number) => Promise<void>;
 
 /** Computes the CRC-32 values that zip entries need. Saving skips them because they are slow. */
 export class ChecksumBackfill {

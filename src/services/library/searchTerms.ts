@@ -2,7 +2,7 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { normalizeName } from "./names";
 import { getSearchKey } from "./textKeys";
 
-export interface TextSegment {
+interface TextSegment {
 	text: string;
 	/** Index of the segment's first code unit in the name. */
 	startIndex: number;

@@ -48,7 +48,7 @@ function getSortKey(searchKey: string): string {
 	);
 }
 
-export interface NameColumns {
+interface NameColumns {
 	name: string;
 	nameKey: string;
 	searchKey: string;

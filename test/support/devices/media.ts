@@ -9,7 +9,7 @@ import type { NodeCoreDevice } from "./core";
 
 const PICKER_DIRECTORY = "cache/picker";
 
-export interface NodeMediaDevice extends MediaDevice {
+interface NodeMediaDevice extends MediaDevice {
 	/** Writes a file to the picker's cache and adds it to the next picker call's result. */
 	addPickedFile(name: string, bytes: Uint8Array): Promise<PickedFile>;
 	/** The files of each share sheet that was opened. */

@@ -6,7 +6,7 @@ import type { NodeCoreDevice } from "./core";
 
 export const CAPTURE_DIRECTORIES = { camera: "cache/camera", scanner: "cache/scanner" };
 
-export interface NodeScanDevice extends ScanDevice {
+interface NodeScanDevice extends ScanDevice {
 	/** Its `scanPages` returns the files in the scanner's directory. */
 	systemScanner: SystemScanner;
 	/** Writes a file as the camera or the system scanner does, and returns its URI. */

@@ -1,7 +1,7 @@
 import type { RgbaImage } from "../detection/planes";
 
 /** The fractions of the paper's brightness that become pure black and pure white. */
-export interface Levels {
+interface Levels {
 	black: number;
 	white: number;
 }

@@ -4,7 +4,7 @@ import { findEdgeRuns, findEdges } from "./edges";
 import { findRegions, type Region } from "./regions";
 import { hasLightPrint, isShadow, isShadowEdge } from "./shadows";
 
-export interface Paper {
+interface Paper {
 	/** 1 for each cell of bare paper, lit or in shadow; 0 for pictures and filled areas. */
 	mask: Uint8Array;
 	/** Whether the paper has a colour that no lamp or daylight gives to white paper. */

@@ -17,8 +17,11 @@ export class DocumentStager {
 	/** Skips a deleted or damaged document. The caller holds a lease on the library's files. */
 	async stageDocument(documentId: string, directory: string): Promise<void> {
 		const { device, library } = this.context;
-		const document = await library.queries.getDocument(documentId);
-		const storedFiles = await library.queries.listStoredFiles(documentId);
+		// Both reads enter the database queue together, so no edit or restore commits between them.
+		const [document, storedFiles] = await Promise.all([
+			library.queries.getDocument(documentId),
+			library.queries.listStoredFiles(documentId),
+		]);
 		if (!document || storedFiles.length === 0) return;
 		const checkResults = await mapConcurrently(document.pages, (page) =>
 			isFileIntact(device.fileSystem, storedFiles, page.filePath),

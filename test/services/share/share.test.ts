@@ -3,7 +3,7 @@ import { afterEach, describe, expect, test, vi } from "vitest";
 import { SHARE_RETENTION_MS } from "@/services/share/ShareCache";
 import { MAX_SHARED_DOCUMENT_COUNT, ShareService } from "@/services/share/ShareService";
 import { createImage, createPdf } from "../../support/generatedFiles";
-import { assertFilesMatchRows } from "../../support/library";
+import { assertFilesMatchRows, createContent } from "../../support/library";
 import {
 	addScan,
 	importDocument,
@@ -110,6 +110,19 @@ test("refuses more documents than one share sheet takes", async () => {
 	await expect(sharing.shareDocuments(documentIds)).rejects.toMatchObject({
 		code: "sharing.errors.tooMany",
 	});
+});
+
+test("an edit that commits as the share starts does not count as damage", async () => {
+	const context = await openTestContext();
+	const { id } = await addScan(context, "Lease", await createPages([200, 300]));
+	const { queries, writer } = context.library;
+	vi.spyOn(queries, "getDocument").mockImplementationOnce(async () => {
+		const document = await queries.getDocument(id);
+		await writer.replacePages(id, await createContent(context));
+		return document;
+	});
+	await context.sharing.shareDocuments([id]);
+	expect((await readScanPdf(await readSharedFile(context))).pages).toHaveLength(2);
 });
 
 describe("a deleted document", () => {

@@ -1,12 +1,16 @@
 import type { ImageSize } from "@/device/media/types";
 
+/** Scales `size` to whole pixels, at least one each way. */
+export function scaleSize({ width, height }: ImageSize, scale: number): ImageSize {
+	return {
+		width: Math.max(1, Math.round(width * scale)),
+		height: Math.max(1, Math.round(height * scale)),
+	};
+}
+
 /** Scales `size` up or down to the largest whole size of its aspect ratio inside `bounds`. */
 export function fitSize(size: ImageSize, bounds: ImageSize): ImageSize {
-	const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-	return {
-		width: Math.max(1, Math.round(size.width * scale)),
-		height: Math.max(1, Math.round(size.height * scale)),
-	};
+	return scaleSize(size, Math.min(bounds.width / size.width, bounds.height / size.height));
 }
 
 /** Scales `size` down until neither side exceeds `maxSide`. */

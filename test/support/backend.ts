@@ -1,7 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
-import os from "node:os";
-import path from "node:path";
+import { rm } from "node:fs/promises";
 import { Client } from "pg";
 import {
 	DEV_DATABASE_URL,
@@ -9,6 +7,7 @@ import {
 	type DevBackendOptions,
 	startDevBackend,
 } from "../../dev/server/startDevBackend";
+import { createTemporaryDirectory } from "./temporaryDirectory";
 
 export interface TestBackend extends DevBackend {
 	dataDirectory: string;
@@ -22,7 +21,7 @@ export interface TestBackend extends DevBackend {
  */
 export async function startTestBackend(options: DevBackendOptions = {}): Promise<TestBackend> {
 	const schema = `leafkeep_test_${randomBytes(8).toString("hex")}`;
-	const dataDirectory = await mkdtemp(path.join(os.tmpdir(), "leafkeep-google-"));
+	const dataDirectory = createTemporaryDirectory();
 	const deleteDataDirectory = () => rm(dataDirectory, { recursive: true, force: true });
 	const environment = {
 		DRIVE_RETRY_DELAY_MS: "1",

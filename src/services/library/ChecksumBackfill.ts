@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { buf as updateCrc32 } from "crc-32";
 import type { FileSystem } from "@/device/core/types";
+import { sumSizes } from "@/utils/sumSizes";
 import type { LibraryDatabase } from "./LibraryDatabase";
 import { selectRows } from "./sql";
 import type { StoredFile } from "./types";
@@ -39,7 +40,7 @@ export class ChecksumBackfill {
 			files: await selectRows<StoredFile>(connection, "files", "WHERE crc32 IS NULL"),
 			directory: this.database.directory,
 		}));
-		const totalBytes = files.reduce((total, file) => total + file.sizeBytes, 0);
+		const totalBytes = sumSizes(files);
 		let processedBytes = 0;
 		for (const { path, sizeBytes } of files) {
 			const crc32 = await this.computeCrc32(`${directory}/${path}`, sizeBytes, (offset) =>

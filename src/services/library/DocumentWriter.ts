@@ -1,6 +1,7 @@
 import type { CoreDevice, SqlConnection } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
 import { mapConcurrently } from "@/utils/mapConcurrently";
+import { sumSizes } from "@/utils/sumSizes";
 import { assertFreeSpace, detectFullDisk } from "./freeSpace";
 import type { LibraryDatabase } from "./LibraryDatabase";
 import type { LibraryFiles } from "./LibraryFiles";
@@ -107,7 +108,7 @@ export class DocumentWriter {
 				const pageFiles = fileRows.slice(0, pages.length);
 				return this.database.write(async (connection) => {
 					const result = await writeDocumentRow(connection, {
-						sizeBytes: pageFiles.reduce((total, file) => total + file.sizeBytes, 0),
+						sizeBytes: sumSizes(pageFiles),
 						thumbnailPath: thumbnail?.filePath ?? null,
 						updatedAt: Date.now(),
 					});

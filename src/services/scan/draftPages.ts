@@ -1,6 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { MAX_SCAN_PAGE_COUNT } from "@/constants/limits";
 import type { Document, DocumentLocation } from "@/services/library/types";
+import { sumSizes } from "@/utils/sumSizes";
 import type { PageEdit } from "./imaging/types";
 import type { Draft, DraftPage, ImageKind, PageImage } from "./types";
 
@@ -39,7 +40,7 @@ export function listFullImages(pages: DraftPage[]): PageImage[] {
 }
 
 export function getSizeBytes(pages: DraftPage[]): number {
-	return listFullImages(pages).reduce((total, image) => total + image.sizeBytes, 0);
+	return sumSizes(listFullImages(pages));
 }
 
 /** The first page also supplies the thumbnail of the document. */

@@ -29,14 +29,6 @@ export function getRectangleCorners({ width, height }: Size): Quad {
 	];
 }
 
-/** Scales `size` to whole pixels, at least one each way. */
-export function scaleSize({ width, height }: Size, scale: number): Size {
-	return {
-		width: Math.max(1, Math.round(width * scale)),
-		height: Math.max(1, Math.round(height * scale)),
-	};
-}
-
 /** Whether `quad` turns clockwise at every corner. False if a coordinate is NaN. */
 export function isConvexQuad(quad: Quad): boolean {
 	return quad.every((corner, index) => {

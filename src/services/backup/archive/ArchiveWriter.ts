@@ -3,6 +3,7 @@ import { pMapIterable } from "p-map";
 import type { FileSystem } from "@/device/core/types";
 import type { LibrarySnapshot } from "@/services/library/LibrarySnapshots";
 import type { StoredFile } from "@/services/library/types";
+import { sumSizes } from "@/utils/sumSizes";
 import {
 	COMPRESSION_METHOD_STORE,
 	configureZip,
@@ -13,7 +14,6 @@ import {
 import { FILES_PREFIX, MANIFEST_NAME } from "./format";
 import { omitDamagedFiles } from "./omitDamagedFiles";
 import { serializeManifest } from "./serializeManifest";
-import { sumSizes } from "./space";
 import type { TaskMonitor } from "./TaskMonitor";
 import type { ArchiveSummary } from "./types";
 

@@ -1,6 +1,6 @@
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import type { Document, Page, StoredFile } from "@/services/library/types";
-import { sumSizes } from "./space";
+import { sumSizes } from "@/utils/sumSizes";
 import type { TaskMonitor } from "./TaskMonitor";
 import type { Omission } from "./types";
 

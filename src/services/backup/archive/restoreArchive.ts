@@ -3,10 +3,11 @@ import type { FileSystem } from "@/device/core/types";
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import type { StoredFile } from "@/services/library/types";
 import { mapConcurrently } from "@/utils/mapConcurrently";
+import { sumSizes } from "@/utils/sumSizes";
 import { assertIntact, runStorageCall } from "./errors";
 import { writeFileInChunks } from "./fileStreams";
 import { type Archive, openArchive } from "./openArchive";
-import { assertArchiveSpace, estimateArchiveBytes, sumSizes } from "./space";
+import { assertArchiveSpace, estimateArchiveBytes } from "./space";
 import { TaskMonitor } from "./TaskMonitor";
 import type { ArchiveContext, ArchiveInfo, ArchiveOptions } from "./types";
 
@@ -83,17 +84,13 @@ export async function unpackArchive(
 	return archive.tables;
 }
 
-/** Replaces the library with the archive at `path`. `revision` is the new library revision. */
+/** Replaces the library with the archive at `path`. */
 export async function restoreArchive(
 	context: ArchiveContext,
 	path: string,
 	options: ArchiveOptions = {},
-): Promise<{ revision: number; documentCount: number }> {
-	let documentCount = 0;
-	const revision = await context.library.snapshots.replaceLibrary(async (directory) => {
-		const tables = await unpackArchive(context, path, directory, options);
-		documentCount = tables.documents.length;
-		return tables;
-	});
-	return { revision, documentCount };
+): Promise<void> {
+	await context.library.snapshots.replaceLibrary((directory) =>
+		unpackArchive(context, path, directory, options),
+	);
 }

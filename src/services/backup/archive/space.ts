@@ -3,13 +3,10 @@ import type { FileSystem } from "@/device/core/types";
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { AppError } from "@/utils/AppError";
 import { formatBytes } from "@/utils/format";
+import { sumSizes } from "@/utils/sumSizes";
 
 // The JSON of one manifest row and, for a file, its two zip headers.
 const ROW_OVERHEAD_BYTES = 600;
-
-export function sumSizes(rows: readonly { sizeBytes: number }[]): number {
-	return rows.reduce((total, row) => total + row.sizeBytes, 0);
-}
 
 export function estimateArchiveBytes(tables: LibraryTables): number {
 	const rowCount = Object.values(tables).reduce((total, rows) => total + rows.length, 0);

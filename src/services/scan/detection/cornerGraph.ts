@@ -37,9 +37,8 @@ const MAX_CONVERGENCE = (36 * Math.PI) / 180;
 /** As shares of the image's long side. */
 const MAX_CORNER_OVERHANG = 0.12;
 const MIN_SIDE_LENGTH = 0.06;
-/** A side with less mean evidence is rejected; one with more than the neutral value adds score. */
+/** A side with less mean evidence is rejected. */
 const MIN_MEAN_EVIDENCE = 0.22;
-const NEUTRAL_MEAN_EVIDENCE = 0;
 /** Paper is usually, but not always, brighter than its surroundings. */
 const POLARITY_WEIGHT = 0.1;
 /** A page has a plain margin, and edges that stop at its corners. */
@@ -108,11 +107,7 @@ function findSides(border: Border, start: Corner, ends: Corner[], minLength: num
 		const polarity = (lumaStep[endSample] - lumaStep[startSample]) / sampleCount;
 		const marginRoughness =
 			(direction * (roughness[endSample] - roughness[startSample])) / sampleCount;
-		const quality =
-			meanEvidence -
-			NEUTRAL_MEAN_EVIDENCE +
-			POLARITY_WEIGHT * polarity -
-			ROUGHNESS_WEIGHT * marginRoughness;
+		const quality = meanEvidence + POLARITY_WEIGHT * polarity - ROUGHNESS_WEIGHT * marginRoughness;
 		const overshoot = outgoingOvershoot + end.incomingOvershoot;
 		sides.push({
 			border,

@@ -1,6 +1,7 @@
 import type { SkImage, SkPaint, SkShader } from "@shopify/react-native-skia";
+import { scaleSize } from "@/utils/fitSize";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
-import { type Size, scaleQuad, scaleSize } from "../geometry";
+import { type Size, scaleQuad } from "../geometry";
 import { applyLook } from "./looks";
 import { getPageLayout, getPageScale } from "./pageLayout";
 import { decodePhoto, openPhoto } from "./photoImage";

@@ -1,5 +1,6 @@
 import type { BlendMode, SkCanvas, SkImage, SkShader } from "@shopify/react-native-skia";
-import { type Quad, type Size, scaleSize } from "../geometry";
+import { scaleSize } from "@/utils/fitSize";
+import type { Quad, Size } from "../geometry";
 import { getFlatteningMatrix } from "./perspective";
 import { getImageSize, type SkiaScope } from "./SkiaScope";
 

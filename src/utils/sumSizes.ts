@@ -1,0 +1,3 @@
+export function sumSizes(items: readonly { sizeBytes: number }[]): number {
+	return items.reduce((total, item) => total + item.sizeBytes, 0);
+}

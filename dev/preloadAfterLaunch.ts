@@ -11,7 +11,7 @@ function waitForFirstScreen(): Promise<void> {
 	});
 }
 
-const launched = waitForFirstScreen().then(waitForIdle);
+const launchCompletion = waitForFirstScreen().then(waitForIdle);
 let pendingCount = 0;
 
 /**
@@ -21,7 +21,7 @@ let pendingCount = 0;
  */
 export function preloadAfterLaunch(load: () => Promise<unknown>): void {
 	pendingCount++;
-	void launched
+	void launchCompletion
 		.then(load)
 		.catch(console.warn)
 		.finally(() => document.body.toggleAttribute("data-preloaded", --pendingCount === 0));

@@ -55,7 +55,7 @@ function registerRoutes(app: FastifyInstance, database: Database, options: Serve
 	});
 }
 
-async function closeGracefully(app: FastifyInstance, timeoutMs: number): Promise<void> {
+async function shutDownServer(app: FastifyInstance, timeoutMs: number): Promise<void> {
 	// A keep-alive connection whose request ends after `close` would otherwise stay open.
 	const idlePoll = setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
 	const deadline = setTimeout(() => app.server.closeAllConnections(), timeoutMs);
@@ -86,6 +86,6 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 	}
 	return {
 		port: (app.server.address() as AddressInfo).port,
-		close: () => closeGracefully(app, config.SHUTDOWN_TIMEOUT_MS),
+		close: () => shutDownServer(app, config.SHUTDOWN_TIMEOUT_MS),
 	};
 }

@@ -96,12 +96,12 @@ test("the consent page refuses an unregistered redirect_uri", async ({ backend }
 test("files and grants survive a restart", async ({ backend, phone }) => {
 	const { backup } = await phone.uploadArchive();
 	const { dataDirectory, environment } = backend;
-	const restarted = await startDevBackend({
+	const restartedBackend = await startDevBackend({
 		port: 0,
 		schema: environment.DATABASE_SCHEMA,
 		dataDirectory,
 	});
-	onTestFinished(restarted.close);
-	const restartedPhone = new Phone(restarted.serverUrl, phone.token);
+	onTestFinished(restartedBackend.close);
+	const restartedPhone = new Phone(restartedBackend.serverUrl, phone.token);
 	expect(await restartedPhone.getDownloadMd5(backup.id)).toBe(getMd5(SMALL_ARCHIVE));
 });

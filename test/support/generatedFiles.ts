@@ -16,7 +16,7 @@ export async function createPdf(pageCount = 1) {
 /** A PDF that needs `password` (security handler revision 5). Its streams use the Identity filter. */
 export async function createLockedPdf(pageCount: number, password: string) {
 	const document = await PDFDocument.load(await createPdf(pageCount));
-	const toHexString = (bytes: Buffer) => PDFHexString.of(bytes.toString("hex"));
+	const createHexString = (bytes: Buffer) => PDFHexString.of(bytes.toString("hex"));
 	const salt = Buffer.alloc(8, 1);
 	const passwordHash = createHash("sha256").update(password).update(salt).digest();
 	const { context } = document;
@@ -30,11 +30,11 @@ export async function createLockedPdf(pageCount: number, password: string) {
 			CF: {},
 			StmF: "Identity",
 			StrF: "Identity",
-			U: toHexString(Buffer.concat([passwordHash, salt, salt])),
-			UE: toHexString(Buffer.alloc(32)),
-			O: toHexString(Buffer.alloc(48)),
-			OE: toHexString(Buffer.alloc(32)),
-			Perms: toHexString(Buffer.alloc(16)),
+			U: createHexString(Buffer.concat([passwordHash, salt, salt])),
+			UE: createHexString(Buffer.alloc(32)),
+			O: createHexString(Buffer.alloc(48)),
+			OE: createHexString(Buffer.alloc(32)),
+			Perms: createHexString(Buffer.alloc(16)),
 		}),
 	);
 	return Buffer.from(await document.save({ useObjectStreams: false }));

@@ -3,7 +3,7 @@ import { preloadAfterLaunch } from "../../preloadAfterLaunch";
 
 export const PDFJS_URL = `${location.origin}/vendor/pdfjs-dist`;
 
-function memoize<Result>(load: () => Promise<Result>): () => Promise<Result> {
+function memoizeLoader<Result>(load: () => Promise<Result>): () => Promise<Result> {
 	let result: Promise<Result> | undefined;
 	return () => {
 		result ??= load();
@@ -13,7 +13,9 @@ function memoize<Result>(load: () => Promise<Result>): () => Promise<Result> {
 
 /** Downloads a script after launch without running it. Returns a getter for its object URL. */
 function preloadScript(url: string): () => Promise<string> {
-	const getObjectUrl = memoize(async () => URL.createObjectURL(await (await fetch(url)).blob()));
+	const getObjectUrl = memoizeLoader(async () =>
+		URL.createObjectURL(await (await fetch(url)).blob()),
+	);
 	preloadAfterLaunch(getObjectUrl);
 	return getObjectUrl;
 }
@@ -30,7 +32,7 @@ export async function loadHeicDecoder(): Promise<typeof import("heic-to")> {
 	return importScript(await getHeicDecoderUrl());
 }
 
-export const loadPdfjs = memoize(async () => {
+export const loadPdfjs = memoizeLoader(async () => {
 	const pdfjs = await importScript<typeof import("pdfjs-dist")>(await getPdfjsUrl());
 	pdfjs.GlobalWorkerOptions.workerSrc = await getPdfjsWorkerUrl();
 	return { getDocument: pdfjs.getDocument, worker: new pdfjs.PDFWorker() };

@@ -14,7 +14,7 @@ async function scanPages(): Promise<string[]> {
 	return scannedImages ?? [];
 }
 
-async function listLeftoverPages(): Promise<string[]> {
+async function listOutputFiles(): Promise<string[]> {
 	const [directory, namePattern] =
 		Platform.OS === "ios"
 			? [Paths.document, /^DOCUMENT_SCAN_.*\.jpg$/]
@@ -28,5 +28,5 @@ async function listLeftoverPages(): Promise<string[]> {
 }
 
 export const systemScanner: SystemScanner | null = TurboModuleRegistry.get("DocumentScanner")
-	? { scanPages, listLeftoverPages }
+	? { scanPages, listOutputFiles }
 	: null;

@@ -11,7 +11,7 @@ export interface SystemScanner {
 	 */
 	scanPages(): Promise<string[]>;
 	/** Returns the URIs of the scanned pages that have not been deleted, oldest first. */
-	listLeftoverPages(): Promise<string[]>;
+	listOutputFiles(): Promise<string[]>;
 }
 
 export interface ViewfinderHandle {

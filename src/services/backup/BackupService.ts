@@ -38,7 +38,7 @@ export class BackupService {
 
 	/** Returns the backup to offer for restore: the latest, unless this phone made or restored it. */
 	async connectDrive(): Promise<BackupSummary | null> {
-		await this.account.connect();
+		await this.account.connectAccount();
 		const [latest] = await this.drive.listBackups();
 		return latest && latest.id !== this.status.getState().lastBackupFileId ? latest : null;
 	}
@@ -46,7 +46,7 @@ export class BackupService {
 	/** Cancels a running job and deletes the token. The backups stay in Drive. */
 	async disconnectDrive(): Promise<void> {
 		await this.jobs.cancelJob();
-		await this.account.disconnect();
+		await this.account.disconnectAccount();
 		this.review.setState(this.review.getInitialState());
 	}
 

@@ -54,7 +54,7 @@ export class DriveAccount {
 	) {}
 
 	/** Rejects with `backup.errors.cancelled` when the user closes the browser or refuses consent. */
-	async connect(): Promise<void> {
+	async connectAccount(): Promise<void> {
 		this.cancelConnect();
 		this.connectAttempt = new AbortController();
 		const { signal } = this.connectAttempt;
@@ -74,8 +74,8 @@ export class DriveAccount {
 		this.connectAttempt?.abort();
 	}
 
-	/** Cancels a pending `connect` and deletes the token. It does not wait for the network. */
-	disconnect(): Promise<void> {
+	/** Cancels a pending `connectAccount` and deletes the token. It does not wait for the network. */
+	disconnectAccount(): Promise<void> {
 		const { secretStore } = this.device;
 		this.cancelConnect();
 		return this.sessionMutex.runExclusive(async () => {

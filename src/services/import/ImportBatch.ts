@@ -19,7 +19,7 @@ function assertWithinSizeLimit(sizeBytes: number): void {
 	}
 }
 
-function toAppError(cause: unknown): AppError {
+function convertToAppError(cause: unknown): AppError {
 	if (cause instanceof AppError) return cause;
 	return new AppError("importing.errors.unreadable", "Cannot copy the picked file", { cause });
 }
@@ -47,7 +47,7 @@ export class ImportBatch {
 				try {
 					prepared.entries.push(await this.prepareEntry(id, file));
 				} catch (error) {
-					prepared.rejectedFiles.push({ id, fileName: file.name, error: toAppError(error) });
+					prepared.rejectedFiles.push({ id, fileName: file.name, error: convertToAppError(error) });
 					await this.deleteDirectory(this.getEntryDirectory(id));
 				}
 				onProgress?.(index + 1);

@@ -41,7 +41,7 @@ export class DocumentRepository {
 		});
 	}
 
-	/** Moves the documents in one transaction. Only a document whose name clashes is renamed. */
+	/** Moves the documents in one transaction. Only a document whose name conflicts is renamed. */
 	moveDocuments(ids: string[], { categoryId, folderId }: DocumentLocation): Promise<void> {
 		const target = { categoryId, folderId };
 		const parentId = getParentId(target);

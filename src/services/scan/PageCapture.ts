@@ -71,7 +71,7 @@ export class PageCapture {
 	async recoverScannerPages(): Promise<void> {
 		const { systemScanner, createUuid } = this.context.device;
 		const { signal } = this.resetController;
-		const uris = await systemScanner?.listLeftoverPages();
+		const uris = await systemScanner?.listOutputFiles();
 		await this.addCapturedFiles(createUuid(), "systemScanner", uris ?? [], signal);
 	}
 

@@ -57,12 +57,12 @@ export class RenderQueue {
 	/** Resolves when `isDone` returns true after a change of the drafts, or when no job is left. */
 	waitUntil(isDone: () => boolean): Promise<void> {
 		return new Promise((resolve) => {
-			const unsubscribe = this.drafts.store.subscribe(() => isDone() && finish());
-			function finish(): void {
+			const unsubscribe = this.drafts.store.subscribe(() => isDone() && endWait());
+			function endWait(): void {
 				unsubscribe();
 				resolve();
 			}
-			void this.waitForIdle().then(finish);
+			void this.waitForIdle().then(endWait);
 		});
 	}
 
@@ -73,7 +73,7 @@ export class RenderQueue {
 	}
 
 	/** Resolves when the running jobs have ended. */
-	stop(): Promise<void> {
+	stopRendering(): Promise<void> {
 		this.draftId = null;
 		return this.waitForIdle();
 	}

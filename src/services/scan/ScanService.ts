@@ -75,13 +75,13 @@ export class ScanService {
 		const { systemScanner, deleteCapturedFile, clearCameraCache } = this.context.device;
 		this.capture.cancelForReset();
 		// A running save holds the mutex until rendering ends, and a queued save restarts rendering.
-		await this.renderQueue.stop();
+		await this.renderQueue.stopRendering();
 		await this.draftMutex.runExclusive(async () => {
-			await this.renderQueue.stop();
+			await this.renderQueue.stopRendering();
 			await this.drafts.deleteAllData();
 		});
 		await clearCameraCache();
-		for (const uri of (await systemScanner?.listLeftoverPages()) ?? []) {
+		for (const uri of (await systemScanner?.listOutputFiles()) ?? []) {
 			await deleteCapturedFile(uri);
 		}
 	}

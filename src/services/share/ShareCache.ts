@@ -19,7 +19,7 @@ export class ShareCache {
 		return directory;
 	}
 
-	/** Does not reject: `sweepEarlierRuns` repeats a failed deletion. */
+	/** Does not reject: `sweepStaleDirectories` repeats a failed deletion. */
 	deleteDirectory(directory: string): Promise<void> {
 		return this.device.fileSystem.deleteDirectory(directory).catch(() => undefined);
 	}
@@ -29,7 +29,7 @@ export class ShareCache {
 	}
 
 	/** Deletes the directories of earlier runs, each at the end of its retention. */
-	async sweepEarlierRuns(): Promise<void> {
+	async sweepStaleDirectories(): Promise<void> {
 		for (const name of await this.device.fileSystem.listDirectory(SHARE_DIRECTORY)) {
 			const directory = `${SHARE_DIRECTORY}/${name}`;
 			if (this.ownDirectories.has(directory)) continue;

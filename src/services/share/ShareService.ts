@@ -63,7 +63,7 @@ export class ShareService {
 			}
 		}
 
-		await this.stageAndShare(async (directory) => {
+		await this.shareStagedFiles(async (directory) => {
 			await this.stagingMutex.runExclusive(() =>
 				files.runWithLease(() => stageDocuments(directory)),
 			);
@@ -79,7 +79,7 @@ export class ShareService {
 	}
 
 	shareFile({ fileName, mimeType, writeFile }: GeneratedFile): Promise<void> {
-		return this.stageAndShare(async (directory) => {
+		return this.shareStagedFiles(async (directory) => {
 			const path = `${directory}/${fileName}`;
 			await writeFile(path);
 			return [{ path, mimeType }];
@@ -87,7 +87,7 @@ export class ShareService {
 	}
 
 	cleanUpAfterLaunch(): Promise<void> {
-		return this.cache.sweepEarlierRuns();
+		return this.cache.sweepStaleDirectories();
 	}
 
 	/** Resolves when no share reads a document or writes a file any more. */
@@ -97,7 +97,7 @@ export class ShareService {
 		return this.stagingMutex.waitForUnlock();
 	}
 
-	private async stageAndShare(
+	private async shareStagedFiles(
 		writeFiles: (directory: string) => Promise<SharedFile[]>,
 	): Promise<void> {
 		const { device } = this.context;

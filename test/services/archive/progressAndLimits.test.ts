@@ -27,14 +27,14 @@ async function setUpLibrary() {
 }
 
 describe.each([
-	{ name: "writeArchive", run: writeArchive, path: NEW_ARCHIVE_PATH, phase: "packing" },
-	{ name: "restoreArchive", run: restoreArchive, path: ARCHIVE_PATH, phase: "unpacking" },
-])("$name", ({ run, path, phase }) => {
+	{ name: "writeArchive", runOperation: writeArchive, path: NEW_ARCHIVE_PATH, phase: "packing" },
+	{ name: "restoreArchive", runOperation: restoreArchive, path: ARCHIVE_PATH, phase: "unpacking" },
+])("$name", ({ runOperation, path, phase }) => {
 	test("reports progress from 0 to the size of all files", async () => {
 		const { context, tables } = await setUpLibrary();
 		const totalBytes = sumSizes(tables.files);
 		const onProgress = vi.fn();
-		await run(context, path, { onProgress });
+		await runOperation(context, path, { onProgress });
 		expect(onProgress).toHaveBeenNthCalledWith(1, { phase, processedBytes: 0, totalBytes });
 		expect(onProgress).toHaveBeenLastCalledWith({ phase, processedBytes: totalBytes, totalBytes });
 	});
@@ -42,7 +42,7 @@ describe.each([
 	test("reads at most 1 MB at a time", async () => {
 		const { context } = await setUpLibrary();
 		const readRange = vi.fn(context.device.fileSystem.readRange);
-		await run(overrideFileSystem(context, { readRange }), path);
+		await runOperation(overrideFileSystem(context, { readRange }), path);
 		expect(Math.max(...readRange.mock.calls.map(([, , length]) => length))).toBe(MEGABYTE);
 	});
 
@@ -56,7 +56,7 @@ describe.each([
 				return fileSystem.readRange(filePath, offset, length);
 			},
 		});
-		const result = run(abortingContext, path, { signal: controller.signal });
+		const result = runOperation(abortingContext, path, { signal: controller.signal });
 		await expect(result).rejects.toMatchObject({ code: "archive.errors.cancelled" });
 		expect(await readVerifiedTables(context)).toEqual(tables);
 		expect(await fileSystem.getFileSize(NEW_ARCHIVE_PATH)).toBeNull();
@@ -66,7 +66,7 @@ describe.each([
 		const { context } = await setUpLibrary();
 		const openWriter = vi.fn();
 		const getFreeBytes = async () => 21 * MEGABYTE;
-		const result = run(overrideFileSystem(context, { getFreeBytes, openWriter }), path);
+		const result = runOperation(overrideFileSystem(context, { getFreeBytes, openWriter }), path);
 		expect(await result.catch(getErrorMessage)).toMatch(
 			/^Not enough storage\. This needs 23\sMB of free space\. Free up 2\sMB and try again\.$/,
 		);

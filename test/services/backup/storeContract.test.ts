@@ -8,7 +8,7 @@ import { MemoryDrive } from "../../support/MemoryDrive";
 import { createTestDevice } from "../testContext";
 import { setUpBackend } from "./fixtures";
 
-interface Subject {
+interface StoreFixture {
 	store: BackupStore;
 	fileSystem: FileSystem;
 	fillDrive(): void;
@@ -23,7 +23,7 @@ const { signal } = new AbortController();
 const OPTIONS = { signal, onProgress() {} };
 const TARGET_PATH = "cache/downloaded.zip";
 
-async function createMemorySubject(): Promise<Subject> {
+async function createMemoryFixture(): Promise<StoreFixture> {
 	const drive = new MemoryDrive();
 	const { fileSystem } = createTestDevice();
 	return {
@@ -36,7 +36,7 @@ async function createMemorySubject(): Promise<Subject> {
 	};
 }
 
-async function createHttpSubject() {
+async function createHttpFixture() {
 	const { device, backup, account, backend } = await createHttpPhone();
 	const { faults, tokens } = backend.google;
 	await backup.connectDrive();
@@ -57,7 +57,7 @@ async function createHttpSubject() {
 	};
 }
 
-async function createArchive({ fileSystem }: Subject, bytes = randomBytes(1000)) {
+async function createArchive({ fileSystem }: StoreFixture, bytes = randomBytes(1000)) {
 	const path = "cache/archive.zip";
 	await fileSystem.createDirectory("cache");
 	await fileSystem.writeFile(path, bytes);
@@ -65,135 +65,135 @@ async function createArchive({ fileSystem }: Subject, bytes = randomBytes(1000))
 	return { path, name: "docs-backup-1.zip", sizeBytes: bytes.length, md5, documentCount: 7 };
 }
 
-async function uploadArchive(subject: Subject, bytes?: Buffer<ArrayBuffer>) {
-	return subject.store.upload(await createArchive(subject, bytes), OPTIONS);
+async function uploadArchive(fixture: StoreFixture, bytes?: Buffer<ArrayBuffer>) {
+	return fixture.store.upload(await createArchive(fixture, bytes), OPTIONS);
 }
 
 /** Returns the backups, newest first. */
-async function uploadArchives(subject: Subject, archiveCount: number) {
+async function uploadArchives(fixture: StoreFixture, archiveCount: number) {
 	const backups = [];
-	while (backups.length < archiveCount) backups.unshift((await uploadArchive(subject)).backup);
+	while (backups.length < archiveCount) backups.unshift((await uploadArchive(fixture)).backup);
 	return backups;
 }
 
 describe.each([
-	["in-memory store", createMemorySubject],
-	["HTTP store", createHttpSubject],
-])("%s", (_name, createSubject) => {
+	["in-memory store", createMemoryFixture],
+	["HTTP store", createHttpFixture],
+])("%s", (_name, createFixture) => {
 	test("lists nothing for a new account", async () => {
-		const { store } = await createSubject();
+		const { store } = await createFixture();
 		expect(await store.list(signal)).toEqual([]);
 	});
 
 	test("lists an upload with its size and document count", async () => {
-		const subject = await createSubject();
-		const { backup } = await uploadArchive(subject);
-		expect(await subject.store.list(signal)).toEqual([
+		const fixture = await createFixture();
+		const { backup } = await uploadArchive(fixture);
+		expect(await fixture.store.list(signal)).toEqual([
 			{ ...backup, sizeBytes: 1000, documentCount: 7 },
 		]);
 	});
 
 	test("downloads the uploaded bytes", async () => {
-		const subject = await createSubject();
+		const fixture = await createFixture();
 		const bytes = randomBytes(5_000_000);
-		const { backup } = await uploadArchive(subject, bytes);
-		await subject.store.download(backup.id, TARGET_PATH, OPTIONS);
-		expect(bytes.equals(await subject.fileSystem.readFile(TARGET_PATH))).toBe(true);
+		const { backup } = await uploadArchive(fixture, bytes);
+		await fixture.store.download(backup.id, TARGET_PATH, OPTIONS);
+		expect(bytes.equals(await fixture.fileSystem.readFile(TARGET_PATH))).toBe(true);
 	});
 
 	test("reports upload progress up to the size", async () => {
-		const subject = await createSubject();
+		const fixture = await createFixture();
 		const onProgress = vi.fn();
-		await subject.store.upload(await createArchive(subject), { signal, onProgress });
+		await fixture.store.upload(await createArchive(fixture), { signal, onProgress });
 		expect(onProgress).toHaveBeenLastCalledWith(1000);
 	});
 
 	test("reports download progress up to the size", async () => {
-		const subject = await createSubject();
-		const { backup } = await uploadArchive(subject);
+		const fixture = await createFixture();
+		const { backup } = await uploadArchive(fixture);
 		const onProgress = vi.fn();
-		await subject.store.download(backup.id, TARGET_PATH, { signal, onProgress });
+		await fixture.store.download(backup.id, TARGET_PATH, { signal, onProgress });
 		expect(onProgress).toHaveBeenLastCalledWith(1000);
 	});
 
 	test("names the backups beyond the latest three as prunable", async () => {
-		const subject = await createSubject();
-		const [third, second, first] = await uploadArchives(subject, 3);
-		const { backup, retained, prunable } = await uploadArchive(subject);
+		const fixture = await createFixture();
+		const [third, second, first] = await uploadArchives(fixture, 3);
+		const { backup, retained, prunable } = await uploadArchive(fixture);
 		expect(retained).toEqual([backup, third, second]);
 		expect(prunable).toEqual([first]);
 	});
 
 	test("lists all backups, newest first, until they are pruned", async () => {
-		const subject = await createSubject();
-		const backups = await uploadArchives(subject, 5);
-		expect(await subject.store.list(signal)).toEqual(backups);
+		const fixture = await createFixture();
+		const backups = await uploadArchives(fixture, 5);
+		expect(await fixture.store.list(signal)).toEqual(backups);
 	});
 
 	test("prunes only the named backup", async () => {
-		const subject = await createSubject();
-		const [second, first] = await uploadArchives(subject, 2);
-		await subject.store.prune(first.id, signal);
-		expect(await subject.store.list(signal)).toEqual([second]);
+		const fixture = await createFixture();
+		const [second, first] = await uploadArchives(fixture, 2);
+		await fixture.store.prune(first.id, signal);
+		expect(await fixture.store.list(signal)).toEqual([second]);
 	});
 
 	test("accepts pruning a backup that does not exist", async () => {
-		const { store } = await createSubject();
+		const { store } = await createFixture();
 		await expect(store.prune("unknown", signal)).resolves.toBeUndefined();
 	});
 
 	test("rejects downloading a backup that does not exist", async () => {
-		const { store } = await createSubject();
+		const { store } = await createFixture();
 		const download = store.download("unknown", TARGET_PATH, OPTIONS);
 		await expect(download).rejects.toHaveProperty("code", "backup.errors.backupNotFound");
 	});
 
 	test("stores no upload whose MD5 differs", async () => {
-		const subject = await createSubject();
-		const archive = { ...(await createArchive(subject)), md5: "0".repeat(32) };
-		const upload = subject.store.upload(archive, OPTIONS);
+		const fixture = await createFixture();
+		const archive = { ...(await createArchive(fixture)), md5: "0".repeat(32) };
+		const upload = fixture.store.upload(archive, OPTIONS);
 		await expect(upload).rejects.toHaveProperty("code", "backup.errors.uploadDamaged");
-		expect(await subject.store.list(signal)).toEqual([]);
+		expect(await fixture.store.list(signal)).toEqual([]);
 	});
 
 	test("rejects an upload when its signal aborts", async () => {
-		const subject = await createSubject();
+		const fixture = await createFixture();
 		const controller = new AbortController();
-		void subject.blockUpload().then(() => controller.abort());
+		void fixture.blockUpload().then(() => controller.abort());
 		const options = { ...OPTIONS, signal: controller.signal };
-		await expect(subject.store.upload(await createArchive(subject), options)).rejects.toThrow();
+		await expect(fixture.store.upload(await createArchive(fixture), options)).rejects.toThrow();
 	});
 
 	test("reports a full Drive", async () => {
-		const subject = await createSubject();
-		subject.fillDrive();
-		await expect(uploadArchive(subject)).rejects.toHaveProperty("code", "backup.errors.driveFull");
+		const fixture = await createFixture();
+		fixture.fillDrive();
+		await expect(uploadArchive(fixture)).rejects.toHaveProperty("code", "backup.errors.driveFull");
 	});
 
 	test("reports an unreachable Drive", async () => {
-		const { store, failList } = await createSubject();
+		const { store, failList } = await createFixture();
 		failList();
 		await expect(store.list(signal)).rejects.toHaveProperty("code", "backup.errors.noConnection");
 	});
 
 	test("refuses each method after access is revoked", async () => {
-		const subject = await createSubject();
-		const { id } = (await uploadArchive(subject)).backup;
-		subject.revokeAccess();
+		const fixture = await createFixture();
+		const { id } = (await uploadArchive(fixture)).backup;
+		fixture.revokeAccess();
 		const refusal = { code: "backup.errors.reconnectRequired" };
-		await expect(uploadArchive(subject)).rejects.toMatchObject(refusal);
-		await expect(subject.store.list(signal)).rejects.toMatchObject(refusal);
-		await expect(subject.store.download(id, TARGET_PATH, OPTIONS)).rejects.toMatchObject(refusal);
-		await expect(subject.store.prune(id, signal)).rejects.toMatchObject(refusal);
+		await expect(uploadArchive(fixture)).rejects.toMatchObject(refusal);
+		await expect(fixture.store.list(signal)).rejects.toMatchObject(refusal);
+		await expect(fixture.store.download(id, TARGET_PATH, OPTIONS)).rejects.toMatchObject(refusal);
+		await expect(fixture.store.prune(id, signal)).rejects.toMatchObject(refusal);
 	});
 });
 
 describe("HTTP store only", () => {
 	test("refuses an archive over the limit without sending it", async () => {
-		const subject = await createHttpSubject();
-		const uploadFile = vi.spyOn(subject.device.httpClient, "uploadFile");
-		const archive = { ...(await createArchive(subject)), sizeBytes: MAX_ARCHIVE_BYTES + 1 };
-		const upload = subject.store.upload(archive, OPTIONS);
+		const fixture = await createHttpFixture();
+		const uploadFile = vi.spyOn(fixture.device.httpClient, "uploadFile");
+		const archive = { ...(await createArchive(fixture)), sizeBytes: MAX_ARCHIVE_BYTES + 1 };
+		const upload = fixture.store.upload(archive, OPTIONS);
 		await expect(upload).rejects.toHaveProperty("code", "backup.errors.tooLarge");
 		expect(uploadFile).not.toHaveBeenCalled();
 	});
@@ -204,13 +204,13 @@ describe("HTTP store only", () => {
 		[429, "serverError"],
 		[504, "noConnection"],
 	])("reads a proxy's HTML page with status %i as %s", async (status, errorName) => {
-		const { store, device } = await createHttpSubject();
+		const { store, device } = await createHttpFixture();
 		device.httpClient.sendRequest = async () => ({ status, body: "<html></html>" });
 		await expect(store.list(signal)).rejects.toHaveProperty("code", `backup.errors.${errorName}`);
 	});
 
 	test("asks to reconnect when the key store has lost the token", async () => {
-		const { store, device } = await createHttpSubject();
+		const { store, device } = await createHttpFixture();
 		await device.secretStore.deleteSecret("backupToken");
 		await expect(store.list(signal)).rejects.toHaveProperty(
 			"code",

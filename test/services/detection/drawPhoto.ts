@@ -22,7 +22,7 @@ export function drawParagraph(left: number, top: number, width: number, height: 
 	const drawing = new Drawing((point) => point);
 	drawText(new Random(1), drawing, createBox(left, top, width, height), {
 		lineHeight: 9,
-		glyphShare: 0.55,
+		glyphHeightFraction: 0.55,
 		weight: 0.15,
 		color: [20, 20, 20],
 		opacity: 1,

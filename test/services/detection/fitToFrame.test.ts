@@ -46,7 +46,8 @@ describe("fitToFrame", () => {
 
 	it("keeps the visible part of the page", () => {
 		assertForAllPages(
-			(page) => measureOverlap(fitToFrame(page, PHOTO_SIZE), page, PHOTO_SIZE).keptShare > 0.96,
+			(page) =>
+				measureOverlap(fitToFrame(page, PHOTO_SIZE), page, PHOTO_SIZE).retainedFraction > 0.96,
 		);
 	});
 });

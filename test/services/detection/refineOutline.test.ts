@@ -37,8 +37,8 @@ describe("refineOutline", () => {
 
 	it("moves a side from a line of wood grain to the paper beside it", async () => {
 		const grain = '<rect x="70" width="5" height="384" opacity="0.15"/>';
-		const loose = createPolygon([75, 40], [200, 40], [200, 340], [75, 340]);
-		const refined = await refineInPhoto(loose, grain, drawPaper(STRAIGHT_OUTLINE));
+		const oversizedOutline = createPolygon([75, 40], [200, 40], [200, 340], [75, 340]);
+		const refined = await refineInPhoto(oversizedOutline, grain, drawPaper(STRAIGHT_OUTLINE));
 		expect(getCornerError(refined, STRAIGHT_OUTLINE)).toBeLessThan(0.5);
 	});
 

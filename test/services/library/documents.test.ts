@@ -83,14 +83,14 @@ describe("listDocuments", () => {
 });
 
 describe("moveDocuments", () => {
-	test("renames only the documents whose name clashes", async () => {
+	test("renames only the documents whose name conflicts", async () => {
 		const context = await openTestContext();
 		const { documents, queries } = context.library;
 		const target = await addDocument(context, "Lease", { path: "Financial/Housing" });
-		const clashing = await addDocument(context, "Lease");
+		const conflictingDocument = await addDocument(context, "Lease");
 		const distinct = await addDocument(context, "Lease (2)");
-		await documents.moveDocuments([clashing.id, distinct.id], target);
-		expect((await queries.getDocument(clashing.id)).name).toBe("Lease (3)");
+		await documents.moveDocuments([conflictingDocument.id, distinct.id], target);
+		expect((await queries.getDocument(conflictingDocument.id)).name).toBe("Lease (3)");
 		expect((await queries.getDocument(distinct.id)).name).toBe("Lease (2)");
 	});
 

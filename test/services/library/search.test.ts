@@ -56,9 +56,9 @@ describe("splitByMatches", () => {
 		["Straße 5", "5 strasse", "[Straße] [5]"],
 		["👨‍👩‍👧 visa", "visa", "👨‍👩‍👧 [visa]"],
 	])("marks %s for the query %s", (name, query, expected) => {
-		const marked = splitByMatches(name, query).map(({ text, isMatch }) =>
+		const markedSegments = splitByMatches(name, query).map(({ text, isMatch }) =>
 			isMatch ? `[${text}]` : text,
 		);
-		expect(marked.join("")).toBe(expected);
+		expect(markedSegments.join("")).toBe(expected);
 	});
 });

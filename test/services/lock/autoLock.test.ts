@@ -19,8 +19,8 @@ test.each([
 	["60 s", "locked", 60_000, 60_000],
 	["a short sleep", "unlocked", 30_000, 100],
 	["60 s of sleep", "locked", 60_000, 100],
-	["a clock set to before the departure", "locked", -1, 100],
-	["a clock set back to just after the departure", "locked", 5000, 20_000],
+	["a clock set to before the background event", "locked", -1, 100],
+	["a clock set back to just after the background event", "locked", 5000, 20_000],
 	["a small automatic time correction", "unlocked", 19_700, 20_000],
 ])("%s in the background leaves the app %s", async (_name, expected, wallMs, monotonicMs) => {
 	const app = await launchUnlockedApp();
@@ -28,7 +28,7 @@ test.each([
 	expect(app.getStatus()).toBe(expected);
 });
 
-test("short absences do not add up", async () => {
+test("short background periods do not accumulate", async () => {
 	const app = await launchUnlockedApp();
 	simulateBackground(app, 40_000);
 	simulateBackground(app, 40_000);

@@ -38,12 +38,12 @@ test("a scanner result that arrives after the reset is deleted", async () => {
 	vi.spyOn(systemScanner, "scanPages").mockImplementation(async () => {
 		await resetApp(app);
 		await writeScannerFiles(app, [30]);
-		return systemScanner.listLeftoverPages();
+		return systemScanner.listOutputFiles();
 	});
 
 	await app.scan.capture.addScannerPages(app.scan.startDraft(null));
 	expect(listDraftPageCounts(app)).toEqual([]);
-	expect(await systemScanner.listLeftoverPages()).toEqual([]);
+	expect(await systemScanner.listOutputFiles()).toEqual([]);
 });
 
 test("a scan that starts after the reset keeps its pages", async () => {

@@ -147,7 +147,7 @@ describe("the system scanner", () => {
 		const context = await launchScan();
 		const { location } = context.details;
 		const draftId = context.scan.startDraft(location);
-		await context.scan.renderQueue.stop();
+		await context.scan.renderQueue.stopRendering();
 		const { overflowCount } = await addScannerPages(context, draftId, Array(203).fill(30));
 
 		expect(overflowCount).toBe(103);
@@ -161,6 +161,6 @@ describe("the system scanner", () => {
 		const relaunched = await relaunchAndCleanUp(context.core);
 
 		expect(listDraftPageCounts(relaunched)).toEqual([2]);
-		expect(await relaunched.device.systemScanner.listLeftoverPages()).toEqual([]);
+		expect(await relaunched.device.systemScanner.listOutputFiles()).toEqual([]);
 	});
 });

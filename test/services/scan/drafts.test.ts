@@ -26,7 +26,7 @@ test("the default name holds the date and the time", async () => {
 test("pages that were not rendered before a crash can be saved after the relaunch", async () => {
 	const context = await launchScan();
 	const draftId = context.scan.startDraft(null);
-	await context.scan.renderQueue.stop();
+	await context.scan.renderQueue.stopRendering();
 	await addScannerPages(context, draftId, [30, 31]);
 	await context.device.fileSystem.deleteDirectory("cache");
 

@@ -43,7 +43,7 @@ test.each([
 test("a picked photo is recovered as one page", async () => {
 	const app = await launchApp();
 	const draftId = app.scan.startDraft(null);
-	await app.scan.renderQueue.stop();
+	await app.scan.renderQueue.stopRendering();
 	await app.device.addPickedFile("photo.jpg", await createPageImage(30));
 	await app.scan.capture.addPickedPhotos(draftId);
 	await waitForBackgroundWork(app);
@@ -54,7 +54,7 @@ test("a picked photo is recovered as one page", async () => {
 test("recovered pages past the limit start a further draft", async () => {
 	const app = await launchApp();
 	const draftId = app.scan.startDraft(null);
-	await app.scan.renderQueue.stop();
+	await app.scan.renderQueue.stopRendering();
 	await addScannerPages(app, draftId, new Array(MAX_SCAN_PAGE_COUNT + 1).fill(30));
 
 	const relaunchedApp = await relaunchWithoutDraftEntry(app);

@@ -47,7 +47,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 			async setUp(device) {
 				const context = await launchScan(device);
 				const draftId = context.scan.startDraft(null);
-				await context.scan.renderQueue.stop();
+				await context.scan.renderQueue.stopRendering();
 				await writeScannerFiles(context, [30, 31]);
 				return { context, draftId };
 			},

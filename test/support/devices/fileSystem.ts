@@ -13,7 +13,7 @@ function ignoreMissing(error: NodeJS.ErrnoException) {
 
 /** A `FileSystem` on a real directory. */
 export function createNodeFileSystem(rootDirectory: string): FileSystem {
-	const resolve = (relativePath: string) => path.join(rootDirectory, relativePath);
+	const resolvePath = (relativePath: string) => path.join(rootDirectory, relativePath);
 	// Reused, because hashing on a phone allocates nothing on the JavaScript heap.
 	const hashBuffers: Buffer[] = [];
 
@@ -21,36 +21,36 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
 		filePath: string,
 		read: (handle: fs.FileHandle) => Promise<Result>,
 	) {
-		const handle = await fs.open(resolve(filePath));
+		const handle = await fs.open(resolvePath(filePath));
 		return read(handle).finally(() => handle.close());
 	}
 
 	return {
 		async createDirectory(directory) {
-			await fs.mkdir(resolve(directory), { recursive: true });
+			await fs.mkdir(resolvePath(directory), { recursive: true });
 		},
 		listDirectory: async (directory) =>
-			(await fs.readdir(resolve(directory)).catch(ignoreMissing)) ?? [],
-		deleteDirectory: (directory) => fs.rm(resolve(directory), { recursive: true, force: true }),
+			(await fs.readdir(resolvePath(directory)).catch(ignoreMissing)) ?? [],
+		deleteDirectory: (directory) => fs.rm(resolvePath(directory), { recursive: true, force: true }),
 		getFileSize: async (filePath) =>
-			(await fs.stat(resolve(filePath)).catch(ignoreMissing))?.size ?? null,
-		readFile: async (filePath) => new Uint8Array(await fs.readFile(resolve(filePath))),
+			(await fs.stat(resolvePath(filePath)).catch(ignoreMissing))?.size ?? null,
+		readFile: async (filePath) => new Uint8Array(await fs.readFile(resolvePath(filePath))),
 		readRange: (filePath, offset, length) =>
 			readFromFile(filePath, async (handle) => {
 				const bytes = new Uint8Array(length);
 				const { bytesRead } = await handle.read(bytes, 0, length, offset);
 				return bytesRead === length ? bytes : bytes.slice(0, bytesRead);
 			}),
-		writeFile: (filePath, bytes) => fs.writeFile(resolve(filePath), bytes),
+		writeFile: (filePath, bytes) => fs.writeFile(resolvePath(filePath), bytes),
 		async openWriter(filePath) {
-			const handle = await fs.open(resolve(filePath), "w");
+			const handle = await fs.open(resolvePath(filePath), "w");
 			return { write: (bytes) => handle.writeFile(bytes), close: () => handle.close() };
 		},
 		copyFile: (sourcePath, targetPath) =>
-			fs.copyFile(resolve(sourcePath), resolve(targetPath), fs.constants.COPYFILE_EXCL),
+			fs.copyFile(resolvePath(sourcePath), resolvePath(targetPath), fs.constants.COPYFILE_EXCL),
 		copyExternalFile: (sourceUri, targetPath) =>
-			fs.copyFile(fileURLToPath(sourceUri), resolve(targetPath), fs.constants.COPYFILE_EXCL),
-		deleteFile: (filePath) => fs.rm(resolve(filePath), { force: true }),
+			fs.copyFile(fileURLToPath(sourceUri), resolvePath(targetPath), fs.constants.COPYFILE_EXCL),
+		deleteFile: (filePath) => fs.rm(resolvePath(filePath), { force: true }),
 		hashFile: (filePath, algorithm) =>
 			readFromFile(filePath, async (handle) => {
 				const hash = createHash(algorithm);

@@ -17,14 +17,14 @@ interface NodeMediaDevice extends MediaDevice {
 }
 
 export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaDevice {
-	const resolve = (relativePath: string) => path.join(rootDirectory, relativePath);
+	const resolvePath = (relativePath: string) => path.join(rootDirectory, relativePath);
 	const pickedFiles: PickedFile[] = [];
 	const shareSheets: SharedFile[][] = [];
 	return {
 		shareSheets,
 		hasFullHeicSupport: false,
 		async countPdfPages(filePath) {
-			const bytes = await fs.readFile(resolve(filePath));
+			const bytes = await fs.readFile(resolvePath(filePath));
 			return readPdf(bytes, async (document) => document.numPages).catch((error) => {
 				if (error.name === "PasswordException") return null;
 				throw error;
@@ -35,7 +35,7 @@ export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaD
 		PdfPager: () => null,
 		PdfPagePreview: () => null,
 		async addPickedFile(name, bytes) {
-			const filePath = resolve(`${PICKER_DIRECTORY}/${randomUUID()}`);
+			const filePath = resolvePath(`${PICKER_DIRECTORY}/${randomUUID()}`);
 			await fs.mkdir(path.dirname(filePath), { recursive: true });
 			await fs.writeFile(filePath, bytes);
 			const file = { uri: pathToFileURL(filePath).href, name, sizeBytes: bytes.length };
@@ -47,19 +47,20 @@ export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaD
 		async releasePickedFiles(files) {
 			for (const { uri } of files) {
 				const filePath = fileURLToPath(uri);
-				if (filePath.startsWith(resolve(PICKER_DIRECTORY))) await fs.rm(filePath, { force: true });
+				if (filePath.startsWith(resolvePath(PICKER_DIRECTORY)))
+					await fs.rm(filePath, { force: true });
 			}
 		},
-		clearMediaCaches: () => fs.rm(resolve(PICKER_DIRECTORY), { recursive: true, force: true }),
+		clearMediaCaches: () => fs.rm(resolvePath(PICKER_DIRECTORY), { recursive: true, force: true }),
 		async convertImage({ sourcePath, targetPath, maxSide, quality }) {
-			const image = sharp(await fs.readFile(resolve(sourcePath)));
+			const image = sharp(await fs.readFile(resolvePath(sourcePath)));
 			const { autoOrient: sourceSize } = await image.metadata();
 			const { width, height } = await image
 				.autoOrient()
 				.resize(maxSide, maxSide, { fit: "inside", withoutEnlargement: true })
 				.flatten({ background: "white" })
 				.jpeg({ quality: Math.round(quality * 100) })
-				.toFile(resolve(targetPath));
+				.toFile(resolvePath(targetPath));
 			return { width, height, sourceSize };
 		},
 		openShareSheet: async (files) => void shareSheets.push(files),

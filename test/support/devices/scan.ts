@@ -36,7 +36,7 @@ export function createScanDevice({ rootDirectory, fileSystem }: NodeCoreDevice):
 			return url.href;
 		},
 		loadSkia,
-		systemScanner: { scanPages: listScannerFiles, listLeftoverPages: listScannerFiles },
+		systemScanner: { scanPages: listScannerFiles, listOutputFiles: listScannerFiles },
 		Viewfinder: () => null,
 		hasCameraPermission: async () => true,
 		requestCameraPermission: async () => true,

@@ -43,7 +43,7 @@ export function getFacingDrawing(
 	const compression = random.getFloat(0.7, 1);
 	const shear = random.getDeviation(0.35);
 	const spread = random.getFloat(0, 0.25);
-	return drawing.withTransform(({ x, y }) => {
+	return drawing.createTransformedView(({ x, y }) => {
 		const distance = x - page.left;
 		return { x: page.left - gap - distance * compression, y: y + distance * (shear + y * spread) };
 	});

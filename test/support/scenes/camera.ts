@@ -4,16 +4,16 @@ import type { Random } from "./random";
 
 /**
  * Projects the desk plane into a photo of `size`, seen from a random angle. The bounds of `box`
- * span the share `fill` of the photo's tighter dimension; above 1, part of it is out of frame.
+ * span the fraction `fill` of the photo's tighter dimension; above 1, part of it is out of frame.
  */
 export function createCamera(random: Random, size: Size, box: Box, fill: number): Transform {
 	const maxRotation = random.pickItem(fill > 0.85 ? [0.05, 0.1, 0.2] : [0.08, 0.25, 0.75]);
-	const rotate = createPlacement({ x: 0, y: 0 }, random.getDeviation(maxRotation));
+	const rotatePoint = createPlacement({ x: 0, y: 0 }, random.getDeviation(maxRotation));
 	const pitch = random.getDeviation(0.45) + random.pickItem([0, 0.15, 0.35]);
 	const yaw = random.getDeviation(0.4);
 	const distance = (random.getFloat(2, 3.2) * Math.max(box.right, box.bottom)) / Math.min(fill, 1);
-	const project: Transform = (point) => {
-		const { x, y } = rotate(point);
+	const projectPoint: Transform = (point) => {
+		const { x, y } = rotatePoint(point);
 		const pitchedDepth = -y * Math.sin(pitch);
 		const depth = distance + pitchedDepth * Math.cos(yaw) + x * Math.sin(yaw);
 		return {
@@ -22,7 +22,7 @@ export function createCamera(random: Random, size: Size, box: Box, fill: number)
 		};
 	};
 
-	const corners = getBoxCorners(box).map(project);
+	const corners = getBoxCorners(box).map(projectPoint);
 	const [horizontal, vertical] = (["x", "y"] as const).map((axis) => {
 		const values = corners.map((corner) => corner[axis]);
 		return { min: Math.min(...values), span: Math.max(...values) - Math.min(...values) };
@@ -32,8 +32,8 @@ export function createCamera(random: Random, size: Size, box: Box, fill: number)
 		(limit - span * scale) * (0.5 + random.getDeviation(span * scale > limit ? 1.5 : 0.45)) -
 		min * scale;
 	const origin = { x: pickOffset(size.width, horizontal), y: pickOffset(size.height, vertical) };
-	const toPixels = createPlacement(origin, 0, scale);
-	return (point) => toPixels(project(point));
+	const convertToPixels = createPlacement(origin, 0, scale);
+	return (point) => convertToPixels(projectPoint(point));
 }
 
 /** Bends the sides of `box`, which is centered on the origin, and leaves its corners fixed. */

@@ -79,15 +79,15 @@ const drawOtherSheet: DrawObject = (random, drawing) => {
 };
 
 /** A view at a random rotation, centered on the outline of `box`. */
-function placeOnOutline(random: Random, desk: Drawing, box: Box): Drawing {
-	return desk.withTransform(
+function createOutlineView(random: Random, desk: Drawing, box: Box): Drawing {
+	return desk.createTransformedView(
 		createPlacement(random.pickItem(getBoxOutline(box)), random.getFloat(0, 2 * Math.PI)),
 	);
 }
 
 /** Long straight edges that are not the page's: floor tiles, the end of the desk, a mat or a clipboard. */
 export function drawFurniture(random: Random, desk: Drawing, page: Box): void {
-	const drawing = desk.withTransform(createPlacement(ORIGIN, random.getDeviation(0.3)));
+	const drawing = desk.createTransformedView(createPlacement(ORIGIN, random.getDeviation(0.3)));
 	const surroundings = expandBox(page, 1.3);
 	if (random.getBoolean(0.12)) {
 		const rules = getGridRules(surroundings, random.getInteger(1, 9), random.getInteger(1, 9));
@@ -138,7 +138,7 @@ export function drawDeskObjects(random: Random, desk: Drawing, page: Box): void 
 	for (let count = random.pickItem([0, 0, 1, 2, 4, 8]); count > 0; count--) {
 		random.pickItem(DESK_OBJECTS)(
 			random,
-			placeOnOutline(random, desk, expandBox(page, random.getFloat(0.1, 0.5 + count / 8))),
+			createOutlineView(random, desk, expandBox(page, random.getFloat(0.1, 0.5 + count / 8))),
 		);
 	}
 }
@@ -148,14 +148,17 @@ export function drawCentralObject(random: Random, desk: Drawing): void {
 }
 
 export function drawNeighboringSheet(random: Random, desk: Drawing, page: Box): void {
-	drawOtherSheet(random, placeOnOutline(random, desk, expandBox(page, random.getFloat(0.5, 1.3))));
+	drawOtherSheet(
+		random,
+		createOutlineView(random, desk, expandBox(page, random.getFloat(0.5, 1.3))),
+	);
 }
 
 export function drawOccluders(random: Random, desk: Drawing, page: Box): void {
 	for (let count = random.getInteger(1, 3); count > 0; count--) {
 		random.pickItem([drawPen, drawPen, drawCable])(
 			random,
-			placeOnOutline(random, desk, expandBox(page, -random.getFloat(0, 0.25))),
+			createOutlineView(random, desk, expandBox(page, -random.getFloat(0, 0.25))),
 		);
 	}
 }
@@ -163,7 +166,7 @@ export function drawOccluders(random: Random, desk: Drawing, page: Box): void {
 /** A thumb over the page's edge, with the rest of the hand outside it. */
 export function drawHand(random: Random, desk: Drawing, page: Box): void {
 	const grip = random.pickItem(getBoxOutline(page));
-	const drawing = desk.withTransform(
+	const drawing = desk.createTransformedView(
 		createPlacement(
 			grip,
 			Math.atan2(grip.y, grip.x) + random.getDeviation(0.6),

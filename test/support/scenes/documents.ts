@@ -36,12 +36,12 @@ function drawPaper(
 	// Flat paper lies so close to the desk that it often casts no shadow.
 	if (random.getBoolean(curl > FLAT_CURL ? 0.85 : 0.4)) {
 		const offset = { x: random.getDeviation(0.014), y: random.getDeviation(0.014) };
-		desk.withTransform(createPlacement(offset)).fillPolygon(outline, BLACK, {
+		desk.createTransformedView(createPlacement(offset)).fillPolygon(outline, BLACK, {
 			opacity: random.getFloat(0.1, 0.5),
 			blur: random.getFloat(0.002, 0.012),
 		});
 	}
-	const drawing = desk.withTransform(createCurl(random, page, curl));
+	const drawing = desk.createTransformedView(createCurl(random, page, curl));
 	drawing.fillPolygon(outline, paper);
 	return drawing;
 }
@@ -78,7 +78,7 @@ const drawStack: DocumentType["draw"] = (random, desk, page, paper) => {
 		const color = tintColor(random, scaleColor(paper, random.getFloat(0.94, 1.01)), 3);
 		drawSheet(
 			random,
-			desk.withTransform(createPlacement(offset, random.getDeviation(0.25))),
+			desk.createTransformedView(createPlacement(offset, random.getDeviation(0.25))),
 			page,
 			color,
 		);
@@ -101,13 +101,13 @@ const drawCard: DocumentType["draw"] = (random, desk, page, paper) => {
 	drawCardContent(random, drawPaper(random, desk, page, color, 0, 0.02), page, ink);
 };
 
-function mirrorAtRandom(random: Random, drawing: Drawing): Drawing {
+function createRandomMirrorView(random: Random, drawing: Drawing): Drawing {
 	const sign = random.pickItem([1, -1]);
-	return drawing.withTransform(({ x, y }) => ({ x: sign * x, y }));
+	return drawing.createTransformedView(({ x, y }) => ({ x: sign * x, y }));
 }
 
 const drawNotebook: DocumentType["draw"] = (random, desk, page, paper) => {
-	const drawing = mirrorAtRandom(random, desk);
+	const drawing = createRandomMirrorView(random, desk);
 	const gap = random.getFloat(0.05, 0.11);
 	drawBookBlock(random, drawing, page, paper);
 	if (random.getBoolean(0.75)) {
@@ -124,10 +124,12 @@ const drawNotebook: DocumentType["draw"] = (random, desk, page, paper) => {
 };
 
 const drawBook: DocumentType["draw"] = (random, desk, page, paper) => {
-	const drawing = mirrorAtRandom(random, desk).withTransform(createCurl(random, page, 0.04));
+	const drawing = createRandomMirrorView(random, desk).createTransformedView(
+		createCurl(random, page, 0.04),
+	);
 	const drawContent = random.getBoolean(0.75) ? drawPrintedContent : drawHandwrittenContent;
 	for (const leaf of [getFacingDrawing(random, drawing, page, 0), drawing]) {
-		const clipped = leaf.withTransform(({ x, y }) => ({ x: Math.max(x, page.left), y }));
+		const clipped = leaf.createTransformedView(({ x, y }) => ({ x: Math.max(x, page.left), y }));
 		drawBookBlock(random, clipped, page, paper);
 		leaf.fillBox(page, scaleColor(paper, random.getFloat(0.9, 1.02)));
 		drawContent(random, leaf, page);
@@ -140,7 +142,7 @@ const drawSpread: DocumentType["draw"] = (random, desk, spread, paper) => {
 	const drawing = drawPaper(random, desk, spread, paper, 0.015);
 	const page = createPageBox(4 * spread.bottom);
 	const [left, right] = [-0.25, 0.25].map((x) =>
-		drawing.withTransform(createPlacement({ x, y: 0 }, 0, 0.5)),
+		drawing.createTransformedView(createPlacement({ x, y: 0 }, 0, 0.5)),
 	);
 	const drawContent = random.pickItem([drawPrintedContent, drawHandwrittenContent]);
 	drawContent(random, left, page);

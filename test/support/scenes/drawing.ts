@@ -82,7 +82,7 @@ export class Drawing {
 	) {}
 
 	/** A view that applies `inner` first and adds its shapes to this drawing. */
-	withTransform(inner: Transform): Drawing {
+	createTransformedView(inner: Transform): Drawing {
 		return new Drawing((point) => this.transform(inner(point)), this.elements);
 	}
 
@@ -102,12 +102,12 @@ export class Drawing {
 		const paint = `fill="none" stroke="${formatColor(color)}" stroke-opacity="${style.opacity ?? 1}"`;
 		this.addPath(
 			paths,
-			`${paint} stroke-linejoin="bevel" stroke-width="${this.toPixels(width)}"`,
+			`${paint} stroke-linejoin="bevel" stroke-width="${this.convertToPixels(width)}"`,
 			style,
 		);
 	}
 
-	private toPixels(length: number): number {
+	private convertToPixels(length: number): number {
 		const start = this.transform({ x: 0, y: 0 });
 		const end = this.transform({ x: length, y: 0 });
 		return Math.hypot(end.x - start.x, end.y - start.y);
@@ -116,7 +116,7 @@ export class Drawing {
 	private addPath(paths: Point[][], attributes: string, { blur }: Style): void {
 		const formatPoint = ({ x, y }: Point) => `${x.toFixed(2)} ${y.toFixed(2)}`;
 		const data = paths.map((path) => `M${path.map(this.transform).map(formatPoint).join("L")}`);
-		const filter = blur ? `filter="blur(${this.toPixels(blur).toFixed(2)})"` : "";
+		const filter = blur ? `filter="blur(${this.convertToPixels(blur).toFixed(2)})"` : "";
 		this.elements.push(`<path d="${data.join("")}" ${attributes} ${filter}/>`);
 	}
 }

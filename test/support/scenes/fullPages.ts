@@ -17,10 +17,10 @@ export function drawFullPage(
 	const skew = zoom > 1 ? 0.15 : 0.01;
 	const tilt = random.getDeviation(skew);
 	const drawing = photo
-		.withTransform(
+		.createTransformedView(
 			createPlacement({ x: width / 2, y: height / 2 }, random.getDeviation(skew), width * zoom),
 		)
-		.withTransform(({ x, y }) => ({ x: x / (1 + tilt * y), y: y / (1 + tilt * y) }));
+		.createTransformedView(({ x, y }) => ({ x: x / (1 + tilt * y), y: y / (1 + tilt * y) }));
 	photo.fillBox(createBox(0, 0, width, height), paper);
 	const page = expandBox(createPageBox(height / width), -random.getFloat(0, (zoom - 1) / 2), 0);
 	random.pickItem([
@@ -34,7 +34,7 @@ export function drawFullPage(
 
 /** An app's screen: a toolbar, then headings and panels on a slightly darker background. */
 export function drawScreenshot(random: Random, photo: Drawing, { width, height }: Size): void {
-	const drawing = photo.withTransform(createPlacement({ x: 0, y: 0 }, 0, width));
+	const drawing = photo.createTransformedView(createPlacement({ x: 0, y: 0 }, 0, width));
 	const screenHeight = height / width;
 	const style = pickTextStyle(random, random.getFloat(0.025, 0.06));
 	const isDark = random.getBoolean(0.25);

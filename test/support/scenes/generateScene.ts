@@ -29,7 +29,7 @@ export interface Scene {
 	corners: Quad | null;
 }
 
-/** A kind's share of this list is its share of the scenes. */
+/** A kind's frequency in this list is its frequency among the scenes. */
 const SCENE_KINDS: SceneKind[] = [
 	"sheet",
 	"sheet",
@@ -86,7 +86,7 @@ function drawDocumentScene(
 	const fill = random.getBoolean(0.1)
 		? random.getFloat(1, 1.12)
 		: random.getFloat(random.pickItem([minFill, 0.8]), 0.995);
-	const desk = photo.withTransform(createCamera(random, size, page, fill));
+	const desk = photo.createTransformedView(createCamera(random, size, page, fill));
 	drawFurniture(random, desk, page);
 	if (random.getBoolean(0.15)) drawNeighboringSheet(random, desk, page);
 	drawDeskObjects(random, desk, page);
@@ -104,7 +104,9 @@ function drawBackdropScene(random: Random, photo: Drawing, size: Size, paper: Co
 		DOCUMENT_TYPES.receipt,
 	]);
 	const page = createPageBox(random.pickItem(heights));
-	const desk = photo.withTransform(createCamera(random, size, page, random.getFloat(0.55, 1.1)));
+	const desk = photo.createTransformedView(
+		createCamera(random, size, page, random.getFloat(0.55, 1.1)),
+	);
 	photo.fillPolygon(
 		[...getRectangleCorners(size)],
 		random.pickItem([pickBrown(random), pickGray(random, 10, 200), pickGray(random, 190, 230)]),
@@ -116,7 +118,9 @@ function drawBackdropScene(random: Random, photo: Drawing, size: Size, paper: Co
 
 function drawEmptyDesk(random: Random, photo: Drawing, size: Size): void {
 	const area = createPageBox(1);
-	const desk = photo.withTransform(createCamera(random, size, area, random.getFloat(0.4, 1)));
+	const desk = photo.createTransformedView(
+		createCamera(random, size, area, random.getFloat(0.4, 1)),
+	);
 	drawFurniture(random, desk, area);
 	drawDeskObjects(random, desk, area);
 	if (random.getBoolean(0.5)) drawCentralObject(random, desk);

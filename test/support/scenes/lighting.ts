@@ -2,7 +2,7 @@ import type { RgbaImage } from "@/services/scan/detection/planes";
 import type { Random } from "./random";
 import { getNoise } from "./surfaces";
 
-/** Returns the share of light that is blocked at a point, in photo long sides from the center. */
+/** Returns the fraction of light that is blocked at a point, in photo long sides from the center. */
 type Shadow = (x: number, y: number) => number;
 
 /** The shadow of a phone or an arm: a wedge with a hard or soft, straight or wavy border. */

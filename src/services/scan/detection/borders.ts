@@ -15,7 +15,7 @@ export interface Border {
 	isFrame: boolean;
 }
 
-/** How far outside a border the center of the photo may lie, as a share of the long side. */
+/** How far outside a border the center of the photo may lie, as a fraction of the long side. */
 const MAX_CENTER_DISTANCE = 0.25;
 /** The number of samples that count as next to a corner. */
 const CORNER_SAMPLE_COUNT = 5;

@@ -14,7 +14,7 @@ const MIN_SURFACE_DIFFERENCE = 10;
 /** In pixels outside a side. Shallower bulges are left to the line fit; deeper ones are not followed. */
 const MIN_BULGE_DEPTH = 3.5;
 const MAX_BULGE_DEPTH = 18;
-/** Print darkens the paper by at least this share. */
+/** Print darkens the paper by at least this fraction. */
 const MIN_PRINT_CONTRAST = 0.2;
 const MIN_PRINT_POINT_COUNT = 2;
 
@@ -66,19 +66,20 @@ function hasPrintOutside({ width, height, luma }: Planes, side: Line, edgePoint:
 }
 
 /** Moves the ends of `side` outward by the least total distance that leaves no point outside it. */
-function moveOutward(side: Line, length: number, points: Point[]): Line {
-	let best = { startDepth: Infinity, endDepth: Infinity };
+function moveSideOutward(side: Line, length: number, points: Point[]): Line {
+	let minDepths = { startDepth: Infinity, endDepth: Infinity };
 	for (let startDepth = 0; startDepth <= MAX_BULGE_DEPTH; startDepth++) {
 		const endDepths = points.map(
 			(point) =>
 				startDepth - ((getOffset(side, point) + startDepth) * length) / getPosition(side, point),
 		);
 		const endDepth = Math.max(0, ...endDepths);
-		if (startDepth + endDepth < best.startDepth + best.endDepth) best = { startDepth, endDepth };
+		if (startDepth + endDepth < minDepths.startDepth + minDepths.endDepth)
+			minDepths = { startDepth, endDepth };
 	}
 	return createLine(
-		getPointAt(side, 0, -best.startDepth),
-		getPointAt(side, length, -best.endDepth),
+		getPointAt(side, 0, -minDepths.startDepth),
+		getPointAt(side, length, -minDepths.endDepth),
 	);
 }
 
@@ -97,5 +98,7 @@ export function encloseBulges(analysis: ImageAnalysis, start: Point, end: Point)
 		.flatMap((order) => trackPaperEdge(analysis, side, order))
 		.filter((point) => getOffset(side, point) < -MIN_BULGE_DEPTH);
 	const printPoints = bulgePoints.filter((point) => hasPrintOutside(analysis.planes, side, point));
-	return printPoints.length < MIN_PRINT_POINT_COUNT ? null : moveOutward(side, length, bulgePoints);
+	return printPoints.length < MIN_PRINT_POINT_COUNT
+		? null
+		: moveSideOutward(side, length, bulgePoints);
 }

@@ -1,5 +1,5 @@
 import type { Size } from "../geometry";
-import { saturate } from "./contrast";
+import { applySoftsign } from "./contrast";
 import { getPixelIndex, type Planes } from "./planes";
 
 /** Side of a cell in pixels: a cell within text nearly always includes some bare paper. */
@@ -60,7 +60,7 @@ export function summarizeCells(planes: Planes): CellGrid {
 		}
 		cells.luma[cell] = maxLuma;
 		cells.chroma[cell] = chroma[brightest];
-		cells.ink[cell] = saturate(depthSum, HALF_INK_DEPTH * (maxLuma + 1));
+		cells.ink[cell] = applySoftsign(depthSum, HALF_INK_DEPTH * (maxLuma + 1));
 	}
 	return cells;
 }

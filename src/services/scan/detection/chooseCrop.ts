@@ -3,7 +3,7 @@ import type { Candidate } from "./candidates";
 import { applySoftmax, evaluateModel, type Model } from "./model";
 import { measureOverlap, type Polygon } from "./polygons";
 
-/** The cost of losing page area, on top of the cost that it shares with including background. */
+/** The cost of losing page area, in addition to its effect on the intersection over union. */
 const LOST_AREA_PENALTY = 2;
 /** Nothing is cropped if the chance that the photo has no page outline is above this. */
 const MAX_NO_PAGE_PROBABILITY = 0.15;
@@ -11,8 +11,8 @@ const MAX_NO_PAGE_PROBABILITY = 0.15;
 const MAX_HYPOTHESIS_COUNT = 8;
 
 function getCropCost(crop: Polygon, page: Polygon, size: Size): number {
-	const { intersectionOverUnion, keptShare } = measureOverlap(crop, page, size);
-	return 1 - intersectionOverUnion + LOST_AREA_PENALTY * (1 - keptShare);
+	const { intersectionOverUnion, retainedFraction } = measureOverlap(crop, page, size);
+	return 1 - intersectionOverUnion + LOST_AREA_PENALTY * (1 - retainedFraction);
 }
 
 /**
@@ -36,6 +36,6 @@ export function chooseCrop(model: Model, candidates: Candidate[], size: Size): P
 			0,
 		),
 	);
-	const best = crops[costs.indexOf(Math.min(...costs))];
-	return best === frame ? null : best;
+	const lowestCostCrop = crops[costs.indexOf(Math.min(...costs))];
+	return lowestCostCrop === frame ? null : lowestCostCrop;
 }

@@ -34,7 +34,7 @@ export interface Side {
 const MIN_CORNER_SINE = Math.sin((50 * Math.PI) / 180);
 /** It also keeps opposite sides within this angle of parallel. */
 const MAX_CONVERGENCE = (36 * Math.PI) / 180;
-/** As shares of the image's long side. */
+/** As fractions of the image's long side. */
 const MAX_CORNER_OVERHANG = 0.12;
 const MIN_SIDE_LENGTH = 0.06;
 /** A side with less mean evidence is rejected. */

@@ -14,7 +14,7 @@ export const DETECTION_LONG_SIDE = 384;
 /** A narrower image, such as a long screenshot, has no room for a page and its surroundings. */
 const MIN_SHORT_SIDE = 48;
 /** A crop that keeps more of the photo than this is no different from none. */
-const MAX_CROP_SHARE = 0.99;
+const MAX_CROP_FRACTION = 0.99;
 
 /** Returns the page's corners within the bounds of `image`, or null to keep the whole photo. */
 export function detectCorners(image: RgbaImage): Quad | null {
@@ -23,5 +23,5 @@ export function detectCorners(image: RgbaImage): Quad | null {
 	const page = chooseCrop(modelWeights, findCandidates(analysis), image);
 	if (!page) return null;
 	const crop = fitToFrame(refineOutline(analysis, page), image);
-	return getArea(crop) > MAX_CROP_SHARE * image.width * image.height ? null : crop;
+	return getArea(crop) > MAX_CROP_FRACTION * image.width * image.height ? null : crop;
 }

@@ -1,6 +1,6 @@
 import type { Size } from "../geometry";
 import { getAdjacentEvidence } from "./borders";
-import { saturate } from "./contrast";
+import { applySoftsign } from "./contrast";
 import type { Side } from "./cornerGraph";
 import { createLine, getMidpoint, getOffset, getTurnSine } from "./lineGeometry";
 import type { Outline } from "./outlines";
@@ -22,15 +22,15 @@ const HALF_CHROMA_DIFFERENCE = 16;
 const HALF_FRAME_DISTANCE = 12;
 /** Keeps ratios of nearly black surfaces stable. */
 const LUMA_FLOOR = 16;
-/** Keeps the share of print stable in a photo that has none. */
+/** Keeps the fraction of print stable in a photo that has none. */
 const PRINT_FLOOR = 0.001;
 
 function compareLuma(luma: number, reference: number): number {
-	return saturate((luma - reference) / (luma + reference + LUMA_FLOOR), HALF_LUMA_RATIO);
+	return applySoftsign((luma - reference) / (luma + reference + LUMA_FLOOR), HALF_LUMA_RATIO);
 }
 
 function scaleChroma(difference: number): number {
-	return saturate(Math.abs(difference), HALF_CHROMA_DIFFERENCE);
+	return applySoftsign(Math.abs(difference), HALF_CHROMA_DIFFERENCE);
 }
 
 function getSideLength({ start, end }: Side): number {
@@ -56,7 +56,7 @@ function describeSide(side: Side, inside: Region, { width, height }: Size): numb
 	const { x, y } = getMidpoint(start.point, end.point);
 	return [
 		Number(border.isFrame),
-		saturate(Math.min(x, y, width - x, height - y), HALF_FRAME_DISTANCE),
+		applySoftsign(Math.min(x, y, width - x, height - y), HALF_FRAME_DISTANCE),
 		getSideLength(side) / Math.max(width, height),
 		Math.min(1, (direction * signedSampleCount * SAMPLE_SPACING) / getSideLength(side)),
 		getMean(profile.edge.evidence),
@@ -105,7 +105,7 @@ function describeRegion(region: Region, whiteLevel: number): number[] {
 	return [
 		Math.sqrt(region.area),
 		region.luma / whiteLevel,
-		saturate(region.lumaDeviation / (region.luma + LUMA_FLOOR), HALF_LUMA_RATIO),
+		applySoftsign(region.lumaDeviation / (region.luma + LUMA_FLOOR), HALF_LUMA_RATIO),
 		scaleChroma(region.chromaDeviation),
 		Math.sqrt(Math.max(0, region.ink)),
 		Math.sqrt(Math.max(0, region.print)),

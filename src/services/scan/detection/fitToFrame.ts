@@ -2,7 +2,7 @@ import { getRectangleCorners, type Quad, type Size } from "../geometry";
 import { getOffset, getTurnSine, type Line } from "./lineGeometry";
 import { getArea, getSideLines, getVertices, intersectPolygons, type Polygon } from "./polygons";
 
-/** The deepest cut into the page, as a share of its mean side. Margins are wider than this. */
+/** The deepest cut into the page, as a fraction of its mean side. Margins are wider than this. */
 const MAX_CUT_DEPTH = 0.02;
 /** Rejects outlines that are not convex or that have a nearly straight corner. */
 const MIN_CORNER_SINE = 0.2;

@@ -1,6 +1,6 @@
 import type { Size } from "../geometry";
 import { getBandDifference, sampleBand } from "./bands";
-import { saturate } from "./contrast";
+import { applySoftsign } from "./contrast";
 import { fitLine, getOffset, getPosition, type Line } from "./lineGeometry";
 import type { Planes } from "./planes";
 import type { Segment } from "./segments";
@@ -21,7 +21,7 @@ const MAX_MERGE_SINE = Math.sin((8 * Math.PI) / 180);
 const MAX_MERGE_OFFSET = 1.3;
 const MAX_MERGE_DRIFT = 0.008;
 /** The distance along a line from the center, in long sides, at which a segment has half weight. */
-const CENTRAL_REACH = 0.25;
+const HALF_WEIGHT_DISTANCE = 0.25;
 const SECTOR_COUNT = 8;
 /** Each stronger line in the same sector scales a line's priority by this factor. */
 const SECTOR_DISCOUNT = 0.85;
@@ -34,15 +34,16 @@ function weighSegment(planes: Planes, { line, points, length }: Segment): Weight
 		const right = sampleBand(planes, x, y, -line.directionY, line.directionX);
 		const left = sampleBand(planes, x, y, line.directionY, -line.directionX);
 		const roughness = Math.min(left.lumaRange, right.lumaRange);
-		resemblance += saturate(
+		resemblance += applySoftsign(
 			getBandDifference(left, right) + MIN_DIFFERENCE,
 			HALF_DIFFERENCE + 2 * roughness,
 		);
 	}
 	// A page's borders pass by the center of the photo; the edges of clutter often point toward it.
 	const { width, height } = planes;
-	const reach = CENTRAL_REACH * Math.max(width, height);
-	const centrality = 1 / (1 + (getPosition(line, { x: width / 2, y: height / 2 }) / reach) ** 2);
+	const halfWeightDistance = HALF_WEIGHT_DISTANCE * Math.max(width, height);
+	const centrality =
+		1 / (1 + (getPosition(line, { x: width / 2, y: height / 2 }) / halfWeightDistance) ** 2);
 	return { line, points, length, weight: length * resemblance * centrality };
 }
 
@@ -55,7 +56,7 @@ function isOnLine(line: Line, segment: Segment): boolean {
 }
 
 /** Rejoins the pieces of an edge that a finger, a pen or a loss of contrast interrupts. */
-function mergeCollinear(sortedSegments: WeightedSegment[]): WeightedSegment[] {
+function mergeCollinearSegments(sortedSegments: WeightedSegment[]): WeightedSegment[] {
 	const groups: WeightedSegment[] = [];
 	for (const segment of sortedSegments) {
 		const { directionX, directionY } = segment.line;
@@ -91,7 +92,7 @@ function sortByWeight<Item extends { weight: number }>(items: Item[]): Item[] {
  */
 export function selectLines(planes: Planes, segments: Segment[]): Line[] {
 	const weighted = sortByWeight(segments.map((segment) => weighSegment(planes, segment)));
-	const groups = sortByWeight(mergeCollinear(weighted.slice(0, MAX_SEGMENT_COUNT)));
+	const groups = sortByWeight(mergeCollinearSegments(weighted.slice(0, MAX_SEGMENT_COUNT)));
 	const sectorCounts = new Uint16Array(SECTOR_COUNT);
 	const discounted = groups.map(({ line, weight }) => {
 		const rank = sectorCounts[getSector(line, planes)]++;

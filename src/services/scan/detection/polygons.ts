@@ -28,12 +28,12 @@ function clipPolygon(polygon: Polygon, line: Line): Polygon {
 		const next = polygon[(index + 1) % polygon.length];
 		const offset = getOffset(line, point);
 		const nextOffset = getOffset(line, next);
-		const kept = offset >= 0 ? [point] : [];
-		if (offset * nextOffset >= 0) return kept;
-		const share = offset / (offset - nextOffset);
+		const insideVertices = offset >= 0 ? [point] : [];
+		if (offset * nextOffset >= 0) return insideVertices;
+		const fraction = offset / (offset - nextOffset);
 		return [
-			...kept,
-			{ x: point.x + share * (next.x - point.x), y: point.y + share * (next.y - point.y) },
+			...insideVertices,
+			{ x: point.x + fraction * (next.x - point.x), y: point.y + fraction * (next.y - point.y) },
 		];
 	});
 }
@@ -44,8 +44,8 @@ export function intersectPolygons(subject: Polygon, clip: Polygon): Polygon {
 
 interface Overlap {
 	intersectionOverUnion: number;
-	/** The share of the visible page that the crop keeps. */
-	keptShare: number;
+	/** The fraction of the visible page that the crop keeps. */
+	retainedFraction: number;
 }
 
 /** Compares the parts that are inside the photo. A null `detected` keeps the whole photo. */
@@ -53,9 +53,9 @@ export function measureOverlap(detected: Polygon | null, expected: Polygon, size
 	const frame = getRectangleCorners(size);
 	const crop = intersectPolygons(detected ?? frame, frame);
 	const pageArea = getArea(intersectPolygons(expected, frame));
-	const sharedArea = getArea(intersectPolygons(crop, expected));
+	const intersectionArea = getArea(intersectPolygons(crop, expected));
 	return {
-		intersectionOverUnion: sharedArea / (getArea(crop) + pageArea - sharedArea),
-		keptShare: sharedArea / pageArea,
+		intersectionOverUnion: intersectionArea / (getArea(crop) + pageArea - intersectionArea),
+		retainedFraction: intersectionArea / pageArea,
 	};
 }

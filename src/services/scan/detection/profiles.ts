@@ -1,7 +1,7 @@
 import type { Size } from "../geometry";
 import { type Band, getBandDifference, sampleBand } from "./bands";
 import { getCellIndex } from "./cells";
-import { saturate } from "./contrast";
+import { applySoftsign } from "./contrast";
 import { getAlignedStep } from "./edges";
 import { COARSE_SCALE, type ImageAnalysis } from "./imageAnalysis";
 import { getPointAt, type Line } from "./lineGeometry";
@@ -115,7 +115,7 @@ function appendSurfaceSample(
 	const next = sample + 1;
 	luma[next] = luma[sample] + band.luma;
 	chroma[next] = chroma[sample] + band.chroma;
-	roughness[next] = roughness[sample] + saturate(band.lumaRange, HALF_LEVELS.roughness);
+	roughness[next] = roughness[sample] + applySoftsign(band.lumaRange, HALF_LEVELS.roughness);
 	ink[next] = ink[sample] + cells.ink[nearCell];
 	distantLuma[next] = distantLuma[sample] + cells.luma[distantCell];
 	distantInk[next] = distantInk[sample] + cells.ink[distantCell];
@@ -155,33 +155,38 @@ export function measureProfile(analysis: ImageAnalysis, unclippedLine: Line): Pr
 			x / COARSE_SCALE,
 			y / COARSE_SCALE,
 		);
-		const coarseStrength = saturate(
+		const coarseStrength = applySoftsign(
 			Math.abs(getAlignedStep(coarseEdges, coarseIndex, normalX, normalY)),
 			HALF_LEVELS.coarseEdge,
 		);
-		const lumaStep = saturate(rightBand.luma - leftBand.luma, HALF_LEVELS.luma);
-		const chromaStep = saturate(Math.abs(rightBand.chroma - leftBand.chroma), HALF_LEVELS.chroma);
+		const lumaStep = applySoftsign(rightBand.luma - leftBand.luma, HALF_LEVELS.luma);
+		const chromaStep = applySoftsign(
+			Math.abs(rightBand.chroma - leftBand.chroma),
+			HALF_LEVELS.chroma,
+		);
 		const rightDistantLuma = right.distantLuma[next] - right.distantLuma[sample];
 		const leftDistantLuma = left.distantLuma[next] - left.distantLuma[sample];
-		const distantStep = saturate(
+		const distantStep = applySoftsign(
 			Math.abs(rightDistantLuma - leftDistantLuma),
 			HALF_LEVELS.distantLuma,
 		);
 		const bandDifference = getBandDifference(leftBand, rightBand);
-		const surfaceChange = saturate(bandDifference, HALF_LEVELS.surface);
+		const surfaceChange = applySoftsign(bandDifference, HALF_LEVELS.surface);
 		const evidence =
 			Math.max(proximity, COARSE_EDGE_WEIGHT * coarseStrength) * (0.5 + 0.5 * surfaceChange);
 
 		edge.evidence[next] = edge.evidence[sample] + evidence;
 		edge.exactEdge[next] = edge.exactEdge[sample] + proximity;
-		edge.edgeStrength[next] = edge.edgeStrength[sample] + saturate(fineStep, HALF_LEVELS.fineEdge);
+		edge.edgeStrength[next] =
+			edge.edgeStrength[sample] + applySoftsign(fineStep, HALF_LEVELS.fineEdge);
 		edge.coarseStrength[next] = edge.coarseStrength[sample] + coarseStrength;
 		edge.lumaStep[next] = edge.lumaStep[sample] + lumaStep;
 		edge.absoluteLumaStep[next] = edge.absoluteLumaStep[sample] + Math.abs(lumaStep);
 		edge.chromaStep[next] = edge.chromaStep[sample] + chromaStep;
 		edge.distantStep[next] = edge.distantStep[sample] + distantStep;
 		edge.centering[next] =
-			edge.centering[sample] + saturate(proximity * fineStep, bandDifference / 2 + NOISE_LEVEL);
+			edge.centering[sample] +
+			applySoftsign(proximity * fineStep, bandDifference / 2 + NOISE_LEVEL);
 	}
 	return {
 		line: { x: origin.x, y: origin.y, directionX, directionY },

@@ -6,14 +6,14 @@ import type { ImageAnalysis } from "./imageAnalysis";
 import { createLine, fitLine, getOffset, getPosition, type Line } from "./lineGeometry";
 import { getVertices, type Polygon } from "./polygons";
 
-const STATION_COUNT = 32;
+const SAMPLE_COUNT = 32;
 /** In pixels. It is less than a typical margin, so that a side stays off the text. */
 const SEARCH_RADIUS = 3;
 /** A side can follow wood grain or a shadow beside the paper, so a second search lies further in. */
 const INNER_SEARCH_OFFSET = 5;
 const MIN_INNER_STEP_RATIO = 3;
-/** A side with fewer agreeing stations is a binding, a gutter or mostly hidden, and stays as it is. */
-const MIN_STATION_SHARE = 0.55;
+/** A side with fewer agreeing samples is a binding, a gutter or mostly hidden, and stays as it is. */
+const MIN_SAMPLE_FRACTION = 0.55;
 /** Points further than this many pixels from the first fit belong to another edge. */
 const MAX_RESIDUAL = 1.5;
 
@@ -34,15 +34,15 @@ function findPaperEdge(
 
 function refineSide(analysis: ImageAnalysis, start: Point, end: Point): Line {
 	const side = createLine(start, end);
-	const spacing = getPosition(side, end) / STATION_COUNT;
+	const spacing = getPosition(side, end) / SAMPLE_COUNT;
 	const rising: Point[] = [];
 	const falling: Point[] = [];
-	for (let station = 0.5; station < STATION_COUNT; station++) {
-		const crossing = findPaperEdge(analysis, side, station * spacing);
+	for (let sample = 0.5; sample < SAMPLE_COUNT; sample++) {
+		const crossing = findPaperEdge(analysis, side, sample * spacing);
 		if (crossing) (crossing.step > 0 ? rising : falling).push(crossing.point);
 	}
 	const points = rising.length > falling.length ? rising : falling;
-	const minPointCount = MIN_STATION_SHARE * STATION_COUNT;
+	const minPointCount = MIN_SAMPLE_FRACTION * SAMPLE_COUNT;
 	if (points.length < minPointCount) return side;
 	const firstFit = fitLine(points);
 	const inliers = points.filter((point) => Math.abs(getOffset(firstFit, point)) < MAX_RESIDUAL);

@@ -1,5 +1,5 @@
 import { CELL_SIZE, type CellGrid } from "./cells";
-import { saturate } from "./contrast";
+import { applySoftsign } from "./contrast";
 import type { Line } from "./lineGeometry";
 
 /** Statistics of the cells in a region. */
@@ -40,7 +40,7 @@ export function indexRegions(cells: CellGrid): RegionIndex {
 		const variation = Math.abs(luma[cell] - luma[diagonalNeighbor]) / whiteLevel;
 		const brightness = Math.min(1, luma[cell] / whiteLevel);
 		const print =
-			ink[cell] * brightness * brightness * (1 - saturate(variation, HALF_EVEN_VARIATION));
+			ink[cell] * brightness * brightness * (1 - applySoftsign(variation, HALF_EVEN_VARIATION));
 		lumaSums[cell + 1] = lumaSums[cell] + luma[cell];
 		lumaSquareSums[cell + 1] = lumaSquareSums[cell] + luma[cell] * luma[cell];
 		chromaSums[cell + 1] = chromaSums[cell] + chroma[cell];

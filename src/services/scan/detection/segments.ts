@@ -13,7 +13,7 @@ export interface Segment {
 const MIN_CHAIN_LENGTH = 7;
 /** A pixel extends a chain if its gradient is within 28 degrees of the chain's mean gradient. */
 const MIN_SQUARED_COSINE = Math.cos((28 * Math.PI) / 180) ** 2;
-/** A chain is split where it leaves its chord by this many pixels plus this share of its length. */
+/** A chain is split where it leaves its chord by this many pixels plus this fraction of its length. */
 const SPLIT_DISTANCE = 0.8;
 const SPLIT_DISTANCE_PER_PIXEL = 0.008;
 

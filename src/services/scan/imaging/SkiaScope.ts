@@ -20,23 +20,23 @@ export class SkiaScope {
 
 	constructor(readonly api: SkiaApi) {}
 
-	track<Tracked extends SkiaObject>(object: Tracked): Tracked {
+	trackObject<Tracked extends SkiaObject>(object: Tracked): Tracked {
 		this.objects.add(object);
 		return object;
 	}
 
 	/** Disposes of `object` before the scope ends, to lower the peak memory. */
-	release(object: SkiaObject): void {
+	releaseObject(object: SkiaObject): void {
 		this.objects.delete(object);
 		object.dispose();
 	}
 
 	releaseAll(): void {
-		for (const object of this.objects) this.release(object);
+		for (const object of this.objects) this.releaseObject(object);
 	}
 
 	createPaint(blendMode: BlendMode): SkPaint {
-		const paint = this.track(this.api.Skia.Paint());
+		const paint = this.trackObject(this.api.Skia.Paint());
 		paint.setAntiAlias(false);
 		paint.setBlendMode(blendMode);
 		return paint;
@@ -50,13 +50,13 @@ export class SkiaScope {
 	createSurface({ width, height }: Size): SkSurface {
 		const surface = this.api.Skia.Surface.Make(width, height);
 		if (!surface) throw new Error(`Cannot allocate a ${width}x${height} surface`);
-		return this.track(surface);
+		return this.trackObject(surface);
 	}
 
 	/** Returns the contents of `surface` and releases it. */
 	finishSurface(surface: SkSurface): SkImage {
-		const image = this.track(surface.makeImageSnapshot());
-		this.release(surface);
+		const image = this.trackObject(surface.makeImageSnapshot());
+		this.releaseObject(surface);
 		return image;
 	}
 
@@ -68,14 +68,14 @@ export class SkiaScope {
 
 	createData(bytes: Uint8Array): SkData {
 		// The native fromBytes reads the whole ArrayBuffer of a view, so it gets an exact copy.
-		return this.track(this.api.Skia.Data.fromBytes(new Uint8Array(bytes)));
+		return this.trackObject(this.api.Skia.Data.fromBytes(new Uint8Array(bytes)));
 	}
 
 	createImage(pixels: RgbaImage): SkImage {
 		const data = this.createData(pixels.data);
 		const image = this.api.Skia.Image.MakeImage(this.getRgbaInfo(pixels), data, pixels.width * 4);
 		if (!image) throw new Error(`Cannot create a ${pixels.width}x${pixels.height} image`);
-		return this.track(image);
+		return this.trackObject(image);
 	}
 
 	/** Reads a rectangle of `size` from the top left of `image`. */

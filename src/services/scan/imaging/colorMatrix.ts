@@ -29,5 +29,5 @@ export function setColorMatrix(
 	]);
 	const alphaRow = [0, 0, 0, 1, 0];
 	const filter = scope.api.Skia.ColorFilter.MakeMatrix([...colorRows, ...alphaRow]);
-	paint.setColorFilter(scope.track(filter));
+	paint.setColorFilter(scope.trackObject(filter));
 }

@@ -92,7 +92,7 @@ function cleanPage(
 	const blendImage = (mode: BlendMode, shader: SkShader, image: SkImage) => {
 		const corners = getRectangleCorners(getImageSize(image));
 		const source = createWarpShader(scope, image, corners, page.size);
-		return scope.track(scope.api.Skia.Shader.MakeBlend(mode, shader, source));
+		return scope.trackObject(scope.api.Skia.Shader.MakeBlend(mode, shader, source));
 	};
 	const levels = measureLevels(
 		scope.readPixels(page.sample),

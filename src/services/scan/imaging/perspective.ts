@@ -70,12 +70,12 @@ function snapToPaperRatio(aspectRatio: number, homography: Matrix): number {
 export function estimateAspectRatio(corners: Quad, photoSize: Size): number {
 	const homography = getHomography(corners);
 	const typicalFocalLength = TYPICAL_FOCAL_LENGTH * Math.hypot(photoSize.width, photoSize.height);
-	let best = { cost: Number.POSITIVE_INFINITY, aspectRatio: Number.NaN };
+	let bestEstimate = { cost: Number.POSITIVE_INFINITY, aspectRatio: Number.NaN };
 	for (let logZoom = -1; logZoom <= 1.5; logZoom += 0.01) {
 		const focalLength = typicalFocalLength * Math.exp(logZoom);
 		const { aspectRatio, cosine } = backProjectSides(homography, photoSize, focalLength);
 		const cost = (cosine / COSINE_DEVIATION) ** 2 + (logZoom / FOCAL_LENGTH_DEVIATION) ** 2;
-		if (cost < best.cost) best = { cost, aspectRatio };
+		if (cost < bestEstimate.cost) bestEstimate = { cost, aspectRatio };
 	}
-	return snapToPaperRatio(best.aspectRatio, homography);
+	return snapToPaperRatio(bestEstimate.aspectRatio, homography);
 }

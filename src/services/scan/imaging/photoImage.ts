@@ -16,7 +16,7 @@ export function openPhoto(scope: SkiaScope, photoBytes: Uint8Array): SkImage {
 	const photo = scope.api.Skia.Image.MakeImageFromEncoded(scope.createData(photoBytes));
 	if (!photo)
 		throw new UnreadablePhotoError(`photoBytes (${photoBytes.length} bytes) is not an image`);
-	const { width, height } = getImageSize(scope.track(photo));
+	const { width, height } = getImageSize(scope.trackObject(photo));
 	if (width * height > MAX_PHOTO_PIXEL_COUNT) {
 		throw new UnreadablePhotoError(
 			`A ${width}x${height} photo exceeds ${MAX_PHOTO_PIXEL_COUNT} pixels`,
@@ -36,7 +36,7 @@ export function decodePhoto(scope: SkiaScope, photo: SkImage, scale: number): Sk
 		if (photo.getImageInfo().alphaType !== AlphaType.Opaque) canvas.clear(Skia.Color("white"));
 		drawStretched(scope, canvas, photo, size, BlendMode.SrcOver);
 	});
-	scope.release(photo);
+	scope.releaseObject(photo);
 	// A failed lazy decode reports no error and leaves the surface transparent.
 	const [, , , alpha] = scope.readPixels(image, { width: 1, height: 1 }).data;
 	if (alpha === 0) throw new UnreadablePhotoError("Cannot decode the pixels of the photo");

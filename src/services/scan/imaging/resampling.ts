@@ -35,8 +35,8 @@ export function createWarpShader(
 	size: Size,
 ): SkShader {
 	const { Skia, FilterMode, MipmapMode, TileMode } = scope.api;
-	const matrix = scope.track(Skia.Matrix(getFlatteningMatrix(corners, size)));
-	return scope.track(
+	const matrix = scope.trackObject(Skia.Matrix(getFlatteningMatrix(corners, size)));
+	return scope.trackObject(
 		image.makeShaderOptions(
 			TileMode.Clamp,
 			TileMode.Clamp,

@@ -31,11 +31,11 @@ function isDarkArea({ lightness }: ColorGrid, { cells }: Region): boolean {
 		(max, cell) => Math.max(max, lightness[cell]),
 		Number.NEGATIVE_INFINITY,
 	);
-	const lighter = lightness.filter((value) => value > peak + LIGHTER_CONTRAST);
-	const muchLighter = lighter.filter((value) => value > peak + MUCH_LIGHTER_CONTRAST);
+	const lighterValues = lightness.filter((value) => value > peak + LIGHTER_CONTRAST);
+	const muchLighterValues = lighterValues.filter((value) => value > peak + MUCH_LIGHTER_CONTRAST);
 	return (
-		lighter.length > cells.length * MAX_LIGHTER_FRACTION ||
-		muchLighter.length > MAX_GLARE_CELL_COUNT
+		lighterValues.length > cells.length * MAX_LIGHTER_FRACTION ||
+		muchLighterValues.length > MAX_GLARE_CELL_COUNT
 	);
 }
 

@@ -34,7 +34,7 @@ function blendWindow(scope: SkiaScope, image: SkImage, mode: BlendMode, sign: 1 
 			canvas.drawImage(input, 0, 0);
 			canvas.drawImage(input, sign * x, sign * y, paint);
 		});
-		if (input !== image) scope.release(input);
+		if (input !== image) scope.releaseObject(input);
 	}
 	return result;
 }

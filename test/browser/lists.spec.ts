@@ -68,6 +68,14 @@ test("a swipe reveals Rename", async ({ page }) => {
 	await expect(getItem(page, "Deed 1/2")).toBeVisible();
 });
 
+test("a swipe closes the row that was swiped before", async ({ page }) => {
+	await importPdfs(page, "Lease", "Deed");
+	await swipeRow(page, "Lease");
+	await expect(getItem(page, "Lease")).not.toBeInViewport({ ratio: 0.99 });
+	await swipeRow(page, "Deed");
+	await expect(getItem(page, "Lease")).toBeInViewport({ ratio: 0.99 });
+});
+
 test("the sort order survives a reload", async ({ page }) => {
 	await importPdfs(page, "Bill 2", "Bill 10", "Bill 3");
 	await pressButtons(page, "Sort", "Name, A to Z");

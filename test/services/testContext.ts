@@ -4,7 +4,7 @@ import { openContext } from "../support/library";
 
 /** A core device whose directory is deleted when the current test ends. */
 export function createTestDevice() {
-	const device = createCoreDevice();
+	const device = createCoreDevice({ skipFsync: true });
 	onTestFinished(() => device.dispose());
 	return device;
 }

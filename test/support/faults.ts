@@ -114,7 +114,7 @@ interface FaultScenario<Fixture> {
 /** Runs `scenario` once for each storage call that its operation makes, failing at that call. */
 export async function runWithEachFault<Fixture>(mode: FaultMode, scenario: FaultScenario<Fixture>) {
 	for (let callIndex = 0; ; callIndex++) {
-		const core = createCoreDevice();
+		const core = createCoreDevice({ skipFsync: true });
 		const injector = new FaultInjector(core, mode);
 		try {
 			const fixture = await scenario.setUp(injector.device);

@@ -15,6 +15,13 @@ import {
 	writeScannerFiles,
 } from "./scanContext";
 
+/** The original look makes the same storage calls as the others, and renders fastest. */
+async function launchWithOriginalLook(device) {
+	const context = await launchScan(device);
+	context.preferences.setState({ pageLook: "original" });
+	return context;
+}
+
 /** Saves whatever remains of the draft, and returns the page widths of its document. */
 async function finishSave(context, draftId) {
 	await assertFilesMatchDrafts(context);
@@ -27,7 +34,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 	test("a shot that was reported as added can be saved", () =>
 		runWithEachFault(mode, {
 			async setUp(device) {
-				const context = await launchScan(device);
+				const context = await launchWithOriginalLook(device);
 				return { context, ...(await createRenderedDraft(context, [30])), addedCount: 0 };
 			},
 			async runOperation(fixture) {
@@ -45,7 +52,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 	test("no page of the system scanner is lost", () =>
 		runWithEachFault(mode, {
 			async setUp(device) {
-				const context = await launchScan(device);
+				const context = await launchWithOriginalLook(device);
 				const draftId = context.scan.startDraft(null);
 				await context.scan.renderQueue.stopRendering();
 				await writeScannerFiles(context, [30, 31]);
@@ -65,7 +72,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 	test("a save leaves either the document or the draft", () =>
 		runWithEachFault(mode, {
 			async setUp(device) {
-				const context = await launchScan(device);
+				const context = await launchWithOriginalLook(device);
 				return { context, ...(await createRenderedDraft(context, [30, 31])) };
 			},
 			async runOperation({ context, draftId }) {
@@ -83,7 +90,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 	test("an edit of the pages is applied entirely or not at all", () =>
 		runWithEachFault(mode, {
 			async setUp(device) {
-				const context = await launchScan(device);
+				const context = await launchWithOriginalLook(device);
 				return { context, id: await createSavedScan(context, [30, 31]) };
 			},
 			async runOperation({ context, id }) {

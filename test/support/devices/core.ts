@@ -17,9 +17,11 @@ export interface NodeCoreDevice extends CoreDevice {
 }
 
 /** The core device under Node, on a new temporary directory. */
-export function createCoreDevice(): NodeCoreDevice {
+export function createCoreDevice({ skipFsync = false } = {}): NodeCoreDevice {
 	const rootDirectory = createTemporaryDirectory();
-	const databaseStorage = createNodeDatabaseStorage(path.join(rootDirectory, "data/database"));
+	const databaseStorage = createNodeDatabaseStorage(path.join(rootDirectory, "data/database"), {
+		skipFsync,
+	});
 	const values = new Map<string, string>();
 	const secrets = new Map<string, string>();
 	return {

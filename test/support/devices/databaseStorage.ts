@@ -3,9 +3,13 @@ import path from "node:path";
 import Database from "better-sqlite3";
 import type { DatabaseStorage, SqlValue } from "@/device/core/types";
 
-/** A `DatabaseStorage` on real SQLite files in `directory`. */
+/**
+ * A `DatabaseStorage` on real SQLite files in `directory`. `skipFsync` suits tests, because only a
+ * power loss shows the difference. Benchmarks must include the cost.
+ */
 export function createNodeDatabaseStorage(
 	directory: string,
+	{ skipFsync = false } = {},
 ): DatabaseStorage & { closeAll(): void } {
 	const databases: Database.Database[] = [];
 	return {
@@ -16,8 +20,11 @@ export function createNodeDatabaseStorage(
 			databases.push(database);
 			// The default of expo-sqlite; better-sqlite3 enables foreign keys.
 			database.pragma("foreign_keys = OFF");
+			if (skipFsync) database.pragma("synchronous = OFF");
 			return {
-				executeScript: async (sql) => void database.exec(sql),
+				async executeScript(sql) {
+					database.exec(skipFsync ? sql.replace("synchronous = FULL", "synchronous = OFF") : sql);
+				},
 				async execute<Row>(sql: string, parameters: SqlValue[] = []) {
 					const statement = database.prepare<SqlValue[], Row>(sql);
 					if (statement.reader) return statement.all(...parameters);

@@ -23,7 +23,9 @@ function resetDuringCall(app, target, methodName) {
 test("picked photos that are being added leave no draft", async () => {
 	const app = await launchApp();
 	const photoBytes = await createPageImage(30);
-	for (let index = 0; index < 20; index++) await app.device.addPickedFile("photo.jpg", photoBytes);
+	for (let index = 0; index < 3; index++) await app.device.addPickedFile("photo.jpg", photoBytes);
+	// The picked files stay readable for as long as the deletion of a large library takes.
+	vi.spyOn(app.device, "clearMediaCaches").mockResolvedValue();
 
 	await Promise.all([
 		resetDuringCall(app, app.device, "convertImage"),

@@ -5,6 +5,7 @@ import type {
 	DocumentLocation,
 	DocumentWithPages,
 	Page,
+	StoredFile,
 } from "@/services/library/types";
 import { AppError } from "@/utils/AppError";
 import { mapConcurrently } from "@/utils/mapConcurrently";
@@ -100,7 +101,10 @@ export class DraftSaver {
 				}
 				const { id, name, categoryId, folderId, sizeBytes } = document;
 				await assertFreeSpace(this.context.device.fileSystem, sizeBytes);
-				const pages = await mapConcurrently(document.pages, (page) => this.copySavedPage(page));
+				const storedFiles = await queries.listStoredFiles(id);
+				const pages = await mapConcurrently(document.pages, (page) =>
+					this.copySavedPage(page, storedFiles),
+				);
 				this.drafts.addDraft({
 					id,
 					name,
@@ -136,19 +140,29 @@ export class DraftSaver {
 		);
 	}
 
-	/** A page whose file is missing becomes a page that fails to render, which the user can remove. */
-	private copySavedPage({ filePath, width, height }: Page): Promise<DraftPage> {
+	/**
+	 * A page whose file is missing or damaged becomes a page that fails to render, which the user can
+	 * remove. A copy would get a new checksum when it is saved, and then count as intact.
+	 */
+	private copySavedPage(
+		{ filePath, width, height }: Page,
+		storedFiles: StoredFile[],
+	): Promise<DraftPage> {
 		const { fileSystem, createUuid } = this.context.device;
 		return this.drafts.createFile("document", async (path) => {
+			const expectedSha256 = storedFiles.find((file) => file.path === filePath)?.sha256;
 			const sizeBytes = await fileSystem.getFileSize(filePath);
-			if (sizeBytes !== null) await fileSystem.copyFile(filePath, path);
+			// A read error may be transient, so it fails the edit instead of marking the page.
+			const isIntact =
+				sizeBytes !== null && (await fileSystem.hashFile(filePath, "sha256")) === expectedSha256;
+			if (isIntact) await fileSystem.copyFile(filePath, path);
 			return createPage({
 				id: createUuid(),
 				origin: "document",
 				photoPath: path,
 				edit: IDENTITY_EDIT,
 				analysis: { width, height, corners: null },
-				images: sizeBytes === null ? {} : { full: { path, width, height, sizeBytes, revision: 0 } },
+				images: isIntact ? { full: { path, width, height, sizeBytes, revision: 0 } } : {},
 			});
 		});
 	}

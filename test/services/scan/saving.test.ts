@@ -5,6 +5,7 @@ import { assertFilesMatchRows, readTables } from "../../support/library";
 import {
 	addScannerPages,
 	assertFilesMatchDrafts,
+	createPageImage,
 	createRenderedDraft,
 	createSavedScan,
 	getPages,
@@ -132,11 +133,14 @@ describe("editing the pages of a saved scan", () => {
 		expect(await readSavedWidths(context, id)).toEqual([31, 32]);
 	});
 
-	test("marks a page whose file is missing as failed", async () => {
+	test.each([
+		["missing", (fileSystem, path) => fileSystem.deleteFile(path)],
+		["damaged", async (fileSystem, path) => fileSystem.writeFile(path, await createPageImage(30))],
+	])("marks a page whose file is %s as failed", async (_title, damageFile) => {
 		const context = await launchScan();
 		const id = await createSavedScan(context, [30, 31]);
 		const { pages } = await context.library.queries.getDocument(id);
-		await context.device.fileSystem.deleteFile(pages[0].filePath);
+		await damageFile(context.device.fileSystem, pages[0].filePath);
 		await context.scan.startEditDraft(id);
 		await waitForBackgroundWork(context);
 

@@ -73,17 +73,29 @@ test("removing a page deletes its files", async () => {
 	await assertFilesMatchDrafts(context);
 });
 
-test("the cleanup after launch deletes empty drafts, unchanged edits and camera files", async () => {
+test("the cleanup after launch deletes an empty draft", async () => {
+	const context = await launchScan();
+	context.scan.startDraft(null);
+
+	expect(listDraftPageCounts(await relaunchAndCleanUp(context.core))).toEqual([]);
+});
+
+test("the cleanup after launch deletes an unchanged edit with its files", async () => {
 	const context = await launchScan();
 	await context.scan.startEditDraft(await createSavedScan(context, [30]));
 	await waitForBackgroundWork(context);
-	context.scan.startDraft(null);
-	await context.device.writeCapturedFile("camera", await createPageImage(30));
 	const relaunched = await relaunchAndCleanUp(context.core);
 
 	expect(listDraftPageCounts(relaunched)).toEqual([]);
-	expect(await relaunched.device.fileSystem.listDirectory(CAPTURE_DIRECTORIES.camera)).toEqual([]);
 	await assertFilesMatchDrafts(relaunched);
+});
+
+test("the cleanup after launch deletes the camera's files", async () => {
+	const context = await launchScan();
+	await context.device.writeCapturedFile("camera", await createPageImage(30));
+	const { device } = await relaunchAndCleanUp(context.core);
+
+	expect(await device.fileSystem.listDirectory(CAPTURE_DIRECTORIES.camera)).toEqual([]);
 });
 
 test("the cleanup after launch does not disturb a scan that has started", async () => {

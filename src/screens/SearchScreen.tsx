@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -23,6 +23,8 @@ import type { Document } from "@/services/library/types";
 
 // Keeps the number of SQL conditions far below SQLite's expression depth limit.
 const MAX_SEARCH_LENGTH = 400;
+// Each keystroke renders every mounted row again, so few are mounted beyond the visible ones.
+const DRAW_DISTANCE = 60;
 
 export function SearchScreen(): ReactElement {
 	const { t } = useTranslation();
@@ -35,6 +37,21 @@ export function SearchScreen(): ReactElement {
 	const isSelecting = selection.selectedIds !== null;
 	const actions = useDocumentRowActions(openOverlay, selection, { canSelectMonth: false });
 	const describeLocation = useDescribeLocation();
+
+	// A stable callback keeps a keystroke from rendering the rows before its results arrive.
+	const searchText = query.data?.searchText;
+	const renderRow = useCallback(
+		({ item }: { item: Document }) => (
+			<DocumentRow
+				document={item}
+				actions={actions}
+				isSelected={selection.selectedIds?.has(item.id)}
+				searchText={searchText}
+				path={describeLocation(item).path}
+			/>
+		),
+		[actions, selection.selectedIds, searchText, describeLocation],
+	);
 
 	function changeInputText(text: string): void {
 		setInputText(text);
@@ -65,7 +82,7 @@ export function SearchScreen(): ReactElement {
 
 	function renderResults(): ReactElement {
 		if (!query.data) return <PendingState query={query} />;
-		const { documents, totalCount, searchText } = query.data;
+		const { documents, totalCount } = query.data;
 		if (totalCount === 0) {
 			const title = searchText
 				? t("library.search.noMatch", { query: searchText })
@@ -85,16 +102,9 @@ export function SearchScreen(): ReactElement {
 				<FlashList
 					ref={listRef}
 					data={documents}
-					renderItem={({ item }) => (
-						<DocumentRow
-							document={item}
-							actions={actions}
-							isSelected={selection.selectedIds?.has(item.id)}
-							searchText={searchText}
-							path={describeLocation(item).path}
-						/>
-					)}
+					renderItem={renderRow}
 					keyExtractor={(document) => document.id}
+					drawDistance={DRAW_DISTANCE}
 					onEndReached={loadMore}
 					onEndReachedThreshold={2}
 					maintainVisibleContentPosition={{ disabled: true }}
@@ -134,5 +144,4 @@ const styles = StyleSheet.create({
 		paddingRight: SPACING.lg,
 		paddingVertical: SPACING.sm,
 	},
-	summary: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
+import { isFileIntact } from "@/services/library/isFileIntact";
 import type { Page } from "@/services/library/types";
-import { isFileIntact } from "@/services/share/isFileIntact";
 import { useServices } from "./useServices";
 
 /** Whether the page's file is missing or differs from what was saved. False until it is checked. */

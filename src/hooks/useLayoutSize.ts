@@ -1,10 +1,6 @@
 import { useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
-
-interface Size {
-	width: number;
-	height: number;
-}
+import type { Size } from "@/utils/size";
 
 /** Returns the size of a view, zero before its first layout, and its `onLayout` handler. */
 export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {

@@ -1,5 +1,6 @@
 import sharp from "sharp";
-import type { Point, Quad, Size } from "@/services/scan/geometry";
+import type { Point, Quad } from "@/services/scan/geometry";
+import type { Size } from "@/utils/size";
 
 export const A4_MILLIMETERS: Size = { width: 210, height: 297 };
 

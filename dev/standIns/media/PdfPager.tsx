@@ -3,14 +3,15 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
 import { LoadingState } from "@/components/ui/PendingState";
 import { ZoomPager } from "@/components/viewer/ZoomPager";
 import { RADIUS } from "@/constants/theme";
-import type { ImageSize, PdfPagePreviewProps, PdfPagerProps } from "@/device/media/types";
+import type { PdfPagePreviewProps, PdfPagerProps } from "@/device/media/types";
+import type { Size } from "@/utils/size";
 import { isPasswordError, renderPdfPage } from "./pdfDocuments";
 import { usePdfDocument } from "./usePdfDocument";
 
 // Keeps text legible when the page is zoomed.
 const PIXELS_PER_POINT = 2 * Math.min(2, devicePixelRatio);
 
-interface PdfCanvasProps extends ImageSize {
+interface PdfCanvasProps extends Size {
 	pdf: PDFDocumentProxy;
 	pageIndex: number;
 	borderRadius?: number;

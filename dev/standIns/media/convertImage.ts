@@ -1,5 +1,5 @@
 import type { ConvertedImage, ImageConversion } from "@/device/media/types";
-import { limitSize } from "@/utils/fitSize";
+import { limitSize } from "@/utils/size";
 import { writeBlob } from "../core/opfs";
 import { readImageBlob } from "../core/readImageBlob";
 

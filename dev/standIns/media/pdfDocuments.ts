@@ -1,6 +1,6 @@
 import type { PDFDocumentProxy } from "pdfjs-dist";
-import type { ImageSize } from "@/device/media/types";
-import { fitSize } from "@/utils/fitSize";
+import type { Size } from "@/utils/size";
+import { fitSize } from "@/utils/size";
 import { readBlob, writeBlob } from "../core/opfs";
 import { loadPdfjs, PDFJS_URL } from "./vendorScripts";
 
@@ -32,7 +32,7 @@ export async function openPdf(path: string, password?: string): Promise<PDFDocum
 export async function renderPdfPage(
 	pdf: PDFDocumentProxy,
 	pageIndex: number,
-	bounds: ImageSize,
+	bounds: Size,
 ): Promise<HTMLCanvasElement> {
 	const page = await pdf.getPage(pageIndex + 1);
 	const pageSize = page.getViewport({ scale: 1 });

@@ -55,7 +55,7 @@ function PruningDialog({ backups, reason }: PruningQuestion): ReactElement {
 	const { t } = useTranslation();
 	const { drive } = useServices().backup;
 	const pruning = useMutation({ mutationFn: () => drive.pruneBackups(backups) });
-	const spareBackups = (): void => drive.spareBackups(backups);
+	const excludeFromPruning = (): void => drive.excludeFromPruning(backups);
 	const count = backups.length;
 	return (
 		<Dialog
@@ -63,7 +63,7 @@ function PruningDialog({ backups, reason }: PruningQuestion): ReactElement {
 			message={t(`backup.pruning.${reason}`, { count })}
 			buttons={
 				<ButtonRow>
-					<Button label={t("backup.pruning.keep")} onPress={spareBackups} />
+					<Button label={t("backup.pruning.keep")} onPress={excludeFromPruning} />
 					<Button
 						label={t("common.delete")}
 						variant="destructive"
@@ -72,7 +72,7 @@ function PruningDialog({ backups, reason }: PruningQuestion): ReactElement {
 					/>
 				</ButtonRow>
 			}
-			onClose={spareBackups}
+			onClose={excludeFromPruning}
 		>
 			<BackupCard backups={backups} />
 			<Text variant="caption" tone="muted">

@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { COLORS, ICON_SIZE, RADIUS } from "@/constants/theme";
 import { useServices } from "@/hooks/useServices";
 import { getCurrentImage, getScreenImage } from "@/services/scan/draftPages";
-import type { Size } from "@/services/scan/geometry";
 import type { DraftPage } from "@/services/scan/types";
+import type { Size } from "@/utils/size";
 
 export function PageThumbnail({ page, width, height }: Size & { page: DraftPage }): ReactElement {
 	const { FileImage } = useServices().device;

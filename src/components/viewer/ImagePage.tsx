@@ -5,16 +5,16 @@ import { StyleSheet, View } from "react-native";
 import { LoadingState } from "@/components/ui/PendingState";
 import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
 import { COLORS, RADIUS, SPACING } from "@/constants/theme";
-import type { ImageSize } from "@/device/media/types";
 import { useServices } from "@/hooks/useServices";
 import type { Page } from "@/services/library/types";
-import { fitSize } from "@/utils/fitSize";
+import type { Size } from "@/utils/size";
+import { fitSize } from "@/utils/size";
 
 // An image is decoded at its layout size. A larger layout that is scaled down stays sharp when
 // zoomed, and still bounds the memory that a very large photo takes.
 const OVERSAMPLING = 2;
 
-export function ImagePage({ page, bounds }: { page: Page; bounds: ImageSize }): ReactElement {
+export function ImagePage({ page, bounds }: { page: Page; bounds: Size }): ReactElement {
 	const { t } = useTranslation();
 	const { FileImage } = useServices().device;
 	const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading");

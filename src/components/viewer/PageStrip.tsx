@@ -4,8 +4,8 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { COLORS, RADIUS, SPACING, TOUCH_SIZE } from "@/constants/theme";
-import type { ImageSize } from "@/device/media/types";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
+import type { Size } from "@/utils/size";
 
 const PREVIEW_SIZE = { width: 38, height: 52 };
 
@@ -13,7 +13,7 @@ export interface PageStripProps {
 	pageCount: number;
 	currentIndex: number;
 	/** The page's number shows where this draws nothing. */
-	renderPreview(pageIndex: number, size: ImageSize): ReactNode;
+	renderPreview(pageIndex: number, size: Size): ReactNode;
 	onSelect(pageIndex: number): void;
 }
 

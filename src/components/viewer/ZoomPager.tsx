@@ -11,7 +11,8 @@ import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 import { SPACING } from "@/constants/theme";
-import type { ImageSize, PagerHandle } from "@/device/media/types";
+import type { PagerHandle } from "@/device/media/types";
+import type { Size } from "@/utils/size";
 
 // The current page and its two neighbours.
 const MOUNTED_PAGE_COUNT = 3;
@@ -21,7 +22,7 @@ interface ZoomPagerProps {
 	ref: Ref<PagerHandle>;
 	pageCount: number;
 	/** Returns the page at a size that fits in `bounds`. */
-	renderPage(pageIndex: number, bounds: ImageSize): ReactElement;
+	renderPage(pageIndex: number, bounds: Size): ReactElement;
 	/** Must be referentially stable: the gallery keeps the callback of its first render. */
 	onPageChange(pageIndex: number): void;
 }
@@ -35,7 +36,7 @@ export function ZoomPager({
 }: ZoomPagerProps): ReactElement {
 	const { t } = useTranslation();
 	const galleryRef = useRef<GalleryRefType>(null);
-	const [bounds, setBounds] = useState<ImageSize>();
+	const [bounds, setBounds] = useState<Size>();
 	const [currentIndex, setCurrentIndex] = useState(0);
 	const pageIndexes = useMemo(
 		() => Array.from({ length: pageCount }, (_, index) => index),

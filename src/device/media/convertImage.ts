@@ -1,7 +1,7 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 import { Platform } from "react-native";
-import { limitSize } from "@/utils/fitSize";
+import { limitSize } from "@/utils/size";
 import { fileSystem } from "../core/fileSystem";
 import { getFileUri } from "../core/paths";
 import { flattenPng } from "./flattenPng";

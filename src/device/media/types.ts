@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from "react";
+import type { Size } from "@/utils/size";
 
 export interface PickedFile {
 	/** The `sourceUri` for `FileSystem.copyExternalFile`. */
@@ -14,11 +15,6 @@ export interface DocumentPickerOptions {
 	allowMultiple: boolean;
 }
 
-export interface ImageSize {
-	width: number;
-	height: number;
-}
-
 export interface ImageConversion {
 	/** `FileSystem` path of a JPEG, PNG or HEIC file. */
 	sourcePath: string;
@@ -30,9 +26,9 @@ export interface ImageConversion {
 	quality: number;
 }
 
-export interface ConvertedImage extends ImageSize {
+export interface ConvertedImage extends Size {
 	/** The upright size of the source. */
-	sourceSize: ImageSize;
+	sourceSize: Size;
 }
 
 export interface SharedFile {
@@ -60,7 +56,7 @@ export interface PdfPagerProps {
 export interface PdfPagePreviewProps {
 	path: string;
 	pageIndex: number;
-	size: ImageSize;
+	size: Size;
 }
 
 interface PdfDevice {

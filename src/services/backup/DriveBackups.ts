@@ -61,7 +61,7 @@ export class DriveBackups {
 	}
 
 	/** Excludes `backups` from this and all later pruning. */
-	spareBackups(backups: BackupSummary[]): void {
+	excludeFromPruning(backups: BackupSummary[]): void {
 		this.dependencies.status.setState(({ sparedBackupIds }) => ({
 			sparedBackupIds: [...sparedBackupIds, ...backups.map(({ id }) => id)],
 		}));

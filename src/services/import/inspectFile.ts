@@ -1,15 +1,16 @@
 import type { CoreDevice } from "@/device/core/types";
-import type { ImageSize, MediaDevice } from "@/device/media/types";
+import type { MediaDevice } from "@/device/media/types";
 import { assertFreeSpace } from "@/services/library/freeSpace";
 import type { MimeType } from "@/services/library/mimeTypes";
 import { AppError } from "@/utils/AppError";
+import type { Size } from "@/utils/size";
 import type { ImportEntry } from "./types";
 
 const THUMBNAIL_OPTIONS = { maxSide: 320, quality: 0.8 };
 const UNKNOWN_SIZE = { width: 0, height: 0 };
 
 interface FileContent extends Pick<ImportEntry, "pageCount" | "thumbnailPath"> {
-	size: ImageSize;
+	size: Size;
 }
 
 async function inspectPdf(

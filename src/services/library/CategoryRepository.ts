@@ -31,7 +31,7 @@ export class CategoryRepository {
 	) {}
 
 	listCategories(): Promise<CategorySummary[]> {
-		return this.database.read((connection) =>
+		return this.database.runQuery((connection) =>
 			connection.execute(
 				`SELECT id, name, icon, predefinedKey, sortOrder, createdAt,
 					coalesce(documentCount, 0) AS documentCount, coalesce(sizeBytes, 0) AS sizeBytes
@@ -61,7 +61,7 @@ export class CategoryRepository {
 	async updateCategory(id: string, fields: CategoryFields): Promise<void> {
 		const name = parseName(fields.name, "category");
 		const nameKey = getNameKey(name);
-		await this.database.write(async (connection) => {
+		await this.database.runUserTransaction(async (connection) => {
 			const condition = "id = ? AND nameKey = ?";
 			const keepsNameKey = await countRows(connection, "categories", condition, [id, nameKey]);
 			if (!keepsNameKey) await assertNameAvailable(connection, name);
@@ -75,7 +75,7 @@ export class CategoryRepository {
 	}
 
 	async reorderCategories(orderedIds: string[]): Promise<void> {
-		await this.database.write((connection) =>
+		await this.database.runUserTransaction((connection) =>
 			connection.execute(
 				"UPDATE categories SET sortOrder = key FROM json_each(?) WHERE categories.id = value",
 				[JSON.stringify(orderedIds)],
@@ -85,7 +85,7 @@ export class CategoryRepository {
 
 	/** Deletes the category with its folders and documents, unless it is predefined and in use. */
 	async deleteCategory(id: string): Promise<void> {
-		const paths = await this.database.write(async (connection) => {
+		const paths = await this.database.runUserTransaction(async (connection) => {
 			const filePaths = await this.files.listDocumentFiles(connection, "categoryId = ?", [id]);
 			const isPredefined = await countRows(connection, "categories", "id = ? AND isPredefined", [
 				id,
@@ -104,7 +104,7 @@ export class CategoryRepository {
 
 	/** Applies the current language to the predefined categories that the user has not renamed. */
 	async translatePredefinedNames(): Promise<void> {
-		const hasChanged = await this.database.writeInternal((connection) =>
+		const hasChanged = await this.database.runInternalTransaction((connection) =>
 			this.writePredefinedNames(connection),
 		);
 		if (hasChanged) this.database.notifyListeners();
@@ -143,7 +143,7 @@ export class CategoryRepository {
 	}
 
 	private addCategory(category: NewCategory): Promise<Category> {
-		return this.database.write(async (connection) => {
+		return this.database.runUserTransaction(async (connection) => {
 			await assertNameAvailable(connection, category.name);
 			const [addedCategory] = await this.appendCategories(connection, [category]);
 			return addedCategory;

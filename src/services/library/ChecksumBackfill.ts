@@ -36,7 +36,7 @@ export class ChecksumBackfill {
 
 	/** Records the CRC-32 of each file that lacks one. An unreadable file keeps a null value. */
 	async fillMissingChecksums(beforeSlice: BeforeSlice): Promise<void> {
-		const { files, directory } = await this.database.read(async (connection) => ({
+		const { files, directory } = await this.database.runQuery(async (connection) => ({
 			files: await selectRows<StoredFile>(connection, "files", "WHERE crc32 IS NULL"),
 			directory: this.database.directory,
 		}));
@@ -48,7 +48,7 @@ export class ChecksumBackfill {
 			);
 			processedBytes += sizeBytes;
 			if (crc32 === null) continue;
-			await this.database.writeInternal((connection) =>
+			await this.database.runInternalTransaction((connection) =>
 				connection.execute("UPDATE files SET crc32 = ? WHERE path = ?", [crc32, path]),
 			);
 		}

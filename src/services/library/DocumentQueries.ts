@@ -53,7 +53,7 @@ export class DocumentQueries {
 
 	/** Returns the locations of the most recently modified documents, the most recent first. */
 	listRecentLocations(limit: number): Promise<DocumentLocation[]> {
-		return this.database.read((connection) =>
+		return this.database.runQuery((connection) =>
 			selectValues(
 				connection,
 				"json_object('categoryId', categoryId, 'folderId', folderId)",
@@ -77,7 +77,7 @@ export class DocumentQueries {
 	}
 
 	getDocument(id: string): Promise<DocumentWithPages | null> {
-		return this.database.read(async (connection) => {
+		return this.database.runQuery(async (connection) => {
 			const [document] = await selectRows<Document>(connection, "documents", "WHERE id = ?", [id]);
 			if (!document) return null;
 			const clauses = `WHERE documentId = ? ORDER BY "index"`;
@@ -91,7 +91,7 @@ export class DocumentQueries {
 
 	/** Returns the recorded size and checksums of each file of the document. */
 	listStoredFiles(documentId: string): Promise<StoredFile[]> {
-		return this.database.read(async (connection) => {
+		return this.database.runQuery(async (connection) => {
 			const clauses = "WHERE documentId = ?";
 			const files = await selectRows<StoredFile>(connection, "files", clauses, [documentId]);
 			return files.map((file) => ({ ...file, path: this.resolvePath(file.path) }));
@@ -99,7 +99,7 @@ export class DocumentQueries {
 	}
 
 	private selectIds(condition: string, parameters: SqlValue[]): Promise<string[]> {
-		return this.database.read((connection) =>
+		return this.database.runQuery((connection) =>
 			selectValues(connection, "id", `documents WHERE ${condition}`, parameters),
 		);
 	}
@@ -110,7 +110,7 @@ export class DocumentQueries {
 		order: string,
 		limit: number,
 	): Promise<DocumentList> {
-		return this.database.read(async (connection) => {
+		return this.database.runQuery(async (connection) => {
 			const clauses = `WHERE ${condition} ORDER BY ${order} LIMIT ?`;
 			const rows = await selectRows<Document>(connection, "documents", clauses, [
 				...parameters,

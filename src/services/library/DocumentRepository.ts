@@ -25,7 +25,7 @@ export class DocumentRepository {
 	/** Returns the stored name, which has a numeric suffix when `newName` is a duplicate. */
 	async renameDocument(id: string, newName: string): Promise<string> {
 		const requestedName = parseName(newName, "document");
-		return this.database.write(async (connection) => {
+		return this.database.runUserTransaction(async (connection) => {
 			const [document] = await selectRows<Document>(connection, "documents", "WHERE id = ?", [id]);
 			if (!document) {
 				throw new AppError("library.errors.documentNotFound", `No document has id ${id}`);
@@ -45,7 +45,7 @@ export class DocumentRepository {
 	moveDocuments(ids: string[], { categoryId, folderId }: DocumentLocation): Promise<void> {
 		const target = { categoryId, folderId };
 		const parentId = getParentId(target);
-		return this.database.write(async (connection) => {
+		return this.database.runUserTransaction(async (connection) => {
 			await assertLocationExists(connection, target);
 			const usedKeys = new Set(
 				await selectValues<string>(connection, "nameKey", "documents WHERE parentId = ?", [
@@ -83,7 +83,7 @@ export class DocumentRepository {
 	async deleteDocuments(ids: string[]): Promise<void> {
 		const condition = `id IN ${JSON_VALUES}`;
 		const parameters = [JSON.stringify(ids)];
-		const paths = await this.database.write(async (connection) => {
+		const paths = await this.database.runUserTransaction(async (connection) => {
 			const filePaths = await this.files.listDocumentFiles(connection, condition, parameters);
 			await connection.execute(`DELETE FROM documents WHERE ${condition}`, parameters);
 			return filePaths;
@@ -93,7 +93,7 @@ export class DocumentRepository {
 
 	/** Records the page count of a PDF that could not be counted at import. */
 	async setPdfPageCount(id: string, pageCount: number): Promise<void> {
-		await this.database.writeInternal((connection) =>
+		await this.database.runInternalTransaction((connection) =>
 			connection.execute("UPDATE documents SET pageCount = ? WHERE id = ? AND kind = 'pdf'", [
 				pageCount,
 				id,

@@ -35,7 +35,7 @@ export class DocumentWriter {
 		const requestedName = parseName(document.name, "document");
 		this.database.assertWritable();
 		await this.files.directoryMutex.runExclusive(async () => {
-			if (await this.database.read((connection) => hasDocument(connection, id))) return;
+			if (await this.database.runQuery((connection) => hasDocument(connection, id))) return;
 			await this.storeContent(id, document, async (connection, content) => {
 				await assertLocationExists(connection, location);
 				const name = await findUniqueDocumentName(connection, location, requestedName);
@@ -106,7 +106,7 @@ export class DocumentWriter {
 					this.copyIntoLibrary(documentId, sourcePath, filePath),
 				);
 				const pageFiles = fileRows.slice(0, pages.length);
-				return this.database.write(async (connection) => {
+				return this.database.runUserTransaction(async (connection) => {
 					const result = await writeDocumentRow(connection, {
 						sizeBytes: sumSizes(pageFiles),
 						thumbnailPath: thumbnail?.filePath ?? null,

@@ -33,7 +33,7 @@ export class FolderRepository {
 
 	/** Returns the folders of all categories in natural name order. */
 	listFolders(): Promise<FolderSummary[]> {
-		return this.database.read((connection) =>
+		return this.database.runQuery((connection) =>
 			connection.execute(
 				`SELECT id, categoryId, name, createdAt,
 					(SELECT count(*) FROM documents WHERE parentId = folders.id) AS documentCount
@@ -49,7 +49,7 @@ export class FolderRepository {
 			...getNameColumns(parseName(name, "folder")),
 			createdAt: Date.now(),
 		};
-		await this.database.write(async (connection) => {
+		await this.database.runUserTransaction(async (connection) => {
 			await assertLocationExists(connection, { categoryId, folderId: null });
 			await assertNameAvailable(connection, folder, folder.nameKey);
 			await insertRows(connection, "folders", [folder]);
@@ -59,7 +59,7 @@ export class FolderRepository {
 
 	async renameFolder(folder: FolderIdentity, newName: string): Promise<void> {
 		const { name, nameKey, sortKey } = getNameColumns(parseName(newName, "folder"));
-		await this.database.write(async (connection) => {
+		await this.database.runUserTransaction(async (connection) => {
 			await assertNameAvailable(connection, folder, nameKey);
 			await connection.execute(
 				"UPDATE folders SET name = ?, nameKey = ?, sortKey = ? WHERE id = ?",
@@ -70,7 +70,7 @@ export class FolderRepository {
 
 	/** Deletes the folder with its documents. */
 	async deleteFolder(id: string): Promise<void> {
-		const paths = await this.database.write(async (connection) => {
+		const paths = await this.database.runUserTransaction(async (connection) => {
 			const filePaths = await this.files.listDocumentFiles(connection, "parentId = ?", [id]);
 			await connection.execute("DELETE FROM folders WHERE id = ?", [id]);
 			return filePaths;

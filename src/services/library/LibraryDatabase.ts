@@ -11,7 +11,7 @@ type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
  * A task must use the connection that it receives: a nested call of this class deadlocks.
  */
 export class LibraryDatabase {
-	/** While true, `write` rejects, because a restore is about to discard the change. */
+	/** While true, `runUserTransaction` rejects, because a restore is about to discard the change. */
 	isRestoring = false;
 	private connection: SqlConnection | null = null;
 	private libraryId = "";
@@ -46,19 +46,19 @@ export class LibraryDatabase {
 		for (const listener of this.listeners) listener();
 	}
 
-	read<Result>(task: DatabaseTask<Result>): Promise<Result> {
+	runQuery<Result>(task: DatabaseTask<Result>): Promise<Result> {
 		return this.mutex.runExclusive(() => task(this.getConnection()));
 	}
 
 	/** Runs a transaction that is not a change by the user: no revision and no notification. */
-	writeInternal<Result>(task: DatabaseTask<Result>): Promise<Result> {
-		return this.read((connection) => runTransaction(connection, () => task(connection)));
+	runInternalTransaction<Result>(task: DatabaseTask<Result>): Promise<Result> {
+		return this.runQuery((connection) => runTransaction(connection, () => task(connection)));
 	}
 
 	/** Runs a change by the user in one transaction. */
-	async write<Result>(task: DatabaseTask<Result>): Promise<Result> {
+	async runUserTransaction<Result>(task: DatabaseTask<Result>): Promise<Result> {
 		this.assertWritable();
-		const result = await this.writeInternal(async (connection) => {
+		const result = await this.runInternalTransaction(async (connection) => {
 			await connection.executeScript("UPDATE library SET revision = revision + 1");
 			return task(connection);
 		});
@@ -71,7 +71,7 @@ export class LibraryDatabase {
 	 * Returns the new revision.
 	 */
 	switchLibrary(libraryId: string, task: DatabaseTask<void>): Promise<number> {
-		return this.read(async (connection) => {
+		return this.runQuery(async (connection) => {
 			const [{ revision }] = await runTransaction(connection, async () => {
 				await task(connection);
 				await connection.execute("UPDATE obsoleteLibraries SET id = ? WHERE id = ?", [

@@ -68,7 +68,7 @@ export class LibraryFiles {
 	 */
 	private sweepOrphans(): Promise<void> {
 		return this.directoryMutex.runExclusive(async () => {
-			const { referencedNames, obsoleteIds } = await this.database.read(async (connection) => ({
+			const { referencedNames, obsoleteIds } = await this.database.runQuery(async (connection) => ({
 				referencedNames: new Set(await selectValues<string>(connection, "path", "files")),
 				obsoleteIds: await selectValues<string>(connection, "id", "obsoleteLibraries"),
 			}));
@@ -82,7 +82,7 @@ export class LibraryFiles {
 
 	private async deleteObsoleteLibrary(libraryId: string): Promise<void> {
 		await this.fileSystem.deleteDirectory(getLibraryDirectory(libraryId));
-		await this.database.writeInternal((connection) =>
+		await this.database.runInternalTransaction((connection) =>
 			connection.execute("DELETE FROM obsoleteLibraries WHERE id = ?", [libraryId]),
 		);
 	}

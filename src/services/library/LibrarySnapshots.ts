@@ -69,13 +69,13 @@ export class LibrarySnapshots {
 
 	/** Returns a number that increases with each change by the user. */
 	getRevision(): Promise<number> {
-		return this.database.read(readRevision);
+		return this.database.runQuery(readRevision);
 	}
 
 	/** Runs `task` on a consistent snapshot whose files stay on disk until `task` ends. */
 	runWithSnapshot<Result>(task: (snapshot: LibrarySnapshot) => Promise<Result>): Promise<Result> {
 		return this.files.runWithLease(async () => {
-			const snapshot = await this.database.read(async (connection) => ({
+			const snapshot = await this.database.runQuery(async (connection) => ({
 				tables: await readTables(connection),
 				directory: this.database.directory,
 				revision: await readRevision(connection),
@@ -98,7 +98,7 @@ export class LibrarySnapshots {
 				const libraryId = this.device.createUuid();
 				const directory = getLibraryDirectory(libraryId);
 				// Recorded first, so that the sweep removes the directory when the switch is not reached.
-				await this.database.writeInternal((connection) =>
+				await this.database.runInternalTransaction((connection) =>
 					connection.execute("INSERT INTO obsoleteLibraries VALUES (?)", [libraryId]),
 				);
 				await this.device.fileSystem.createDirectory(directory);

@@ -1,6 +1,6 @@
+import type { Size } from "@/utils/size";
 import type { DraftRepository } from "./DraftRepository";
 import { getScreenImage, IDENTITY_EDIT, isIdentityEdit } from "./draftPages";
-import type { Size } from "./geometry";
 import { analyzePhoto } from "./imaging/analyzePhoto";
 import { openPhoto } from "./imaging/photoImage";
 import { renderPage } from "./imaging/renderPage";

@@ -1,5 +1,7 @@
 // These functions are worklets, because the crop gesture calls them on the UI thread.
-import type { Point, Quad, Size } from "./geometry";
+
+import type { Size } from "@/utils/size";
+import type { Point, Quad } from "./geometry";
 
 /** The smallest distance of a corner from the diagonal between its neighbours, in short sides. */
 const MIN_CORNER_DEPTH = 0.02;

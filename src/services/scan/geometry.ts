@@ -1,11 +1,8 @@
+import type { Size } from "@/utils/size";
+
 export interface Point {
 	x: number;
 	y: number;
-}
-
-export interface Size {
-	width: number;
-	height: number;
 }
 
 /** Four corners, clockwise from the top left. */

@@ -3,7 +3,7 @@ import type { MediaDevice } from "@/device/media/types";
 import type { ScanDevice } from "@/device/scan/types";
 import type { DocumentLocation } from "@/services/library/types";
 import type { ServiceContext } from "@/services/types";
-import type { Size } from "./geometry";
+import type { Size } from "@/utils/size";
 import type { PageEdit, PhotoAnalysis } from "./imaging/types";
 
 export type ScanContext = ServiceContext<CoreDevice & ScanDevice & MediaDevice>;

@@ -1,10 +1,10 @@
 import type { CoreDevice } from "@/device/core/types";
 import type { SharedFile } from "@/device/media/types";
+import { isFileIntact } from "@/services/library/isFileIntact";
 import type { ServiceContext } from "@/services/types";
 import { AppError } from "@/utils/AppError";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import { reserveFileName } from "./fileNames";
-import { isFileIntact } from "./isFileIntact";
 
 /** Writes the files of one share: a PDF for a scan, and a copy of the original for an import. */
 export class DocumentStager {

@@ -8,7 +8,7 @@ import {
 } from "pdf-lib/cjs";
 import type { FileSystem } from "@/device/core/types";
 import type { DocumentWithPages } from "@/services/library/types";
-import { fitSize } from "@/utils/fitSize";
+import { fitSize } from "@/utils/size";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import { JpegFileStream } from "./JpegFileStream";
 import { getPaperSize } from "./paperSize";

@@ -14,6 +14,7 @@ export async function runInBrowser(
 	try {
 		const page = await browser.newPage({ baseURL: server.url, hasTouch: true, ...contextOptions });
 		await run(page, backend);
+		await page.unrouteAll({ behavior: "ignoreErrors" });
 	} finally {
 		await browser.close();
 		await backend.close();

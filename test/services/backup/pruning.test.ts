@@ -76,7 +76,7 @@ test("prunes a backup once the user agrees", async () => {
 test("does not ask again about a spared backup", async () => {
 	const { backup, oldest } = await createPhoneWithBackups([100, 1, 1]);
 	await backup.drive.backUpLibrary();
-	backup.drive.spareBackups([oldest]);
+	backup.drive.excludeFromPruning([oldest]);
 	await backup.drive.backUpLibrary();
 	expect(backup.review.getState().pruningQuestion).toBeNull();
 });
@@ -84,7 +84,7 @@ test("does not ask again about a spared backup", async () => {
 test("still lists a spared backup after the library has outgrown it", async () => {
 	const phone = await createPhoneWithBackups([3, 1, 1]);
 	await phone.backup.drive.backUpLibrary();
-	phone.backup.drive.spareBackups([phone.oldest]);
+	phone.backup.drive.excludeFromPruning([phone.oldest]);
 	for (const name of ["Receipt", "Passport", "Ticket"]) await addDocument(phone, name);
 	await phone.backup.drive.backUpLibrary();
 	expect(await phone.backup.drive.listBackups()).toContainEqual(phone.oldest);

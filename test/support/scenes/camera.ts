@@ -1,4 +1,4 @@
-import type { Size } from "@/services/scan/geometry";
+import type { Size } from "@/utils/size";
 import { type Box, createPlacement, getBoxCorners, type Transform } from "./drawing";
 import type { Random } from "./random";
 

@@ -1,4 +1,4 @@
-import type { Size } from "@/services/scan/geometry";
+import type { Size } from "@/utils/size";
 import { type Color, pickColor, pickGray } from "./colors";
 import { createPageBox } from "./documents";
 import { createBox, createPlacement, type Drawing, expandBox, getBoxOutline } from "./drawing";

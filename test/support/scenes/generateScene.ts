@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import type { RgbaImage } from "@/services/scan/detection/planes";
-import { getRectangleCorners, type Quad, type Size } from "@/services/scan/geometry";
+import { getRectangleCorners, type Quad } from "@/services/scan/geometry";
+import type { Size } from "@/utils/size";
 import { createCamera } from "./camera";
 import {
 	drawCentralObject,

@@ -1,4 +1,4 @@
-import type { Size } from "@/services/scan/geometry";
+import type { Size } from "@/utils/size";
 import { type Color, pickBrown, pickColor, pickGray, scaleColor, tintColor } from "./colors";
 import { hashInteger, type Random } from "./random";
 

@@ -1,5 +1,6 @@
 import { TOUCH_SIZE } from "@/constants/theme";
-import type { Point, Size } from "@/services/scan/geometry";
+import type { Point } from "@/services/scan/geometry";
+import type { Size } from "@/utils/size";
 
 /** Keeps the touch target of a handle on the edge of the photo inside the view. */
 export const PHOTO_MARGIN = TOUCH_SIZE / 2;

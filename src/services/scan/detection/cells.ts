@@ -1,4 +1,4 @@
-import type { Size } from "../geometry";
+import type { Size } from "@/utils/size";
 import { applySoftsign } from "./contrast";
 import { getPixelIndex, type Planes } from "./planes";
 

@@ -1,4 +1,5 @@
-import { getRectangleCorners, type Size } from "../geometry";
+import type { Size } from "@/utils/size";
+import { getRectangleCorners } from "../geometry";
 import type { Candidate } from "./candidates";
 import { applySoftmax, evaluateModel, type Model } from "./model";
 import { measureOverlap, type Polygon } from "./polygons";

@@ -1,4 +1,5 @@
-import type { Point, Size } from "../geometry";
+import type { Size } from "@/utils/size";
+import type { Point } from "../geometry";
 import type { Planes } from "./planes";
 
 export interface EdgeMap extends Size {

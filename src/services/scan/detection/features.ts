@@ -1,4 +1,4 @@
-import type { Size } from "../geometry";
+import type { Size } from "@/utils/size";
 import { getAdjacentEvidence } from "./borders";
 import { applySoftsign } from "./contrast";
 import type { Side } from "./cornerGraph";

@@ -1,4 +1,5 @@
-import { getRectangleCorners, type Quad, type Size } from "../geometry";
+import type { Size } from "@/utils/size";
+import { getRectangleCorners, type Quad } from "../geometry";
 import { getOffset, getTurnSine, type Line } from "./lineGeometry";
 import { getArea, getSideLines, getVertices, intersectPolygons, type Polygon } from "./polygons";
 

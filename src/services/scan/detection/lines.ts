@@ -1,4 +1,4 @@
-import type { Size } from "../geometry";
+import type { Size } from "@/utils/size";
 import { getBandDifference, sampleBand } from "./bands";
 import { applySoftsign } from "./contrast";
 import { fitLine, getOffset, getPosition, type Line } from "./lineGeometry";

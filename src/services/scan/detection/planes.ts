@@ -1,4 +1,4 @@
-import type { Size } from "../geometry";
+import type { Size } from "@/utils/size";
 
 export interface RgbaImage extends Size {
 	data: Uint8Array;

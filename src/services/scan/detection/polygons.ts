@@ -1,4 +1,5 @@
-import { getRectangleCorners, type Point, type Size } from "../geometry";
+import type { Size } from "@/utils/size";
+import { getRectangleCorners, type Point } from "../geometry";
 import { createLine, getOffset, intersectLines, type Line } from "./lineGeometry";
 
 /** The vertices of a convex polygon, clockwise. */

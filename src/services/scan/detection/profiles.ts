@@ -1,4 +1,4 @@
-import type { Size } from "../geometry";
+import type { Size } from "@/utils/size";
 import { type Band, getBandDifference, sampleBand } from "./bands";
 import { getCellIndex } from "./cells";
 import { applySoftsign } from "./contrast";

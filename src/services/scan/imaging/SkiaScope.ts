@@ -6,8 +6,8 @@ import type {
 	SkPaint,
 	SkSurface,
 } from "@shopify/react-native-skia";
+import type { Size } from "@/utils/size";
 import type { RgbaImage } from "../detection/planes";
-import type { Size } from "../geometry";
 import type { SkiaApi } from "./types";
 
 interface SkiaObject {

@@ -1,7 +1,8 @@
+import type { Size } from "@/utils/size";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import { DETECTION_LONG_SIDE, detectCorners } from "../detection/detectCorners";
 import type { RgbaImage } from "../detection/planes";
-import { type Size, scaleQuad } from "../geometry";
+import { scaleQuad } from "../geometry";
 import { decodePhoto, openPhoto } from "./photoImage";
 import { getImageSize, SkiaScope } from "./SkiaScope";
 import type { PhotoAnalysis, SkiaApi } from "./types";

@@ -1,5 +1,6 @@
 import type { BlendMode, SkColor, SkImage, SkPaint, SkShader } from "@shopify/react-native-skia";
-import { getRectangleCorners, type Size } from "../geometry";
+import type { Size } from "@/utils/size";
+import { getRectangleCorners } from "../geometry";
 import { GRAY_MIX, IDENTITY_MIX, setColorMatrix } from "./colorMatrix";
 import { measureLevels } from "./levels";
 import { createPaperMap, type PaperMap } from "./paper/paperMap";

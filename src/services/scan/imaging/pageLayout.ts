@@ -1,4 +1,5 @@
-import { getRectangleCorners, isConvexQuad, type Point, type Quad, type Size } from "../geometry";
+import type { Size } from "@/utils/size";
+import { getRectangleCorners, isConvexQuad, type Point, type Quad } from "../geometry";
 import { estimateAspectRatio } from "./perspective";
 import type { PageEdit } from "./types";
 

@@ -1,4 +1,5 @@
-import type { Quad, Size } from "../geometry";
+import type { Size } from "@/utils/size";
+import type { Quad } from "../geometry";
 
 /** A 3x3 matrix in row-major order. */
 type Matrix = number[];

@@ -1,5 +1,5 @@
 import type { SkImage } from "@shopify/react-native-skia";
-import { scaleSize } from "@/utils/fitSize";
+import { scaleSize } from "@/utils/size";
 import { drawStretched } from "./resampling";
 import { getImageSize, type SkiaScope } from "./SkiaScope";
 

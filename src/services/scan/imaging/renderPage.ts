@@ -1,7 +1,8 @@
 import type { SkImage, SkPaint, SkShader } from "@shopify/react-native-skia";
-import { scaleSize } from "@/utils/fitSize";
+import type { Size } from "@/utils/size";
+import { scaleSize } from "@/utils/size";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
-import { type Size, scaleQuad } from "../geometry";
+import { scaleQuad } from "../geometry";
 import { applyLook } from "./looks";
 import { getPageLayout, getPageScale } from "./pageLayout";
 import { decodePhoto, openPhoto } from "./photoImage";

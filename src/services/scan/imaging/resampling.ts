@@ -1,6 +1,7 @@
 import type { BlendMode, SkCanvas, SkImage, SkShader } from "@shopify/react-native-skia";
-import { scaleSize } from "@/utils/fitSize";
-import type { Quad, Size } from "../geometry";
+import type { Size } from "@/utils/size";
+import { scaleSize } from "@/utils/size";
+import type { Quad } from "../geometry";
 import { getFlatteningMatrix } from "./perspective";
 import { getImageSize, type SkiaScope } from "./SkiaScope";
 

@@ -1,5 +1,6 @@
 import type * as ReactNativeSkia from "@shopify/react-native-skia";
-import type { Quad, Size } from "../geometry";
+import type { Size } from "@/utils/size";
+import type { Quad } from "../geometry";
 
 /** The part of the loaded `@shopify/react-native-skia` module that imaging uses. */
 export type SkiaApi = Pick<

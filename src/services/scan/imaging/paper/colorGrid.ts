@@ -1,5 +1,5 @@
+import type { Size } from "@/utils/size";
 import type { RgbaImage } from "../../detection/planes";
-import type { Size } from "../../geometry";
 
 /** A colour in logarithms, in which a change of the light's intensity alters only `lightness`. */
 export interface LogColor {

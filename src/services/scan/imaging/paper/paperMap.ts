@@ -1,6 +1,6 @@
 import type { BlendMode, SkImage } from "@shopify/react-native-skia";
+import type { Size } from "@/utils/size";
 import type { RgbaImage } from "../../detection/planes";
-import type { Size } from "../../geometry";
 import { scaleImage } from "../resampling";
 import { getImageSize, type SkiaScope } from "../SkiaScope";
 import { fillHoles } from "./fillHoles";

@@ -1,5 +1,5 @@
 import type { FileSystem } from "@/device/core/types";
-import type { StoredFile } from "@/services/library/types";
+import type { StoredFile } from "./types";
 
 /** Whether `path` is readable and has the size and SHA-256 that `storedFiles` records for it. */
 export async function isFileIntact(

@@ -1,6 +1,9 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import { showToast } from "@/stores/toastStore";
 import { getErrorMessage } from "@/utils/getErrorMessage";
+
+// The default scheduler is a timer, which can delay each result by a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(): QueryClient {
 	return new QueryClient({

@@ -25,7 +25,11 @@ export function getLaunchQueryOptions(services: Services): UseQueryOptions<boole
 export function invalidateLibraryQueries(queryClient: QueryClient): void {
 	// An inactive query would show its stale rows for a frame when its screen reopens.
 	queryClient.removeQueries({ queryKey: [LIBRARY_QUERY_KEY], type: "inactive" });
-	void queryClient.invalidateQueries({ queryKey: [LIBRARY_QUERY_KEY] });
+	// Reads run one at a time, and the newest queries belong to the screens on top.
+	const queries = queryClient.getQueryCache().findAll({ queryKey: [LIBRARY_QUERY_KEY] });
+	for (const { queryKey } of queries.reverse()) {
+		void queryClient.invalidateQueries({ queryKey, exact: true });
+	}
 }
 
 /** Opens the library. Resetting the query launches again. */

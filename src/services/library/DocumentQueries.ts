@@ -112,14 +112,10 @@ export class DocumentQueries {
 	): Promise<DocumentList> {
 		return this.database.runQuery(async (connection) => {
 			const clauses = `WHERE ${condition} ORDER BY ${order} LIMIT ?`;
-			const rows = await selectRows<Document>(connection, "documents", clauses, [
-				...parameters,
-				limit,
+			const [rows, totalCount] = await Promise.all([
+				selectRows<Document>(connection, "documents", clauses, [...parameters, limit]),
+				countRows(connection, "documents", condition, parameters),
 			]);
-			const totalCount =
-				rows.length < limit
-					? rows.length
-					: await countRows(connection, "documents", condition, parameters);
 			return { documents: rows.map((row) => this.resolveThumbnailPath(row)), totalCount };
 		});
 	}

@@ -88,9 +88,11 @@ test.describe("Edit pages", () => {
 	test("shows a rotated page in the viewer", async ({ page }) => {
 		await pressButtons(page, "Rotate", "Save");
 
-		await expect
-			.poll(async () => getQuarterColors(await captureViewerPage(page)))
-			.toEqual(["#fff", "#f00", "#fff", "#fff"]);
+		// The capture throws when the viewer replaces the previous page meanwhile.
+		await expect(async () => {
+			const colors = await getQuarterColors(await captureViewerPage(page));
+			expect(colors).toEqual(["#fff", "#f00", "#fff", "#fff"]);
+		}).toPass();
 	});
 
 	test("leaves the scan as it was when the changes are discarded", async ({ page }) => {

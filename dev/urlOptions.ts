@@ -11,6 +11,8 @@ export const URL_OPTIONS = {
 	randomSeed: getNumber("randomSeed") ?? 1,
 	/** `?free=MB` overrides the free storage. */
 	freeMegabytes: getNumber("free"),
+	/** `?backupPort=N` selects another local server; 0 is a build without a server. */
+	backupPort: getNumber("backupPort") ?? 8787,
 	/** `?camera=samples` shows sample papers; `?camera=denied` denies the permission. */
 	camera: parameters.get("camera"),
 };

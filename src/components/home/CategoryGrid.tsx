@@ -1,11 +1,12 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { getCategoryAppearance } from "@/constants/categoryIcons";
 import { COLORS, RADIUS, SPACING } from "@/constants/theme";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { CategorySummary } from "@/services/library/types";
 
 const MIN_COLUMN_WIDTH = 140;
@@ -24,18 +25,13 @@ export function CategoryGrid({
 }: CategoryGridProps): ReactElement {
 	const { t } = useTranslation();
 	const { fontScale } = useWindowDimensions();
-	const [columnCount, setColumnCount] = useState(2);
-
-	function updateColumnCount({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-		// The width is 0 while another screen covers Home.
-		if (layout.width === 0) return;
-		setColumnCount(
-			Math.max(1, Math.floor(layout.width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale)))),
-		);
-	}
+	const [{ width }, updateSize] = useLayoutSize();
+	const minColumnWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
+	// Before the first layout, the grid has the two columns of most phones.
+	const columnCount = width === 0 ? 2 : Math.max(1, Math.floor(width / minColumnWidth));
 
 	return (
-		<View onLayout={updateColumnCount} style={styles.grid}>
+		<View onLayout={updateSize} style={styles.grid}>
 			{categories.map((category) => (
 				<View key={category.id} style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}>
 					<Touchable

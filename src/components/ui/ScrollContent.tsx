@@ -1,8 +1,9 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS, SPACING } from "@/constants/theme";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 
 interface ScrollContentProps extends PropsWithChildren {
 	/** Stays below the scrolling content and above the keyboard. */
@@ -18,7 +19,7 @@ export function ScrollContent({
 	keyboardClearance = 0,
 }: ScrollContentProps): ReactElement {
 	const { bottom } = useSafeAreaInsets();
-	const [footerHeight, setFooterHeight] = useState(0);
+	const [{ height: footerHeight }, updateFooterSize] = useLayoutSize();
 	return (
 		<>
 			<KeyboardAwareScrollView
@@ -31,7 +32,7 @@ export function ScrollContent({
 			{footer && (
 				<KeyboardStickyView
 					offset={{ opened: bottom }}
-					onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+					onLayout={updateFooterSize}
 					style={styles.footer}
 				>
 					{footer}

@@ -10,6 +10,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 import { IconButton } from "@/components/ui/IconButton";
 import { COLORS, RADIUS } from "@/constants/theme";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useServices } from "@/hooks/useServices";
 import type { Draft, DraftPage } from "@/services/scan/types";
 import { PageCell } from "./PageCell";
@@ -41,7 +42,7 @@ export function PageStrip({
 	const { editor } = useServices().scan;
 	const scrollView = useAnimatedRef<Animated.ScrollView>();
 	const scrollOffset = useScrollOffset(scrollView);
-	const [viewportWidth, setViewportWidth] = useState(0);
+	const [{ width: viewportWidth }, updateSize] = useLayoutSize();
 	const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
 	const [draggedPageId, setDraggedPageId] = useState<string | null>(null);
 	const isDragging = draggedPageId !== null;
@@ -79,7 +80,7 @@ export function PageStrip({
 			horizontal
 			indicatorStyle="white"
 			keyboardShouldPersistTaps="handled"
-			onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+			onLayout={updateSize}
 			style={styles.strip}
 			contentContainerStyle={[
 				styles.content,

@@ -1,6 +1,5 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
-import { normalizeName, truncateName } from "@/services/library/names";
+import { createTimestampName, normalizeName, truncateName } from "@/services/library/names";
 
 // Any other ending may be part of the name, as in "Invoice 2026.03".
 const EXTENSION_PATTERN = /\.(pdf|jpe?g|jpe|jfif|png|hei[cf]|hif)$/i;
@@ -8,8 +7,5 @@ const EXTENSION_PATTERN = /\.(pdf|jpe?g|jpe|jfif|png|hei[cf]|hif)$/i;
 /** Returns a valid document name for any file name. */
 export function getDefaultName(fileName: string): string {
 	const stem = normalizeName(fileName).replace(EXTENSION_PATTERN, "").trimEnd();
-	return (
-		truncateName(stem, MAX_NAME_LENGTH.document) ||
-		`Import ${lightFormat(Date.now(), "yyyy-MM-dd HH.mm")}`
-	);
+	return truncateName(stem, MAX_NAME_LENGTH.document) || createTimestampName("Import");
 }

@@ -1,3 +1,4 @@
+import { lightFormat } from "date-fns/lightFormat";
 import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 import { z } from "zod/v3";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
@@ -12,6 +13,11 @@ const MAX_SUFFIX_LENGTH = 10;
 /** Trims `text` and replaces control characters and unpaired surrogates with a space. */
 export function normalizeName(text: string): string {
 	return text.replace(/[\p{Cc}\p{Cs}]+/gu, " ").trim();
+}
+
+/** For example "Scan 2027-01-07 10.41". */
+export function createTimestampName(prefix: string): string {
+	return `${prefix} ${lightFormat(Date.now(), "yyyy-MM-dd HH.mm")}`;
 }
 
 export function truncateName(name: string, maxLength: number): string {

@@ -1,5 +1,5 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { MAX_SCAN_PAGE_COUNT } from "@/constants/limits";
+import { createTimestampName } from "@/services/library/names";
 import type { Document, DocumentLocation } from "@/services/library/types";
 import { sumSizes } from "@/utils/sumSizes";
 import type { PageEdit } from "./imaging/types";
@@ -13,7 +13,7 @@ export function isIdentityEdit({ corners, rotation, look }: PageEdit): boolean {
 }
 
 export function createDraft(id: string, location: DocumentLocation | null): Draft {
-	const name = `Scan ${lightFormat(Date.now(), "yyyy-MM-dd HH.mm")}`;
+	const name = createTimestampName("Scan");
 	return { id, name, location, isEdit: false, hasChanges: false, pages: [] };
 }
 

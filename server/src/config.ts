@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { APP_RETURN_URL } from "@/services/backup/apiContract";
+import { APP_RETURN_URL } from "@/constants/urls";
 import { formatIssues } from "./errors";
 
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];

@@ -1,5 +1,5 @@
 import { describe, expect } from "vitest";
-import { APP_RETURN_URL } from "@/services/backup/apiContract";
+import { APP_RETURN_URL } from "@/constants/urls";
 import {
 	type ConsentChoice,
 	completeBrowserFlow,

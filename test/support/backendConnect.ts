@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
+import { APP_RETURN_URL } from "@/constants/urls";
 import {
 	API_ROUTES,
-	APP_RETURN_URL,
 	type SessionRequest,
 	sessionResponseSchema,
 } from "@/services/backup/apiContract";

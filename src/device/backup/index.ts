@@ -1,18 +1,17 @@
 import { openAuthSessionAsync } from "expo-web-browser";
+import { APP_RETURN_URL } from "@/constants/urls";
 import { downloadFile, uploadFile } from "./fileTransfers";
 import { isOnline } from "./isOnline";
 import { sendRequest } from "./sendRequest";
 import { setKeepAwake } from "./setKeepAwake";
 import type { BackupDevice } from "./types";
 
-const AUTH_RETURN_URL = "leafkeep://drive-connected";
-
 export const backupDevice: BackupDevice = {
 	backupServerUrl: process.env.EXPO_PUBLIC_BACKUP_SERVER_URL || null,
-	authReturnUrl: AUTH_RETURN_URL,
+	authReturnUrl: APP_RETURN_URL,
 	httpClient: { sendRequest, uploadFile, downloadFile },
 	async openAuthSession(url) {
-		const result = await openAuthSessionAsync(url, AUTH_RETURN_URL);
+		const result = await openAuthSessionAsync(url, APP_RETURN_URL);
 		return result.type === "success" ? result.url : null;
 	},
 	isOnline,

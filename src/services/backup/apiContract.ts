@@ -10,8 +10,6 @@ import { z } from "zod/v3";
 export const RETAINED_BACKUP_COUNT = 3;
 export const MAX_ARCHIVE_BYTES = 15 * 1024 ** 3;
 export const ARCHIVE_CONTENT_TYPE = "application/zip";
-/** The `returnUrl` of the phone app. */
-export const APP_RETURN_URL = "leafkeep://drive-connected";
 
 export const API_ROUTES = {
 	/**

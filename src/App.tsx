@@ -1,4 +1,4 @@
-import "@/config/i18n";
+import "@/i18n";
 import { Inter_300Light } from "@expo-google-fonts/inter/300Light";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
@@ -12,18 +12,18 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashBoundary } from "@/components/app/CrashBoundary";
-import { LockGate } from "@/components/lock/LockGate";
 import { OverlayHost } from "@/components/ui/OverlayHost";
 import { ToastHost } from "@/components/ui/ToastHost";
-import { createQueryClient } from "@/config/queryClient";
-import { COLORS } from "@/constants/theme";
 import type { Device } from "@/device/types";
+import { LockGate } from "@/features/lock/components/LockGate";
+import { createQueryClient } from "@/hooks/queryClient";
 import { useApplyLanguage } from "@/hooks/useApplyLanguage";
 import { getLaunchQueryOptions, invalidateLibraryQueries } from "@/hooks/useLaunch";
 import { ServicesContext } from "@/hooks/useServices";
 import { LibraryGate } from "@/navigation/LibraryGate";
 import { createServices, type Services } from "@/services/createServices";
 import { startServices } from "@/services/launch";
+import { COLORS } from "@/theme/tokens";
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,7 +1,7 @@
 // Renders the app icon, the adaptive icon and splash mark, and the favicon from the logo path.
 import sharp from "sharp";
-import { LOGO_PATH, LOGO_VIEW_BOXES } from "@/constants/logo";
-import { COLORS } from "@/constants/theme";
+import { LOGO_PATH, LOGO_VIEW_BOXES } from "@/theme/logo";
+import { COLORS } from "@/theme/tokens";
 
 function renderLogo(viewBox: string, size: number): ReturnType<typeof sharp> {
 	const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" width="${size}" height="${size}">

@@ -31,4 +31,7 @@ for (const directory of listBundledPackageDirectories().sort()) {
 	});
 }
 const packages = [...packagesByName.keys()].sort().map((name) => packagesByName.get(name));
-writeFileSync("src/constants/licenses.json", `${JSON.stringify({ packages, paragraphs })}\n`);
+writeFileSync(
+	"src/features/settings/licenses.json",
+	`${JSON.stringify({ packages, paragraphs })}\n`,
+);

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
 import path from "node:path";
-import { APP_RETURN_URL } from "@/constants/urls";
+import { APP_RETURN_URL } from "@/utils/urls";
 import { type Environment, parseConfig } from "../../server/src/config";
 import { CALLBACK_PATH } from "../../server/src/google/googleOAuth";
 import type { LogStream } from "../../server/src/http/logging";

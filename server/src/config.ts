@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { APP_RETURN_URL } from "@/constants/urls";
+import { APP_RETURN_URL } from "@/utils/urls";
 import { formatIssues } from "./errors";
 
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];

@@ -3,7 +3,7 @@ import { changeLanguage } from "i18next";
 import { useLayoutEffect } from "react";
 import { useStore } from "zustand";
 import { RESOURCES } from "@/i18n/resources";
-import type { PreferencesStore } from "@/stores/preferencesStore";
+import type { PreferencesStore } from "@/services/preferencesStore";
 
 /** Applies the chosen language, with the phone's region for dates and numbers where it has one. */
 export function useApplyLanguage(preferences: PreferencesStore): void {

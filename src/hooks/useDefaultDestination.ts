@@ -1,6 +1,6 @@
 import type { DocumentLocation } from "@/services/library/types";
+import { useCategories } from "./documents";
 import { useDescribeLocation } from "./useDescribeLocation";
-import { useCategories } from "./useLibraryQueries";
 
 /**
  * The destination that a Save form starts with: what still exists of `origin`, else the predefined

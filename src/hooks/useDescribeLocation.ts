@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import type { CategorySummary, DocumentLocation, FolderSummary } from "@/services/library/types";
-import { useCategories, useFolders } from "./useLibraryQueries";
+import { useCategories, useFolders } from "./documents";
 
 interface LocationDescription {
 	category?: CategorySummary;

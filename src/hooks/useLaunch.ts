@@ -8,7 +8,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import type { Services } from "@/services/createServices";
 import { cleanUpAfterLaunch, openLibraryAtLaunch } from "@/services/launch";
-import { LIBRARY_QUERY_KEY } from "./useLibraryQueries";
+import { LIBRARY_QUERY_KEY } from "./documents";
 import { useServices } from "./useServices";
 
 // Leaves the database queue and the JavaScript thread to the first screen.

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { DocumentLocation } from "@/services/library/types";
-import { LIBRARY_QUERY_KEY } from "./useLibraryQueries";
+import { LIBRARY_QUERY_KEY } from "./documents";
 import { useServices } from "./useServices";
 
 const MAX_LOCATION_COUNT = 6;

@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { LoadingState } from "@/components/ui/PendingState";
+import { RecoveryScreen } from "@/features/library/RecoveryScreen";
 import { useLaunch } from "@/hooks/useLaunch";
 import { useServices } from "@/hooks/useServices";
-import { RecoveryScreen } from "@/screens/RecoveryScreen";
 import { AppNavigator } from "./AppNavigator";
 
 /** Shows the navigator once the library is open, or the recovery screen when it does not open. */

@@ -1,12 +1,12 @@
 import { t } from "i18next";
 import type { Device } from "@/device/types";
-import { createPreferencesStore } from "@/stores/preferencesStore";
 import { BackupService } from "./backup/BackupService";
 import { ImportService } from "./import/ImportService";
 import { Library } from "./library/Library";
 import { LockService } from "./lock/LockService";
 import { ResetService } from "./lock/ResetService";
 import { MonitoringService } from "./monitoring/MonitoringService";
+import { createPreferencesStore } from "./preferencesStore";
 import { ScanService } from "./scan/ScanService";
 import { ShareService } from "./share/ShareService";
 import type { ServiceContext } from "./types";

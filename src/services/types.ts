@@ -1,6 +1,6 @@
 import type { Device } from "@/device/types";
-import type { PreferencesStore } from "@/stores/preferencesStore";
 import type { Library } from "./library/Library";
+import type { PreferencesStore } from "./preferencesStore";
 
 /** What every feature's service builds on. */
 export interface ServiceContext<RequiredDevice = Device> {

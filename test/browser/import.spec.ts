@@ -1,5 +1,5 @@
 import { rm, truncate, writeFile } from "node:fs/promises";
-import { MAX_IMPORT_BYTES } from "@/constants/limits";
+import { MAX_IMPORT_BYTES } from "@/utils/limits";
 import { createImage, createPdf } from "../support/generatedFiles";
 import {
 	getButton,

@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { describe, expect, test } from "vitest";
-import licenses from "@/constants/licenses.json";
+import licenses from "@/features/settings/licenses.json";
 import {
 	getPackageName,
 	listBundledPackageDirectories,

@@ -1,4 +1,4 @@
-import "@/config/i18n";
+import "@/i18n";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import {
 	AccessibilityInfo,
@@ -11,14 +11,14 @@ import {
 	View,
 } from "react-native";
 import { useReducedMotion, withSequence } from "react-native-reanimated";
-import { LockGate } from "@/components/lock/LockGate";
 import { Dialog } from "@/components/ui/Dialog";
 import { OverlayHost } from "@/components/ui/OverlayHost";
 import { ToastHost } from "@/components/ui/ToastHost";
-import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { LockGate } from "@/features/lock/components/LockGate";
+import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { ServicesContext } from "@/hooks/useServices";
 import { LockService } from "@/services/lock/LockService";
-import { hideToast, showToast } from "@/stores/toastStore";
+import { hideToast, showToast } from "@/utils/toastStore";
 import { createCoreDevice } from "../support/devices/core";
 import { createPrivacyDevice } from "../support/devices/privacy";
 

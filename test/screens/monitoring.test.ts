@@ -1,5 +1,5 @@
 import { MonitoringService } from "@/services/monitoring/MonitoringService";
-import { createPreferencesStore } from "@/stores/preferencesStore";
+import { createPreferencesStore } from "@/services/preferencesStore";
 import { AppError } from "@/utils/AppError";
 
 const MARK = "MarkedLease";

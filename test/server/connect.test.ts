@@ -1,5 +1,5 @@
 import { describe, expect } from "vitest";
-import { APP_RETURN_URL } from "@/constants/urls";
+import { APP_RETURN_URL } from "@/utils/urls";
 import {
 	type ConsentChoice,
 	completeBrowserFlow,

@@ -1,8 +1,8 @@
 import { cpSync, readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
+import { createBackupStatusStore } from "@/services/backup/backupStatusStore";
 import { LockService } from "@/services/lock/LockService";
 import { ScanService } from "@/services/scan/ScanService";
-import { createBackupStatusStore } from "@/stores/backupStatusStore";
 import { createNodeDevice } from "../support/devices";
 import { addDocument, getLocation, reopenAndSweep } from "../support/library";
 import { createTestDevice } from "./testContext";

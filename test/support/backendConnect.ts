@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from "node:crypto";
-import { APP_RETURN_URL } from "@/constants/urls";
 import {
 	API_ROUTES,
 	type SessionRequest,
 	sessionResponseSchema,
 } from "@/services/backup/apiContract";
+import { APP_RETURN_URL } from "@/utils/urls";
 import { TEST_ACCOUNTS, type TestAccount } from "../../dev/google/testAccounts";
 
 export interface ConsentChoice {

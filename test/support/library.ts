@@ -5,8 +5,8 @@ import { library as english } from "@/i18n/en/library";
 import { Library } from "@/services/library/Library";
 import { LIBRARIES_DIRECTORY } from "@/services/library/paths";
 import type { DocumentContent, DocumentLocation, NewPage } from "@/services/library/types";
+import { createPreferencesStore } from "@/services/preferencesStore";
 import type { ServiceContext } from "@/services/types";
-import { createPreferencesStore } from "@/stores/preferencesStore";
 
 type Context = ServiceContext<CoreDevice>;
 

@@ -1,7 +1,7 @@
 import { md5 } from "@noble/hashes/legacy.js";
 import { bytesToHex } from "@noble/hashes/utils.js";
-import { MEGABYTE } from "@/constants/limits";
 import type { Bytes, FileSystem } from "@/device/core/types";
+import { MEGABYTE } from "@/utils/limits";
 import { URL_OPTIONS } from "../../urlOptions";
 import { getDirectoryHandle, openWritable, readBlob, removeEntry, writeBlob } from "./opfs";
 

@@ -1,9 +1,9 @@
 import type { PDFDocumentProxy } from "pdfjs-dist";
 import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
 import { LoadingState } from "@/components/ui/PendingState";
-import { ZoomPager } from "@/components/viewer/ZoomPager";
-import { RADIUS } from "@/constants/theme";
 import type { PdfPagePreviewProps, PdfPagerProps } from "@/device/media/types";
+import { ZoomPager } from "@/features/viewer/components/ZoomPager";
+import { RADIUS } from "@/theme/tokens";
 import type { Size } from "@/utils/size";
 import { isPasswordError, renderPdfPage } from "./pdfDocuments";
 import { usePdfDocument } from "./usePdfDocument";

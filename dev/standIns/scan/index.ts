@@ -2,7 +2,7 @@ import { CameraView } from "expo-camera";
 import { createElement } from "react";
 import { hasCameraPermission, requestCameraPermission } from "@/device/scan/cameraPermission";
 import type { ScanDevice } from "@/device/scan/types";
-import { showToast } from "@/stores/toastStore";
+import { showToast } from "@/utils/toastStore";
 import { preloadAfterLaunch } from "../../preloadAfterLaunch";
 import { URL_OPTIONS } from "../../urlOptions";
 import { loadSkia } from "./loadSkia";

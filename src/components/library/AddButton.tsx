@@ -9,11 +9,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
-import { COLORS, SPACING } from "@/constants/theme";
-import { useOverlay } from "@/hooks/useOverlay";
-import { useStartImport } from "@/hooks/useStartImport";
+import { useStartImport } from "@/hooks/imports";
+import { useOverlay } from "@/hooks/ui/useOverlay";
 import { useStartScan } from "@/hooks/useStartScan";
 import type { DocumentLocation } from "@/services/library/types";
+import { COLORS, SPACING } from "@/theme/tokens";
 import { NewFolderDialog } from "./FolderDialogs";
 import { NewCategoryDialog } from "./NewCategoryDialog";
 

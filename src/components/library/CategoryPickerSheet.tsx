@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
-import { getCategoryAppearance } from "@/constants/categoryIcons";
-import { COLORS } from "@/constants/theme";
-import { useCategories } from "@/hooks/useLibraryQueries";
-import type { OverlayProps } from "@/hooks/useOverlay";
+import { useCategories } from "@/hooks/documents";
+import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import type { CategorySummary } from "@/services/library/types";
+import { COLORS } from "@/theme/tokens";
+import { getCategoryAppearance } from "./categoryIcons";
 
 interface CategoryPickerSheetProps extends OverlayProps {
 	title: string;

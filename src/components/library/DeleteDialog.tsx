@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
-import type { OverlayProps } from "@/hooks/useOverlay";
-import { showToast } from "@/stores/toastStore";
+import type { OverlayProps } from "@/hooks/ui/useOverlay";
+import { showToast } from "@/utils/toastStore";
 
 interface DeleteDialogProps extends OverlayProps {
 	title: string;

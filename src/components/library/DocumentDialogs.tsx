@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { OverlayProps } from "@/hooks/useOverlay";
+import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import { useServices } from "@/hooks/useServices";
 import type { Document } from "@/services/library/types";
 import { DeleteDialog } from "./DeleteDialog";

@@ -1,8 +1,8 @@
 import FileText from "lucide-react-native/icons/file-text";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS, ICON_SIZE, RADIUS } from "@/constants/theme";
 import { useServices } from "@/hooks/useServices";
+import { COLORS, ICON_SIZE, RADIUS } from "@/theme/tokens";
 
 /** Shows an icon when `path` is null or its image does not load. */
 export function DocumentThumbnail({ path }: { path: string | null }): ReactElement {

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Field } from "@/components/ui/Field";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Touchable } from "@/components/ui/Touchable";
-import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "@/constants/categoryIcons";
-import { COLORS, RADIUS, TOUCH_SIZE } from "@/constants/theme";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { COLORS, RADIUS, TOUCH_SIZE } from "@/theme/tokens";
+import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "./categoryIcons";
 
 const ROW_COUNT = 2;
 const MIN_COLUMN_WIDTH = TOUCH_SIZE + 2;

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { SPACING, TOUCH_SIZE } from "@/constants/theme";
-import type { Selection } from "@/hooks/useSelection";
+import type { Selection } from "@/hooks/ui/useSelection";
+import { SPACING, TOUCH_SIZE } from "@/theme/tokens";
 
 interface ListHeadingProps {
 	title: string;

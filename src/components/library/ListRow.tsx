@@ -7,8 +7,8 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { COLORS, ICON_BUTTON_MARGIN, ICON_SIZE, SPACING } from "@/constants/theme";
 import { splitByMatches } from "@/services/library/searchTerms";
+import { COLORS, ICON_BUTTON_MARGIN, ICON_SIZE, SPACING } from "@/theme/tokens";
 import { SwipeActions } from "./SwipeActions";
 
 /** What the user can do with a row's item. */

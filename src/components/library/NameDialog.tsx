@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { PropsWithChildren, ReactElement } from "react";
 import { ConfirmButtons } from "@/components/ui/ConfirmDialog";
 import { DialogContent, DialogFrame } from "@/components/ui/Dialog";
-import type { OverlayProps } from "@/hooks/useOverlay";
+import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import { NAME_SCHEMAS, type NameKind } from "@/services/library/names";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 import { NameField } from "./NameField";

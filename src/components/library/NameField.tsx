@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
-import { MAX_NAME_LENGTH } from "@/constants/limits";
 import type { NameKind } from "@/services/library/names";
 import type { ErrorCode } from "@/utils/AppError";
+import { MAX_NAME_LENGTH } from "@/utils/limits";
 
 interface NameFieldProps extends Partial<TextFieldProps> {
 	kind: NameKind;

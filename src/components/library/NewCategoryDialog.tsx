@@ -2,9 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipField } from "@/components/ui/ChipField";
-import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "@/constants/categoryIcons";
-import { useCategories } from "@/hooks/useLibraryQueries";
-import type { OverlayProps } from "@/hooks/useOverlay";
+import { useCategories } from "@/hooks/documents";
+import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import { useServices } from "@/hooks/useServices";
 import {
 	PREDEFINED_ICONS,
@@ -12,6 +11,7 @@ import {
 	type PredefinedKey,
 } from "@/services/library/predefinedCategories";
 import type { Category, DocumentLocation } from "@/services/library/types";
+import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "./categoryIcons";
 import { IconPicker } from "./IconPicker";
 import { NameDialog } from "./NameDialog";
 

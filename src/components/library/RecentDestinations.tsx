@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipField } from "@/components/ui/ChipField";
-import { getCategoryAppearance } from "@/constants/categoryIcons";
 import { useDescribeLocation } from "@/hooks/useDescribeLocation";
 import { useRecentLocations } from "@/hooks/useRecentLocations";
 import { getParentId } from "@/services/library/locations";
 import type { DocumentLocation } from "@/services/library/types";
+import { getCategoryAppearance } from "./categoryIcons";
 
 interface RecentDestinationsProps {
 	onSelect(location: DocumentLocation): void;

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { useStartImport } from "@/hooks/useStartImport";
+import { useStartImport } from "@/hooks/imports";
 import { useStartScan } from "@/hooks/useStartScan";
 import type { DocumentLocation } from "@/services/library/types";
 

@@ -14,7 +14,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 import { createStore, useStore } from "zustand";
 import { ToolbarButton } from "@/components/ui/Toolbar";
-import { COLORS } from "@/constants/theme";
+import { COLORS } from "@/theme/tokens";
 
 const ACTIONS_WIDTH = 168;
 const ACTIVATION_DISTANCE = 10;

@@ -1,7 +1,7 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useGoBack } from "@/hooks/ui/useGoBack";
 import { IconButton } from "./IconButton";
 
 export function BackButton(): ReactElement {

@@ -7,7 +7,7 @@ import Animated, {
 	useSharedValue,
 	withTiming,
 } from "react-native-reanimated";
-import { COLORS, ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { COLORS, ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 

@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "@/constants/theme";
+import { SPACING } from "@/theme/tokens";
 
 interface ButtonRowProps extends PropsWithChildren {
 	/** Puts the last button on top when the buttons wrap. */

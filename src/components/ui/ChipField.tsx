@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { COLORS, ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { COLORS, ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Field } from "./Field";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";

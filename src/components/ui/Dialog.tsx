@@ -10,8 +10,8 @@ import {
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { COLORS, RADIUS, SPACING } from "@/constants/theme";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
 import { Overlay } from "./OverlayHost";
 import { Text } from "./Text";
 

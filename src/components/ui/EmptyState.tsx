@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { COLORS, SPACING } from "@/constants/theme";
+import { COLORS, SPACING } from "@/theme/tokens";
 import { IconBadge } from "./IconBadge";
 import { Text } from "./Text";
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADIUS, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { COLORS, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Text } from "./Text";
 
 export interface FieldProps {

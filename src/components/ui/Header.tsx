@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ICON_BUTTON_MARGIN, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { ICON_BUTTON_MARGIN, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { BackButton } from "./BackButton";
 import { MAX_CHROME_FONT_SCALE, Text } from "./Text";
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS } from "@/constants/theme";
+import { RADIUS } from "@/theme/tokens";
 
 const BACKGROUND_ALPHA_HEX = "26";
 

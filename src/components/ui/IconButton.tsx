@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { COLORS, ICON_SIZE, RADIUS, TOUCH_SIZE } from "@/constants/theme";
+import { COLORS, ICON_SIZE, RADIUS, TOUCH_SIZE } from "@/theme/tokens";
 import type { TextTone } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 

@@ -10,7 +10,7 @@ import {
 	useState,
 } from "react";
 import { StyleSheet } from "react-native";
-import { useIsContentHidden } from "@/hooks/useIsContentHidden";
+import { useIsContentHidden } from "@/hooks/ui/useIsContentHidden";
 import { InertView } from "./InertView";
 
 interface OverlayStack {

@@ -2,7 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { COLORS, SPACING } from "@/constants/theme";
+import { COLORS, SPACING } from "@/theme/tokens";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADIUS, SPACING } from "@/constants/theme";
+import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
 import { Text } from "./Text";
 
 interface ProgressBarProps {

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADIUS, SPACING } from "@/constants/theme";
+import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
 import { Text } from "./Text";
 
 interface PromptCardProps extends PropsWithChildren {

@@ -3,8 +3,8 @@ import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS, ICON_SIZE, SPACING } from "@/constants/theme";
-import { useHasLargeText } from "@/hooks/useHasLargeText";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
+import { COLORS, ICON_SIZE, SPACING } from "@/theme/tokens";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLORS, MAX_CONTENT_WIDTH } from "@/constants/theme";
+import { COLORS, MAX_CONTENT_WIDTH } from "@/theme/tokens";
 
 interface ScreenProps extends PropsWithChildren {
 	/** A full-width `Toolbar` below the content. */

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLORS, SPACING } from "@/constants/theme";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { COLORS, SPACING } from "@/theme/tokens";
 
 interface ScrollContentProps extends PropsWithChildren {
 	/** Stays below the scrolling content and above the keyboard. */

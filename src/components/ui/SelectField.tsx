@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
-import { COLORS, ICON_SIZE } from "@/constants/theme";
+import { COLORS, ICON_SIZE } from "@/theme/tokens";
 import { Field, type FieldProps, fieldStyles } from "./Field";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";

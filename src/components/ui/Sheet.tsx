@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLORS, MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_SIZE } from "@/constants/theme";
-import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
+import { COLORS, MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Overlay } from "./OverlayHost";
 import { Text } from "./Text";
 

@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
-import { COLORS, FONTS } from "@/constants/theme";
+import { COLORS, FONTS } from "@/theme/tokens";
 
 export type TextTone = "text" | "muted" | "link" | "error" | "warning" | "success";
 

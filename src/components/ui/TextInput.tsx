@@ -8,7 +8,7 @@ import {
 	StyleSheet,
 	View,
 } from "react-native";
-import { COLORS, FONTS, ICON_SIZE, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { COLORS, FONTS, ICON_SIZE, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { fieldStyles } from "./Field";
 import { IconButton } from "./IconButton";
 import { MAX_FONT_SCALE } from "./Text";

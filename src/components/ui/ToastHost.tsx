@@ -5,9 +5,9 @@ import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from "react-na
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { COLORS, ICON_SIZE, RADIUS, SPACING } from "@/constants/theme";
-import { useIsContentHidden } from "@/hooks/useIsContentHidden";
-import { hideToast, toastStore } from "@/stores/toastStore";
+import { useIsContentHidden } from "@/hooks/ui/useIsContentHidden";
+import { COLORS, ICON_SIZE, RADIUS, SPACING } from "@/theme/tokens";
+import { hideToast, toastStore } from "@/utils/toastStore";
 import { Text } from "./Text";
 
 const DURATIONS_MS = { success: 2500, error: 6000 };

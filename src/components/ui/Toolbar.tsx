@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { COLORS, ICON_SIZE, MAX_CONTENT_WIDTH, SPACING, TOUCH_SIZE } from "@/constants/theme";
+import { COLORS, ICON_SIZE, MAX_CONTENT_WIDTH, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Text, type TextTone } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 

@@ -1,5 +1,5 @@
 import { openAuthSessionAsync } from "expo-web-browser";
-import { APP_RETURN_URL } from "@/constants/urls";
+import { APP_RETURN_URL } from "@/utils/urls";
 import { downloadFile, uploadFile } from "./fileTransfers";
 import { isOnline } from "./isOnline";
 import { sendRequest } from "./sendRequest";

@@ -1,7 +1,7 @@
 import { type ReactElement, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Pdf, { type PdfRef } from "react-native-pdf";
-import { COLORS } from "@/constants/theme";
+import { COLORS } from "@/theme/tokens";
 import { getFileUri } from "../core/paths";
 import type { PdfPagerProps } from "./types";
 

@@ -1,11 +1,11 @@
 import type { PickedFile } from "@/device/media/types";
 import { assertFreeSpace } from "@/services/library/freeSpace";
 import type { ShareService } from "@/services/share/ShareService";
-import { clearFailure } from "@/stores/backupStatusStore";
 import { AppError } from "@/utils/AppError";
 import { ARCHIVE_CONTENT_TYPE } from "./apiContract";
 import { getArchiveName } from "./archive/format";
 import { assertArchiveSpace } from "./archive/space";
+import { clearFailure } from "./backupStatusStore";
 import { createCancelledError, rejectOnAbort } from "./cancellation";
 import type { JobControls } from "./JobRunner";
 import { packLibrary } from "./packLibrary";

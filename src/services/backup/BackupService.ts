@@ -1,8 +1,8 @@
 import type { ShareService } from "@/services/share/ShareService";
-import { type BackupStatusStore, createBackupStatusStore } from "@/stores/backupStatusStore";
 import type { BackupSummary } from "./apiContract";
 import { BackupFiles } from "./BackupFiles";
 import type { BackupStore } from "./BackupStore";
+import { type BackupStatusStore, createBackupStatusStore } from "./backupStatusStore";
 import { DriveAccount } from "./DriveAccount";
 import { DriveBackups } from "./DriveBackups";
 import { HttpBackupStore } from "./HttpBackupStore";

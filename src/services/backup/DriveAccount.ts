@@ -4,11 +4,6 @@ import { base64urlnopad } from "@scure/base";
 import { Mutex } from "async-mutex";
 import type { BackupDevice, HttpRequest, HttpResponse } from "@/device/backup/types";
 import type { CoreDevice } from "@/device/core/types";
-import {
-	type BackupStatusStore,
-	clearFailure,
-	EMPTY_DRIVE_HISTORY,
-} from "@/stores/backupStatusStore";
 import { AppError } from "@/utils/AppError";
 import {
 	assertOnline,
@@ -25,6 +20,7 @@ import {
 	type SessionResponse,
 	sessionResponseSchema,
 } from "./apiContract";
+import { type BackupStatusStore, clearFailure, EMPTY_DRIVE_HISTORY } from "./backupStatusStore";
 import { createCancelledError, runWithStallTimeout } from "./cancellation";
 
 const HEALTH_PATH = "/health";

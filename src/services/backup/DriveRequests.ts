@@ -1,7 +1,7 @@
-import type { BackupStatusStore } from "@/stores/backupStatusStore";
 import { AppError, hasErrorCode } from "@/utils/AppError";
 import type { BackupSummary, UploadResponse } from "./apiContract";
 import type { ArchiveUpload, BackupStore, TransferOptions } from "./BackupStore";
+import type { BackupStatusStore } from "./backupStatusStore";
 import { runWithStallTimeout } from "./cancellation";
 import type { JobControls, JobProgress } from "./JobRunner";
 

@@ -1,5 +1,5 @@
-import type { BackupStatus, BackupStatusStore } from "@/stores/backupStatusStore";
 import { AppError, hasErrorCode } from "@/utils/AppError";
+import type { BackupStatus, BackupStatusStore } from "./backupStatusStore";
 
 /** Whether `error` rejected an operation before it started, which does not count as a failure. */
 export function isPreconditionError(error: unknown): boolean {

@@ -2,7 +2,7 @@ import type { BackupDevice } from "@/device/backup/types";
 import type { CoreDevice } from "@/device/core/types";
 import type { MediaDevice } from "@/device/media/types";
 import type { ServiceContext } from "@/services/types";
-import type { BackupStatusStore } from "@/stores/backupStatusStore";
+import type { BackupStatusStore } from "./backupStatusStore";
 import type { JobRunner } from "./JobRunner";
 import type { BackupReviewStore } from "./reviewStore";
 import type { StagingArea } from "./StagingArea";

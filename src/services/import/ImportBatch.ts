@@ -1,11 +1,11 @@
 import { Mutex } from "async-mutex";
-import { MAX_IMPORT_BYTES } from "@/constants/limits";
 import type { CoreDevice } from "@/device/core/types";
 import type { MediaDevice, PickedFile } from "@/device/media/types";
 import { detectFullDisk } from "@/services/library/freeSpace";
 import type { DocumentLocation } from "@/services/library/types";
 import type { ServiceContext } from "@/services/types";
 import { AppError } from "@/utils/AppError";
+import { MAX_IMPORT_BYTES } from "@/utils/limits";
 import { getDefaultName } from "./getDefaultName";
 import { inspectFile } from "./inspectFile";
 import type { ImportEntry, PreparedImport } from "./types";

@@ -1,5 +1,5 @@
-import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { createTimestampName, normalizeName, truncateName } from "@/services/library/names";
+import { MAX_NAME_LENGTH } from "@/utils/limits";
 
 // Any other ending may be part of the name, as in "Invoice 2026.03".
 const EXTENSION_PATTERN = /\.(pdf|jpe?g|jpe|jfif|png|hei[cf]|hif)$/i;

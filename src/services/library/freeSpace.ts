@@ -1,6 +1,6 @@
-import { MIN_FREE_BYTES } from "@/constants/limits";
 import type { FileSystem } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
+import { MIN_FREE_BYTES } from "@/utils/limits";
 
 /** Throws when less than `requiredBytes`, or less than `MIN_FREE_BYTES`, is free. */
 export async function assertFreeSpace(fileSystem: FileSystem, requiredBytes = 0): Promise<void> {

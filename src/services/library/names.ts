@@ -1,8 +1,8 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 import { z } from "zod/v3";
-import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { AppError, type ErrorCode } from "@/utils/AppError";
+import { MAX_NAME_LENGTH } from "@/utils/limits";
 import { getNameKey } from "./textKeys";
 
 export type NameKind = keyof typeof MAX_NAME_LENGTH;

@@ -1,7 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 import type { KeyValueStore } from "@/device/core/types";
 import type { Clock } from "@/device/privacy/types";
-import { createPersistedStore } from "@/stores/createPersistedStore";
+import { createPersistedStore } from "@/services/createPersistedStore";
 
 const ATTEMPTS_PER_BLOCK = 5;
 const FIRST_BLOCK_MS = 30_000;

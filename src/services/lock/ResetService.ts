@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 import type { ServiceContext } from "@/services/types";
-import { hideToast } from "@/stores/toastStore";
+import { hideToast } from "@/utils/toastStore";
 import { CODE_ENABLED_KEY } from "./CodeRepository";
 import type { LockService } from "./LockService";
 

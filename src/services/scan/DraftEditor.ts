@@ -1,4 +1,4 @@
-import type { PreferencesStore } from "@/stores/preferencesStore";
+import type { PreferencesStore } from "@/services/preferencesStore";
 import type { DraftRepository } from "./DraftRepository";
 import type { PageEdit, PageLook } from "./imaging/types";
 import type { Draft, DraftPage } from "./types";

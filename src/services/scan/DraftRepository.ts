@@ -1,8 +1,8 @@
 import type { StoreApi } from "zustand/vanilla";
-import { MAX_SCAN_PAGE_COUNT } from "@/constants/limits";
 import type { CoreDevice } from "@/device/core/types";
+import { createPersistedStore } from "@/services/createPersistedStore";
 import { detectFullDisk } from "@/services/library/freeSpace";
-import { createPersistedStore } from "@/stores/createPersistedStore";
+import { MAX_SCAN_PAGE_COUNT } from "@/utils/limits";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import { type DraftFileRole, getDraftFileName, getPhotoOrigin } from "./draftFiles";
 import { createDraft, createPage, IDENTITY_EDIT, listPageFiles } from "./draftPages";

@@ -1,6 +1,6 @@
-import { MAX_SCAN_PAGE_COUNT } from "@/constants/limits";
 import { createTimestampName } from "@/services/library/names";
 import type { Document, DocumentLocation } from "@/services/library/types";
+import { MAX_SCAN_PAGE_COUNT } from "@/utils/limits";
 import { sumSizes } from "@/utils/sumSizes";
 import type { PageEdit } from "./imaging/types";
 import type { Draft, DraftPage, ImageKind, PageImage } from "./types";

@@ -4,8 +4,8 @@ import { TextReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js/lib/zip-
 import fc from "fast-check";
 import JSZip from "jszip";
 import { expect, test } from "vitest";
-import { MEGABYTE } from "@/constants/limits";
 import { restoreArchive, unpackArchive } from "@/services/backup/archive";
+import { MEGABYTE } from "@/utils/limits";
 import { openTestContext } from "../testContext";
 import {
 	ARCHIVE_PATH,

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { createContext, runInContext } from "node:vm";
 import { buildSync } from "esbuild";
 import { beforeAll, expect, test } from "vitest";
-import { MEGABYTE } from "@/constants/limits";
+import { MEGABYTE } from "@/utils/limits";
 import { addDocument } from "../../support/library";
 import { openTestContext } from "../testContext";
 import {

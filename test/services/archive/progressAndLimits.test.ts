@@ -1,11 +1,11 @@
 import { sumSizes } from "@/utils/sumSizes";
-import "@/config/i18n";
+import "@/i18n";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { MEGABYTE } from "@/constants/limits";
 import { restoreArchive, writeArchive } from "@/services/backup/archive";
 import { estimateArchiveBytes } from "@/services/backup/archive/space";
 import { TaskMonitor } from "@/services/backup/archive/TaskMonitor";
 import { getErrorMessage } from "@/utils/getErrorMessage";
+import { MEGABYTE } from "@/utils/limits";
 import { addDocument } from "../../support/library";
 import { openTestContext } from "../testContext";
 import {

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { MAX_NAME_LENGTH, MEGABYTE } from "@/constants/limits";
 import { NAME_SCHEMAS, type NameKind } from "@/services/library/names";
 import { getNameKey } from "@/services/library/textKeys";
+import { MAX_NAME_LENGTH, MEGABYTE } from "@/utils/limits";
 import { openTestContext } from "../testContext";
 import {
 	compressWithJszip,

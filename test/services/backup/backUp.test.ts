@@ -1,5 +1,5 @@
 import { expect, test, vi } from "vitest";
-import { MIN_FREE_BYTES } from "@/constants/limits";
+import { MIN_FREE_BYTES } from "@/utils/limits";
 import { launchPhone } from "../../support/backupPhone";
 import { addDocument } from "../../support/library";
 import { addDamagedDocument, createPhone, listStagedFiles, recordProgress } from "./fixtures";

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { MIN_FREE_BYTES } from "@/constants/limits";
+import { MIN_FREE_BYTES } from "@/utils/limits";
 import { launchPhone } from "../../support/backupPhone";
 import { addDocument, assertFilesMatchRows, readTables } from "../../support/library";
 import { createTestDevice } from "../testContext";

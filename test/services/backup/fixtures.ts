@@ -1,4 +1,4 @@
-import "@/config/i18n";
+import "@/i18n";
 import { randomUUID } from "node:crypto";
 import { afterAll, afterEach, beforeAll } from "vitest";
 import type { Job } from "@/services/backup/JobRunner";

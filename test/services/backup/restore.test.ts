@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { MIN_FREE_BYTES } from "@/constants/limits";
+import { MIN_FREE_BYTES } from "@/utils/limits";
 import { addDocument, assertFilesMatchRows } from "../../support/library";
 import { createPhone, listDocumentNames, listStagedFiles, recordProgress } from "./fixtures";
 

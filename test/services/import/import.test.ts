@@ -2,7 +2,7 @@ import { readdirSync, rmSync, truncateSync } from "node:fs";
 import path from "node:path";
 import JSZip from "jszip";
 import { describe, expect, test, vi } from "vitest";
-import { MAX_IMPORT_BYTES } from "@/constants/limits";
+import { MAX_IMPORT_BYTES } from "@/utils/limits";
 import type { NodeCoreDevice } from "../../support/devices/core";
 import { runWithEachFault } from "../../support/faults";
 import { createImage, createLockedPdf, createPdf } from "../../support/generatedFiles";

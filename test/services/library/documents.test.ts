@@ -1,6 +1,6 @@
 import { crc32 } from "node:zlib";
 import { describe, expect, test } from "vitest";
-import { MIN_FREE_BYTES } from "@/constants/limits";
+import { MIN_FREE_BYTES } from "@/utils/limits";
 import {
 	addDocument,
 	assertFilesMatchRows,

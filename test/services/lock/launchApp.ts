@@ -1,4 +1,4 @@
-import "@/config/i18n";
+import "@/i18n";
 import { createServices } from "@/services/createServices";
 import { openLibraryAtLaunch } from "@/services/launch";
 import { createNodeDevice } from "../../support/devices";

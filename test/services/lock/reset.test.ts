@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test, vi } from "vitest";
-import { showToast, toastStore } from "@/stores/toastStore";
+import { showToast, toastStore } from "@/utils/toastStore";
 import { createNodeDevice } from "../../support/devices";
 import { runWithEachFault } from "../../support/faults";
 import { addDocument, assertFilesMatchRows } from "../../support/library";

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { MAX_SCAN_PAGE_COUNT } from "@/constants/limits";
+import { MAX_SCAN_PAGE_COUNT } from "@/utils/limits";
 import { getLocation } from "../../support/library";
 import { launchApp } from "../lock/launchApp";
 import {

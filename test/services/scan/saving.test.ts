@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
-import { MIN_FREE_BYTES } from "@/constants/limits";
+import { MIN_FREE_BYTES } from "@/utils/limits";
 import { assertFilesMatchRows, readTables } from "../../support/library";
 import {
 	addScannerPages,

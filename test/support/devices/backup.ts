@@ -3,8 +3,8 @@ import http from "node:http";
 import path from "node:path";
 import { text } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
-import { APP_RETURN_URL } from "@/constants/urls";
 import type { BackupDevice, HttpClient, HttpRequest } from "@/device/backup/types";
+import { APP_RETURN_URL } from "@/utils/urls";
 import { completeBrowserFlow } from "../backendConnect";
 import type { NodeCoreDevice } from "./core";
 

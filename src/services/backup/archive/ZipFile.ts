@@ -5,9 +5,9 @@ import {
 	type GetEntriesOptions,
 	ZipReader,
 } from "@zip.js/zip.js/lib/zip-core-native.js";
-import { MEGABYTE } from "@/constants/limits";
 import type { FileSystem } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
+import { MEGABYTE } from "@/utils/limits";
 import { assertIntact, runStorageCall } from "./errors";
 import { RangeReader, readExactRange, type WriteChunk } from "./fileStreams";
 import type { TaskMonitor } from "./TaskMonitor";

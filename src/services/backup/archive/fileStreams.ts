@@ -1,6 +1,6 @@
 import { configure, Reader } from "@zip.js/zip.js/lib/zip-core-native.js";
-import { MEGABYTE } from "@/constants/limits";
 import type { Bytes, FileSystem } from "@/device/core/types";
+import { MEGABYTE } from "@/utils/limits";
 import { runStorageCall } from "./errors";
 
 export const COMPRESSION_METHOD_STORE = 0;

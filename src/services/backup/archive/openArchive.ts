@@ -1,8 +1,8 @@
 import type { FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
-import { MEGABYTE } from "@/constants/limits";
 import type { FileSystem } from "@/device/core/types";
 import type { StoredFile } from "@/services/library/types";
 import { AppError } from "@/utils/AppError";
+import { MEGABYTE } from "@/utils/limits";
 import { assertIntact } from "./errors";
 import { COMPRESSION_METHOD_STORE, configureZip } from "./fileStreams";
 import { FILES_PREFIX, MANIFEST_NAME } from "./format";

@@ -1,8 +1,8 @@
-import { MIN_FREE_BYTES } from "@/constants/limits";
 import type { FileSystem } from "@/device/core/types";
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { AppError } from "@/utils/AppError";
 import { formatBytes } from "@/utils/format";
+import { MIN_FREE_BYTES } from "@/utils/limits";
 import { sumSizes } from "@/utils/sumSizes";
 
 // The JSON of one manifest row and, for a file, its two zip headers.

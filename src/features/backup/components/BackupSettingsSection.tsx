@@ -1,0 +1,129 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import Cloud from "lucide-react-native/icons/cloud";
+import FileArchive from "lucide-react-native/icons/file-archive";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { formatBackupTime } from "@/components/backup/formatBackup";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { useBackupStatus, useRunningJobKind } from "@/hooks/backups";
+import { useOverlay } from "@/hooks/ui/useOverlay";
+import { useServices } from "@/hooks/useServices";
+import { COLORS, SPACING } from "@/theme/tokens";
+import { hasErrorCode } from "@/utils/AppError";
+import { useBackUpToDrive, useShareBackupFile } from "../hooks/useBackupMutations";
+import { AccountSheet } from "./AccountSheet";
+import { BackupReviewDialogs } from "./BackupReviewDialogs";
+import { BackupStatusLine } from "./BackupStatusLine";
+import { CancelJobButton } from "./CancelJobButton";
+import { ConnectDialog } from "./ConnectDialog";
+import { DriveConnection } from "./DriveConnection";
+import { JobProgressBar } from "./JobProgressBar";
+import { RestoreOfferDialog } from "./RestoreOfferDialog";
+
+export function BackupSettingsSection(): ReactElement {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const isFocused = useIsFocused();
+	const { backupServerUrl } = useServices().device;
+	const { backupAccountEmail: email, lastBackupAt, lastBackupFileAt } = useBackupStatus();
+	const isRunning = useRunningJobKind() !== undefined;
+	const [overlay, openOverlay] = useOverlay();
+	const driveBackup = useBackUpToDrive();
+	const fileBackup = useShareBackupFile();
+
+	function openConnectDialog({ shouldBackUp }: { shouldBackUp: boolean }): void {
+		openOverlay(ConnectDialog, {
+			onConnect(backupToOffer) {
+				if (backupToOffer) openOverlay(RestoreOfferDialog, { backup: backupToOffer });
+				else if (shouldBackUp) driveBackup.mutate();
+			},
+		});
+	}
+
+	function connectIfRequired(error: Error): void {
+		if (
+			hasErrorCode(error, "backup.errors.notConnected") ||
+			hasErrorCode(error, "backup.errors.reconnectRequired")
+		) {
+			openConnectDialog({ shouldBackUp: true });
+		}
+	}
+
+	return (
+		<Section title={t("backup.title")}>
+			<DriveConnection
+				connectDetail={t("backup.drive.connectDetail")}
+				onConnect={() => openConnectDialog({ shouldBackUp: false })}
+			>
+				{email && (
+					<Row
+						label={t("backup.drive.title")}
+						detail={email}
+						Icon={Cloud}
+						hasChevron
+						onPress={() => openOverlay(AccountSheet, { email })}
+					/>
+				)}
+			</DriveConnection>
+			<View style={styles.controls}>
+				{isRunning ? (
+					<View style={styles.progress}>
+						<JobProgressBar />
+						<Text variant="caption" tone="muted">
+							{lastBackupAt === null
+								? t("backup.progress.keepOpen")
+								: t("backup.status.lastBackup", { time: formatBackupTime(lastBackupAt) })}
+						</Text>
+					</View>
+				) : (
+					<BackupStatusLine />
+				)}
+				<ButtonRow>
+					{isRunning && <CancelJobButton />}
+					{!isRunning && backupServerUrl !== null && (
+						<Button
+							label={t("backup.backUpNow")}
+							onPress={() => driveBackup.mutate(undefined, { onError: connectIfRequired })}
+						/>
+					)}
+					<Button
+						label={t("common.restore")}
+						variant="secondary"
+						disabled={isRunning}
+						onPress={() => navigation.navigate("Restore")}
+					/>
+				</ButtonRow>
+			</View>
+			<Row
+				label={t("backup.file.save")}
+				detail={
+					lastBackupFileAt === null
+						? t("backup.file.saveDetail")
+						: t("backup.file.lastFile", { time: formatBackupTime(lastBackupFileAt) })
+				}
+				Icon={FileArchive}
+				hasChevron
+				disabled={isRunning}
+				onPress={() => fileBackup.mutate()}
+			/>
+			{overlay}
+			{isFocused && <BackupReviewDialogs />}
+		</Section>
+	);
+}
+
+const styles = StyleSheet.create({
+	controls: {
+		gap: SPACING.sm,
+		marginBottom: SPACING.sm,
+		paddingBottom: SPACING.md,
+		borderBottomWidth: 1,
+		borderBottomColor: COLORS.divider,
+	},
+	progress: { gap: SPACING.xs, paddingTop: SPACING.xs },
+});

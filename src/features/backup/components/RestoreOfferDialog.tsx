@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { Dialog } from "@/components/ui/Dialog";
+import type { OverlayProps } from "@/hooks/ui/useOverlay";
+import type { BackupSummary } from "@/services/backup/apiContract";
+import { BackupCard } from "./BackupCard";
+
+interface RestoreOfferDialogProps extends OverlayProps {
+	backup: BackupSummary;
+}
+
+export function RestoreOfferDialog({ backup, onClose }: RestoreOfferDialogProps): ReactElement {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+
+	function openRestoreScreen(): void {
+		onClose();
+		navigation.navigate("Restore");
+	}
+
+	return (
+		<Dialog
+			title={t("backup.offer.title")}
+			message={t("backup.offer.message")}
+			buttons={
+				<ButtonRow isMainActionLast>
+					<Button label={t("backup.offer.decline")} variant="secondary" onPress={() => onClose()} />
+					<Button label={t("common.restore")} onPress={openRestoreScreen} />
+				</ButtonRow>
+			}
+			onClose={onClose}
+		>
+			<BackupCard backups={[backup]} />
+		</Dialog>
+	);
+}

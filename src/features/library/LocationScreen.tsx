@@ -1,0 +1,76 @@
+import Files from "lucide-react-native/icons/files";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { AddButton } from "@/components/library/AddButton";
+import { getCategoryAppearance } from "@/components/library/categoryIcons";
+import { ScanImportButtons } from "@/components/library/ScanImportButtons";
+import { SelectionHeader, SelectionToolbar } from "@/components/library/SelectionControls";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Header } from "@/components/ui/Header";
+import { PendingState } from "@/components/ui/PendingState";
+import { Screen } from "@/components/ui/Screen";
+import { useFolders, useLocationDocuments } from "@/hooks/documents";
+import { usePreference } from "@/hooks/preferences";
+import { useSelection } from "@/hooks/ui/useSelection";
+import { useDescribeLocation } from "@/hooks/useDescribeLocation";
+import { useServices } from "@/hooks/useServices";
+import type { ScreenProps } from "@/navigation/routes";
+import { LocationList } from "./components/LocationList";
+import { SortButton } from "./components/SortButton";
+
+/** Lists a category or a folder. */
+export function LocationScreen({ route }: ScreenProps<"Location">): ReactElement {
+	const { t } = useTranslation();
+	const { queries } = useServices().library;
+	const location = route.params;
+	const { category, folder } = useDescribeLocation()(location);
+	const [sort] = usePreference("documentSort");
+	const { query, loadMore } = useLocationDocuments(location, sort);
+	const allFolders = useFolders();
+	const folders = useMemo(
+		() =>
+			allFolders.data?.filter(
+				({ categoryId }) => !location.folderId && categoryId === location.categoryId,
+			),
+		[allFolders.data, location],
+	);
+	const selection = useSelection();
+	const isSelecting = selection.selectedIds !== null;
+
+	function renderContent(): ReactElement {
+		if (!query.data || !folders) return <PendingState query={query.data ? allFolders : query} />;
+		if (query.data.totalCount === 0 && folders.length === 0) {
+			return (
+				<EmptyState Icon={Files} title={t("library.list.empty")}>
+					<ScanImportButtons location={location} />
+				</EmptyState>
+			);
+		}
+		return (
+			<LocationList
+				folders={folders}
+				documents={query.data.documents}
+				documentCount={query.data.totalCount}
+				folderTint={getCategoryAppearance(category?.icon ?? "").tint}
+				selection={selection}
+				onEndReached={loadMore}
+			/>
+		);
+	}
+
+	return (
+		<Screen toolbar={isSelecting && <SelectionToolbar selection={selection} location={location} />}>
+			{isSelecting ? (
+				<SelectionHeader
+					selection={selection}
+					listAllIds={() => queries.listDocumentIds(location)}
+					totalCount={query.data?.totalCount ?? 0}
+				/>
+			) : (
+				<Header title={(folder ?? category)?.name ?? ""} trailing={<SortButton />} />
+			)}
+			{renderContent()}
+			{!isSelecting && <AddButton location={location} />}
+		</Screen>
+	);
+}

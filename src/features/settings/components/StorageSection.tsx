@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getCategoryAppearance } from "@/components/library/categoryIcons";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { useCategories, useLibraryTotals } from "@/hooks/documents";
+import { RADIUS, SPACING } from "@/theme/tokens";
+import { formatBytes } from "@/utils/format";
+
+export function StorageSection(): ReactElement | null {
+	const { t } = useTranslation();
+	const totals = useLibraryTotals();
+	const { data: categories = [] } = useCategories();
+	if (!totals) return null;
+
+	const usedCategories = categories
+		.filter(({ documentCount }) => documentCount > 0)
+		.map((category) => ({ ...category, tint: getCategoryAppearance(category.icon).tint }));
+	return (
+		<Section title={t("settings.storageUsed")}>
+			<View role="group" aria-label={t("settings.storageUsed")} style={styles.content}>
+				<View style={styles.line}>
+					<Text variant="strong" style={styles.name}>
+						{formatBytes(totals.sizeBytes)}
+					</Text>
+					<Text variant="caption" tone="muted">
+						{t("common.documentCount", { count: totals.documentCount })}
+					</Text>
+				</View>
+				{usedCategories.length > 0 && (
+					<View style={styles.bar}>
+						{usedCategories.map(({ id, sizeBytes, tint }) => (
+							<View
+								key={id}
+								style={[styles.segment, { flexGrow: sizeBytes, backgroundColor: tint }]}
+							/>
+						))}
+					</View>
+				)}
+				{usedCategories.map(({ id, name, sizeBytes, tint }) => (
+					<View key={id} accessible style={styles.line}>
+						<View style={[styles.dot, { backgroundColor: tint }]} />
+						<Text variant="caption" style={styles.name}>
+							{name}
+						</Text>
+						<Text variant="caption" tone="muted">
+							{formatBytes(sizeBytes)}
+						</Text>
+					</View>
+				))}
+			</View>
+		</Section>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+	line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	name: { flex: 1 },
+	bar: { height: 8, flexDirection: "row", gap: 2, overflow: "hidden", borderRadius: RADIUS.circle },
+	segment: { minWidth: 2 },
+	dot: { width: 8, height: 8, borderRadius: RADIUS.circle },
+});

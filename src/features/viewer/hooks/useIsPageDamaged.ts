@@ -1,0 +1,16 @@
+import { useQuery } from "@tanstack/react-query";
+import { useServices } from "@/hooks/useServices";
+import { isFileIntact } from "@/services/library/isFileIntact";
+import type { Page } from "@/services/library/types";
+
+/** Whether the page's file is missing or differs from what was saved. False until it is checked. */
+export function useIsPageDamaged({ documentId, filePath }: Page): boolean {
+	const { device, library } = useServices();
+	const { data: isIntact } = useQuery({
+		queryKey: ["isFileIntact", filePath],
+		queryFn: async () =>
+			isFileIntact(device.fileSystem, await library.queries.listStoredFiles(documentId), filePath),
+		gcTime: 0,
+	});
+	return isIntact === false;
+}

@@ -73,7 +73,7 @@ function describeFile(bytes: Uint8Array): {
 
 /** Replaces the folders and documents of an open library with generated one-page documents. */
 export async function generateLibrary(
-	{ library, device }: Omit<ServiceContext<CoreDevice>, "preferences">,
+	{ library, device }: Pick<ServiceContext<CoreDevice>, "device" | "library">,
 	{ documentCount, seed, samplePages }: GenerateOptions,
 ): Promise<void> {
 	const generator = xoroshiro128plus(seed);

@@ -22,12 +22,14 @@ export interface Services extends ServiceContext {
 }
 
 export function createServices(device: Device): Services {
+	const preferences = createPreferencesStore(device.keyValueStore);
+	const monitoring = new MonitoringService({ device, preferences });
 	const context: ServiceContext = {
 		device,
 		library: new Library(device, (key) => t(`library.predefined.${key}`)),
-		preferences: createPreferencesStore(device.keyValueStore),
+		preferences,
+		reportError: (error) => monitoring.reportError(error),
 	};
-	const monitoring = new MonitoringService(context);
 	const scan = new ScanService(context);
 	const importer = new ImportService(context);
 	const sharing = new ShareService(context);

@@ -7,4 +7,6 @@ export interface ServiceContext<RequiredDevice = Device> {
 	device: RequiredDevice;
 	library: Library;
 	preferences: PreferencesStore;
+	/** Sends a failure that no caller receives to the crash reports. */
+	reportError(error: unknown): void;
 }

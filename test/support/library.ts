@@ -11,9 +11,16 @@ import type { ServiceContext } from "@/services/types";
 type Context = ServiceContext<CoreDevice>;
 
 /** Creates the context with a closed library. A second call on one device simulates a relaunch. */
-export function createContext<Device extends CoreDevice>(device: Device): ServiceContext<Device> {
+export function createContext<Device extends CoreDevice>(device: Device) {
 	const library = new Library(device, (key) => english.predefined[key]);
-	return { device, library, preferences: createPreferencesStore(device.keyValueStore) };
+	const reportedErrors: unknown[] = [];
+	return {
+		device,
+		library,
+		preferences: createPreferencesStore(device.keyValueStore),
+		reportedErrors,
+		reportError: (error: unknown) => void reportedErrors.push(error),
+	};
 }
 
 export async function openContext<Device extends CoreDevice>(device: Device) {

@@ -4,7 +4,7 @@ import { type AppEvent, rebuildEvent } from "./eventAllowList";
 
 type MonitoringContext = Omit<
 	ServiceContext<Pick<PrivacyDevice, "startMonitoringClient">>,
-	"library"
+	"library" | "reportError"
 >;
 
 /** Sends anonymous crashes and events, when the build has a DSN and the user has not opted out. */

@@ -1,7 +1,10 @@
 import type { CoreDevice } from "@/device/core/types";
 import type { ServiceContext } from "@/services/types";
 
-export type ArchiveContext = Omit<ServiceContext<Pick<CoreDevice, "fileSystem">>, "preferences">;
+export type ArchiveContext = Pick<
+	ServiceContext<Pick<CoreDevice, "fileSystem">>,
+	"device" | "library"
+>;
 
 export interface ArchiveProgress {
 	/** `checking` computes missing CRC-32 values, and is skipped when all are recorded. */

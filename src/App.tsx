@@ -7,7 +7,6 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ComponentType, type ReactElement, useEffect } from "react";
-import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -23,7 +22,7 @@ import { ServicesContext } from "@/hooks/useServices";
 import { LibraryGate } from "@/navigation/LibraryGate";
 import { createServices, type Services } from "@/services/createServices";
 import { startServices } from "@/services/launch";
-import { COLORS } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -45,6 +44,7 @@ interface AppProps {
 }
 
 function App({ services, queryClient }: AppProps): ReactElement | null {
+	const styles = useStyles();
 	const [areFontsLoaded, fontError] = useFonts({ Inter_300Light, Inter_400Regular, Inter_700Bold });
 	const isReady = areFontsLoaded || fontError !== null;
 	useApplyLanguage(services.preferences);
@@ -82,6 +82,6 @@ function App({ services, queryClient }: AppProps): ReactElement | null {
 	);
 }
 
-const styles = StyleSheet.create({
-	root: { flex: 1, backgroundColor: COLORS.page },
-});
+const useStyles = createThemedStyles((colors) => ({
+	root: { flex: 1, backgroundColor: colors.page },
+}));

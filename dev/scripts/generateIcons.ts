@@ -1,11 +1,11 @@
 // Renders the app icon, the adaptive icon and splash mark, and the favicon from the logo path.
 import sharp from "sharp";
 import { LOGO_PATH, LOGO_VIEW_BOXES } from "@/theme/logo";
-import { COLORS } from "@/theme/tokens";
+import { PALETTES } from "@/theme/palettes";
 
 function renderLogo(viewBox: string, size: number): ReturnType<typeof sharp> {
 	const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" width="${size}" height="${size}">
-		<path d="${LOGO_PATH}" fill="${COLORS.text}" fill-rule="evenodd" />
+		<path d="${LOGO_PATH}" fill="${PALETTES.dark.onFill}" fill-rule="evenodd" />
 	</svg>`;
 	return sharp(Buffer.from(svg));
 }
@@ -17,7 +17,7 @@ async function generateIcons(): Promise<void> {
 		"dev/public/favicon.png": 48,
 	})) {
 		await renderLogo(LOGO_VIEW_BOXES.icon, size)
-			.flatten({ background: COLORS.primary })
+			.flatten({ background: PALETTES.dark.primary })
 			.toFile(filePath);
 	}
 }

@@ -1,6 +1,6 @@
-import { DarkTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { RestoreScreen } from "@/features/backup/RestoreScreen";
 import { HomeScreen } from "@/features/home/HomeScreen";
 import { ImportScreen } from "@/features/import/ImportScreen";
@@ -15,10 +15,14 @@ import { AboutScreen } from "@/features/settings/AboutScreen";
 import { LicensesScreen } from "@/features/settings/LicensesScreen";
 import { SettingsScreen } from "@/features/settings/SettingsScreen";
 import { ViewerScreen } from "@/features/viewer/ViewerScreen";
-import { COLORS } from "@/theme/tokens";
+import { ColorSchemeContext } from "@/theme/colorScheme";
+import { type ColorScheme, PALETTES } from "@/theme/palettes";
 import type { Routes } from "./routes";
 
-const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.page } };
+const THEMES: Record<ColorScheme, Theme> = {
+	light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.page } },
+	dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.page } },
+};
 
 // From iOS 26, a swipe anywhere goes back by default, which conflicts with pagers and crop handles.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -32,9 +36,10 @@ interface AppNavigatorProps {
 
 // No screen uses a native modal presentation, because the lock screen could not cover it.
 export function AppNavigator({ initialRouteNames }: AppNavigatorProps): ReactElement {
+	const colorScheme = use(ColorSchemeContext);
 	return (
 		<NavigationContainer
-			theme={THEME}
+			theme={THEMES[colorScheme]}
 			documentTitle={{ enabled: false }}
 			initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}
 		>

@@ -6,14 +6,14 @@ import Plus from "lucide-react-native/icons/plus";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import { useStartImport } from "@/hooks/imports";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import { useStartScan } from "@/hooks/useStartScan";
 import type { DocumentLocation } from "@/services/library/types";
-import { COLORS, SPACING } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { SPACING } from "@/theme/tokens";
 import { NewFolderDialog } from "./FolderDialogs";
 import { NewCategoryDialog } from "./NewCategoryDialog";
 
@@ -25,6 +25,7 @@ export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + SPACING.lg + SPACING.md;
 /** The floating "+" button and its menu. `location` is undefined on Home. */
 export function AddButton({ location }: { location?: DocumentLocation }): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const [overlay, openOverlay] = useOverlay();
 	const startScan = useStartScan();
 	const startImport = useStartImport();
@@ -59,6 +60,7 @@ export function AddButton({ location }: { location?: DocumentLocation }): ReactE
 				label={t("common.add")}
 				Icon={Plus}
 				iconSize={28}
+				tone="onFill"
 				onPress={openMenu}
 				style={styles.button}
 			/>
@@ -67,13 +69,13 @@ export function AddButton({ location }: { location?: DocumentLocation }): ReactE
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	button: {
 		position: "absolute",
 		right: SPACING.lg,
 		bottom: SPACING.lg,
 		width: BUTTON_SIZE,
 		height: BUTTON_SIZE,
-		backgroundColor: COLORS.primary,
+		backgroundColor: colors.primary,
 	},
-});
+}));

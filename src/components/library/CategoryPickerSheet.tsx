@@ -6,7 +6,6 @@ import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import { useCategories } from "@/hooks/documents";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import type { CategorySummary } from "@/services/library/types";
-import { COLORS } from "@/theme/tokens";
 import { getCategoryAppearance } from "./categoryIcons";
 
 interface CategoryPickerSheetProps extends OverlayProps {
@@ -34,7 +33,7 @@ export function CategoryPickerSheet({
 		})),
 		{
 			label: t("library.add.newCategory"),
-			leading: <IconBadge Icon={Plus} tint={COLORS.text} />,
+			leading: <IconBadge Icon={Plus} tint="text" />,
 			onPress: onCreate,
 		},
 	];

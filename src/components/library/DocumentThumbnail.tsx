@@ -2,10 +2,13 @@ import FileText from "lucide-react-native/icons/file-text";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "@/hooks/useServices";
-import { COLORS, ICON_SIZE, RADIUS } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, RADIUS } from "@/theme/tokens";
 
 /** Shows an icon when `path` is null or its image does not load. */
 export function DocumentThumbnail({ path }: { path: string | null }): ReactElement {
+	const colors = useColors();
+	const styles = useStyles();
 	const { FileImage } = useServices().device;
 	const [failedPath, setFailedPath] = useState<string | null>(null);
 	return (
@@ -18,13 +21,13 @@ export function DocumentThumbnail({ path }: { path: string | null }): ReactEleme
 					style={StyleSheet.absoluteFill}
 				/>
 			) : (
-				<FileText size={ICON_SIZE.regular} color={COLORS.muted} />
+				<FileText size={ICON_SIZE.regular} color={colors.muted} />
 			)}
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	frame: {
 		width: 44,
 		height: 60,
@@ -32,6 +35,8 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		overflow: "hidden",
 		borderRadius: RADIUS.page,
-		backgroundColor: COLORS.sheet,
+		borderWidth: StyleSheet.hairlineWidth,
+		borderColor: colors.paperEdge,
+		backgroundColor: colors.panel,
 	},
-});
+}));

@@ -1,11 +1,12 @@
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Field } from "@/components/ui/Field";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
-import { COLORS, RADIUS, TOUCH_SIZE } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, TOUCH_SIZE } from "@/theme/tokens";
 import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "./categoryIcons";
 
 const ROW_COUNT = 2;
@@ -25,6 +26,7 @@ function getColumnWidth(visibleWidth: number): number {
 
 export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const label = t("library.fields.icon");
 	const scrollRef = useRef<ScrollView>(null);
 	const [{ width: visibleWidth }, updateSize] = useLayoutSize();
@@ -69,7 +71,7 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	grid: {
 		alignContent: "space-around",
 		height: ROW_COUNT * TOUCH_SIZE,
@@ -82,5 +84,5 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		borderRadius: RADIUS.circle,
 	},
-	selectedOption: { borderWidth: 2, borderColor: COLORS.text },
-});
+	selectedOption: { borderWidth: 2, borderColor: colors.text },
+}));

@@ -3,12 +3,13 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { splitByMatches } from "@/services/library/searchTerms";
-import { COLORS, ICON_BUTTON_MARGIN, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { ICON_BUTTON_MARGIN, ICON_SIZE, SPACING } from "@/theme/tokens";
 import { SwipeActions } from "./SwipeActions";
 
 /** What the user can do with a row's item. */
@@ -56,6 +57,8 @@ export function ListRow<Item extends { id: string; name: string }>({
 	actions,
 }: ListRowProps<Item>): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
+	const styles = useStyles();
 	const isSelecting = isSelected !== undefined;
 	const handlePress = isSelecting ? actions.toggleSelection : actions.openItem;
 	const handleLongPress = actions.toggleSelection ?? actions.openMenu;
@@ -86,8 +89,8 @@ export function ListRow<Item extends { id: string; name: string }>({
 								{details.join(" · ")}
 							</Text>
 						</View>
-						{isSelected === true && <CircleCheck size={ICON_SIZE.regular} color={COLORS.link} />}
-						{isSelected === false && <Circle size={ICON_SIZE.regular} color={COLORS.outline} />}
+						{isSelected === true && <CircleCheck size={ICON_SIZE.regular} color={colors.link} />}
+						{isSelected === false && <Circle size={ICON_SIZE.regular} color={colors.outline} />}
 					</Touchable>
 					{!isSelecting && (
 						<IconButton
@@ -105,13 +108,13 @@ export function ListRow<Item extends { id: string; name: string }>({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	row: {
 		flexDirection: "row",
 		alignItems: "center",
 		marginHorizontal: SPACING.lg,
 		borderBottomWidth: 1,
-		borderBottomColor: COLORS.divider,
+		borderBottomColor: colors.divider,
 	},
 	summary: {
 		flex: 1,
@@ -122,4 +125,4 @@ const styles = StyleSheet.create({
 	},
 	text: { flex: 1 },
 	menuButton: { marginRight: -ICON_BUTTON_MARGIN },
-});
+}));

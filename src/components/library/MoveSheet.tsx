@@ -13,7 +13,8 @@ import { useOverlay } from "@/hooks/ui/useOverlay";
 import { useServices } from "@/hooks/useServices";
 import { getParentId } from "@/services/library/locations";
 import type { DocumentLocation } from "@/services/library/types";
-import { COLORS, ICON_SIZE } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE } from "@/theme/tokens";
 import { showToast } from "@/utils/toastStore";
 import { CategoryPickerSheet } from "./CategoryPickerSheet";
 import { getCategoryAppearance } from "./categoryIcons";
@@ -33,6 +34,7 @@ export function MoveSheet({
 	onClose,
 }: MoveSheetProps): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
 	const { library } = useServices();
 	const [overlay, openOverlay] = useOverlay();
 	const { data: categories = [] } = useCategories();
@@ -95,7 +97,7 @@ export function MoveSheet({
 								<Row
 									key={folder.id}
 									label={folder.name}
-									leading={<FolderIcon size={ICON_SIZE.small} color={COLORS.muted} />}
+									leading={<FolderIcon size={ICON_SIZE.small} color={colors.muted} />}
 									style={styles.folderRow}
 									{...getTargetProps({ categoryId, folderId: folder.id })}
 								/>
@@ -104,7 +106,7 @@ export function MoveSheet({
 				))}
 				<Row
 					label={t("library.add.newFolder")}
-					leading={<IconBadge Icon={FolderPlus} tint={COLORS.text} />}
+					leading={<IconBadge Icon={FolderPlus} tint="text" />}
 					onPress={openParentPicker}
 				/>
 			</Sheet>

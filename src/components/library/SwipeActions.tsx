@@ -2,7 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, type ReactNode, useEffect, useId, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import Animated, {
 	clamp,
@@ -14,7 +14,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 import { createStore, useStore } from "zustand";
 import { ToolbarButton } from "@/components/ui/Toolbar";
-import { COLORS } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
 
 const ACTIONS_WIDTH = 168;
 const ACTIVATION_DISTANCE = 10;
@@ -67,6 +67,7 @@ export function SwipeActions({
 	children,
 }: SwipeActionsProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const rowId = useId();
 	const isSwiped = useStore(swipeStore, (state) => state.rowId === rowId);
 	const offset = useSharedValue(0);
@@ -101,6 +102,7 @@ export function SwipeActions({
 					<ToolbarButton
 						label={t("common.delete")}
 						Icon={Trash}
+						tone="onFill"
 						onPress={() => runAction(onDelete)}
 						style={styles.delete}
 					/>
@@ -113,9 +115,9 @@ export function SwipeActions({
 	);
 }
 
-const styles = StyleSheet.create({
-	content: { backgroundColor: COLORS.page },
+const useStyles = createThemedStyles((colors) => ({
+	content: { backgroundColor: colors.page },
 	actions: { position: "absolute", top: 0, right: 0, bottom: 0, flexDirection: "row" },
-	rename: { width: ACTIONS_WIDTH / 2, backgroundColor: COLORS.control },
-	delete: { width: ACTIONS_WIDTH / 2, backgroundColor: COLORS.destructive },
-});
+	rename: { width: ACTIONS_WIDTH / 2, backgroundColor: colors.control },
+	delete: { width: ACTIONS_WIDTH / 2, backgroundColor: colors.destructive },
+}));

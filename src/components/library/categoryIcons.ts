@@ -19,34 +19,34 @@ import Star from "lucide-react-native/icons/star";
 import Users from "lucide-react-native/icons/users";
 import Utensils from "lucide-react-native/icons/utensils";
 import Wrench from "lucide-react-native/icons/wrench";
-import { TINTS } from "@/theme/tokens";
+import type { ColorName } from "@/theme/palettes";
 
 export interface CategoryAppearance {
 	Icon: LucideIcon;
-	tint: string;
+	tint: ColorName;
 }
 
 const APPEARANCES = {
-	house: { Icon: House, tint: TINTS.teal },
-	car: { Icon: Car, tint: TINTS.indigo },
-	users: { Icon: Users, tint: TINTS.pink },
-	"book-open": { Icon: BookOpen, tint: TINTS.lime },
-	"shield-check": { Icon: ShieldCheck, tint: TINTS.emerald },
-	scale: { Icon: Scale, tint: TINTS.amber },
-	"shopping-bag": { Icon: ShoppingBag, tint: TINTS.pink },
-	wrench: { Icon: Wrench, tint: TINTS.orange },
-	"paw-print": { Icon: PawPrint, tint: TINTS.lime },
-	utensils: { Icon: Utensils, tint: TINTS.rose },
-	music: { Icon: Music, tint: TINTS.violet },
-	star: { Icon: Star, tint: TINTS.cyan },
-	"graduation-cap": { Icon: GraduationCap, tint: TINTS.violet },
-	briefcase: { Icon: Briefcase, tint: TINTS.blue },
-	receipt: { Icon: Receipt, tint: TINTS.amber },
-	landmark: { Icon: Landmark, tint: TINTS.emerald },
-	"heart-pulse": { Icon: HeartPulse, tint: TINTS.rose },
-	plane: { Icon: Plane, tint: TINTS.cyan },
-	"id-card": { Icon: IdCard, tint: TINTS.orange },
-	shapes: { Icon: Shapes, tint: TINTS.slate },
+	house: { Icon: House, tint: "teal" },
+	car: { Icon: Car, tint: "indigo" },
+	users: { Icon: Users, tint: "pink" },
+	"book-open": { Icon: BookOpen, tint: "lime" },
+	"shield-check": { Icon: ShieldCheck, tint: "emerald" },
+	scale: { Icon: Scale, tint: "amber" },
+	"shopping-bag": { Icon: ShoppingBag, tint: "pink" },
+	wrench: { Icon: Wrench, tint: "orange" },
+	"paw-print": { Icon: PawPrint, tint: "lime" },
+	utensils: { Icon: Utensils, tint: "rose" },
+	music: { Icon: Music, tint: "violet" },
+	star: { Icon: Star, tint: "cyan" },
+	"graduation-cap": { Icon: GraduationCap, tint: "violet" },
+	briefcase: { Icon: Briefcase, tint: "blue" },
+	receipt: { Icon: Receipt, tint: "amber" },
+	landmark: { Icon: Landmark, tint: "emerald" },
+	"heart-pulse": { Icon: HeartPulse, tint: "rose" },
+	plane: { Icon: Plane, tint: "cyan" },
+	"id-card": { Icon: IdCard, tint: "orange" },
+	shapes: { Icon: Shapes, tint: "slate" },
 } satisfies Record<string, CategoryAppearance>;
 
 type CategoryIconName = keyof typeof APPEARANCES;

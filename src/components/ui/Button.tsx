@@ -1,27 +1,28 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator } from "react-native";
 import Animated, {
 	useAnimatedStyle,
 	useReducedMotion,
 	useSharedValue,
 	withTiming,
 } from "react-native-reanimated";
-import { COLORS, ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-const BACKGROUND_COLORS = {
-	primary: COLORS.primary,
-	secondary: COLORS.control,
-	destructive: COLORS.destructive,
-	link: undefined,
-};
+const TONES = {
+	primary: "onFill",
+	secondary: "text",
+	destructive: "onFill",
+	link: "link",
+} as const;
 const PRESSED_SCALE = 0.96;
 
 interface ButtonProps extends Omit<TouchableProps, "children"> {
 	label: string;
-	variant?: keyof typeof BACKGROUND_COLORS;
+	variant?: keyof typeof TONES;
 	Icon?: LucideIcon;
 	isBusy?: boolean;
 }
@@ -34,6 +35,8 @@ export function Button({
 	disabled,
 	...touchableProps
 }: ButtonProps): ReactElement {
+	const colors = useColors();
+	const styles = useStyles();
 	const isMotionReduced = useReducedMotion();
 	const scale = useSharedValue(1);
 	const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -52,11 +55,9 @@ export function Button({
 			onPressOut={() => animateScale(1)}
 			{...touchableProps}
 		>
-			<Animated.View
-				style={[styles.pill, { backgroundColor: BACKGROUND_COLORS[variant] }, scaleStyle]}
-			>
-				{isBusy && <ActivityIndicator aria-hidden color={COLORS[tone]} />}
-				{!isBusy && Icon && <Icon size={ICON_SIZE.small} color={COLORS[tone]} />}
+			<Animated.View style={[styles.pill, styles[variant], scaleStyle]}>
+				{isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
+				{!isBusy && Icon && <Icon size={ICON_SIZE.small} color={colors[tone]} />}
 				<Text
 					variant={variant === "link" ? "body" : "strong"}
 					tone={tone}
@@ -70,7 +71,7 @@ export function Button({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	pill: {
 		minHeight: TOUCH_SIZE,
 		flexDirection: "row",
@@ -81,5 +82,9 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACING.sm,
 		borderRadius: RADIUS.control,
 	},
+	primary: { backgroundColor: colors.primary },
+	secondary: { backgroundColor: colors.control },
+	destructive: { backgroundColor: colors.destructive },
+	link: {},
 	label: { flexShrink: 1 },
-});
+}));

@@ -1,7 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { COLORS, ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
+import { ScrollView } from "react-native";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import type { ColorName } from "@/theme/palettes";
+import { ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Field } from "./Field";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -9,13 +11,15 @@ import { Touchable, type TouchableProps } from "./Touchable";
 interface ChipProps extends Omit<TouchableProps, "children" | "style"> {
 	label: string;
 	Icon: LucideIcon;
-	tint: string;
+	tint: ColorName;
 }
 
 export function Chip({ label, Icon, tint, ...touchableProps }: ChipProps): ReactElement {
+	const colors = useColors();
+	const styles = useStyles();
 	return (
 		<Touchable style={styles.chip} {...touchableProps}>
-			<Icon size={ICON_SIZE.small} color={tint} />
+			<Icon size={ICON_SIZE.small} color={colors[tint]} />
 			<Text numberOfLines={1} style={styles.label}>
 				{label}
 			</Text>
@@ -25,6 +29,7 @@ export function Chip({ label, Icon, tint, ...touchableProps }: ChipProps): React
 
 /** A labelled row of `Chip` suggestions that scrolls sideways. */
 export function ChipField({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
+	const styles = useStyles();
 	return (
 		<Field label={label}>
 			<ScrollView
@@ -40,7 +45,7 @@ export function ChipField({ label, children }: PropsWithChildren<{ label: string
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	// Extends over the padding of the screen or dialog, so that chips scroll to its edge.
 	scroller: { marginHorizontal: -SPACING.lg },
 	chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
@@ -52,7 +57,7 @@ const styles = StyleSheet.create({
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.md,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.control,
+		backgroundColor: colors.control,
 	},
 	label: { flexShrink: 1 },
-});
+}));

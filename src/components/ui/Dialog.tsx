@@ -7,11 +7,12 @@ import {
 	useRef,
 	useState,
 } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 import { Overlay } from "./OverlayHost";
 import { Text } from "./Text";
 
@@ -35,6 +36,7 @@ export type DialogProps = DialogFrameProps & DialogContentProps;
  * be in the same child component, which then renders the `DialogContent`.
  */
 export function DialogFrame({ onClose, children }: DialogFrameProps): ReactElement {
+	const styles = useStyles();
 	const [maxHeight, setMaxHeight] = useState<number>();
 	return (
 		<Overlay>
@@ -66,6 +68,7 @@ export function DialogContent({
 	textField,
 	children,
 }: DialogContentProps): ReactElement {
+	const styles = useStyles();
 	const scrollRef = useRef<ScrollView>(null);
 	const [{ height: visibleHeight }, updateVisibleSize] = useLayoutSize();
 	const [contentHeight, setContentHeight] = useState(0);
@@ -127,12 +130,12 @@ export function Dialog({ onClose, ...contentProps }: DialogProps): ReactElement 
 	);
 }
 
-const styles = StyleSheet.create({
-	scrim: { flex: 1, backgroundColor: COLORS.scrim },
+const useStyles = createThemedStyles((colors) => ({
+	scrim: { flex: 1, backgroundColor: colors.scrim },
 	safeArea: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 	availableArea: { flex: 1, alignItems: "center", justifyContent: "center" },
 	frame: { width: "100%", maxWidth: 400 },
-	dialog: { overflow: "hidden", borderRadius: RADIUS.control, backgroundColor: COLORS.sheet },
+	dialog: { overflow: "hidden", borderRadius: RADIUS.control, backgroundColor: colors.sheet },
 	scrollView: { flexGrow: 0 },
 	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 	heading: { gap: SPACING.sm },
@@ -141,7 +144,7 @@ const styles = StyleSheet.create({
 		padding: SPACING.lg,
 		paddingTop: SPACING.md,
 		borderTopWidth: 1,
-		borderTopColor: COLORS.sheet,
+		borderTopColor: colors.sheet,
 	},
-	divided: { borderTopColor: COLORS.outline },
-});
+	divided: { borderTopColor: colors.outline },
+}));

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { COLORS, SPACING } from "@/theme/tokens";
+import { SPACING } from "@/theme/tokens";
 import { IconBadge } from "./IconBadge";
 import { Text } from "./Text";
 
@@ -20,7 +20,7 @@ export function EmptyState({ Icon, title, message, children }: EmptyStateProps):
 	return (
 		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
 			{height / fontScale >= MIN_HEIGHT_WITH_ICON && (
-				<IconBadge Icon={Icon} tint={COLORS.muted} size={64} />
+				<IconBadge Icon={Icon} tint="muted" size={64} />
 			)}
 			<Text variant="heading" isCentered style={styles.block}>
 				{title}

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { COLORS, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
+import { View } from "react-native";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Text } from "./Text";
 
 export interface FieldProps {
@@ -18,6 +19,7 @@ export function Field({
 	children,
 }: PropsWithChildren<FieldProps>): ReactElement {
 	const { t } = useTranslation();
+	const fieldStyles = useFieldStyles();
 	return (
 		<View style={fieldStyles.field}>
 			<Text variant="label">
@@ -34,7 +36,7 @@ export function Field({
 	);
 }
 
-export const fieldStyles = StyleSheet.create({
+export const useFieldStyles = createThemedStyles((colors) => ({
 	field: { gap: SPACING.sm },
 	control: {
 		minHeight: TOUCH_SIZE + 2,
@@ -43,10 +45,10 @@ export const fieldStyles = StyleSheet.create({
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.md,
 		borderWidth: 1,
-		borderColor: COLORS.outline,
+		borderColor: colors.outline,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.card,
+		backgroundColor: colors.card,
 	},
-	invalid: { borderColor: COLORS.error },
+	invalid: { borderColor: colors.error },
 	value: { flex: 1 },
-});
+}));

@@ -1,7 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { COLORS, ICON_SIZE, RADIUS, TOUCH_SIZE } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, RADIUS, TOUCH_SIZE } from "@/theme/tokens";
 import type { TextTone } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -21,9 +22,10 @@ export function IconButton({
 	style,
 	...touchableProps
 }: IconButtonProps): ReactElement {
+	const colors = useColors();
 	return (
 		<Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
-			<Icon size={iconSize} color={COLORS[tone]} />
+			<Icon size={iconSize} color={colors[tone]} />
 		</Touchable>
 	);
 }

@@ -2,7 +2,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { COLORS, SPACING } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { SPACING } from "@/theme/tokens";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
@@ -12,6 +13,7 @@ const SPINNER_DELAY_MS = 250;
 
 export function LoadingState(): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
 	const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
 	useEffect(() => {
 		const timer = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
@@ -20,7 +22,7 @@ export function LoadingState(): ReactElement {
 	return (
 		<View style={styles.loading}>
 			{isSpinnerVisible && (
-				<ActivityIndicator aria-label={t("common.loading")} size="large" color={COLORS.muted} />
+				<ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.muted} />
 			)}
 		</View>
 	);

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { View } from "react-native";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 import { Text } from "./Text";
 
 interface ProgressBarProps {
@@ -12,6 +13,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const percent = Math.round(fraction * 100);
 	return (
 		<View
@@ -38,7 +40,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	container: { gap: SPACING.xs },
 	labels: { flexDirection: "row", gap: SPACING.sm },
 	label: { flex: 1 },
@@ -46,7 +48,7 @@ const styles = StyleSheet.create({
 		height: 6,
 		overflow: "hidden",
 		borderRadius: RADIUS.circle,
-		backgroundColor: COLORS.control,
+		backgroundColor: colors.control,
 	},
-	fill: { height: "100%", backgroundColor: COLORS.link },
-});
+	fill: { height: "100%", backgroundColor: colors.link },
+}));

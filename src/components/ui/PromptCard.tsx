@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { View } from "react-native";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 import { Text } from "./Text";
 
 interface PromptCardProps extends PropsWithChildren {
@@ -10,6 +11,7 @@ interface PromptCardProps extends PropsWithChildren {
 
 /** A raised card that suggests the actions in `children`. */
 export function PromptCard({ title, detail, children }: PromptCardProps): ReactElement {
+	const styles = useStyles();
 	return (
 		<View style={styles.card}>
 			<View>
@@ -23,11 +25,11 @@ export function PromptCard({ title, detail, children }: PromptCardProps): ReactE
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	card: {
 		gap: SPACING.md,
 		padding: SPACING.md,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.sheet,
+		backgroundColor: colors.panel,
 	},
-});
+}));

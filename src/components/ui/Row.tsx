@@ -4,7 +4,8 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
-import { COLORS, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, SPACING } from "@/theme/tokens";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -33,6 +34,7 @@ export function Row({
 	style,
 	...touchableProps
 }: RowProps): ReactElement {
+	const colors = useColors();
 	const hasLargeText = useHasLargeText();
 	const tone = isDestructive ? "error" : "text";
 	return (
@@ -45,7 +47,7 @@ export function Row({
 		>
 			{leading}
 			{Icon && !hasLargeText && (
-				<Icon size={ICON_SIZE.regular} color={hasChevron ? COLORS.muted : COLORS[tone]} />
+				<Icon size={ICON_SIZE.regular} color={hasChevron ? colors.muted : colors[tone]} />
 			)}
 			<View style={styles.text}>
 				<Text tone={tone}>{label}</Text>
@@ -56,8 +58,8 @@ export function Row({
 				)}
 			</View>
 			{trailing}
-			{isSelected && <Check size={ICON_SIZE.small} color={COLORS.link} />}
-			{hasChevron && <ChevronRight size={ICON_SIZE.small} color={COLORS.muted} />}
+			{isSelected && <Check size={ICON_SIZE.small} color={colors.link} />}
+			{hasChevron && <ChevronRight size={ICON_SIZE.small} color={colors.muted} />}
 		</Touchable>
 	);
 }

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLORS, MAX_CONTENT_WIDTH } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { MAX_CONTENT_WIDTH } from "@/theme/tokens";
 
 interface ScreenProps extends PropsWithChildren {
 	/** A full-width `Toolbar` below the content. */
@@ -10,6 +11,7 @@ interface ScreenProps extends PropsWithChildren {
 
 /** Keeps its content inside the safe area and at a readable width. */
 export function Screen({ children, toolbar }: ScreenProps): ReactElement {
+	const styles = useStyles();
 	const { top, bottom, left, right } = useSafeAreaInsets();
 	const padding = {
 		paddingTop: top,
@@ -27,8 +29,8 @@ export function Screen({ children, toolbar }: ScreenProps): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create({
-	screen: { flex: 1, backgroundColor: COLORS.page },
+const useStyles = createThemedStyles((colors) => ({
+	screen: { flex: 1, backgroundColor: colors.page },
 	safeArea: { flex: 1, alignItems: "center" },
 	content: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH },
-});
+}));

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
-import { COLORS, SPACING } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { SPACING } from "@/theme/tokens";
 
 interface ScrollContentProps extends PropsWithChildren {
 	/** Stays below the scrolling content and above the keyboard. */
@@ -18,6 +18,7 @@ export function ScrollContent({
 	footer,
 	keyboardClearance = 0,
 }: ScrollContentProps): ReactElement {
+	const styles = useStyles();
 	const { bottom } = useSafeAreaInsets();
 	const [{ height: footerHeight }, updateFooterSize] = useLayoutSize();
 	return (
@@ -42,7 +43,7 @@ export function ScrollContent({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	content: {
 		flexGrow: 1,
 		gap: SPACING.md,
@@ -53,6 +54,6 @@ const styles = StyleSheet.create({
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.lg,
 		paddingVertical: SPACING.md,
-		backgroundColor: COLORS.page,
+		backgroundColor: colors.page,
 	},
-});
+}));

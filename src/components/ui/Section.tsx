@@ -1,10 +1,12 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { View } from "react-native";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 import { Text } from "./Text";
 
 /** A card with an optional heading above it. */
 export function Section({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
+	const styles = useStyles();
 	return (
 		<View style={styles.section}>
 			{title !== undefined && (
@@ -17,12 +19,12 @@ export function Section({ title, children }: PropsWithChildren<{ title?: string 
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	section: { gap: SPACING.sm },
 	card: {
 		paddingHorizontal: SPACING.md,
 		paddingVertical: SPACING.sm,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.card,
+		backgroundColor: colors.card,
 	},
-});
+}));

@@ -1,8 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
-import { COLORS, ICON_SIZE } from "@/theme/tokens";
-import { Field, type FieldProps, fieldStyles } from "./Field";
+import { useColors } from "@/theme/colorScheme";
+import type { ColorName } from "@/theme/palettes";
+import { ICON_SIZE } from "@/theme/tokens";
+import { Field, type FieldProps, useFieldStyles } from "./Field";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -10,7 +12,7 @@ interface SelectFieldProps extends FieldProps {
 	value: string | undefined;
 	placeholder: string;
 	Icon?: LucideIcon;
-	tint?: string;
+	tint?: ColorName;
 	disabled?: boolean;
 	onPress(): void;
 }
@@ -20,11 +22,13 @@ export function SelectField({
 	value,
 	placeholder,
 	Icon,
-	tint = COLORS.muted,
+	tint = "muted",
 	disabled,
 	onPress,
 	...fieldProps
 }: SelectFieldProps): ReactElement {
+	const colors = useColors();
+	const fieldStyles = useFieldStyles();
 	return (
 		<Field {...fieldProps}>
 			<Touchable
@@ -34,7 +38,7 @@ export function SelectField({
 				onPress={onPress}
 				style={[fieldStyles.control, fieldProps.errorMessage !== undefined && fieldStyles.invalid]}
 			>
-				{Icon && <Icon size={ICON_SIZE.small} color={tint} />}
+				{Icon && <Icon size={ICON_SIZE.small} color={colors[tint]} />}
 				<Text
 					tone={value === undefined ? "muted" : "text"}
 					numberOfLines={1}
@@ -42,7 +46,7 @@ export function SelectField({
 				>
 					{value ?? placeholder}
 				</Text>
-				<ChevronDown size={ICON_SIZE.small} color={COLORS.muted} />
+				<ChevronDown size={ICON_SIZE.small} color={colors.muted} />
 			</Touchable>
 		</Field>
 	);

@@ -5,7 +5,8 @@ import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
-import { COLORS, MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Overlay } from "./OverlayHost";
 import { Text } from "./Text";
 
@@ -19,6 +20,7 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 function SheetHandle(): ReactElement {
+	const styles = useStyles();
 	return <View style={styles.handle} />;
 }
 
@@ -30,6 +32,7 @@ export function Sheet({
 	children,
 }: SheetProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const insets = useSafeAreaInsets();
 	// -1 when closed, 0 when open.
 	const snapIndex = useSharedValue(-1);
@@ -85,11 +88,11 @@ export function Sheet({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	fill: { flex: 1 },
-	scrim: { backgroundColor: COLORS.scrim },
+	scrim: { backgroundColor: colors.scrim },
 	sheet: {
-		backgroundColor: COLORS.sheet,
+		backgroundColor: colors.sheet,
 		borderTopLeftRadius: RADIUS.control,
 		borderTopRightRadius: RADIUS.control,
 	},
@@ -99,7 +102,7 @@ const styles = StyleSheet.create({
 		height: 4,
 		marginVertical: 12,
 		borderRadius: RADIUS.circle,
-		backgroundColor: COLORS.muted,
+		backgroundColor: colors.muted,
 	},
 	content: {
 		alignSelf: "center",
@@ -108,4 +111,4 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.lg,
 	},
 	title: { marginBottom: SPACING.sm },
-});
+}));

@@ -2,16 +2,10 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, Switch } from "react-native";
 import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
-import { COLORS, ICON_SIZE } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE } from "@/theme/tokens";
 import { InertView } from "./InertView";
 import { Row } from "./Row";
-
-const SWITCH_COLORS = {
-	trackColor: { false: COLORS.outline, true: COLORS.primary },
-	thumbColor: COLORS.text,
-	// react-native-web's name for the thumb color of a switch that is on.
-	activeThumbColor: COLORS.text,
-};
 
 interface SwitchRowProps {
 	label: string;
@@ -23,6 +17,7 @@ interface SwitchRowProps {
 
 /** A settings row that is one switch over its whole width. */
 export function SwitchRow({ label, detail, Icon, value, onChange }: SwitchRowProps): ReactElement {
+	const colors = useColors();
 	const hasLargeText = useHasLargeText();
 	return (
 		<Row
@@ -30,10 +25,15 @@ export function SwitchRow({ label, detail, Icon, value, onChange }: SwitchRowPro
 			aria-checked={value}
 			label={label}
 			detail={detail}
-			leading={!hasLargeText && <Icon size={ICON_SIZE.regular} color={COLORS.muted} />}
+			leading={!hasLargeText && <Icon size={ICON_SIZE.regular} color={colors.muted} />}
 			trailing={
 				<InertView isInert style={styles.indicator}>
-					<Switch value={value} focusable={false} {...SWITCH_COLORS} />
+					<Switch
+						value={value}
+						focusable={false}
+						trackColor={{ false: colors.outline, true: colors.primary }}
+						thumbColor={colors.onFill}
+					/>
 				</InertView>
 			}
 			onPress={() => onChange(!value)}

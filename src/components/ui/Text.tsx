@@ -1,8 +1,9 @@
 import { createContext, type ReactElement, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
-import { COLORS, FONTS } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { FONTS } from "@/theme/tokens";
 
-export type TextTone = "text" | "muted" | "link" | "error" | "warning" | "success";
+export type TextTone = "text" | "onFill" | "muted" | "link" | "error" | "warning" | "success";
 
 interface TextProps extends NativeTextProps {
 	variant?: keyof typeof variants;
@@ -26,6 +27,7 @@ export function Text({
 	style,
 	...textProps
 }: TextProps): ReactElement {
+	const colors = useColors();
 	const textAlign = isCentered ? "center" : "left";
 	const maxFontScale = Math.min(
 		use(MaxFontScaleContext),
@@ -35,7 +37,7 @@ export function Text({
 		<NativeText
 			maxFontSizeMultiplier={maxFontScale}
 			{...textProps}
-			style={[styles.text, variants[variant], { color: COLORS[tone], textAlign }, style]}
+			style={[styles.text, variants[variant], { color: colors[tone], textAlign }, style]}
 		/>
 	);
 }

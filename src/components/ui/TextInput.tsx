@@ -1,15 +1,15 @@
 import type { LucideIcon } from "lucide-react-native";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, use, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
 	TextInput as NativeTextInput,
 	type TextInputProps as NativeTextInputProps,
-	StyleSheet,
 	View,
 } from "react-native";
-import { COLORS, FONTS, ICON_SIZE, SPACING, TOUCH_SIZE } from "@/theme/tokens";
-import { fieldStyles } from "./Field";
+import { ColorSchemeContext, createThemedStyles, useColors } from "@/theme/colorScheme";
+import { FONTS, ICON_SIZE, SPACING, TOUCH_SIZE } from "@/theme/tokens";
+import { useFieldStyles } from "./Field";
 import { IconButton } from "./IconButton";
 import { MAX_FONT_SCALE } from "./Text";
 
@@ -24,6 +24,10 @@ export interface TextInputProps extends Omit<NativeTextInputProps, "onFocus" | "
 
 export function TextInput({ label, Icon, isInvalid, ...inputProps }: TextInputProps): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
+	const styles = useStyles();
+	const fieldStyles = useFieldStyles();
+	const colorScheme = use(ColorSchemeContext);
 	const inputRef = useRef<NativeTextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
 
@@ -36,15 +40,15 @@ export function TextInput({ label, Icon, isInvalid, ...inputProps }: TextInputPr
 		<View
 			style={[fieldStyles.control, isFocused && styles.focused, isInvalid && fieldStyles.invalid]}
 		>
-			{Icon && <Icon size={ICON_SIZE.small} color={COLORS.muted} />}
+			{Icon && <Icon size={ICON_SIZE.small} color={colors.muted} />}
 			<NativeTextInput
 				ref={inputRef}
 				aria-label={label}
 				autoComplete="off"
-				keyboardAppearance="dark"
+				keyboardAppearance={colorScheme}
 				maxFontSizeMultiplier={MAX_FONT_SCALE}
-				placeholderTextColor={COLORS.muted}
-				cursorColor={COLORS.link}
+				placeholderTextColor={colors.muted}
+				cursorColor={colors.link}
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}
 				style={styles.input}
@@ -64,8 +68,8 @@ export function TextInput({ label, Icon, isInvalid, ...inputProps }: TextInputPr
 	);
 }
 
-const styles = StyleSheet.create({
-	focused: { borderColor: COLORS.link },
+const useStyles = createThemedStyles((colors) => ({
+	focused: { borderColor: colors.link },
 	input: {
 		flex: 1,
 		minWidth: 0,
@@ -73,9 +77,9 @@ const styles = StyleSheet.create({
 		padding: 0,
 		outlineStyle: "solid",
 		outlineWidth: 0,
-		color: COLORS.text,
+		color: colors.text,
 		fontFamily: FONTS.regular,
 		fontSize: 16,
 	},
 	clearButton: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },
-});
+}));

@@ -1,12 +1,13 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, ActivityIndicator, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useIsContentHidden } from "@/hooks/ui/useIsContentHidden";
-import { COLORS, ICON_SIZE, RADIUS, SPACING } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, RADIUS, SPACING } from "@/theme/tokens";
 import { hideToast, toastStore } from "@/utils/toastStore";
 import { Text } from "./Text";
 
@@ -15,6 +16,8 @@ const DURATIONS_MS = { success: 2500, error: 6000 };
 const BOTTOM_OFFSET = 104;
 
 export function ToastHost(): ReactElement | null {
+	const colors = useColors();
+	const styles = useStyles();
 	// A message can contain a document name, so its display and its announcement wait for the unlock.
 	const isHidden = useIsContentHidden();
 	const toast = useStore(toastStore, (state) => (isHidden ? null : state.toast));
@@ -33,10 +36,10 @@ export function ToastHost(): ReactElement | null {
 			<View role={toast.tone === "error" ? "alert" : "status"} style={styles.toast}>
 				<View aria-hidden>
 					{toast.tone === "success" && (
-						<CircleCheck size={ICON_SIZE.small} color={COLORS.success} />
+						<CircleCheck size={ICON_SIZE.small} color={colors.success} />
 					)}
-					{toast.tone === "error" && <CircleAlert size={ICON_SIZE.small} color={COLORS.error} />}
-					{toast.tone === "progress" && <ActivityIndicator color={COLORS.text} />}
+					{toast.tone === "error" && <CircleAlert size={ICON_SIZE.small} color={colors.error} />}
+					{toast.tone === "progress" && <ActivityIndicator color={colors.text} />}
 				</View>
 				<Text maxFontSizeMultiplier={1.5} style={styles.message}>
 					{toast.message}
@@ -46,7 +49,7 @@ export function ToastHost(): ReactElement | null {
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	container: {
 		position: "absolute",
 		left: SPACING.lg,
@@ -62,9 +65,9 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.md,
 		paddingVertical: 10,
 		borderWidth: 1,
-		borderColor: COLORS.outline,
+		borderColor: colors.outline,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.control,
+		backgroundColor: colors.control,
 	},
 	message: { flexShrink: 1 },
-});
+}));

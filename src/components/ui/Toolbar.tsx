@@ -1,8 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { COLORS, ICON_SIZE, MAX_CONTENT_WIDTH, SPACING, TOUCH_SIZE } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, MAX_CONTENT_WIDTH, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Text, type TextTone } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -19,9 +20,11 @@ export function ToolbarButton({
 	style,
 	...touchableProps
 }: ToolbarButtonProps): ReactElement {
+	const colors = useColors();
+	const styles = useStyles();
 	return (
 		<Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
-			<Icon size={ICON_SIZE.regular} color={COLORS[tone]} />
+			<Icon size={ICON_SIZE.regular} color={colors[tone]} />
 			<Text
 				variant="caption"
 				tone={tone}
@@ -37,6 +40,7 @@ export function ToolbarButton({
 
 /** A bar of `ToolbarButton`s for the `toolbar` prop of `Screen`. */
 export function Toolbar({ children }: PropsWithChildren): ReactElement {
+	const styles = useStyles();
 	return (
 		<SafeAreaView edges={["bottom", "left", "right"]} style={styles.bar}>
 			<View role="toolbar" style={styles.buttons}>
@@ -46,8 +50,8 @@ export function Toolbar({ children }: PropsWithChildren): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create({
-	bar: { alignItems: "center", backgroundColor: COLORS.card },
+const useStyles = createThemedStyles((colors) => ({
+	bar: { alignItems: "center", backgroundColor: colors.card },
 	buttons: {
 		width: "100%",
 		maxWidth: MAX_CONTENT_WIDTH,
@@ -63,4 +67,4 @@ const styles = StyleSheet.create({
 		gap: 2,
 		paddingVertical: SPACING.sm,
 	},
-});
+}));

@@ -1,7 +1,7 @@
 import { type ReactElement, useImperativeHandle, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Pdf, { type PdfRef } from "react-native-pdf";
-import { COLORS } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
 import { getFileUri } from "../core/paths";
 import type { PdfPagerProps } from "./types";
 
@@ -13,6 +13,7 @@ export function PdfPager({
 	onPageChange,
 	onError,
 }: PdfPagerProps): ReactElement {
+	const styles = useStyles();
 	const pdfRef = useRef<PdfRef>(null);
 	useImperativeHandle(ref, () => ({
 		showPage: (pageIndex) => pdfRef.current?.setPage(pageIndex + 1),
@@ -39,6 +40,6 @@ export function PdfPager({
 	);
 }
 
-const styles = StyleSheet.create({
-	pager: { flex: 1, backgroundColor: COLORS.page },
-});
+const useStyles = createThemedStyles((colors) => ({
+	pager: { flex: 1, backgroundColor: colors.page },
+}));

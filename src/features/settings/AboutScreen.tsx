@@ -1,7 +1,7 @@
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Header } from "@/components/ui/Header";
 import { Row } from "@/components/ui/Row";
@@ -10,12 +10,15 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import type { ScreenProps } from "@/navigation/routes";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
 import { LOGO_PATH, LOGO_VIEW_BOXES } from "@/theme/logo";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { RADIUS, SPACING } from "@/theme/tokens";
 import { expo as appConfig } from "../../../app.json";
 
 export function AboutScreen({ navigation }: ScreenProps<"About">): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
+	const styles = useStyles();
 	return (
 		<Screen>
 			<Header title={t("settings.about.title")} />
@@ -23,7 +26,7 @@ export function AboutScreen({ navigation }: ScreenProps<"About">): ReactElement 
 				<View style={styles.identity}>
 					<View aria-hidden style={styles.logo}>
 						<Svg viewBox={LOGO_VIEW_BOXES.icon}>
-							<Path d={LOGO_PATH} fill={COLORS.text} fillRule="evenodd" />
+							<Path d={LOGO_PATH} fill={colors.onFill} fillRule="evenodd" />
 						</Svg>
 					</View>
 					<Text variant="title">{t("common.appName")}</Text>
@@ -45,14 +48,14 @@ export function AboutScreen({ navigation }: ScreenProps<"About">): ReactElement 
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	identity: { alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.md },
 	logo: {
 		width: 96,
 		height: 96,
 		marginBottom: SPACING.sm,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.primary,
+		backgroundColor: colors.primary,
 	},
 	statement: { paddingVertical: SPACING.sm },
-});
+}));

@@ -3,7 +3,7 @@ import Cloud from "lucide-react-native/icons/cloud";
 import FileArchive from "lucide-react-native/icons/file-archive";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { formatBackupTime } from "@/components/backup/formatBackup";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
@@ -13,7 +13,8 @@ import { Text } from "@/components/ui/Text";
 import { useBackupStatus, useRunningJobKind } from "@/hooks/backups";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import { useServices } from "@/hooks/useServices";
-import { COLORS, SPACING } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { SPACING } from "@/theme/tokens";
 import { hasErrorCode } from "@/utils/AppError";
 import { useBackUpToDrive, useShareBackupFile } from "../hooks/useBackupMutations";
 import { AccountSheet } from "./AccountSheet";
@@ -27,6 +28,7 @@ import { RestoreOfferDialog } from "./RestoreOfferDialog";
 
 export function BackupSettingsSection(): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const navigation = useNavigation();
 	const isFocused = useIsFocused();
 	const { backupServerUrl } = useServices().device;
@@ -117,13 +119,13 @@ export function BackupSettingsSection(): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	controls: {
 		gap: SPACING.sm,
 		marginBottom: SPACING.sm,
 		paddingBottom: SPACING.md,
 		borderBottomWidth: 1,
-		borderBottomColor: COLORS.divider,
+		borderBottomColor: colors.divider,
 	},
 	progress: { gap: SPACING.xs, paddingTop: SPACING.xs },
-});
+}));

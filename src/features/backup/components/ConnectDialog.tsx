@@ -9,7 +9,8 @@ import { Text } from "@/components/ui/Text";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import { useServices } from "@/hooks/useServices";
 import type { BackupSummary } from "@/services/backup/apiContract";
-import { COLORS, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, SPACING } from "@/theme/tokens";
 import { useConnectDrive } from "../hooks/useBackupMutations";
 
 const TOPICS = [
@@ -25,6 +26,7 @@ interface ConnectDialogProps extends OverlayProps {
 /** Explains where a backup goes, then opens Google's consent page. */
 export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
 	const { account, status } = useServices().backup;
 	// Read once, because the flag is cleared shortly before the dialog closes.
 	const [{ isReconnectRequired }] = useState(status.getState);
@@ -52,7 +54,7 @@ export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): React
 			{!isReconnectRequired &&
 				TOPICS.map(({ key, Icon }) => (
 					<View key={key} style={styles.topic}>
-						<Icon size={ICON_SIZE.regular} color={COLORS.link} />
+						<Icon size={ICON_SIZE.regular} color={colors.link} />
 						<Text tone="muted" style={styles.text}>
 							{t(`backup.drive.explanation.${key}`)}
 						</Text>

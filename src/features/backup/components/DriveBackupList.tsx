@@ -10,7 +10,8 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useDriveBackups } from "@/hooks/backups";
 import type { BackupSummary } from "@/services/backup/apiContract";
-import { COLORS, SPACING } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { SPACING } from "@/theme/tokens";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 import { Notice } from "./Notice";
 
@@ -21,9 +22,10 @@ interface DriveBackupListProps {
 
 function LoadingRow(): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
 	return (
 		<View accessible style={styles.loading}>
-			<ActivityIndicator aria-hidden color={COLORS.muted} />
+			<ActivityIndicator aria-hidden color={colors.muted} />
 			<Text tone="muted" style={styles.loadingText}>
 				{t("backup.restore.loading")}
 			</Text>

@@ -2,7 +2,8 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, type TextTone } from "@/components/ui/Text";
-import { COLORS, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, SPACING } from "@/theme/tokens";
 
 export interface NoticeProps {
 	Icon: LucideIcon;
@@ -22,9 +23,10 @@ export function Notice({
 	message,
 	details = [],
 }: NoticeProps): ReactElement {
+	const colors = useColors();
 	return (
 		<View accessible style={styles.notice}>
-			<Icon size={ICON_SIZE.regular} color={COLORS[tone]} />
+			<Icon size={ICON_SIZE.regular} color={colors[tone]} />
 			<View style={styles.text}>
 				<Text tone={tone === "error" ? "error" : "text"}>{title}</Text>
 				{message !== undefined && <Text variant="caption">{message}</Text>}

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { getCategoryAppearance } from "@/components/library/categoryIcons";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import type { CategorySummary } from "@/services/library/types";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 
 const MIN_COLUMN_WIDTH = 140;
 const TILE_MARGIN = 6;
@@ -24,6 +25,7 @@ export function CategoryGrid({
 	onLongPress,
 }: CategoryGridProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const { fontScale } = useWindowDimensions();
 	const [{ width }, updateSize] = useLayoutSize();
 	const minColumnWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
@@ -56,7 +58,7 @@ export function CategoryGrid({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	grid: { flexDirection: "row", flexWrap: "wrap", margin: -TILE_MARGIN },
 	tile: {
 		flexGrow: 1,
@@ -65,7 +67,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.md,
 		paddingVertical: 12,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.card,
+		backgroundColor: colors.card,
 	},
 	tileTop: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-});
+}));

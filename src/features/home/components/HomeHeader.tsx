@@ -3,15 +3,19 @@ import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { fieldStyles } from "@/components/ui/Field";
+import { View } from "react-native";
+import { useFieldStyles } from "@/components/ui/Field";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { COLORS, ICON_BUTTON_MARGIN, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { ICON_BUTTON_MARGIN, ICON_SIZE, SPACING } from "@/theme/tokens";
 
 export function HomeHeader(): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
+	const styles = useStyles();
+	const fieldStyles = useFieldStyles();
 	const navigation = useNavigation();
 	return (
 		<View style={styles.header}>
@@ -30,7 +34,7 @@ export function HomeHeader(): ReactElement {
 				onPress={() => navigation.navigate("Search")}
 				style={[fieldStyles.control, styles.search]}
 			>
-				<Search size={ICON_SIZE.small} color={COLORS.muted} />
+				<Search size={ICON_SIZE.small} color={colors.muted} />
 				<Text tone="muted" numberOfLines={1} style={fieldStyles.value}>
 					{t("library.search.label")}
 				</Text>
@@ -39,13 +43,13 @@ export function HomeHeader(): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-	search: { borderColor: COLORS.control },
+	search: { borderColor: colors.control },
 	titleRow: {
 		flexDirection: "row",
 		alignItems: "center",
 		justifyContent: "space-between",
 		marginRight: -ICON_BUTTON_MARGIN,
 	},
-});
+}));

@@ -5,18 +5,20 @@ import { StyleSheet, View } from "react-native";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import type { RejectedFile } from "@/services/import/types";
-import { COLORS, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, SPACING } from "@/theme/tokens";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 
 export function RejectedFileList({ files }: { files: RejectedFile[] }): ReactElement | null {
 	const { t } = useTranslation();
+	const colors = useColors();
 	if (files.length === 0) return null;
 	return (
 		<View role="alert">
 			<Section title={t("importing.rejected", { count: files.length })}>
 				{files.map(({ id, fileName, error }) => (
 					<View key={id} accessible style={styles.row}>
-						<CircleAlert size={ICON_SIZE.regular} color={COLORS.error} />
+						<CircleAlert size={ICON_SIZE.regular} color={colors.error} />
 						<View style={styles.text}>
 							<Text numberOfLines={2}>{fileName}</Text>
 							<Text variant="caption" tone="error">

@@ -13,6 +13,7 @@ import { InertView } from "@/components/ui/InertView";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import type { Selection } from "@/hooks/ui/useSelection";
 import type { Document, FolderSummary } from "@/services/library/types";
+import type { ColorName } from "@/theme/palettes";
 
 type ListItem =
 	| { type: "heading"; id: "folders" | "documents" }
@@ -24,7 +25,7 @@ interface LocationListProps {
 	documents: Document[];
 	/** Includes the documents that are not loaded yet. */
 	documentCount: number;
-	folderTint: string;
+	folderTint: ColorName;
 	selection: Selection;
 	onEndReached(): void;
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { View } from "react-native";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 
 interface CodeDotsProps {
 	dotCount: number;
@@ -10,6 +11,7 @@ interface CodeDotsProps {
 
 export function CodeDots({ dotCount, filledCount }: CodeDotsProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const positions = Array.from({ length: dotCount }, (_, index) => index + 1);
 	return (
 		<View
@@ -25,14 +27,14 @@ export function CodeDots({ dotCount, filledCount }: CodeDotsProps): ReactElement
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	row: { flexDirection: "row", gap: SPACING.md, paddingVertical: SPACING.sm },
 	dot: {
 		width: 14,
 		height: 14,
 		borderWidth: 2,
-		borderColor: COLORS.outline,
+		borderColor: colors.outline,
 		borderRadius: RADIUS.circle,
 	},
-	filledDot: { borderColor: COLORS.text, backgroundColor: COLORS.text },
-});
+	filledDot: { borderColor: colors.text, backgroundColor: colors.text },
+}));

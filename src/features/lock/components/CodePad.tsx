@@ -1,9 +1,10 @@
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { type LayoutRectangle, ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
+import { type LayoutRectangle, ScrollView, View, type ViewStyle } from "react-native";
 import Animated, { type AnimatedStyle } from "react-native-reanimated";
 import { Text } from "@/components/ui/Text";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 import { CodeDots } from "./CodeDots";
 import { getCodePadLayout } from "./codePadLayout";
 import { Keypad } from "./Keypad";
@@ -36,6 +37,8 @@ function CodePadContent({
 	shakeStyle,
 	onChangeCode,
 }: CodePadProps & { size: LayoutRectangle }): ReactElement {
+	const colors = useColors();
+	const styles = useStyles();
 	const { hasTwoColumns, hasBadge, gap, keySize } = getCodePadLayout(size.width, size.height);
 	const actionSlot = <View style={styles.action}>{action}</View>;
 
@@ -44,7 +47,7 @@ function CodePadContent({
 			<View style={[styles.prompt, { gap }, hasTwoColumns && styles.promptColumn]}>
 				{hasBadge && (
 					<View style={styles.badge}>
-						<LockKeyhole size={28} color={COLORS.text} />
+						<LockKeyhole size={28} color={colors.text} />
 					</View>
 				)}
 				<Text
@@ -75,6 +78,7 @@ function CodePadContent({
 
 /** A prompt and a numeric keypad, sized to the available space. */
 export function CodePad(props: CodePadProps): ReactElement {
+	const styles = useStyles();
 	const [size, setSize] = useState<LayoutRectangle>();
 	return (
 		<ScrollView
@@ -88,7 +92,7 @@ export function CodePad(props: CodePadProps): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	scrollContent: { flexGrow: 1, justifyContent: "center" },
 	content: { alignItems: "center", paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 	twoColumns: { flexDirection: "row", gap: SPACING.lg },
@@ -100,7 +104,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: RADIUS.circle,
-		backgroundColor: COLORS.sheet,
+		backgroundColor: colors.panel,
 	},
 	// The reserved heights keep the keys in position when a message or an action appears.
 	message: {
@@ -110,4 +114,4 @@ const styles = StyleSheet.create({
 		paddingBottom: SPACING.sm,
 	},
 	action: { minHeight: 48, width: "100%", maxWidth: 276 },
-});
+}));

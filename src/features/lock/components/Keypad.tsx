@@ -1,9 +1,10 @@
 import Delete from "lucide-react-native/icons/delete";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
+import { Pressable, type PressableProps, View } from "react-native";
 import { Text } from "@/components/ui/Text";
-import { COLORS, ICON_SIZE, RADIUS, SPACING } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, RADIUS, SPACING } from "@/theme/tokens";
 
 const DIGIT_ROWS = ["123", "456", "789"];
 
@@ -16,6 +17,7 @@ interface KeypadProps {
 }
 
 function Key({ size, ...pressableProps }: PressableProps & { size: number }): ReactElement {
+	const styles = useStyles();
 	return (
 		<Pressable
 			role="button"
@@ -38,6 +40,8 @@ export function Keypad({
 	onDelete,
 }: KeypadProps): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
+	const styles = useStyles();
 	const keyProps = { size: keySize, hitSlop: rowGap / 2, disabled: isDisabled };
 
 	function renderDigit(digit: string): ReactElement {
@@ -60,22 +64,22 @@ export function Keypad({
 			<View style={styles.row}>
 				{renderDigit("0")}
 				<Key {...keyProps} aria-label={t("lock.deleteDigit")} onPress={onDelete}>
-					<Delete size={ICON_SIZE.regular} color={COLORS.text} />
+					<Delete size={ICON_SIZE.regular} color={colors.text} />
 				</Key>
 			</View>
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	row: { flexDirection: "row", justifyContent: "flex-end", gap: SPACING.lg },
 	key: {
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: RADIUS.circle,
-		backgroundColor: COLORS.sheet,
+		backgroundColor: colors.panel,
 	},
-	pressedKey: { backgroundColor: COLORS.outline },
+	pressedKey: { backgroundColor: colors.outline },
 	disabledKey: { opacity: 0.45 },
 	digit: { fontSize: 30, lineHeight: 36 },
-});
+}));

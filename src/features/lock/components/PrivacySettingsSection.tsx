@@ -11,10 +11,12 @@ import { useCodeLength } from "@/hooks/lock";
 import { usePreference } from "@/hooks/preferences";
 import { useServices } from "@/hooks/useServices";
 import { BACKGROUND_TIMEOUT_SECONDS } from "@/services/lock/backgroundTimeout";
-import { COLORS, ICON_SIZE } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE } from "@/theme/tokens";
 
 export function PrivacySettingsSection(): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
 	const navigation = useNavigation();
 	const { lock } = useServices();
 	const hasCode = useCodeLength() !== null;
@@ -34,7 +36,7 @@ export function PrivacySettingsSection(): ReactElement {
 			{hasCode && (
 				<Row
 					label={t("lock.lockNow")}
-					leading={<KeyRound size={ICON_SIZE.regular} color={COLORS.muted} />}
+					leading={<KeyRound size={ICON_SIZE.regular} color={colors.muted} />}
 					onPress={() => lock.lockApp()}
 				/>
 			)}

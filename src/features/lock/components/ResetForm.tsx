@@ -17,14 +17,15 @@ import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { useBackupStatus, useHasChangesSinceBackup } from "@/hooks/backups";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
-import { COLORS, SPACING } from "@/theme/tokens";
+import type { ColorName } from "@/theme/palettes";
+import { SPACING } from "@/theme/tokens";
 import { useResetApp, useResetDocumentCount } from "../hooks/useReset";
 
 const CONFIRMATION_WORD = "DELETE";
 
 interface SummaryItemProps {
 	Icon: LucideIcon;
-	tint: string;
+	tint: ColorName;
 	title: string;
 	detail: string;
 }
@@ -52,7 +53,7 @@ function BackupSummaryItem(): ReactElement {
 		return (
 			<SummaryItem
 				Icon={CloudOff}
-				tint={COLORS.warning}
+				tint="warning"
 				title={t("lock.reset.noBackup")}
 				detail={t("lock.reset.noBackupDetail")}
 			/>
@@ -61,7 +62,7 @@ function BackupSummaryItem(): ReactElement {
 	return (
 		<SummaryItem
 			Icon={Cloud}
-			tint={hasChanges ? COLORS.warning : COLORS.link}
+			tint={hasChanges ? "warning" : "link"}
 			title={t("lock.reset.lastBackup", { date: formatBackupTime(lastBackupAt) })}
 			detail={t(hasChanges ? "lock.reset.changesDetail" : "lock.reset.lastBackupDetail")}
 		/>
@@ -96,7 +97,7 @@ export function ResetForm({ onClose }: { onClose(): void }): ReactElement {
 				<Section>
 					<SummaryItem
 						Icon={Trash}
-						tint={COLORS.error}
+						tint="error"
 						title={
 							documentCount.isSuccess
 								? t("lock.reset.documentCount", { count: documentCount.data })

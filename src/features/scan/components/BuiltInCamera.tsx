@@ -15,7 +15,8 @@ import { useIsContentHidden } from "@/hooks/ui/useIsContentHidden";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { useServices } from "@/hooks/useServices";
 import type { DraftPage } from "@/services/scan/types";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 import type { PageCaptureControls } from "../hooks/usePageCapture";
 import { CloseButton } from "./CloseButton";
 import { PageThumbnail } from "./PageThumbnail";
@@ -32,6 +33,7 @@ export interface CaptureProps {
 /** Shows an icon when enlarged text would not fit beside the shutter. */
 function DoneButton({ onPress }: { onPress(): void }): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	return useWindowDimensions().fontScale > 1 ? (
 		<IconButton label={t("common.done")} Icon={Check} onPress={onPress} style={styles.primary} />
 	) : (
@@ -48,6 +50,7 @@ export function BuiltInCamera({
 	onError,
 }: CaptureProps & { onError(): void }): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const { Viewfinder } = useServices().device;
 	const isFocused = useIsFocused();
 	const isVisible = !useIsContentHidden() && isFocused;
@@ -122,10 +125,10 @@ export function BuiltInCamera({
 	);
 }
 
-const styles = StyleSheet.create({
-	screen: { flex: 1, backgroundColor: COLORS.page },
+const useStyles = createThemedStyles((colors) => ({
+	screen: { flex: 1, backgroundColor: colors.page },
 	controls: { flex: 1, gap: SPACING.md, padding: SPACING.md },
-	scrim: { backgroundColor: COLORS.scrim },
+	scrim: { backgroundColor: colors.scrim },
 	topRow: {
 		flex: 1,
 		flexDirection: "row",
@@ -139,7 +142,7 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS.circle,
 	},
 	tools: { gap: SPACING.md },
-	primary: { backgroundColor: COLORS.primary },
+	primary: { backgroundColor: colors.primary },
 	badge: {
 		position: "absolute",
 		top: -10,
@@ -147,18 +150,18 @@ const styles = StyleSheet.create({
 		minWidth: 24,
 		padding: 2,
 		borderRadius: RADIUS.circle,
-		backgroundColor: COLORS.primary,
+		backgroundColor: colors.primary,
 	},
 	shutterRing: {
 		width: 80,
 		height: 80,
 		padding: SPACING.xs,
 		borderWidth: 4,
-		borderColor: COLORS.text,
+		borderColor: colors.text,
 		borderRadius: RADIUS.circle,
 	},
-	shutter: { flex: 1, borderRadius: RADIUS.circle, backgroundColor: COLORS.text },
-});
+	shutter: { flex: 1, borderRadius: RADIUS.circle, backgroundColor: colors.text },
+}));
 
 const portraitStyles = StyleSheet.create({
 	controls: { flexDirection: "column" },

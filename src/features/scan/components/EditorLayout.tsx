@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext } from "@/components/ui/Text";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
-import { COLORS, SPACING } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { SPACING } from "@/theme/tokens";
 
 // In a narrower panel, three buttons fit on one line only with half the margin.
 const MIN_WIDTH_WITH_FULL_MARGIN = 360;
@@ -29,6 +30,7 @@ export function EditorLayout({
 	picker,
 	children,
 }: EditorLayoutProps): ReactElement {
+	const styles = useStyles();
 	const [size, updateSize] = useLayoutSize();
 	const isLandscape = size.width > size.height;
 	const panelWidth = isLandscape ? size.width / 2 : size.width;
@@ -57,11 +59,11 @@ export function EditorLayout({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	fill: { flex: 1 },
 	row: { flexDirection: "row" },
-	image: { flex: 1, minHeight: 160, backgroundColor: COLORS.card },
+	image: { flex: 1, minHeight: 160, backgroundColor: colors.card },
 	bottomPanel: { flexShrink: 1 },
 	controls: { flexGrow: 1, justifyContent: "center", paddingTop: SPACING.xs },
 	buttons: { paddingTop: 12, paddingBottom: SPACING.md },
-});
+}));

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { PageLook } from "@/services/scan/imaging/types";
-import { COLORS, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 
 const LOOKS: PageLook[] = ["color", "gray", "blackWhite", "original"];
 
@@ -15,6 +16,7 @@ interface LookPickerProps {
 
 export function LookPicker({ value, onChange }: LookPickerProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	return (
 		<View role="radiogroup" aria-label={t("scan.review.look")} style={styles.track}>
 			{LOOKS.map((look) => (
@@ -34,13 +36,13 @@ export function LookPicker({ value, onChange }: LookPickerProps): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	track: {
 		flexDirection: "row",
 		flexWrap: "wrap",
 		marginTop: SPACING.xs,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.sheet,
+		backgroundColor: colors.panel,
 	},
 	segment: {
 		flexGrow: 1,
@@ -50,8 +52,8 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		paddingHorizontal: SPACING.xs,
 		borderWidth: SPACING.xs,
-		borderColor: COLORS.sheet,
+		borderColor: colors.panel,
 		borderRadius: RADIUS.control,
 	},
-	selectedSegment: { backgroundColor: COLORS.control },
-});
+	selectedSegment: { backgroundColor: colors.control },
+}));

@@ -4,16 +4,19 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useServices } from "@/hooks/useServices";
 import { getCurrentImage, getScreenImage } from "@/services/scan/draftPages";
 import type { DraftPage } from "@/services/scan/types";
-import { COLORS, ICON_SIZE, RADIUS } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { ICON_SIZE, RADIUS } from "@/theme/tokens";
 import type { Size } from "@/utils/size";
 
 export function PageThumbnail({ page, width, height }: Size & { page: DraftPage }): ReactElement {
+	const colors = useColors();
+	const styles = useStyles();
 	const { FileImage } = useServices().device;
 	const image = getCurrentImage(page, "thumbnail") ?? getScreenImage(page);
 
 	function renderContent(): ReactElement {
-		if (page.hasFailed) return <TriangleAlert size={ICON_SIZE.regular} color={COLORS.warning} />;
-		if (!image) return <ActivityIndicator color={COLORS.muted} />;
+		if (page.hasFailed) return <TriangleAlert size={ICON_SIZE.regular} color={colors.warning} />;
+		if (!image) return <ActivityIndicator color={colors.muted} />;
 		return (
 			<FileImage
 				path={image.path}
@@ -31,12 +34,14 @@ export function PageThumbnail({ page, width, height }: Size & { page: DraftPage 
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	frame: {
 		alignItems: "center",
 		justifyContent: "center",
 		overflow: "hidden",
 		borderRadius: RADIUS.page,
-		backgroundColor: COLORS.sheet,
+		borderWidth: StyleSheet.hairlineWidth,
+		borderColor: colors.paperEdge,
+		backgroundColor: colors.panel,
 	},
-});
+}));

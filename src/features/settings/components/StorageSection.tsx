@@ -5,18 +5,20 @@ import { getCategoryAppearance } from "@/components/library/categoryIcons";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useCategories, useLibraryTotals } from "@/hooks/documents";
+import { useColors } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 import { formatBytes } from "@/utils/format";
 
 export function StorageSection(): ReactElement | null {
 	const { t } = useTranslation();
+	const colors = useColors();
 	const totals = useLibraryTotals();
 	const { data: categories = [] } = useCategories();
 	if (!totals) return null;
 
 	const usedCategories = categories
 		.filter(({ documentCount }) => documentCount > 0)
-		.map((category) => ({ ...category, tint: getCategoryAppearance(category.icon).tint }));
+		.map((category) => ({ ...category, tint: colors[getCategoryAppearance(category.icon).tint] }));
 	return (
 		<Section title={t("settings.storageUsed")}>
 			<View role="group" aria-label={t("settings.storageUsed")} style={styles.content}>

@@ -6,7 +6,8 @@ import { LoadingState } from "@/components/ui/PendingState";
 import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
 import { useServices } from "@/hooks/useServices";
 import type { Page } from "@/services/library/types";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 import type { Size } from "@/utils/size";
 import { fitSize } from "@/utils/size";
 
@@ -16,6 +17,8 @@ const OVERSAMPLING = 2;
 
 export function ImagePage({ page, bounds }: { page: Page; bounds: Size }): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
+	const styles = useStyles();
 	const { FileImage } = useServices().device;
 	const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading");
 	const size = page.width > 0 && status !== "failed" ? fitSize(page, bounds) : bounds;
@@ -23,7 +26,7 @@ export function ImagePage({ page, bounds }: { page: Page; bounds: Size }): React
 	if (status === "failed") {
 		return (
 			<View style={[styles.page, styles.placeholder, size]}>
-				<ImageOff size={40} color={COLORS.muted} />
+				<ImageOff size={40} color={colors.muted} />
 				<Text tone="muted" isCentered maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
 					{t("viewer.cannotShowPage")}
 				</Text>
@@ -47,16 +50,20 @@ export function ImagePage({ page, bounds }: { page: Page; bounds: Size }): React
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	page: {
 		alignItems: "center",
 		justifyContent: "center",
 		overflow: "hidden",
 		borderRadius: RADIUS.page,
-		backgroundColor: COLORS.card,
+		backgroundColor: colors.card,
 	},
 	// Shows through a transparent PNG, whose dark text would be invisible on the dark screen.
-	paper: { backgroundColor: COLORS.paper },
+	paper: {
+		borderWidth: StyleSheet.hairlineWidth,
+		borderColor: colors.paperEdge,
+		backgroundColor: colors.paper,
+	},
 	placeholder: { gap: SPACING.md, padding: SPACING.lg },
 	image: { position: "absolute", transform: [{ scale: 1 / OVERSAMPLING }] },
-});
+}));

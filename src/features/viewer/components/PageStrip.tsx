@@ -4,7 +4,8 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
-import { COLORS, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import type { Size } from "@/utils/size";
 
 const PREVIEW_SIZE = { width: 38, height: 52 };
@@ -25,6 +26,7 @@ export function PageStrip({
 	onSelect,
 }: PageStripProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const listRef = useRef<FlatList<number>>(null);
 	const [{ width: listWidth }, updateSize] = useLayoutSize();
 	const pageIndexes = useMemo(
@@ -75,7 +77,7 @@ export function PageStrip({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	list: { flexGrow: 0, flexShrink: 0 },
 	content: { flexGrow: 1, justifyContent: "center", paddingHorizontal: SPACING.md },
 	centered: { alignItems: "center", justifyContent: "center" },
@@ -86,11 +88,13 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		borderRadius: RADIUS.page + SPACING.xs,
 	},
-	current: { borderWidth: 2, borderColor: COLORS.link },
+	current: { borderWidth: 2, borderColor: colors.link },
 	tile: {
 		...PREVIEW_SIZE,
 		overflow: "hidden",
 		borderRadius: RADIUS.page,
-		backgroundColor: COLORS.sheet,
+		borderWidth: StyleSheet.hairlineWidth,
+		borderColor: colors.paperEdge,
+		backgroundColor: colors.panel,
 	},
-});
+}));

@@ -1,8 +1,9 @@
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
-import { COLORS, RADIUS, SPACING } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, SPACING } from "@/theme/tokens";
 import { PageStrip, type PageStripProps } from "./PageStrip";
 
 // Below this height, as on a phone in landscape, the page needs the space of the strip.
@@ -20,6 +21,7 @@ export function PagerLayout({
 	...stripProps
 }: PagerLayoutProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const [isCompact, setIsCompact] = useState(false);
 	const { pageCount, currentIndex } = stripProps;
 	return (
@@ -50,13 +52,13 @@ export function PagerLayout({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	layout: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.md },
 	warning: {
 		gap: SPACING.xs,
 		marginHorizontal: SPACING.lg,
 		padding: SPACING.md,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.card,
+		backgroundColor: colors.card,
 	},
-});
+}));

@@ -7,7 +7,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
-import { COLORS, SPACING } from "@/theme/tokens";
+import { SPACING } from "@/theme/tokens";
 
 const ERROR_AND_BUTTON_HEIGHT = 96;
 
@@ -22,7 +22,7 @@ export function PasswordForm({ wasPasswordWrong, onSubmit }: PasswordFormProps):
 	return (
 		<ScrollContent keyboardClearance={ERROR_AND_BUTTON_HEIGHT}>
 			<View style={styles.heading}>
-				<IconBadge Icon={FileLock} tint={COLORS.link} size={48} />
+				<IconBadge Icon={FileLock} tint="link" size={48} />
 				<Text variant="strong" style={styles.title}>
 					{t("viewer.password.title")}
 				</Text>

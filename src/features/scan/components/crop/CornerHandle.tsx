@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
 	type SharedValue,
@@ -10,7 +10,8 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 import { moveCorner } from "@/services/scan/cropOutline";
 import type { Quad } from "@/services/scan/geometry";
-import { COLORS, RADIUS, TOUCH_SIZE } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, TOUCH_SIZE } from "@/theme/tokens";
 import { DIRECTION_NAMES, type Direction } from "./DirectionPad";
 import { getViewPoint, type PhotoLayout } from "./photoLayout";
 
@@ -41,6 +42,7 @@ export function CornerHandle({
 	onDragEnd,
 }: CornerHandleProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const { scale, photoSize } = layout;
 	/** From the finger to the corner, in photo pixels. */
 	const grabOffset = useSharedValue({ x: 0, y: 0 });
@@ -94,16 +96,16 @@ export function CornerHandle({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	anchor: { position: "absolute", top: -TOUCH_SIZE / 2, left: -TOUCH_SIZE / 2 },
 	target: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
 	knob: {
 		width: 26,
 		height: 26,
 		borderWidth: 4,
-		borderColor: COLORS.primary,
+		borderColor: colors.primary,
 		borderRadius: RADIUS.circle,
-		backgroundColor: COLORS.text,
+		backgroundColor: colors.text,
 	},
-	selectedKnob: { borderColor: COLORS.text, backgroundColor: COLORS.primary },
-});
+	selectedKnob: { borderColor: colors.text, backgroundColor: colors.primary },
+}));

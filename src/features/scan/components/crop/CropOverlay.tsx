@@ -9,7 +9,7 @@ import Animated, {
 import Svg, { Path } from "react-native-svg";
 import { moveCorner } from "@/services/scan/cropOutline";
 import { getRectangleCorners, type Quad } from "@/services/scan/geometry";
-import { COLORS } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
 import { CornerHandle } from "./CornerHandle";
 import { DIRECTIONS, type Direction, DirectionPad } from "./DirectionPad";
 import { Magnifier } from "./Magnifier";
@@ -42,6 +42,7 @@ export function CropOverlay({
 	onChange,
 }: CropOverlayProps): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
 	const { photoSize } = layout;
 	const photoCorners = getRectangleCorners(photoSize);
 	// A drag changes `quad` on the UI thread, and calls `onChange` when it ends.
@@ -76,14 +77,14 @@ export function CropOverlay({
 			<Svg aria-hidden {...layout.viewSize} style={styles.outline}>
 				<AnimatedPath
 					animatedProps={shadeProps}
-					fill={COLORS.scrim}
+					fill={colors.scrim}
 					fillRule="evenodd"
 					opacity={0.7}
 				/>
 				<AnimatedPath
 					animatedProps={outlineProps}
 					fill="none"
-					stroke={COLORS.link}
+					stroke={colors.link}
 					strokeWidth={2}
 				/>
 			</Svg>

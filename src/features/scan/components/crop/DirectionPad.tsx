@@ -4,9 +4,10 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
-import { COLORS, RADIUS, TOUCH_SIZE } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS, TOUCH_SIZE } from "@/theme/tokens";
 
 export const DIRECTIONS = {
 	left: { x: -1, y: 0, Icon: ArrowLeft },
@@ -22,6 +23,7 @@ export const DIRECTION_NAMES = Object.keys(DIRECTIONS) as Direction[];
 /** Moves the selected corner without a drag. */
 export function DirectionPad({ onStep }: { onStep(direction: Direction): void }): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	return (
 		<View style={styles.pad}>
 			{DIRECTION_NAMES.map((direction) => (
@@ -36,7 +38,7 @@ export function DirectionPad({ onStep }: { onStep(direction: Direction): void })
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	pad: {
 		position: "absolute",
 		top: "50%",
@@ -44,6 +46,6 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		marginTop: -TOUCH_SIZE / 2,
 		borderRadius: RADIUS.control,
-		backgroundColor: COLORS.control,
+		backgroundColor: colors.control,
 	},
-});
+}));

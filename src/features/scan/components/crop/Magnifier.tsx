@@ -1,10 +1,10 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useServices } from "@/hooks/useServices";
 import type { Quad } from "@/services/scan/geometry";
-import { COLORS, SPACING } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { SPACING } from "@/theme/tokens";
 import type { PhotoLayout } from "./photoLayout";
 
 const DIAMETER = 112;
@@ -21,6 +21,8 @@ interface MagnifierProps {
 
 /** Shows the photo around the dragged corner, on the side that the finger does not cover. */
 export function Magnifier({ photoPath, layout, quad, draggedIndex }: MagnifierProps): ReactElement {
+	const colors = useColors();
+	const styles = useStyles();
 	const { FileImage } = useServices().device;
 	const { photoSize, viewSize } = layout;
 	const scale = layout.scale * MAGNIFICATION;
@@ -47,12 +49,12 @@ export function Magnifier({ photoPath, layout, quad, draggedIndex }: MagnifierPr
 					style={{ width: photoSize.width * scale, height: photoSize.height * scale }}
 				/>
 			</Animated.View>
-			<Plus size={44} strokeWidth={1.2} color={COLORS.link} style={styles.crosshair} />
+			<Plus size={44} strokeWidth={1.2} color={colors.link} style={styles.crosshair} />
 		</Animated.View>
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	lens: {
 		position: "absolute",
 		top: SPACING.sm,
@@ -63,11 +65,11 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		overflow: "hidden",
 		borderWidth: BORDER_WIDTH,
-		borderColor: COLORS.text,
+		borderColor: colors.text,
 		borderRadius: DIAMETER / 2,
-		backgroundColor: COLORS.page,
+		backgroundColor: colors.page,
 		pointerEvents: "none",
 	},
 	photo: { position: "absolute", top: INNER_RADIUS, left: INNER_RADIUS },
 	crosshair: { position: "relative" },
-});
+}));

@@ -1,14 +1,15 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { DraftPage } from "@/services/scan/types";
-import { COLORS, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { PageThumbnail } from "../PageThumbnail";
 import { CELL_MARGIN, CELL_WIDTH, STRIP_PADDING, THUMBNAIL_SIZE } from "./stripLayout";
 import type { PageDrag } from "./usePageDrag";
@@ -39,6 +40,8 @@ export function PageCell({
 	onDragEnd,
 }: PageCellProps): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
+	const styles = useStyles();
 	const { id } = page;
 	const number = index + 1;
 	const wasDragged = useSharedValue(false);
@@ -97,7 +100,7 @@ export function PageCell({
 					style={styles.removeTarget}
 				>
 					<View style={styles.removeBadge}>
-						<X size={16} color={COLORS.text} />
+						<X size={16} color={colors.text} />
 					</View>
 				</Touchable>
 			</Animated.View>
@@ -105,14 +108,14 @@ export function PageCell({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	cell: { position: "absolute", top: 0, left: STRIP_PADDING, width: CELL_WIDTH },
 	page: { width: THUMBNAIL_SIZE.width, gap: SPACING.xs, marginTop: CELL_MARGIN },
 	selection: {
 		...THUMBNAIL_SIZE,
 		position: "absolute",
 		borderWidth: 3,
-		borderColor: COLORS.primary,
+		borderColor: colors.primary,
 		borderRadius: RADIUS.page,
 	},
 	removeTarget: {
@@ -124,5 +127,5 @@ const styles = StyleSheet.create({
 		alignItems: "flex-end",
 		padding: SPACING.sm,
 	},
-	removeBadge: { padding: 6, borderRadius: RADIUS.circle, backgroundColor: COLORS.control },
-});
+	removeBadge: { padding: 6, borderRadius: RADIUS.circle, backgroundColor: colors.control },
+}));

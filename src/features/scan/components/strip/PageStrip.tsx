@@ -1,7 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import Animated, {
 	useAnimatedReaction,
 	useAnimatedRef,
@@ -12,7 +11,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { useServices } from "@/hooks/useServices";
 import type { Draft, DraftPage } from "@/services/scan/types";
-import { COLORS, RADIUS } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS } from "@/theme/tokens";
 import { PageCell } from "./PageCell";
 import { CELL_MARGIN, CELL_WIDTH, STRIP_PADDING, THUMBNAIL_SIZE } from "./stripLayout";
 import { usePageDrag } from "./usePageDrag";
@@ -39,6 +39,7 @@ export function PageStrip({
 	onAddPage,
 }: PageStripProps): ReactElement {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const { editor } = useServices().scan;
 	const scrollView = useAnimatedRef<Animated.ScrollView>();
 	const scrollOffset = useScrollOffset(scrollView);
@@ -116,7 +117,7 @@ export function PageStrip({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	strip: { flexGrow: 0 },
 	content: {
 		height: CELL_MARGIN + THUMBNAIL_SIZE.height + CAPTION_HEIGHT,
@@ -127,7 +128,7 @@ const styles = StyleSheet.create({
 		marginTop: CELL_MARGIN,
 		borderWidth: 1,
 		borderStyle: "dashed",
-		borderColor: COLORS.outline,
+		borderColor: colors.outline,
 		borderRadius: RADIUS.page,
 	},
-});
+}));

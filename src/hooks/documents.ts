@@ -1,50 +1,28 @@
-import { keepPreviousData, type UseQueryResult, useQuery } from "@tanstack/react-query";
+import {
+	keepPreviousData,
+	type UseMutationResult,
+	type UseQueryResult,
+	useMutation,
+	useQuery,
+} from "@tanstack/react-query";
 import { useState } from "react";
 import type {
-	CategorySummary,
 	DocumentList,
 	DocumentLocation,
 	DocumentSort,
 	DocumentWithPages,
-	FolderSummary,
 } from "@/services/library/types";
+import { LIBRARY_QUERY_KEY } from "./invalidation";
 import { useServices } from "./useServices";
 
-/** Each change to the library invalidates the queries whose key starts with this. */
-export const LIBRARY_QUERY_KEY = "library";
+export { useCategories, useLibraryTotals } from "./categories";
+export { LIBRARY_QUERY_KEY };
 
 const INITIAL_ROW_LIMIT = 50;
 
-interface DocumentListResult<List = DocumentList> {
+export interface DocumentListResult<List = DocumentList> {
 	query: UseQueryResult<List>;
 	loadMore(): void;
-}
-
-export function useCategories(): UseQueryResult<CategorySummary[]> {
-	const { library } = useServices();
-	return useQuery({
-		queryKey: [LIBRARY_QUERY_KEY, "categories"],
-		queryFn: () => library.categories.listCategories(),
-	});
-}
-
-export function useFolders(): UseQueryResult<FolderSummary[]> {
-	const { library } = useServices();
-	return useQuery({
-		queryKey: [LIBRARY_QUERY_KEY, "folders"],
-		queryFn: () => library.folders.listFolders(),
-	});
-}
-
-/** Undefined until the categories are loaded. */
-export function useLibraryTotals(): { documentCount: number; sizeBytes: number } | undefined {
-	return useCategories().data?.reduce(
-		(totals, { documentCount, sizeBytes }) => ({
-			documentCount: totals.documentCount + documentCount,
-			sizeBytes: totals.sizeBytes + sizeBytes,
-		}),
-		{ documentCount: 0, sizeBytes: 0 },
-	);
 }
 
 /** The data is null when the document does not exist. */
@@ -57,7 +35,7 @@ export function useDocument(id: string): UseQueryResult<DocumentWithPages | null
 }
 
 /** Reads a growing prefix of a list in one query, so that its rows are always consistent. */
-function useDocumentList<List extends DocumentList>(
+export function useDocumentList<List extends DocumentList>(
 	listKey: string,
 	readList: (limit: number) => Promise<List>,
 ): DocumentListResult<List> {
@@ -98,4 +76,13 @@ export function useSearchResults(
 		...(await queries.searchDocuments(searchText, limit)),
 		searchText,
 	}));
+}
+
+/** Shows no error toast: the caller shows the error beside the name. */
+export function useRenameDocument(id: string): UseMutationResult<string, Error, string> {
+	const { documents } = useServices().library;
+	return useMutation({
+		mutationFn: (name) => documents.renameDocument(id, name),
+		onError: undefined,
+	});
 }

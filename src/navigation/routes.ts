@@ -6,8 +6,10 @@ export type Routes = {
 	Home: undefined;
 	/** A category, or one of its folders. */
 	Location: DocumentLocation;
-	Search: undefined;
-	Viewer: { documentId: string };
+	/** `location` limits the search to a category or a folder. */
+	Search: { location?: DocumentLocation } | undefined;
+	/** `findText` opens "Find in document" with that text. */
+	Viewer: { documentId: string; pageIndex?: number; findText?: string };
 	/** `returnsToSave` is set when `SaveScan` is below the scanner in the stack. */
 	Scanner: { draftId: string; returnsToSave?: boolean };
 	SaveScan: { draftId: string };

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
-import { useCategories } from "@/hooks/documents";
+import { useCategories } from "@/hooks/categories";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import type { CategorySummary } from "@/services/library/types";
 import { getCategoryAppearance } from "./categoryIcons";

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useRenameDocument } from "@/hooks/documents";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import { useServices } from "@/hooks/useServices";
 import type { Document } from "@/services/library/types";
@@ -19,14 +20,15 @@ export function RenameDocumentDialog({
 	onClose,
 }: OverlayProps & { document: Document }): ReactElement {
 	const { t } = useTranslation();
-	const { documents } = useServices().library;
+	const renaming = useRenameDocument(document.id);
 	return (
 		<NameDialog
 			title={t("library.rename.document")}
 			kind="document"
 			initialName={document.name}
 			submitLabel={t("common.save")}
-			onSubmit={(name) => documents.renameDocument(document.id, name)}
+			submission={renaming}
+			onSubmit={(name) => renaming.mutate(name, { onSuccess: onClose })}
 			onClose={onClose}
 		/>
 	);

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useCreateFolder, useRenameFolder } from "@/hooks/folders";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import { useServices } from "@/hooks/useServices";
-import type { DocumentLocation, FolderSummary } from "@/services/library/types";
+import type { DocumentLocation, Folder, FolderSummary } from "@/services/library/types";
 import { DeleteDialog } from "./DeleteDialog";
 import { NameDialog } from "./NameDialog";
 
@@ -21,11 +22,11 @@ export function NewFolderDialog({
 	onClose,
 }: NewFolderDialogProps): ReactElement {
 	const { t } = useTranslation();
-	const { library } = useServices();
+	const creation = useCreateFolder(categoryId);
 
-	async function createFolder(name: string): Promise<void> {
-		const folder = await library.folders.createFolder(categoryId, name);
+	function reportCreated(folder: Folder): void {
 		onCreated?.({ categoryId, folderId: folder.id });
+		onClose();
 	}
 
 	return (
@@ -33,7 +34,8 @@ export function NewFolderDialog({
 			title={t("library.add.newFolder")}
 			kind="folder"
 			submitLabel={t("common.create")}
-			onSubmit={createFolder}
+			submission={creation}
+			onSubmit={(name) => creation.mutate(name, { onSuccess: reportCreated })}
 			onClose={onClose}
 		/>
 	);
@@ -41,14 +43,15 @@ export function NewFolderDialog({
 
 export function RenameFolderDialog({ folder, onClose }: FolderDialogProps): ReactElement {
 	const { t } = useTranslation();
-	const { library } = useServices();
+	const renaming = useRenameFolder(folder);
 	return (
 		<NameDialog
 			title={t("library.rename.folder")}
 			kind="folder"
 			initialName={folder.name}
 			submitLabel={t("common.save")}
-			onSubmit={(name) => library.folders.renameFolder(folder, name)}
+			submission={renaming}
+			onSubmit={(name) => renaming.mutate(name, { onSuccess: onClose })}
 			onClose={onClose}
 		/>
 	);

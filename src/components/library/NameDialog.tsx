@@ -1,5 +1,5 @@
 import { useForm } from "@tanstack/react-form";
-import { useMutation } from "@tanstack/react-query";
+import type { UseMutationResult } from "@tanstack/react-query";
 import type { PropsWithChildren, ReactElement } from "react";
 import { ConfirmButtons } from "@/components/ui/ConfirmDialog";
 import { DialogContent, DialogFrame } from "@/components/ui/Dialog";
@@ -14,8 +14,9 @@ interface NameFormProps extends OverlayProps, PropsWithChildren {
 	initialName?: string;
 	submitLabel: string;
 	autoFocus?: boolean;
-	/** The dialog closes when the promise resolves, and shows the error when it rejects. */
-	onSubmit(name: string): Promise<unknown>;
+	/** The mutation that `onSubmit` starts. Its error shows beside the field. */
+	submission: Pick<UseMutationResult, "isPending" | "error" | "reset">;
+	onSubmit(name: string): void;
 }
 
 function NameForm({
@@ -24,15 +25,14 @@ function NameForm({
 	initialName = "",
 	submitLabel,
 	autoFocus = true,
+	submission,
 	onSubmit,
 	onClose,
 	children,
 }: NameFormProps): ReactElement {
-	// The error shows beside the field instead of in the default toast.
-	const submission = useMutation({ mutationFn: onSubmit, onSuccess: onClose, onError: undefined });
 	const form = useForm({
 		defaultValues: { name: initialName },
-		onSubmit: ({ value }) => submission.mutate(value.name),
+		onSubmit: ({ value }) => onSubmit(value.name),
 	});
 	const nameField = (
 		<form.Field
@@ -44,7 +44,7 @@ function NameForm({
 				<NameField
 					kind={kind}
 					field={field}
-					errorMessage={submission.isError ? getErrorMessage(submission.error) : undefined}
+					errorMessage={submission.error ? getErrorMessage(submission.error) : undefined}
 					autoFocus={autoFocus}
 					onSubmitEditing={() => form.handleSubmit()}
 				/>

@@ -1,15 +1,9 @@
-import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipField } from "@/components/ui/ChipField";
-import { useCategories } from "@/hooks/documents";
+import { useCategories, useCreateCategory, useRestorePredefinedCategory } from "@/hooks/categories";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
-import {
-	PREDEFINED_ICONS,
-	PREDEFINED_KEYS,
-	type PredefinedKey,
-} from "@/services/library/predefinedCategories";
+import { PREDEFINED_ICONS, PREDEFINED_KEYS } from "@/services/library/predefinedCategories";
 import type { Category, DocumentLocation } from "@/services/library/types";
 import { CATEGORY_ICON_NAMES, getCategoryAppearance } from "./categoryIcons";
 import { IconPicker } from "./IconPicker";
@@ -21,27 +15,24 @@ interface NewCategoryDialogProps extends OverlayProps {
 
 export function NewCategoryDialog({ onCreated, onClose }: NewCategoryDialogProps): ReactElement {
 	const { t } = useTranslation();
-	const { categories } = useServices().library;
+	const creation = useCreateCategory();
+	const restoration = useRestorePredefinedCategory();
 	const [icon, setIcon] = useState<string>(CATEGORY_ICON_NAMES[0]);
 	const existingKeys = useCategories().data?.map((category) => category.predefinedKey);
 	const deletedKeys = PREDEFINED_KEYS.filter((key) => existingKeys && !existingKeys.includes(key));
 
 	function reportCreated(category: Category): void {
 		onCreated?.({ categoryId: category.id, folderId: null });
+		onClose();
 	}
-
-	const restoration = useMutation({
-		mutationFn: (key: PredefinedKey) =>
-			categories.restorePredefinedCategory(key).then(reportCreated),
-		onSuccess: onClose,
-	});
 
 	return (
 		<NameDialog
 			title={t("library.add.newCategory")}
 			kind="category"
 			submitLabel={t("common.create")}
-			onSubmit={(name) => categories.createCategory({ name, icon }).then(reportCreated)}
+			submission={creation}
+			onSubmit={(name) => creation.mutate({ name, icon }, { onSuccess: reportCreated })}
 			onClose={onClose}
 		>
 			<IconPicker value={icon} onChange={setIcon} />
@@ -55,7 +46,7 @@ export function NewCategoryDialog({ onCreated, onClose }: NewCategoryDialogProps
 								name: t(`library.predefined.${key}`),
 							})}
 							{...getCategoryAppearance(PREDEFINED_ICONS[key])}
-							onPress={() => restoration.mutate(key)}
+							onPress={() => restoration.mutate(key, { onSuccess: reportCreated })}
 						/>
 					))}
 				</ChipField>

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipField } from "@/components/ui/ChipField";
-import { useDescribeLocation } from "@/hooks/useDescribeLocation";
-import { useRecentLocations } from "@/hooks/useRecentLocations";
+import { useDescribeLocation, useRecentLocations } from "@/hooks/folders";
 import { getParentId } from "@/services/library/locations";
 import type { DocumentLocation } from "@/services/library/types";
 import { getCategoryAppearance } from "./categoryIcons";

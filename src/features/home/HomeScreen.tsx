@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { PendingState } from "@/components/ui/PendingState";
 import { PromptCard } from "@/components/ui/PromptCard";
 import { Screen } from "@/components/ui/Screen";
-import { useCategories, useLibraryTotals } from "@/hooks/documents";
+import { useCategories, useLibraryTotals } from "@/hooks/categories";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import type { ScreenProps } from "@/navigation/routes";
 import type { CategorySummary } from "@/services/library/types";

@@ -5,6 +5,7 @@ import { IconPicker } from "@/components/library/IconPicker";
 import { NameDialog } from "@/components/library/NameDialog";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
+import { useUpdateCategory } from "@/hooks/categories";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import { useServices } from "@/hooks/useServices";
 import type { CategorySummary } from "@/services/library/types";
@@ -19,7 +20,7 @@ export function EditCategoryDialog({
 	onClose,
 }: CategoryDialogProps & { initialField: "name" | "icon" }): ReactElement {
 	const { t } = useTranslation();
-	const { library } = useServices();
+	const update = useUpdateCategory(category.id);
 	const [icon, setIcon] = useState(category.icon);
 	return (
 		<NameDialog
@@ -28,7 +29,8 @@ export function EditCategoryDialog({
 			initialName={category.name}
 			autoFocus={initialField === "name"}
 			submitLabel={t("common.save")}
-			onSubmit={(name) => library.categories.updateCategory(category.id, { name, icon })}
+			submission={update}
+			onSubmit={(name) => update.mutate({ name, icon }, { onSuccess: onClose })}
 			onClose={onClose}
 		>
 			<IconPicker value={icon} onChange={setIcon} />

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactElement } from "react";
@@ -10,20 +9,16 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { useCategories } from "@/hooks/documents";
+import { useCategories, useReorderCategories } from "@/hooks/categories";
 import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
 import { SPACING } from "@/theme/tokens";
 
 export function ReorderCategoriesSheet({ onClose }: OverlayProps): ReactElement {
 	const { t } = useTranslation();
 	const hasLargeText = useHasLargeText();
-	const { library } = useServices();
 	const { data: categories = [] } = useCategories();
-	const reordering = useMutation({
-		mutationFn: (ids: string[]) => library.categories.reorderCategories(ids),
-	});
+	const reordering = useReorderCategories();
 
 	function swapWithNext(index: number): void {
 		const ids = categories.map(({ id }) => id);

@@ -1,0 +1,109 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import {
+	type UseMutationResult,
+	type UseQueryResult,
+	useMutation,
+	useQuery,
+} from "@tanstack/react-query";
+import { getParentId } from "@/services/library/locations";
+import type {
+	CategorySummary,
+	DocumentLocation,
+	Folder,
+	FolderSummary,
+} from "@/services/library/types";
+import { useCategories } from "./categories";
+import { LIBRARY_QUERY_KEY } from "./invalidation";
+import { useServices } from "./useServices";
+
+const MAX_RECENT_LOCATION_COUNT = 6;
+
+interface LocationDescription {
+	category?: CategorySummary;
+	folder?: FolderSummary;
+	/** For example "Financial / Housing". */
+	path: string;
+}
+
+/** The folders of all categories, in natural name order. */
+export function useFolders(): UseQueryResult<FolderSummary[]> {
+	const { folders } = useServices().library;
+	return useQuery({
+		queryKey: [LIBRARY_QUERY_KEY, "folders"],
+		queryFn: () => folders.listFolders(),
+	});
+}
+
+export function useRecentLocations(): DocumentLocation[] {
+	const { queries } = useServices().library;
+	const { data = [] } = useQuery({
+		queryKey: [LIBRARY_QUERY_KEY, "recentLocations"],
+		queryFn: () => queries.listRecentLocations(MAX_RECENT_LOCATION_COUNT),
+	});
+	return data;
+}
+
+export function useDescribeLocation(): (location: DocumentLocation | null) => LocationDescription {
+	const categories = useCategories().data;
+	const folders = useFolders().data;
+	return (location) => {
+		const category = categories?.find(({ id }) => id === location?.categoryId);
+		const folder = folders?.find(({ id }) => id === location?.folderId);
+		return { category, folder, path: [category?.name, folder?.name].filter(Boolean).join(" / ") };
+	};
+}
+
+/**
+ * The destination that a Save form starts with: what still exists of `origin`, else the predefined
+ * "other" category. Null when the user has to choose or create a category.
+ */
+export function useDefaultDestination(origin: DocumentLocation | null): DocumentLocation | null {
+	const { category, folder } = useDescribeLocation()(origin);
+	const fallback = useCategories().data?.find(({ predefinedKey }) => predefinedKey === "other");
+	const categoryId = (category ?? fallback)?.id;
+	return categoryId ? { categoryId, folderId: folder?.id ?? null } : null;
+}
+
+/** Returns a function that replaces the stack with Home, the category and, if any, the folder. */
+export function useShowLocation(): (location: DocumentLocation) => void {
+	const navigation = useNavigation();
+	return ({ categoryId, folderId }) => {
+		const locations: DocumentLocation[] = [{ categoryId, folderId: null }];
+		if (folderId) locations.push({ categoryId, folderId });
+
+		navigation.dispatch((state) => {
+			// A route that is already open keeps its key, so that its screen is not mounted again.
+			const locationRoutes = locations.map(
+				(params) =>
+					state.routes.find(
+						(route) =>
+							route.name === "Location" &&
+							getParentId(route.params as DocumentLocation) === getParentId(params),
+					) ?? { name: "Location", params },
+			);
+			const routes = [state.routes[0], ...locationRoutes].map((route) => ({
+				...route,
+				state: undefined,
+			}));
+			return CommonActions.reset({ index: routes.length - 1, routes });
+		});
+	};
+}
+
+/** Shows no error toast: the caller shows the error beside the name. */
+export function useCreateFolder(categoryId: string): UseMutationResult<Folder, Error, string> {
+	const { folders } = useServices().library;
+	return useMutation({
+		mutationFn: (name) => folders.createFolder(categoryId, name),
+		onError: undefined,
+	});
+}
+
+/** Shows no error toast: the caller shows the error beside the name. */
+export function useRenameFolder(folder: Folder): UseMutationResult<void, Error, string> {
+	const { folders } = useServices().library;
+	return useMutation({
+		mutationFn: (name) => folders.renameFolder(folder, name),
+		onError: undefined,
+	});
+}

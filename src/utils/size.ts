@@ -16,8 +16,16 @@ export function fitSize(size: Size, bounds: Size): Size {
 	return scaleSize(size, Math.min(bounds.width / size.width, bounds.height / size.height));
 }
 
-/** Scales `size` down until neither side exceeds `maxSide`. */
-export function limitSize(size: Size, maxSide: number): Size {
-	const side = Math.min(maxSide, Math.max(size.width, size.height));
-	return fitSize(size, { width: side, height: side });
+export interface SizeLimits {
+	maxSide?: number;
+	/** Unlike `maxSide`, this leaves a long, narrow image legible. */
+	maxPixelCount?: number;
+}
+
+/** Scales `size` down, if necessary, until it is within `limits`. */
+export function limitSize(size: Size, limits: SizeLimits): Size {
+	const { maxSide = Number.POSITIVE_INFINITY, maxPixelCount = Number.POSITIVE_INFINITY } = limits;
+	const sideScale = maxSide / Math.max(size.width, size.height);
+	const pixelScale = Math.sqrt(maxPixelCount / (size.width * size.height));
+	return scaleSize(size, Math.min(1, sideScale, pixelScale));
 }

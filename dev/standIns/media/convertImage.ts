@@ -4,10 +4,10 @@ import { writeBlob } from "../core/opfs";
 import { readImageBlob } from "../core/readImageBlob";
 
 export async function convertImage(conversion: ImageConversion): Promise<ConvertedImage> {
-	const { sourcePath, targetPath, maxSide, quality } = conversion;
+	const { sourcePath, targetPath, quality } = conversion;
 	const bitmap = await createImageBitmap(await readImageBlob(sourcePath));
 	const sourceSize = { width: bitmap.width, height: bitmap.height };
-	const { width, height } = limitSize(sourceSize, maxSide);
+	const { width, height } = limitSize(sourceSize, conversion);
 	const canvas = new OffscreenCanvas(width, height);
 	const context = canvas.getContext("2d");
 	if (!context) throw new Error("The canvas has no 2d context");

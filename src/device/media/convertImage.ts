@@ -29,14 +29,13 @@ async function writeJpeg(image: ImageRef, conversion: ImageConversion): Promise<
 }
 
 export async function convertImage(conversion: ImageConversion): Promise<ConvertedImage> {
-	const { sourcePath, maxSide } = conversion;
-	const context = ImageManipulator.manipulate(getFileUri(sourcePath));
+	const context = ImageManipulator.manipulate(getFileUri(conversion.sourcePath));
 	let source: ImageRef | undefined;
 	let resized: ImageRef | undefined;
 	try {
 		source = await context.renderAsync();
 		const sourceSize = { width: source.width, height: source.height };
-		resized = await context.resize(limitSize(sourceSize, maxSide)).renderAsync();
+		resized = await context.resize(limitSize(sourceSize, conversion)).renderAsync();
 		await writeJpeg(resized, conversion);
 		return { width: resized.width, height: resized.height, sourceSize };
 	} finally {

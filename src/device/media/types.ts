@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from "react";
-import type { Size } from "@/utils/size";
+import type { Size, SizeLimits } from "@/utils/size";
 
 export interface PickedFile {
 	/** The `sourceUri` for `FileSystem.copyExternalFile`. */
@@ -15,13 +15,11 @@ export interface DocumentPickerOptions {
 	allowMultiple: boolean;
 }
 
-export interface ImageConversion {
+export interface ImageConversion extends SizeLimits {
 	/** `FileSystem` path of a JPEG, PNG or HEIC file. */
 	sourcePath: string;
 	/** Must not exist; its directory must. */
 	targetPath: string;
-	/** In pixels. A smaller image is not enlarged. */
-	maxSide: number;
 	/** JPEG quality, from 0 to 1. */
 	quality: number;
 }

@@ -36,3 +36,12 @@ export function isConvexQuad(quad: Quad): boolean {
 		);
 	});
 }
+
+/** Returns the smallest upright rectangle that contains `points`. */
+export function getBounds(points: readonly Point[]): Point & Size {
+	const xValues = points.map(({ x }) => x);
+	const yValues = points.map(({ y }) => y);
+	const x = Math.min(...xValues);
+	const y = Math.min(...yValues);
+	return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+}

@@ -4,6 +4,7 @@ import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import sharp from "sharp";
 import type { MediaDevice, PickedFile, SharedFile } from "@/device/media/types";
+import { limitSize } from "@/utils/size";
 import { readPdf } from "../readPdf";
 import type { NodeCoreDevice } from "./core";
 
@@ -52,12 +53,12 @@ export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaD
 			}
 		},
 		clearMediaCaches: () => fs.rm(resolvePath(PICKER_DIRECTORY), { recursive: true, force: true }),
-		async convertImage({ sourcePath, targetPath, maxSide, quality }) {
+		async convertImage({ sourcePath, targetPath, quality, ...limits }) {
 			const image = sharp(await fs.readFile(resolvePath(sourcePath)));
 			const { autoOrient: sourceSize } = await image.metadata();
 			const { width, height } = await image
 				.autoOrient()
-				.resize(maxSide, maxSide, { fit: "inside", withoutEnlargement: true })
+				.resize({ ...limitSize(sourceSize, limits), fit: "fill" })
 				.flatten({ background: "white" })
 				.jpeg({ quality: Math.round(quality * 100) })
 				.toFile(resolvePath(targetPath));

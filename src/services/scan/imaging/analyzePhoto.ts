@@ -29,5 +29,18 @@ export async function analyzePhoto(api: SkiaApi, photoBytes: Uint8Array): Promis
 	const { photoSize, pixels } = await createDetectionImage(api, photoBytes);
 	await yieldToEventLoop();
 	const corners = detectCorners(pixels);
-	return { ...photoSize, corners: corners && scaleQuad(corners, pixels, photoSize) };
+	return {
+		...photoSize,
+		corners: corners && scaleQuad(corners, pixels, photoSize),
+		certainty: corners ? "certain" : "notFound",
+	};
+}
+
+/** Analyzes an image that is already cropped to its page, such as the system scanner's. */
+export async function analyzeCroppedPage(
+	api: SkiaApi,
+	photoBytes: Uint8Array,
+): Promise<PhotoAnalysis> {
+	const { photoSize } = await createDetectionImage(api, photoBytes);
+	return { ...photoSize, corners: null, certainty: "certain" };
 }

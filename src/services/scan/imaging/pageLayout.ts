@@ -3,7 +3,7 @@ import { getRectangleCorners, isConvexQuad, type Point, type Quad } from "../geo
 import { estimateAspectRatio } from "./perspective";
 import type { PageEdit } from "./types";
 
-interface PageLayout {
+export interface PageLayout {
 	/** The photo points that become the page's corners, clockwise from its top left. */
 	corners: Quad;
 	/** The page in its true proportions, at the resolution that the photo has. */

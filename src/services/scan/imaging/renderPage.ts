@@ -4,19 +4,14 @@ import { scaleSize } from "@/utils/size";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import { scaleQuad } from "../geometry";
 import { applyLook } from "./looks";
-import { getPageLayout, getPageScale } from "./pageLayout";
+import { encodePage, OUTPUT_SETTINGS } from "./pageEncoding";
+import { getPageLayout, getPageScale, type PageLayout } from "./pageLayout";
+import { estimatePaperSize, findRecordedPaperSize } from "./paperFormats";
 import { decodePhoto, openPhoto } from "./photoImage";
 import { createWarpShader, scaleImage } from "./resampling";
 import { getImageSize, SkiaScope } from "./SkiaScope";
-import type { PageEdit, PageOutput, RenderedPage, SkiaApi } from "./types";
+import type { OutputSettings, PageEdit, PageOutput, RenderedPage, SkiaApi } from "./types";
 
-const OUTPUT_SETTINGS: Record<PageOutput, { dpi: number; jpegQuality: number }> = {
-	thumbnail: { dpi: 33, jpegQuality: 80 },
-	preview: { dpi: 100, jpegQuality: 85 },
-	small: { dpi: 150, jpegQuality: 45 },
-	standard: { dpi: 200, jpegQuality: 55 },
-	high: { dpi: 300, jpegQuality: 85 },
-};
 /** The resolution of the copy from which the light is estimated. */
 const SAMPLE_DPI = 44;
 /** Bilinear sampling skips pixels below this scale. */
@@ -32,7 +27,8 @@ function getPhotoScale(pageScale: number): number {
 	return pageScale < MIN_BILINEAR_SCALE ? pageScale * OVERSAMPLING : 1;
 }
 
-function getJpegQuality(output: PageOutput, fullDpi: number): number {
+function getJpegQuality(output: PageOutput | OutputSettings, fullDpi: number): number {
+	if (typeof output !== "string") return output.jpegQuality;
 	const minQuality = fullDpi < LOW_RESOLUTION.dpi ? LOW_RESOLUTION.minJpegQuality : 0;
 	return Math.max(minQuality, OUTPUT_SETTINGS[output].jpegQuality);
 }
@@ -55,6 +51,38 @@ async function drawInBands(scope: SkiaScope, paint: SkPaint, size: Size): Promis
 	return scope.finishSurface(surface);
 }
 
+/** Flattens, rotates and cleans the page in `photoBytes`, at the scale that `getScale` returns. */
+export async function drawPage(
+	scope: SkiaScope,
+	photoBytes: Uint8Array,
+	edit: PageEdit,
+	getScale: (layout: PageLayout) => number,
+): Promise<{ image: SkImage; layout: PageLayout }> {
+	const photo = openPhoto(scope, photoBytes);
+	const photoSize = getImageSize(photo);
+	const layout = getPageLayout(photoSize, edit);
+	const flattenImage = (image: SkImage, scale: number) => {
+		const size = scaleSize(layout.fullSize, scale);
+		const corners = scaleQuad(layout.corners, photoSize, getImageSize(image));
+		return { shader: createWarpShader(scope, image, corners, size), size };
+	};
+	const sampleScale = getPageScale(layout, SAMPLE_DPI);
+	const sourceScale = getPhotoScale(Math.max(getScale(layout), sampleScale));
+	const source = decodePhoto(scope, photo, sourceScale);
+	await yieldToEventLoop();
+
+	const page = flattenImage(source, getScale(layout));
+	const paint = createShaderPaint(scope, page.shader);
+	if (edit.look !== "original") {
+		const smallSource = scaleImage(scope, source, sampleScale / sourceScale);
+		const { shader, size } = flattenImage(smallSource, sampleScale);
+		const sample = await drawInBands(scope, createShaderPaint(scope, shader), size);
+		applyLook(scope, paint, { ...page, sample }, edit.look);
+		await yieldToEventLoop();
+	}
+	return { image: await drawInBands(scope, paint, page.size), layout };
+}
+
 /**
  * Flattens, rotates and cleans the page in `photoBytes`, and encodes it for `output`.
  * Rejects with `UnreadablePhotoError` if `photoBytes` is not an image.
@@ -63,39 +91,17 @@ export async function renderPage(
 	api: SkiaApi,
 	photoBytes: Uint8Array,
 	edit: PageEdit,
-	output: PageOutput,
+	output: PageOutput | OutputSettings,
 ): Promise<RenderedPage> {
-	const { dpi } = OUTPUT_SETTINGS[output];
+	const { dpi } = typeof output === "string" ? OUTPUT_SETTINGS[output] : output;
 	const scope = new SkiaScope(api);
 	try {
-		const photo = openPhoto(scope, photoBytes);
-		const photoSize = getImageSize(photo);
-		const layout = getPageLayout(photoSize, edit);
-		const flattenImage = (image: SkImage, scale: number) => {
-			const size = scaleSize(layout.fullSize, scale);
-			const corners = scaleQuad(layout.corners, photoSize, getImageSize(image));
-			return { shader: createWarpShader(scope, image, corners, size), size };
-		};
-		const sourceScale = getPhotoScale(getPageScale(layout, Math.max(dpi, SAMPLE_DPI)));
-		const source = decodePhoto(scope, photo, sourceScale);
-		await yieldToEventLoop();
-
-		const page = flattenImage(source, getPageScale(layout, dpi));
-		const paint = createShaderPaint(scope, page.shader);
-		if (edit.look !== "original") {
-			const sampleScale = getPageScale(layout, SAMPLE_DPI);
-			const smallSource = scaleImage(scope, source, sampleScale / sourceScale);
-			const { shader, size } = flattenImage(smallSource, sampleScale);
-			const sample = await drawInBands(scope, createShaderPaint(scope, shader), size);
-			applyLook(scope, paint, { ...page, sample }, edit.look);
-			await yieldToEventLoop();
-		}
-
-		const image = await drawInBands(scope, paint, page.size);
-		// The native encoder returns null on failure, despite its type.
-		const bytes = image.encodeToBytes(api.ImageFormat.JPEG, getJpegQuality(output, layout.fullDpi));
-		if (!bytes) throw new Error(`Cannot encode a ${page.size.width}x${page.size.height} JPEG`);
-		return { bytes, ...page.size };
+		const { image, layout } = await drawPage(scope, photoBytes, edit, (pageLayout) =>
+			getPageScale(pageLayout, dpi),
+		);
+		const paperSize =
+			findRecordedPaperSize(layout.fullSize, photoBytes) ?? estimatePaperSize(layout.fullSize);
+		return encodePage(api, image, getJpegQuality(output, layout.fullDpi), paperSize);
 	} finally {
 		scope.releaseAll();
 	}

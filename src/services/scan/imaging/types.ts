@@ -19,14 +19,26 @@ export type PageLook = "color" | "gray" | "blackWhite" | "original";
 
 export type PageQuality = "small" | "standard" | "high";
 
-/** A quality for a stored page, or one of the two sizes for the screen. */
-export type PageOutput = PageQuality | "preview" | "thumbnail";
+/** A quality for a stored page, one of the two sizes for the screen, or the source's resolution. */
+export type PageOutput = PageQuality | "preview" | "thumbnail" | "source";
+
+export interface OutputSettings {
+	/** The resolution of an A4 page with as many pixels. A page is never upscaled. */
+	dpi: number;
+	/** From 0 to 100. */
+	jpegQuality: number;
+}
+
+/** Clockwise, in degrees. */
+export type Rotation = 0 | 90 | 180 | 270;
+
+export type OutlineCertainty = "certain" | "doubtful" | "notFound";
 
 export type PageEdit = {
-	/** Page corners in upright photo pixels, or null to keep the whole photo. */
+	/** Page corners in upright photo pixels, possibly outside the photo. Null keeps all of it. */
 	corners: Quad | null;
-	/** Clockwise rotation in degrees, applied after the crop. */
-	rotation: 0 | 90 | 180 | 270;
+	/** Applied after the crop. */
+	rotation: Rotation;
 	look: PageLook;
 };
 
@@ -35,7 +47,12 @@ export interface RenderedPage extends Size {
 	bytes: Uint8Array;
 }
 
-/** The upright size of a photo, and the corners of its page or null if none was found. */
+/** The upright size of a photo, and its page. Drafts of version 1.0 lack the optional fields. */
 export interface PhotoAnalysis extends Size {
+	/** Null keeps the whole photo. Corners of a page that runs out of frame lie outside it. */
 	corners: Quad | null;
+	/** With null `corners`, `certain` means that the page fills the photo. */
+	certainty?: OutlineCertainty;
+	/** The rotation that makes the page's text upright. */
+	rotation?: Rotation;
 }

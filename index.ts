@@ -5,7 +5,15 @@ import { coreDevice } from "@/device/core";
 import { mediaDevice } from "@/device/media";
 import { privacyDevice } from "@/device/privacy";
 import { scanDevice } from "@/device/scan";
+import { windowDevice } from "@/device/window";
 
-const device = { ...coreDevice, ...scanDevice, ...mediaDevice, ...privacyDevice, ...backupDevice };
+const device = {
+	...coreDevice,
+	...windowDevice,
+	...scanDevice,
+	...mediaDevice,
+	...privacyDevice,
+	...backupDevice,
+};
 
 registerRootComponent(createApp(device));

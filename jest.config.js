@@ -18,7 +18,7 @@ const TRANSFORMED_PACKAGES = [
 
 function createProject(platform) {
 	const babelOptions = {
-		caller: { name: "metro", bundler: "jest", platform },
+		caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true },
 		// Jest's CommonJS runtime has no `import()`.
 		plugins: ["@babel/plugin-transform-dynamic-import"],
 	};

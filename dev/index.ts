@@ -7,9 +7,17 @@ import { coreDevice } from "./standIns/core";
 import { mediaDevice } from "./standIns/media";
 import { privacyDevice } from "./standIns/privacy";
 import { scanDevice } from "./standIns/scan";
+import { windowDevice } from "./standIns/window";
 import { URL_OPTIONS } from "./urlOptions";
 
-const device = { ...coreDevice, ...scanDevice, ...mediaDevice, ...privacyDevice, ...backupDevice };
+const device = {
+	...coreDevice,
+	...windowDevice,
+	...scanDevice,
+	...mediaDevice,
+	...privacyDevice,
+	...backupDevice,
+};
 
 async function startApp(): Promise<void> {
 	const { seedDocumentCount, randomSeed } = URL_OPTIONS;

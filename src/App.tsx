@@ -5,24 +5,23 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { type QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { StatusBar } from "expo-status-bar";
 import { type ComponentType, type ReactElement, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashBoundary } from "@/components/app/CrashBoundary";
+import { ThemeRoot } from "@/components/app/ThemeRoot";
+import { DoubleTapGuard } from "@/components/ui/DoubleTapGuard";
 import { OverlayHost } from "@/components/ui/OverlayHost";
 import { ToastHost } from "@/components/ui/ToastHost";
 import type { Device } from "@/device/types";
 import { LockGate } from "@/features/lock/components/LockGate";
+import { invalidateLibraryQueries } from "@/hooks/invalidateLibraryQueries";
 import { createQueryClient } from "@/hooks/queryClient";
 import { useApplyLanguage } from "@/hooks/useApplyLanguage";
-import { getLaunchQueryOptions, invalidateLibraryQueries } from "@/hooks/useLaunch";
 import { ServicesContext } from "@/hooks/useServices";
 import { LibraryGate } from "@/navigation/LibraryGate";
 import { createServices, type Services } from "@/services/createServices";
-import { startServices } from "@/services/launch";
-import { createThemedStyles } from "@/theme/colorScheme";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -32,9 +31,10 @@ void SplashScreen.preventAutoHideAsync();
  */
 export function createApp(device: Device): ComponentType {
 	const services = createServices(device);
-	const queryClient = createQueryClient();
+	const queryClient = createQueryClient(services);
 	services.library.subscribe(() => invalidateLibraryQueries(queryClient));
-	startServices(services);
+	// The library opens while the fonts load and the user enters the code.
+	void services.launcher.startApp();
 	return () => <App services={services} queryClient={queryClient} />;
 }
 
@@ -44,15 +44,9 @@ interface AppProps {
 }
 
 function App({ services, queryClient }: AppProps): ReactElement | null {
-	const styles = useStyles();
 	const [areFontsLoaded, fontError] = useFonts({ Inter_300Light, Inter_400Regular, Inter_700Bold });
 	const isReady = areFontsLoaded || fontError !== null;
 	useApplyLanguage(services.preferences);
-
-	// The library opens while the fonts load and the user enters the code.
-	useEffect(() => {
-		void queryClient.prefetchQuery(getLaunchQueryOptions(services));
-	}, [queryClient, services]);
 
 	useEffect(() => {
 		if (isReady) SplashScreen.hide();
@@ -60,28 +54,27 @@ function App({ services, queryClient }: AppProps): ReactElement | null {
 
 	if (!isReady) return null;
 	return (
-		<GestureHandlerRootView style={styles.root}>
-			<StatusBar style="light" />
-			<SafeAreaProvider initialMetrics={initialWindowMetrics}>
-				<KeyboardProvider>
-					<ServicesContext value={services}>
-						<QueryClientProvider client={queryClient}>
-							<LockGate>
-								<CrashBoundary>
-									<OverlayHost>
-										<LibraryGate />
-									</OverlayHost>
-								</CrashBoundary>
-								<ToastHost />
-							</LockGate>
-						</QueryClientProvider>
-					</ServicesContext>
-				</KeyboardProvider>
-			</SafeAreaProvider>
-		</GestureHandlerRootView>
+		<ServicesContext value={services}>
+			<QueryClientProvider client={queryClient}>
+				<ThemeRoot>
+					<GestureHandlerRootView>
+						<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+							<KeyboardProvider>
+								<LockGate>
+									<services.device.PdfThumbnailHost />
+									<CrashBoundary>
+										<OverlayHost>
+											<LibraryGate />
+										</OverlayHost>
+									</CrashBoundary>
+									<ToastHost isScreenReaderEnabled={services.device.isScreenReaderEnabled} />
+								</LockGate>
+							</KeyboardProvider>
+						</SafeAreaProvider>
+						<DoubleTapGuard />
+					</GestureHandlerRootView>
+				</ThemeRoot>
+			</QueryClientProvider>
+		</ServicesContext>
 	);
 }
-
-const useStyles = createThemedStyles((colors) => ({
-	root: { flex: 1, backgroundColor: colors.page },
-}));

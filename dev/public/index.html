@@ -6,6 +6,14 @@
 		<title>Leafkeep</title>
 		<link rel="icon" href="/favicon.png" />
 		<style>
+			:root {
+				color-scheme: light dark;
+			}
+			/* react-native-web ignores `thumbColor` while a switch is on. */
+			div:has(+ input[role="switch"]) {
+				/* biome-ignore lint/complexity/noImportantStyles: It overrides an inline style. */
+				background-color: #ffffff !important;
+			}
 			* {
 				scrollbar-width: none;
 			}
@@ -13,8 +21,7 @@
 				display: flex;
 				height: 100dvh;
 				overflow: clip;
-				background: #020617;
-				color-scheme: dark;
+				background: light-dark(#f4f6fa, #020617);
 			}
 			#root {
 				display: flex;
@@ -30,14 +37,12 @@
 			}
 			/* A desktop window shows the app at phone size. */
 			@media (min-width: 900px) and (pointer: fine) {
-				body {
-					background: #1e293b;
-				}
 				#root {
 					width: 390px;
 					height: min(844px, 100dvh - 32px);
 					margin: auto;
 					border-radius: 32px;
+					box-shadow: 0 0 0 100vmax light-dark(#c3cddb, #1e293b);
 				}
 			}
 		</style>

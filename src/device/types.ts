@@ -3,6 +3,12 @@ import type { CoreDevice } from "./core/types";
 import type { MediaDevice } from "./media/types";
 import type { PrivacyDevice } from "./privacy/types";
 import type { ScanDevice } from "./scan/types";
+import type { WindowDevice } from "./window/types";
 
 /** Everything the phone provides. An entry point chooses the implementations. */
-export type Device = CoreDevice & ScanDevice & MediaDevice & PrivacyDevice & BackupDevice;
+export type Device = CoreDevice &
+	WindowDevice &
+	ScanDevice &
+	MediaDevice &
+	PrivacyDevice &
+	BackupDevice;

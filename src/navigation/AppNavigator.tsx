@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, use } from "react";
+import { Fragment, type PropsWithChildren, type ReactElement, use } from "react";
+import { useTranslation } from "react-i18next";
 import { RestoreScreen } from "@/features/backup/RestoreScreen";
 import { HomeScreen } from "@/features/home/HomeScreen";
 import { ImportScreen } from "@/features/import/ImportScreen";
@@ -13,11 +14,11 @@ import { ScannerScreen } from "@/features/scan/ScannerScreen";
 import { SearchScreen } from "@/features/search/SearchScreen";
 import { AboutScreen } from "@/features/settings/AboutScreen";
 import { LicensesScreen } from "@/features/settings/LicensesScreen";
-import { SettingsScreen } from "@/features/settings/SettingsScreen";
 import { ViewerScreen } from "@/features/viewer/ViewerScreen";
 import { ColorSchemeContext } from "@/theme/colorScheme";
 import { type ColorScheme, PALETTES } from "@/theme/palettes";
 import type { Routes } from "./routes";
+import { SettingsRoute } from "./SettingsRoute";
 
 const THEMES: Record<ColorScheme, Theme> = {
 	light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.page } },
@@ -28,6 +29,11 @@ const THEMES: Record<ColorScheme, Theme> = {
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** Mounts a screen again in a new language, because its formatted dates and sizes are memoized. */
+function LanguageBoundary({ children }: PropsWithChildren): ReactElement {
+	return <Fragment key={useTranslation().i18n.language}>{children}</Fragment>;
+}
 
 interface AppNavigatorProps {
 	/** The initial stack, from the bottom. */
@@ -43,7 +49,10 @@ export function AppNavigator({ initialRouteNames }: AppNavigatorProps): ReactEle
 			documentTitle={{ enabled: false }}
 			initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}
 		>
-			<Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+			<Stack.Navigator
+				screenOptions={SCREEN_OPTIONS}
+				screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
+			>
 				<Stack.Screen name="Home" component={HomeScreen} />
 				<Stack.Screen name="Location" component={LocationScreen} />
 				<Stack.Screen name="Search" component={SearchScreen} />
@@ -52,7 +61,7 @@ export function AppNavigator({ initialRouteNames }: AppNavigatorProps): ReactEle
 				<Stack.Screen name="SaveScan" component={SaveScanScreen} />
 				<Stack.Screen name="EditPage" component={EditPageScreen} />
 				<Stack.Screen name="Import" component={ImportScreen} />
-				<Stack.Screen name="Settings" component={SettingsScreen} />
+				<Stack.Screen name="Settings" component={SettingsRoute} />
 				<Stack.Screen name="PrivacyCode" component={PrivacyCodeScreen} />
 				<Stack.Screen name="EditCode" component={EditCodeScreen} />
 				<Stack.Screen name="Restore" component={RestoreScreen} />

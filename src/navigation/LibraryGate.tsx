@@ -1,26 +1,21 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { LoadingState } from "@/components/ui/PendingState";
 import { RecoveryScreen } from "@/features/library/RecoveryScreen";
-import { useLaunch } from "@/hooks/useLaunch";
-import { useServices } from "@/hooks/useServices";
+import { useLaunchNewLibrary, useLaunchState, useRetryLaunch } from "@/hooks/launch";
 import { AppNavigator } from "./AppNavigator";
 
 /** Shows the navigator once the library is open, or the recovery screen when it does not open. */
 export function LibraryGate(): ReactElement {
-	const { library } = useServices();
-	const launch = useLaunch();
-	const newLibrary = useMutation({
-		mutationFn: () => library.openNewGeneration(),
-		onSuccess: () => void launch.refetch(),
-	});
+	const launch = useLaunchState();
+	const retry = useRetryLaunch();
+	const newLibrary = useLaunchNewLibrary();
 
-	if (launch.isPending) return <LoadingState />;
-	if (launch.isError) {
+	if (launch.status === "opening") return <LoadingState />;
+	if (launch.error) {
 		return (
 			<RecoveryScreen
 				error={launch.error}
-				onRetry={() => launch.refetch()}
+				onRetry={() => retry.mutate()}
 				onRestore={() => newLibrary.mutate()}
 			/>
 		);

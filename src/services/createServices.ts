@@ -2,6 +2,7 @@ import { t } from "i18next";
 import type { Device } from "@/device/types";
 import { BackupService } from "./backup/BackupService";
 import { ImportService } from "./import/ImportService";
+import { Launcher } from "./launch/Launcher";
 import { Library } from "./library/Library";
 import { LockService } from "./lock/LockService";
 import { ResetService } from "./lock/ResetService";
@@ -9,7 +10,7 @@ import { MonitoringService } from "./monitoring/MonitoringService";
 import { createPreferencesStore } from "./preferencesStore";
 import { ScanService } from "./scan/ScanService";
 import { ShareService } from "./share/ShareService";
-import type { ServiceContext } from "./types";
+import type { LifecycleParticipant, ServiceContext } from "./types";
 
 export interface Services extends ServiceContext {
 	monitoring: MonitoringService;
@@ -18,7 +19,7 @@ export interface Services extends ServiceContext {
 	sharing: ShareService;
 	backup: BackupService;
 	lock: LockService;
-	reset: ResetService;
+	launcher: Launcher;
 }
 
 export function createServices(device: Device): Services {
@@ -35,6 +36,22 @@ export function createServices(device: Device): Services {
 	const sharing = new ShareService(context);
 	const backup = new BackupService(context, sharing);
 	const lock = new LockService(context);
-	const reset = new ResetService(context, lock, [sharing, scan, backup]);
-	return { ...context, monitoring, scan, importer, sharing, backup, lock, reset };
+	const reset = new ResetService(context, lock);
+	const { library } = context;
+	library.subscribe(() => library.checksums.scheduleBackfill());
+	const participants: LifecycleParticipant[] = [
+		sharing,
+		scan,
+		{ start: () => scan.drafts.recoverLostDrafts() },
+		importer,
+		backup,
+		{
+			async cleanUpAfterLaunch() {
+				library.files.scheduleSweep();
+				library.checksums.scheduleBackfill();
+			},
+		},
+	];
+	const launcher = new Launcher({ ...context, lock, reset, monitoring }, participants);
+	return { ...context, monitoring, scan, importer, sharing, backup, lock, launcher };
 }

@@ -22,6 +22,7 @@ const DARK_PALETTE = {
 	text: "#ffffff",
 	muted: "#94a3b8",
 	link: "#60a5fa",
+	linkOnControl: "#93c5fd",
 	error: "#f87171",
 	warning: "#fbbf24",
 	success: "#4ade80",
@@ -59,6 +60,7 @@ const LIGHT_PALETTE: Palette = {
 	text: "#0f172a",
 	muted: "#4b5a70",
 	link: "#1447e6",
+	linkOnControl: "#193cb8",
 	error: "#b91c1c",
 	warning: "#92400e",
 	success: "#166534",
@@ -80,3 +82,4 @@ const LIGHT_PALETTE: Palette = {
 export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
 export type ColorScheme = keyof typeof PALETTES;
+export type ThemeSetting = ColorScheme | "system";

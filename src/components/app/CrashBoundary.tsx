@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { useServices } from "@/hooks/useServices";
+import { useReportError } from "@/hooks/launch";
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
 	const { t } = useTranslation();
@@ -24,12 +24,9 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
 
 /** Reports a render error and offers to remount `children`, which returns to Home. */
 export function CrashBoundary({ children }: PropsWithChildren): ReactElement {
-	const { monitoring } = useServices();
+	const reportError = useReportError();
 	return (
-		<ErrorBoundary
-			FallbackComponent={CrashFallback}
-			onError={(error) => monitoring.reportError(error)}
-		>
+		<ErrorBoundary FallbackComponent={CrashFallback} onError={reportError}>
 			{children}
 		</ErrorBoundary>
 	);

@@ -1,20 +1,25 @@
-import * as DialogPrimitive from "@rn-primitives/dialog";
 import {
+	createContext,
 	type PropsWithChildren,
 	type ReactElement,
 	type ReactNode,
+	use,
 	useEffect,
+	useId,
 	useRef,
 	useState,
 } from "react";
-import { ScrollView, View } from "react-native";
+import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 import { Overlay } from "./OverlayHost";
 import { Text } from "./Text";
+
+const TitleIdContext = createContext("");
 
 interface DialogFrameProps extends PropsWithChildren {
 	onClose(): void;
@@ -38,6 +43,8 @@ export type DialogProps = DialogFrameProps & DialogContentProps;
 export function DialogFrame({ onClose, children }: DialogFrameProps): ReactElement {
 	const styles = useStyles();
 	const [maxHeight, setMaxHeight] = useState<number>();
+	const titleId = useId();
+	useHardwareBack(onClose);
 	return (
 		<Overlay>
 			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -46,14 +53,15 @@ export function DialogFrame({ onClose, children }: DialogFrameProps): ReactEleme
 						onLayout={({ nativeEvent }) => setMaxHeight(nativeEvent.layout.height)}
 						style={styles.availableArea}
 					>
-						<DialogPrimitive.Root open onOpenChange={onClose} style={styles.frame}>
-							<DialogPrimitive.Content
-								onInteractOutside={(event) => event.preventDefault()}
-								style={[styles.dialog, { maxHeight }]}
-							>
-								{children}
-							</DialogPrimitive.Content>
-						</DialogPrimitive.Root>
+						<View
+							role="dialog"
+							aria-modal
+							aria-labelledby={titleId}
+							onAccessibilityEscape={onClose}
+							style={[styles.dialog, { maxHeight }]}
+						>
+							<TitleIdContext value={titleId}>{children}</TitleIdContext>
+						</View>
 					</View>
 				</SafeAreaView>
 			</KeyboardAvoidingView>
@@ -69,11 +77,14 @@ export function DialogContent({
 	children,
 }: DialogContentProps): ReactElement {
 	const styles = useStyles();
+	const titleId = use(TitleIdContext);
 	const scrollRef = useRef<ScrollView>(null);
 	const [{ height: visibleHeight }, updateVisibleSize] = useLayoutSize();
 	const [contentHeight, setContentHeight] = useState(0);
 	const isScrollable = visibleHeight > 0 && contentHeight - visibleHeight > 1;
 	const [fieldBottom, setFieldBottom] = useState(0);
+
+	useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
 	useEffect(() => {
 		if (visibleHeight === 0) return;
@@ -93,16 +104,10 @@ export function DialogContent({
 				contentContainerStyle={styles.content}
 			>
 				<View style={styles.heading}>
-					<DialogPrimitive.Title asChild>
-						<Text role="heading" variant="heading">
-							{title}
-						</Text>
-					</DialogPrimitive.Title>
-					{message !== undefined && (
-						<DialogPrimitive.Description asChild>
-							<Text tone="muted">{message}</Text>
-						</DialogPrimitive.Description>
-					)}
+					<Text id={titleId} role="heading" variant="heading">
+						{title}
+					</Text>
+					{message !== undefined && <Text tone="muted">{message}</Text>}
 				</View>
 				{textField && (
 					<View
@@ -134,8 +139,13 @@ const useStyles = createThemedStyles((colors) => ({
 	scrim: { flex: 1, backgroundColor: colors.scrim },
 	safeArea: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 	availableArea: { flex: 1, alignItems: "center", justifyContent: "center" },
-	frame: { width: "100%", maxWidth: 400 },
-	dialog: { overflow: "hidden", borderRadius: RADIUS.control, backgroundColor: colors.sheet },
+	dialog: {
+		width: "100%",
+		maxWidth: 400,
+		overflow: "hidden",
+		borderRadius: RADIUS.control,
+		backgroundColor: colors.sheet,
+	},
 	scrollView: { flexGrow: 0 },
 	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 	heading: { gap: SPACING.sm },

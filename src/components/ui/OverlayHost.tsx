@@ -6,11 +6,11 @@ import {
 	use,
 	useEffect,
 	useId,
-	useMemo,
 	useState,
 } from "react";
 import { StyleSheet } from "react-native";
 import { useIsContentHidden } from "@/hooks/ui/useIsContentHidden";
+import { ColorSchemeContext } from "@/theme/colorScheme";
 import { InertView } from "./InertView";
 
 interface OverlayStack {
@@ -25,9 +25,8 @@ const OverlayStackContext = createContext<OverlayStack | null>(null);
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
 	const hostName = useId();
 	const [overlayIds, setOverlayIds] = useState<string[]>([]);
-	const stack = useMemo(() => ({ hostName, overlayIds, setOverlayIds }), [hostName, overlayIds]);
 	return (
-		<OverlayStackContext value={stack}>
+		<OverlayStackContext value={{ hostName, overlayIds, setOverlayIds }}>
 			<InertView isInert={overlayIds.length > 0} style={styles.content}>
 				{children}
 			</InertView>
@@ -42,7 +41,8 @@ export function Overlay({ children }: PropsWithChildren): ReactElement {
 	if (!stack) throw new Error("Overlay must be rendered inside an OverlayHost");
 	const { hostName, overlayIds, setOverlayIds } = stack;
 	const id = useId();
-	// A dialog takes the focus and Android's Back when it mounts, so it must not mount under the lock.
+	const colorScheme = use(ColorSchemeContext);
+	// A dialog takes the focus and speaks its title when it mounts, so it must not mount under the lock.
 	const isHidden = useIsContentHidden();
 	const [hasBeenVisible, setHasBeenVisible] = useState(!isHidden);
 	if (!isHidden && !hasBeenVisible) setHasBeenVisible(true);
@@ -56,7 +56,7 @@ export function Overlay({ children }: PropsWithChildren): ReactElement {
 	return (
 		<Portal name={id} hostName={hostName}>
 			<InertView key={id} isInert={isCovered} style={StyleSheet.absoluteFill}>
-				{hasBeenVisible && children}
+				<ColorSchemeContext value={colorScheme}>{hasBeenVisible && children}</ColorSchemeContext>
 			</InertView>
 		</Portal>
 	);

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
@@ -9,6 +9,7 @@ import { createThemedStyles } from "@/theme/colorScheme";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Overlay } from "./OverlayHost";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 const ANIMATION = { duration: 180, easing: Easing.out(Easing.cubic) };
 
@@ -50,12 +51,7 @@ export function Sheet({
 				style={styles.fill}
 			>
 				<Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-					<Pressable
-						role="button"
-						aria-label={t("common.close")}
-						onPress={onClose}
-						style={styles.fill}
-					/>
+					<Touchable aria-label={t("common.close")} onPress={onClose} style={styles.fill} />
 				</Animated.View>
 				<BottomSheet
 					accessible={false}

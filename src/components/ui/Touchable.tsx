@@ -11,6 +11,7 @@ import { blockSecondTap, getTap, type Tap } from "./DoubleTapGuard";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
 	style?: StyleProp<ViewStyle>;
+	pressedStyle?: StyleProp<ViewStyle>;
 	/** Accepts quick repeated taps, as a key does. The control must stay in its position. */
 	isRepeatable?: boolean;
 }
@@ -21,6 +22,7 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
  */
 export function Touchable({
 	style,
+	pressedStyle,
 	isRepeatable = false,
 	onPress,
 	...pressableProps
@@ -42,7 +44,7 @@ export function Touchable({
 			onPress={handlePress}
 			style={({ pressed }) => [
 				style,
-				pressed && styles.pressed,
+				pressed && (pressedStyle ?? styles.pressed),
 				pressableProps.disabled && styles.disabled,
 			]}
 		/>

@@ -7,7 +7,6 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useGoBack } from "@/hooks/ui/useGoBack";
-import { useServices } from "@/hooks/useServices";
 import type { ScreenProps } from "@/navigation/routes";
 import { ImportForm } from "./components/ImportForm";
 import { RejectedFileList } from "./components/RejectedFileList";
@@ -44,10 +43,8 @@ function ImportContent({ route }: ScreenProps<"Import">): ReactElement {
 }
 
 export function ImportScreen(props: ScreenProps<"Import">): ReactElement {
-	const { PdfThumbnailHost } = useServices().device;
 	return (
 		<>
-			<PdfThumbnailHost />
 			<Screen>
 				<ImportContent {...props} />
 			</Screen>

@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { CurrentCodeForm } from "@/components/lock/CurrentCodeForm";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
-import { useServices } from "@/hooks/useServices";
+import { useLockActions } from "@/hooks/lock";
 import type { ScreenProps } from "@/navigation/routes";
 import { showToast } from "@/utils/toastStore";
-import { CurrentCodeForm } from "./components/CurrentCodeForm";
 import { NewCodeForm } from "./components/NewCodeForm";
 
 /** Sets, changes or removes the privacy code. */
 export function EditCodeScreen({ navigation, route }: ScreenProps<"EditCode">): ReactElement {
 	const { action } = route.params;
 	const { t } = useTranslation();
-	const { lock } = useServices();
+	const lock = useLockActions();
 	const [verifiedCode, setVerifiedCode] = useState<string | null>(null);
 
 	function finishAction(): void {

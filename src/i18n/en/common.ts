@@ -18,6 +18,7 @@ export const common = {
 	save: "Save",
 	saved: "Saved",
 	share: "Share",
+	undo: "Undo",
 	documentCount_one: "{{count, number}} document",
 	documentCount_other: "{{count, number}} documents",
 	pageCount_one: "{{count, number}} page",

@@ -30,6 +30,7 @@ export const lock = {
 	triesLeft_other: "Wrong code. {{count}} tries left.",
 	blockedSeconds: "Too many attempts. Try again in {{seconds}} s.",
 	blockedMinutes: "Too many attempts. Try again in {{minutes}} min {{seconds}} s.",
+	blockedHint: "The wait pauses while the phone sleeps.",
 	forgotCode: "Forgot your code?",
 	unreadable: {
 		title: "Leafkeep can’t check your code",

@@ -2,8 +2,10 @@ export const settings = {
 	title: "Settings",
 	storageUsed: "Storage used",
 	general: "General",
+	theme: "Theme",
+	themes: { system: "Same as phone", light: "Light", dark: "Dark" },
 	language: "Language",
-	systemLanguage: "Same as the phone",
+	systemLanguage: "Same as phone",
 	about: {
 		title: "About",
 		version: "Version {{version}}",

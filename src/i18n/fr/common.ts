@@ -20,6 +20,7 @@ export const common: typeof english = {
 	save: "Enregistrer",
 	saved: "Enregistré",
 	share: "Partager",
+	undo: "Annuler",
 	documentCount_one: "{{count, number}} document",
 	documentCount_other: "{{count, number}} documents",
 	pageCount_one: "{{count, number}} page",

@@ -4,6 +4,8 @@ export const settings: typeof english = {
 	title: "Réglages",
 	storageUsed: "Espace utilisé",
 	general: "Général",
+	theme: "Thème",
+	themes: { system: "Celui du téléphone", light: "Clair", dark: "Sombre" },
 	language: "Langue",
 	systemLanguage: "Celle du téléphone",
 	about: {

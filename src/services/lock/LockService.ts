@@ -12,7 +12,7 @@ import { type CodeHash, createCodeHash, matchesCodeHash } from "./codeHash";
 export type LockStatus =
 	"loading" | "locked" | "unlocked" | "codeUnreadable" | "resetting" | "resetFailed";
 
-interface LockState {
+export interface LockState {
 	status: LockStatus;
 	/** Null when no code is set, and until its hash has been read. */
 	codeLength: number | null;
@@ -72,6 +72,11 @@ export class LockService {
 		if (status === "unlocked" && codeLength !== null) this.state.setState({ status: "locked" });
 	}
 
+	/** Hides the content in a state that no code ends; only `loadStatus` does. */
+	denyAccess(status: "codeUnreadable" | "resetting" | "resetFailed"): void {
+		this.state.setState({ status });
+	}
+
 	unlockApp(code: string): Promise<boolean> {
 		return this.runWithCode(code, async () => {
 			if (this.state.getState().status === "locked") this.state.setState({ status: "unlocked" });
@@ -118,6 +123,7 @@ export class LockService {
 
 	/** Removes the code without verification. The data that it protects must be deleted first. */
 	removeCodeForReset(): Promise<void> {
+		this.attempts.clearAttempts();
 		return this.mutex.runExclusive(() => this.deleteCode());
 	}
 

@@ -3,7 +3,7 @@ import type { ComponentType } from "react";
 import { AppRegistry, DeviceEventEmitter } from "react-native";
 import * as appModule from "@/App";
 import type { Device } from "@/device/types";
-import { hideToast } from "@/utils/toastStore";
+import { discardToasts } from "@/utils/toastStore";
 import { abandonNativeCalls, setAppState } from "../fakes/phone";
 import { closeDatabases } from "../fakes/storage";
 
@@ -30,7 +30,7 @@ export function killApp() {
 	abandonNativeCalls();
 	closeDatabases();
 	DeviceEventEmitter.removeAllListeners("appStateDidChange");
-	hideToast();
+	discardToasts();
 }
 
 export function relaunchApp() {

@@ -1,5 +1,4 @@
 import { describe, expect, test, vi } from "vitest";
-import { startServices } from "@/services/launch";
 import { createNodeDevice } from "../../support/devices";
 import { addDocument } from "../../support/library";
 import { createTestDevice } from "../testContext";
@@ -34,7 +33,7 @@ describe("an enabled code without a readable hash", () => {
 		vi.spyOn(device.secretStore, "getSecret").mockRejectedValueOnce(new Error("Key store failed"));
 		const app = await launchApp(device);
 		expect(app.getStatus()).toBe("codeUnreadable");
-		await app.reset.prepareLaunch();
+		await app.launcher.runLaunch();
 		expect(app.getStatus()).toBe("locked");
 	});
 });
@@ -85,7 +84,7 @@ test("a corrupt hash that was never enabled does not lock the app", async () => 
 test("a retry from the recovery screen does not ask for the code again", async () => {
 	const app = await launchLockedApp();
 	await app.lock.unlockApp(CODE);
-	await app.reset.prepareLaunch();
+	await app.launcher.runLaunch();
 	expect(app.getStatus()).toBe("unlocked");
 });
 
@@ -102,6 +101,6 @@ test.each(["privacyCode", "backupToken"] as const)(
 test("each launch excludes the data directory from the system backup", async () => {
 	const app = await launchLockedApp();
 	const excludeDirectory = vi.spyOn(app.device, "excludeFromSystemBackup");
-	startServices(app);
+	await app.launcher.startApp();
 	await expect.poll(() => excludeDirectory.mock.calls, { timeout: 20_000 }).toEqual([["data"]]);
 });

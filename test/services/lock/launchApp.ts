@@ -1,6 +1,5 @@
 import "@/i18n";
 import { createServices } from "@/services/createServices";
-import { openLibraryAtLaunch } from "@/services/launch";
 import { createNodeDevice } from "../../support/devices";
 import { createTestDevice } from "../testContext";
 
@@ -8,12 +7,20 @@ export const CODE = "2580";
 export const NEW_CODE = "013579";
 export const WRONG_CODE = "1111";
 
+function assertLaunched({ launcher }) {
+	const { status, error } = launcher.state.getState();
+	if (status === "failed") throw error;
+}
+
 /** Launches the services. A second call with the same device simulates a kill and a relaunch. */
 export async function launchApp(device = createNodeDevice(createTestDevice())) {
 	device.closeDatabases();
+	// A test calls the cleanup itself, when it needs one.
+	device.startTimer = () => {};
 	const services = createServices(device);
 	services.lock.startAutoLock();
-	await openLibraryAtLaunch(services);
+	await services.launcher.runLaunch();
+	assertLaunched(services);
 	return { ...services, device, getStatus: () => services.lock.state.getState().status };
 }
 
@@ -27,7 +34,7 @@ export async function submitWrongCodes({ lock }, count: number) {
 	for (let index = 0; index < count; index++) await lock.unlockApp(WRONG_CODE);
 }
 
-export async function resetApp({ reset }) {
-	reset.requestReset();
-	await reset.prepareLaunch();
+export async function resetApp(app) {
+	await app.launcher.resetApp();
+	assertLaunched(app);
 }

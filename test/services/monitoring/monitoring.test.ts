@@ -1,6 +1,5 @@
 import { setImmediate } from "node:timers/promises";
 import { expect, test, vi } from "vitest";
-import { startServices } from "@/services/launch";
 import { launchApp } from "../lock/launchApp";
 
 async function startMonitoredApp({ isMonitoringEnabled }) {
@@ -9,7 +8,7 @@ async function startMonitoredApp({ isMonitoringEnabled }) {
 	const startClient = vi.fn(async () => client);
 	app.device.startMonitoringClient = startClient;
 	app.preferences.setState({ isMonitoringEnabled });
-	startServices(app);
+	await app.launcher.startApp();
 	return { ...app, client, startClient };
 }
 

@@ -8,6 +8,8 @@ import { createScanDevice } from "./scan";
 export function createNodeDevice(core = createCoreDevice()) {
 	return {
 		...core,
+		applyNativeTheme() {},
+		isScreenReaderEnabled: async () => false,
 		...createScanDevice(core),
 		...createMediaDevice(core),
 		...createPrivacyDevice(core),

@@ -1,27 +1,23 @@
-import { useMutation } from "@tanstack/react-query";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, StyleSheet, View } from "react-native";
+import { CurrentCodeForm } from "@/components/lock/CurrentCodeForm";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadingState } from "@/components/ui/PendingState";
 import { Screen } from "@/components/ui/Screen";
+import { useRetryLaunch } from "@/hooks/launch";
+import { useLockActions } from "@/hooks/lock";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
-import { useServices } from "@/hooks/useServices";
 import type { LockStatus } from "@/services/lock/LockService";
 import { useSuppressKeyboard } from "../hooks/useSuppressKeyboard";
-import { CurrentCodeForm } from "./CurrentCodeForm";
 import { ResetForm } from "./ResetForm";
 
 function RetryButton(): ReactElement {
 	const { t } = useTranslation();
-	const { reset, monitoring } = useServices();
-	const retry = useMutation({
-		mutationFn: () => reset.prepareLaunch(),
-		onError: (error) => monitoring.reportError(error),
-	});
+	const retry = useRetryLaunch();
 	return (
 		<Button label={t("common.retry")} isBusy={retry.isPending} onPress={() => retry.mutate()} />
 	);
@@ -29,7 +25,7 @@ function RetryButton(): ReactElement {
 
 function LockedContent({ isCodeReadable }: { isCodeReadable: boolean }): ReactElement {
 	const { t } = useTranslation();
-	const { lock } = useServices();
+	const lock = useLockActions();
 	const [isResetOpen, setIsResetOpen] = useState(false);
 	const openReset = (): void => setIsResetOpen(true);
 	useSuppressKeyboard(!isResetOpen);
@@ -63,7 +59,7 @@ export function LockCover({ status }: { status: LockStatus }): ReactElement {
 	useHardwareBack(() => BackHandler.exitApp());
 
 	return (
-		<View style={[StyleSheet.absoluteFill, styles.cover]}>
+		<View style={StyleSheet.absoluteFill}>
 			<Screen>
 				{(status === "locked" || status === "codeUnreadable") && (
 					<LockedContent isCodeReadable={status === "locked"} />
@@ -86,8 +82,3 @@ export function LockCover({ status }: { status: LockStatus }): ReactElement {
 		</View>
 	);
 }
-
-const styles = StyleSheet.create({
-	// A dialog that is open beneath the cover can disable pointer events outside itself.
-	cover: { pointerEvents: "auto" },
-});

@@ -1,13 +1,12 @@
-import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
+import { CodePad, MAX_MESSAGE_FONT_SCALE } from "@/components/lock/CodePad";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
+import { useCodeRejection } from "@/hooks/useCodeRejection";
 import { MAX_CODE_LENGTH, MIN_CODE_LENGTH } from "@/services/lock/codeHash";
 import { getErrorMessage } from "@/utils/getErrorMessage";
-import { useCodeRejection } from "../hooks/useCodeRejection";
-import { CodePad, MAX_MESSAGE_FONT_SCALE } from "./CodePad";
 
 /** Asks for a new code twice. */
 export function NewCodeForm({ onSubmit }: { onSubmit(code: string): Promise<void> }): ReactElement {
@@ -15,14 +14,12 @@ export function NewCodeForm({ onSubmit }: { onSubmit(code: string): Promise<void
 	const [code, setCode] = useState("");
 	const [firstEntry, setFirstEntry] = useState<string | null>(null);
 	const { errorMessage, shakeStyle, rejectCode, clearError } = useCodeRejection();
-	const submission = useMutation({
-		mutationFn: () => onSubmit(code),
-		onError: (error) => restartEntry(getErrorMessage(error)),
-	});
+	const [isSubmitted, setIsSubmitted] = useState(false);
 
 	function restartEntry(message: string): void {
 		setCode("");
 		setFirstEntry(null);
+		setIsSubmitted(false);
 		rejectCode(message);
 	}
 
@@ -37,7 +34,8 @@ export function NewCodeForm({ onSubmit }: { onSubmit(code: string): Promise<void
 			setCode("");
 			AccessibilityInfo.announceForAccessibility(t("lock.repeatCode"));
 		} else if (code === firstEntry) {
-			submission.mutate();
+			setIsSubmitted(true);
+			onSubmit(code).catch((error) => restartEntry(getErrorMessage(error)));
 		} else {
 			restartEntry(t("lock.mismatch"));
 		}
@@ -64,8 +62,8 @@ export function NewCodeForm({ onSubmit }: { onSubmit(code: string): Promise<void
 			action={
 				<Button
 					label={t("lock.confirm")}
-					disabled={code.length < MIN_CODE_LENGTH || submission.isSuccess}
-					isBusy={submission.isPending}
+					disabled={code.length < MIN_CODE_LENGTH}
+					isBusy={isSubmitted}
 					onPress={confirmEntry}
 				/>
 			}

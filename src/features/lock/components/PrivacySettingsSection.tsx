@@ -7,9 +7,8 @@ import { useTranslation } from "react-i18next";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { useCodeLength } from "@/hooks/lock";
+import { useCodeLength, useLockActions } from "@/hooks/lock";
 import { usePreference } from "@/hooks/preferences";
-import { useServices } from "@/hooks/useServices";
 import { BACKGROUND_TIMEOUT_SECONDS } from "@/services/lock/backgroundTimeout";
 import { useColors } from "@/theme/colorScheme";
 import { ICON_SIZE } from "@/theme/tokens";
@@ -18,7 +17,7 @@ export function PrivacySettingsSection(): ReactElement {
 	const { t } = useTranslation();
 	const colors = useColors();
 	const navigation = useNavigation();
-	const { lock } = useServices();
+	const lock = useLockActions();
 	const hasCode = useCodeLength() !== null;
 	const [isMonitoringEnabled, setIsMonitoringEnabled] = usePreference("isMonitoringEnabled");
 

@@ -1,8 +1,9 @@
 import Delete from "lucide-react-native/icons/delete";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, type PressableProps, View } from "react-native";
+import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
+import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
 import { createThemedStyles, useColors } from "@/theme/colorScheme";
 import { ICON_SIZE, RADIUS, SPACING } from "@/theme/tokens";
 
@@ -16,18 +17,14 @@ interface KeypadProps {
 	onDelete(): void;
 }
 
-function Key({ size, ...pressableProps }: PressableProps & { size: number }): ReactElement {
+function Key({ size, ...touchableProps }: TouchableProps & { size: number }): ReactElement {
 	const styles = useStyles();
 	return (
-		<Pressable
-			role="button"
-			{...pressableProps}
-			style={({ pressed }) => [
-				styles.key,
-				{ width: size, height: size },
-				pressed && styles.pressedKey,
-				pressableProps.disabled && styles.disabledKey,
-			]}
+		<Touchable
+			isRepeatable
+			{...touchableProps}
+			style={[styles.key, { width: size, height: size }]}
+			pressedStyle={styles.pressedKey}
 		/>
 	);
 }
@@ -80,6 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
 		backgroundColor: colors.panel,
 	},
 	pressedKey: { backgroundColor: colors.outline },
-	disabledKey: { opacity: 0.45 },
 	digit: { fontSize: 30, lineHeight: 36 },
 }));

@@ -8,7 +8,7 @@ import {
 	withSequence,
 	withTiming,
 } from "react-native-reanimated";
-import { useServices } from "@/hooks/useServices";
+import { useServices } from "./useServices";
 
 const SHAKE_OFFSETS = [-14, 12, -9, 6, -3, 0];
 const SHAKE_STEP = { duration: 55 };

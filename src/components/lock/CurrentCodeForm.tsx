@@ -2,12 +2,11 @@ import { t } from "i18next";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "@/components/ui/Text";
-import { useBlockCountdown, useCodeLength } from "@/hooks/lock";
-import { useServices } from "@/hooks/useServices";
+import { useBlockCountdown, useCodeLength, useLockActions } from "@/hooks/lock";
+import { useCodeRejection } from "@/hooks/useCodeRejection";
 import type { AttemptSummary } from "@/services/lock/AttemptLimiter";
 import { MIN_CODE_LENGTH } from "@/services/lock/codeHash";
 import { getErrorMessage } from "@/utils/getErrorMessage";
-import { useCodeRejection } from "../hooks/useCodeRejection";
 import { CodePad, type CodePadProps, MAX_MESSAGE_FONT_SCALE } from "./CodePad";
 
 const FIRST_WARNING_COUNT = 3;
@@ -35,7 +34,7 @@ function describeFailure({
 
 /** Asks for the code that is set, and submits it on the last digit. */
 export function CurrentCodeForm({ onSubmit, ...padProps }: CurrentCodeFormProps): ReactElement {
-	const { lock } = useServices();
+	const lock = useLockActions();
 	const codeLength = useCodeLength() ?? MIN_CODE_LENGTH;
 	const [code, setCode] = useState("");
 	const { errorMessage, shakeStyle, rejectCode, clearError } = useCodeRejection();
@@ -48,7 +47,7 @@ export function CurrentCodeForm({ onSubmit, ...padProps }: CurrentCodeFormProps)
 	async function submitCode(completeCode: string): Promise<void> {
 		try {
 			if (await onSubmit(completeCode)) return;
-			rejectCode(describeFailure(lock.attempts.getSummary()));
+			rejectCode(describeFailure(lock.getAttemptSummary()));
 		} catch (error) {
 			rejectCode(getErrorMessage(error));
 		}
@@ -72,15 +71,27 @@ export function CurrentCodeForm({ onSubmit, ...padProps }: CurrentCodeFormProps)
 			onChangeCode={changeCode}
 			message={
 				message !== null && (
-					<Text
-						role={isBlocked ? "timer" : "alert"}
-						tone="error"
-						isCentered
-						maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
-						style={styles.message}
-					>
-						{message}
-					</Text>
+					<>
+						<Text
+							role={isBlocked ? "timer" : "alert"}
+							tone="error"
+							isCentered
+							maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+							style={styles.message}
+						>
+							{message}
+						</Text>
+						{isBlocked && (
+							<Text
+								variant="caption"
+								tone="muted"
+								isCentered
+								maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+							>
+								{t("lock.blockedHint")}
+							</Text>
+						)}
+					</>
 				)
 			}
 		/>

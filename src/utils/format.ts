@@ -7,6 +7,9 @@ const DATE_OPTIONS = {
 	time: { hour: "numeric", minute: "2-digit" },
 	dayAndMonth: { day: "numeric", month: "short" },
 	date: { day: "numeric", month: "short", year: "numeric" },
+	// `Date.parse` reads a date without a time as UTC, so these do not depend on the time zone.
+	isoDate: { day: "numeric", month: "short", year: "numeric", timeZone: "UTC" },
+	isoMonth: { month: "long", year: "numeric", timeZone: "UTC" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Constructing a formatter costs milliseconds on Hermes, and each list row needs one.
@@ -27,6 +30,17 @@ export function formatRelativeDate(timestamp: number): string {
 		return t("common.yesterday", { time: formatTimestamp(timestamp, "time") });
 	}
 	return formatTimestamp(timestamp, isThisYear(timestamp) ? "dayAndMonth" : "date");
+}
+
+/** Formats a yyyy-MM-dd date, for example as "18 Dec 2026". */
+export function formatDay(isoDate: string): string {
+	return formatTimestamp(Date.parse(isoDate), "isoDate");
+}
+
+/** Formats a yyyy-MM month, for example as "December 2026". */
+export function formatMonth(isoMonth: string): string {
+	const text = formatTimestamp(Date.parse(`${isoMonth}-01`), "isoMonth");
+	return text[0].toUpperCase() + text.slice(1);
 }
 
 export function formatDateTime(timestamp: number): string {

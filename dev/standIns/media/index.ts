@@ -2,6 +2,7 @@ import { pickDocuments } from "@/device/media/documentPicker";
 import type { MediaDevice } from "@/device/media/types";
 import { preloadAfterLaunch } from "../../preloadAfterLaunch";
 import { convertImage } from "./convertImage";
+import { DatePicker } from "./DatePicker";
 import { downloadFiles } from "./downloadFiles";
 import { PdfPagePreview, PdfPager } from "./PdfPager";
 import { countPdfPages, writePdfThumbnail } from "./pdfDocuments";
@@ -10,6 +11,8 @@ preloadAfterLaunch(() => import("@/services/share/writeScanPdf"));
 
 export const mediaDevice: MediaDevice = {
 	hasFullHeicSupport: true,
+	DatePicker,
+	isDatePickerModal: false,
 	countPdfPages,
 	writePdfThumbnail,
 	// pdf.js draws on a detached canvas.

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
-import { showToast } from "@/utils/toastStore";
 
 interface DeleteDialogProps extends OverlayProps {
 	title: string;
@@ -17,7 +16,6 @@ export function DeleteDialog({ onDelete, ...dialogProps }: DeleteDialogProps): R
 		mutationFn: onDelete,
 		onSuccess: () => {
 			dialogProps.onClose();
-			showToast(t("library.delete.done"));
 		},
 	});
 	return (

@@ -9,7 +9,7 @@ import { Row, type RowProps } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useCategories } from "@/hooks/categories";
-import { useFolders } from "@/hooks/folders";
+import { useDescribeLocation, useFolders } from "@/hooks/folders";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import { useServices } from "@/hooks/useServices";
 import { getParentId } from "@/services/library/locations";
@@ -40,12 +40,15 @@ export function MoveSheet({
 	const [overlay, openOverlay] = useOverlay();
 	const { data: categories = [] } = useCategories();
 	const { data: folders = [] } = useFolders();
+	const describeLocation = useDescribeLocation();
 	const move = useMutation({
 		mutationFn: (target: DocumentLocation) => library.documents.moveDocuments(documentIds, target),
-		onSuccess: () => {
+		onSuccess: (_result, target) => {
 			onClose();
 			onCompleted?.();
-			showToast(t("library.move.done"));
+			showToast(
+				t("library.move.done", { count: documentIds.length, path: describeLocation(target).path }),
+			);
 		},
 	});
 

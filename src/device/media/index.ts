@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 import { convertImage } from "./convertImage";
+import { DatePicker } from "./DatePicker";
 import { pickDocuments } from "./documentPicker";
 import { PdfPager } from "./PdfPager";
 import { PdfThumbnailHost, writePdfThumbnail } from "./PdfThumbnailHost";
@@ -12,6 +13,8 @@ import type { MediaDevice } from "./types";
 export const mediaDevice: MediaDevice = {
 	// Android decodes HEIC from version 9, and its 10-bit variant on some phones only.
 	hasFullHeicSupport: Platform.OS === "ios",
+	DatePicker,
+	isDatePickerModal: Platform.OS === "android",
 	countPdfPages,
 	writePdfThumbnail,
 	PdfThumbnailHost,

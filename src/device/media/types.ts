@@ -36,7 +36,8 @@ export interface SharedFile {
 }
 
 export interface PagerHandle {
-	showPage(pageIndex: number): void;
+	/** `position` is the part of a long page to show, from 0 at its top to 1 at its bottom. */
+	showPage(pageIndex: number, position?: number): void;
 }
 
 export type PdfError = "passwordRequired" | "unreadable";
@@ -45,6 +46,7 @@ export interface PdfPagerProps {
 	ref: Ref<PagerHandle>;
 	path: string;
 	password?: string;
+	initialPageIndex?: number;
 	onLoad(pageCount: number): void;
 	onPageChange(pageIndex: number): void;
 	/** A wrong password is also reported as `passwordRequired`. */
@@ -55,6 +57,15 @@ export interface PdfPagePreviewProps {
 	path: string;
 	pageIndex: number;
 	size: Size;
+}
+
+export interface DatePickerProps {
+	value: Date;
+	/** A BCP 47 language tag. */
+	locale: string;
+	onChange(date: Date): void;
+	/** Called when the user cancels a modal picker. */
+	onDismiss(): void;
 }
 
 interface PdfDevice {
@@ -73,6 +84,9 @@ interface PdfDevice {
 export interface MediaDevice extends PdfDevice {
 	/** False where `convertImage` can reject an intact HEIC file. */
 	hasFullHeicSupport: boolean;
+	DatePicker: ComponentType<DatePickerProps>;
+	/** Whether `DatePicker` is a system dialog with its own buttons, and not a view. */
+	isDatePickerModal: boolean;
 	/** Resolves to an empty array when the user cancels. */
 	pickDocuments(options: DocumentPickerOptions): Promise<PickedFile[]>;
 	/** Resolves to the unmodified photos, or to an empty array when the user cancels. */

@@ -16,6 +16,11 @@ export const library: typeof english = {
 		hintDetail: "Tout reste sur ce téléphone.",
 		restore: "Restaurer une sauvegarde",
 		editCategories: "Modifier les catégories",
+		edit: "Modifier",
+		categories: "Catégories",
+		recent: "Récents",
+		seeAll: "Tout voir",
+		count: "{{value, number}}",
 	},
 	add: {
 		scan: "Numériser",
@@ -34,6 +39,8 @@ export const library: typeof english = {
 		recent: "Emplacements récents",
 		fileUnder: "Classer dans {{path}}",
 		noFolder: "Aucun dossier",
+		documentDate: "Date du document",
+		today: "Aujourd’hui",
 	},
 	category: {
 		rename: "Renommer la catégorie",
@@ -47,6 +54,13 @@ export const library: typeof english = {
 	},
 	list: {
 		folders: "Dossiers",
+		folderCount_one: "{{count, number}} dossier",
+		folderCount_other: "{{count, number}} dossiers",
+		searchIn: "Rechercher dans {{name}}",
+		showAs: { grid: "Afficher en grille", list: "Afficher en liste" },
+		changeDate: "Changer la date",
+		combine: "Fusionner",
+		shareAs: "Partager en…",
 		empty: "Aucun document pour l’instant",
 		moreActions: "Plus d’actions pour {{name}}",
 		uncountedPdf: "PDF",
@@ -62,8 +76,12 @@ export const library: typeof english = {
 	sort: {
 		title: "Trier",
 		date: {
-			descending: "Date, les plus récents d’abord",
-			ascending: "Date, les plus anciens d’abord",
+			descending: "Modification, récents d’abord",
+			ascending: "Modification, anciens d’abord",
+		},
+		documentDate: {
+			descending: "Date du document, récents d’abord",
+			ascending: "Date du document, anciens d’abord",
 		},
 		name: {
 			ascending: "Nom, de A à Z",
@@ -80,18 +98,26 @@ export const library: typeof english = {
 		title_other: "Déplacer {{count, number}} documents vers",
 		current: "Actuel",
 		newFolderIn: "Nouveau dossier dans",
-		done: "Déplacé",
+		done_one: "{{count, number}} document déplacé vers {{path}}",
+		done_other: "{{count, number}} documents déplacés vers {{path}}",
 	},
 	delete: {
 		titleNamed: "Supprimer « {{name}} » ?",
 		title_one: "Supprimer {{count, number}} document ?",
 		title_other: "Supprimer {{count, number}} documents ?",
-		warning: "Cette action est irréversible.",
+		warning: "Vous n’aurez que quelques secondes pour annuler.",
 		contents_zero: "Aucun document ne s’y trouve.",
-		contents_one: "Le document qui s’y trouve sera aussi supprimé. Cette action est irréversible.",
-		contents_other:
-			"Les {{count, number}} documents qui s’y trouvent seront aussi supprimés. Cette action est irréversible.",
-		done: "Supprimé",
+		contents_one: "Le document qui s’y trouve sera aussi supprimé.",
+		contents_other: "Les {{count, number}} documents qui s’y trouvent seront aussi supprimés.",
+		emptyFolders_one: "Le dossier vide qui s’y trouve sera aussi supprimé.",
+		emptyFolders_other:
+			"Les {{count, number}} dossiers vides qui s’y trouvent seront aussi supprimés.",
+		foldersAndDocuments: "Son contenu sera aussi supprimé : {{folders}} et {{documents}}.",
+		done_one: "{{count, number}} document supprimé",
+		done_other: "{{count, number}} documents supprimés",
+		doneNamed_zero: "Vous avez supprimé « {{name}} »",
+		doneNamed_one: "« {{name}} » et son document supprimés",
+		doneNamed_other: "« {{name}} » et ses {{count, number}} documents supprimés",
 	},
 	search: {
 		label: "Rechercher des documents",

@@ -4,6 +4,7 @@ import { setTimeout } from "node:timers";
 import "react-native-gesture-handler/jestSetup";
 import { NativeModules, Platform } from "react-native";
 import { CameraView, DocumentScanner, ExpoCamera } from "./capture";
+import { DATE_PICKER_MODULES } from "./datePicker";
 import { ExponentFileSystem, FileSystem, ReactNativeBlobUtil } from "./fileSystem";
 import { ExpoWebBrowser, fetch, RNCNetInfo, SERVER_URL } from "./network";
 import { defineAsync, IS_IOS } from "./phone";
@@ -82,6 +83,7 @@ overrideExpoLookup("requireOptionalNativeModule", EXPO_MODULES);
 overrideExpoLookup("requireNativeViewManager", { ExpoCamera: CameraView });
 
 const REACT_NATIVE_MODULES = {
+	...DATE_PICKER_MODULES,
 	AppState: {
 		getConstants: () => ({ initialAppState: "active" }),
 		getCurrentAppState: jest.fn(),

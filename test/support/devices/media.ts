@@ -33,6 +33,8 @@ export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaD
 		},
 		writePdfThumbnail: () => Promise.reject(new Error("The Node device has no PDF renderer")),
 		PdfThumbnailHost: () => null,
+		DatePicker: () => null,
+		isDatePickerModal: false,
 		PdfPager: () => null,
 		PdfPagePreview: () => null,
 		async addPickedFile(name, bytes) {

@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { createMMKV } from "react-native-mmkv";
+import { getRandomBytes, importAesKey } from "@/device/core/cryptography";
 import type { CoreDevice, SecretStore } from "@/device/core/types";
 import { waitForIdle } from "@/device/core/waitForIdle";
 import { databaseStorage } from "./databaseStorage";
@@ -19,5 +20,7 @@ export const coreDevice: CoreDevice = {
 	secretStore,
 	FileImage,
 	createUuid: randomUUID,
+	getRandomBytes,
+	importAesKey,
 	waitForIdle,
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { createMMKV } from "react-native-mmkv";
+import { getRandomBytes, importAesKey } from "./cryptography";
 import { databaseStorage } from "./databaseStorage";
 import { FileImage } from "./FileImage";
 import { fileSystem } from "./fileSystem";
@@ -19,5 +20,7 @@ export const coreDevice: CoreDevice = {
 	secretStore,
 	FileImage,
 	createUuid: randomUUID,
+	getRandomBytes,
+	importAesKey,
 	waitForIdle,
 };

@@ -64,13 +64,20 @@ export interface KeyValueStore {
 	getAllKeys(): string[];
 }
 
-export type SecretKey = "privacyCode" | "backupToken";
+export type SecretKey = "privacyCode" | "backupToken" | "recoveryKeys";
 
 /** The key store. Entries never migrate to another device, but may outlive an uninstall on iOS. */
 export interface SecretStore {
 	getSecret(key: SecretKey): Promise<string | null>;
 	setSecret(key: SecretKey, value: string): Promise<void>;
 	deleteSecret(key: SecretKey): Promise<void>;
+}
+
+/** AES-256-GCM with 12-byte nonces. A ciphertext ends with its 16-byte tag. */
+export interface AesKey {
+	encrypt(nonce: Bytes, plaintext: Bytes): Promise<Bytes>;
+	/** Rejects when the tag does not match. */
+	decrypt(nonce: Bytes, ciphertext: Bytes): Promise<Bytes>;
 }
 
 export interface FileImageProps extends Omit<ImageProps, "source" | "cachePolicy"> {
@@ -87,6 +94,9 @@ export interface CoreDevice {
 	secretStore: SecretStore;
 	FileImage: ComponentType<FileImageProps>;
 	createUuid(): string;
+	/** From a cryptographically secure generator. */
+	getRandomBytes(byteCount: number): Uint8Array;
+	importAesKey(keyBytes: Bytes): Promise<AesKey>;
 	/** Resolves when the JavaScript thread has no pending UI work. */
 	waitForIdle(): Promise<void>;
 }

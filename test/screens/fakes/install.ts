@@ -3,6 +3,7 @@
 import { setTimeout } from "node:timers";
 import "react-native-gesture-handler/jestSetup";
 import { NativeModules, Platform } from "react-native";
+import { ExpoCryptoAES } from "./aes";
 import { CameraView, DocumentScanner, ExpoCamera } from "./capture";
 import { DATE_PICKER_MODULES } from "./datePicker";
 import { ExponentFileSystem, FileSystem, ReactNativeBlobUtil } from "./fileSystem";
@@ -59,6 +60,7 @@ jest.mock(
 const EXPO_MODULES = {
 	ExpoCamera,
 	ExpoCrypto,
+	ExpoCryptoAES,
 	ExpoDocumentPicker,
 	ExpoImageManipulator,
 	ExpoKeepAwake,

@@ -1,8 +1,9 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { rmSync } from "node:fs";
 import path from "node:path";
 import { setImmediate } from "node:timers/promises";
 import type { CoreDevice } from "@/device/core/types";
+import { importNodeAesKey } from "../../../dev/recover/importNodeAesKey";
 import { createTemporaryDirectory } from "../temporaryDirectory";
 import { createNodeDatabaseStorage } from "./databaseStorage";
 import { createNodeFileSystem } from "./fileSystem";
@@ -41,6 +42,8 @@ export function createCoreDevice({ skipFsync = false } = {}): NodeCoreDevice {
 		},
 		FileImage: () => null,
 		createUuid: () => randomUUID(),
+		getRandomBytes: (byteCount) => randomBytes(byteCount),
+		importAesKey: importNodeAesKey,
 		waitForIdle: () => setImmediate(),
 		closeDatabases: databaseStorage.closeAll,
 		dispose() {

@@ -1,4 +1,4 @@
-import type { CoreDevice } from "@/device/core/types";
+import type { Bytes, CoreDevice } from "@/device/core/types";
 import type { ServiceContext } from "@/services/types";
 
 export type ArchiveContext = Pick<
@@ -40,4 +40,44 @@ export interface ArchiveInfo {
 	createdAt: number;
 	documentCount: number;
 	sizeBytes: number;
+}
+
+export interface ByteRange {
+	offset: number;
+	length: number;
+}
+
+/** Random access to one archive. An `AppError` that a method throws reaches the caller unchanged. */
+export interface ArchiveSource {
+	id: string;
+	sizeBytes: number;
+	/** Receives only ranges within `sizeBytes`. */
+	readRange(offset: number, length: number): Promise<Bytes>;
+	/** Downloads `ranges` of a remote archive, so that reading them sends no request. */
+	prefetch?(ranges: ByteRange[], onProgress: (addedBytes: number) => void): Promise<void>;
+}
+
+/** The archives that an archive of changes builds on. */
+export interface ArchiveBase {
+	/** `ArchiveSummary.baseline` of the full archive. */
+	baseline: string;
+	/** `ArchiveSummary.filePaths` of the full archive and of its intact archives of changes. */
+	storedPaths: ReadonlySet<string>;
+}
+
+export interface PackOptions {
+	/** A larger archive is refused before it is written. */
+	maxBytes?: number;
+	/** Makes an archive of changes. */
+	base?: ArchiveBase;
+}
+
+/** What a completed restore means for later backups. */
+export interface RestoreReceipt {
+	/** The files of the library that the backup holds. */
+	filePaths: string[];
+	/** The library revision, when the library now equals the backup. */
+	revision: number | null;
+	/** The archives of changes that could not be read whole. */
+	damagedSourceIds: string[];
 }

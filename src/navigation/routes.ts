@@ -16,6 +16,10 @@ export type Routes = {
 	EditPage: { draftId: string; pageId: string };
 	/** `origin` is the list where the user started, or null for Home. */
 	Import: { files: PickedFile[]; origin: DocumentLocation | null };
+	ShareAs: { documentIds: string[] };
+	Combine: { documentIds: string[] };
+	Split: { documentId: string };
+	EditPdf: { documentId: string };
 	Settings: undefined;
 	PrivacyCode: undefined;
 	EditCode: { action: "set" | "change" | "remove" };

@@ -35,6 +35,14 @@ export interface SharedFile {
 	mimeType: string;
 }
 
+export interface ShareSheetOptions {
+	/** Asks for a known outcome also when there is only one file. */
+	needsOutcome?: boolean;
+}
+
+/** `handedOver` means that the user chose a recipient, not that the recipient kept the files. */
+export type ShareOutcome = "handedOver" | "dismissed" | "unknown";
+
 export interface PagerHandle {
 	/** `position` is the part of a long page to show, from 0 at its top to 1 at its bottom. */
 	showPage(pageIndex: number, position?: number): void;
@@ -98,7 +106,7 @@ export interface MediaDevice extends PdfDevice {
 	/** Writes an upright JPEG without metadata. Decodes at full size: convert one image at a time. */
 	convertImage(conversion: ImageConversion): Promise<ConvertedImage>;
 	/** Also resolves when the user cancels. The recipient may read the files after it resolves. */
-	openShareSheet(files: SharedFile[]): Promise<void>;
+	openShareSheet(files: SharedFile[], options?: ShareSheetOptions): Promise<ShareOutcome>;
 	/** Calls `callback` after `delayMs`, unless the process has ended by then. */
 	startTimer(callback: () => void, delayMs: number): void;
 }

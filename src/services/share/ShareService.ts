@@ -1,6 +1,11 @@
 import { Mutex } from "async-mutex";
 import type { CoreDevice } from "@/device/core/types";
-import type { MediaDevice, SharedFile } from "@/device/media/types";
+import type {
+	MediaDevice,
+	SharedFile,
+	ShareOutcome,
+	ShareSheetOptions,
+} from "@/device/media/types";
 import { detectFullDisk } from "@/services/library/freeSpace";
 import type { ServiceContext } from "@/services/types";
 import { AppError } from "@/utils/AppError";
@@ -78,12 +83,15 @@ export class ShareService {
 		if (!resetSignal.aborted) stager.assertNoneDamaged();
 	}
 
-	shareFile({ fileName, mimeType, writeFile }: GeneratedFile): Promise<void> {
-		return this.shareStagedFiles(async (directory) => {
-			const path = `${directory}/${fileName}`;
-			await writeFile(path);
-			return [{ path, mimeType }];
-		});
+	shareFile({ fileName, mimeType, writeFile }: GeneratedFile): Promise<ShareOutcome> {
+		return this.shareStagedFiles(
+			async (directory) => {
+				const path = `${directory}/${fileName}`;
+				await writeFile(path);
+				return [{ path, mimeType }];
+			},
+			{ needsOutcome: true },
+		);
 	}
 
 	cleanUpAfterLaunch(): Promise<void> {
@@ -99,16 +107,18 @@ export class ShareService {
 
 	private async shareStagedFiles(
 		writeFiles: (directory: string) => Promise<SharedFile[]>,
-	): Promise<void> {
+		options?: ShareSheetOptions,
+	): Promise<ShareOutcome> {
 		const { device } = this.context;
 		const directory = await detectFullDisk(device.fileSystem, () => this.cache.createDirectory());
 		try {
 			const files = await detectFullDisk(device.fileSystem, () => writeFiles(directory));
-			await device.openShareSheet(files);
+			const outcome = await device.openShareSheet(files, options);
+			this.cache.scheduleDeletion(directory);
+			return outcome;
 		} catch (error) {
 			await this.cache.deleteDirectory(directory);
 			throw error;
 		}
-		this.cache.scheduleDeletion(directory);
 	}
 }

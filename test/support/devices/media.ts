@@ -66,7 +66,10 @@ export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaD
 				.toFile(resolvePath(targetPath));
 			return { width, height, sourceSize };
 		},
-		openShareSheet: async (files) => void shareSheets.push(files),
+		async openShareSheet(files) {
+			shareSheets.push(files);
+			return "handedOver";
+		},
 		startTimer: (callback, delayMs) => void setTimeout(callback, delayMs).unref(),
 	};
 }

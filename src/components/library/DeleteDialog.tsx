@@ -7,7 +7,7 @@ import type { OverlayProps } from "@/hooks/ui/useOverlay";
 interface DeleteDialogProps extends OverlayProps {
 	title: string;
 	message: string;
-	onDelete(): Promise<void>;
+	onDelete(): Promise<unknown>;
 }
 
 export function DeleteDialog({ onDelete, ...dialogProps }: DeleteDialogProps): ReactElement {

@@ -5,6 +5,9 @@
 		<meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
 		<title>Leafkeep</title>
 		<link rel="icon" href="/favicon.png" />
+		<script>
+			window.sqliteWorker = new Worker("/sqliteWorker.js", { type: "module" });
+		</script>
 		<style>
 			:root {
 				color-scheme: light dark;

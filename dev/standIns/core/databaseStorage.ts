@@ -1,25 +1,43 @@
-import { deleteDatabaseAsync } from "expo-sqlite";
-import { openSqlConnection } from "@/device/core/sqlConnection";
 import type { DatabaseStorage } from "@/device/core/types";
-import { fileSystem } from "./fileSystem";
 
-// expo-sqlite keeps its browser databases in a private pool that cannot be listed, so a marker
-// directory records that a database exists.
-const MARKER_DIRECTORY = "data/database";
+interface WorkerResponse {
+	requestId: number;
+	result?: unknown;
+	errorMessage?: string;
+}
+
+declare global {
+	/** Started by index.html, so that SQLite loads while the app's bundle does. */
+	var sqliteWorker: Worker;
+}
+
+const responseHandlers = new Map<number, (response: WorkerResponse) => void>();
+let nextRequestId = 0;
+
+sqliteWorker.onmessage = ({ data }: MessageEvent<WorkerResponse>) => {
+	responseHandlers.get(data.requestId)?.(data);
+	responseHandlers.delete(data.requestId);
+};
+
+async function callWorker<Result>(method: string, ...parameters: unknown[]): Promise<Result> {
+	const requestId = nextRequestId++;
+	const { result, errorMessage } = await new Promise<WorkerResponse>((resolve) => {
+		responseHandlers.set(requestId, resolve);
+		sqliteWorker.postMessage({ requestId, method, parameters });
+	});
+	if (errorMessage !== undefined) throw new Error(errorMessage);
+	return result as Result;
+}
 
 export const databaseStorage: DatabaseStorage = {
-	hasDatabase: async (name) => (await fileSystem.listDirectory(MARKER_DIRECTORY)).includes(name),
+	hasDatabase: async (name) => (await callWorker<string[]>("listFiles")).includes(name),
 	async openDatabase(name) {
-		const [connection] = await Promise.all([
-			openSqlConnection(name),
-			fileSystem.createDirectory(`${MARKER_DIRECTORY}/${name}`),
-		]);
-		// Only one tab can open the database, and each file lock is a slow call in a browser.
-		await connection.executeScript("PRAGMA locking_mode = EXCLUSIVE");
-		return connection;
+		const connectionId = await callWorker<number>("openDatabase", name);
+		return {
+			executeScript: (sql) => callWorker("executeScript", connectionId, sql),
+			execute: (sql, parameters = []) => callWorker("execute", connectionId, sql, parameters),
+			close: () => callWorker("close", connectionId),
+		};
 	},
-	async deleteDatabase(name) {
-		await deleteDatabaseAsync(name);
-		await fileSystem.deleteDirectory(`${MARKER_DIRECTORY}/${name}`);
-	},
+	deleteDatabase: (name) => callWorker("deleteDatabase", name),
 };

@@ -3,7 +3,15 @@ import type { FastifyRequest, RouteShorthandOptions } from "fastify";
 import { GoogleError } from "./googleError";
 
 export type Operation =
-	"token" | "list" | "get" | "download" | "create" | "delete" | "startUpload" | "uploadChunk";
+	| "token"
+	| "list"
+	| "get"
+	| "download"
+	| "create"
+	| "update"
+	| "delete"
+	| "startUpload"
+	| "uploadChunk";
 
 /** Google's documented error responses, as a status and a reason. */
 const ERROR_RESPONSES = {
@@ -14,6 +22,9 @@ const ERROR_RESPONSES = {
 	tooManyRequests: [429, "rateLimitExceeded"],
 	apiDisabled: [403, "accessNotConfigured"],
 	missingScope: [403, "insufficientPermissions"],
+	domainPolicy: [403, "domainPolicy"],
+	// The token endpoint sends this one.
+	adminPolicy: [400, "admin_policy_enforced"],
 	notFound: [404, "notFound"],
 	unavailable: [503, "backendError"],
 } as const;
@@ -33,6 +44,8 @@ export interface Fault {
 	dropResponse?: boolean;
 	/** Closes the connection after this many bytes of an `uploadChunk` or a `download`. */
 	disconnectAfterBytes?: number;
+	/** Leaves these files out of a `list`, as a search index that lags does. */
+	unindexedIds?: string[];
 	/** Inverts the first byte of an `uploadChunk`. */
 	corruptContent?: boolean;
 }

@@ -34,6 +34,13 @@ function getReadOperation(request: FastifyRequest): Operation {
 export function registerFileRoutes(app: FastifyInstance, state: GoogleState): void {
 	const { files, faults } = state;
 
+	function getOwnedFile(request: FastifyRequest): StoredFile {
+		const sub = authenticateDriveRequest(state, request);
+		const file = files.getFile(sub, fileParamsSchema.parse(request.params).id);
+		if (file.ownerSub !== sub) throw new GoogleError(403, "insufficientFilePermissions");
+		return file;
+	}
+
 	function sendContent(request: FastifyRequest, reply: FastifyReply, file: StoredFile) {
 		if (!file.size) throw new GoogleError(403, "fileNotDownloadable");
 		const size = Number(file.size);
@@ -55,7 +62,9 @@ export function registerFileRoutes(app: FastifyInstance, state: GoogleState): vo
 	app.get(FILES_PATH, faults.createHooks("list"), async (request) => {
 		const sub = authenticateDriveRequest(state, request);
 		const { q, fields, pageToken } = listQuerySchema.parse(request.query);
-		return formatFileList(getPage(searchFiles(files.listFiles(sub), q), pageToken), sub, fields);
+		const { unindexedIds = [] } = faults.getFault(request);
+		const indexedFiles = files.listFiles(sub).filter(({ id }) => !unindexedIds.includes(id));
+		return formatFileList(getPage(searchFiles(indexedFiles, q), pageToken), sub, fields);
 	});
 
 	app.post(FILES_PATH, faults.createHooks("create"), async (request) => {
@@ -71,11 +80,15 @@ export function registerFileRoutes(app: FastifyInstance, state: GoogleState): vo
 		return alt ? sendContent(request, reply, file) : formatFile(file, sub, fields);
 	});
 
+	app.patch(`${FILES_PATH}/:id`, faults.createHooks("update"), async (request) => {
+		const file = getOwnedFile(request);
+		files.updateFile(file, request.body);
+		return formatFile(file, file.ownerSub, fileQuerySchema.parse(request.query).fields);
+	});
+
 	app.delete(`${FILES_PATH}/:id`, faults.createHooks("delete"), async (request, reply) => {
-		const sub = authenticateDriveRequest(state, request);
-		const file = files.getFile(sub, fileParamsSchema.parse(request.params).id);
-		if (file.ownerSub !== sub) throw new GoogleError(403, "insufficientFilePermissions");
-		await files.deleteFile(sub, file.id);
+		const { ownerSub, id } = getOwnedFile(request);
+		await files.deleteFile(ownerSub, id);
 		return reply.status(204).send();
 	});
 }

@@ -18,6 +18,11 @@ const metadataSchema = z
 	.strict();
 export type Metadata = z.infer<typeof metadataSchema>;
 
+const updateSchema = z
+	.object({ trashed: z.literal(true), appProperties: z.record(z.string()) })
+	.partial()
+	.strict();
+
 export interface StoredFile extends Metadata {
 	id: string;
 	createdTime: string;
@@ -32,6 +37,14 @@ interface Content {
 	temporaryPath: string;
 	sizeBytes: number;
 	md5Checksum: string;
+}
+
+function assertPropertySizes(appProperties: Metadata["appProperties"] = {}): void {
+	for (const [key, value] of Object.entries(appProperties)) {
+		if (Buffer.byteLength(key + value) > MAX_PROPERTY_BYTES) {
+			throw new GoogleError(403, "propertyLengthLimitExceeded");
+		}
+	}
 }
 
 /** The Drive files of all test accounts, oldest first, kept on disk. */
@@ -65,11 +78,7 @@ export class FileStore {
 	parseMetadata(sub: string, body: unknown): Metadata {
 		const metadata = metadataSchema.parse(body ?? {});
 		for (const parentId of metadata.parents) this.getFile(sub, parentId);
-		for (const [key, value] of Object.entries(metadata.appProperties ?? {})) {
-			if (Buffer.byteLength(key + value) > MAX_PROPERTY_BYTES) {
-				throw new GoogleError(403, "propertyLengthLimitExceeded");
-			}
-		}
+		assertPropertySizes(metadata.appProperties);
 		return metadata;
 	}
 
@@ -92,6 +101,15 @@ export class FileStore {
 		return file;
 	}
 
+	/** `files.update` has patch semantics, also for the keys of `appProperties`. */
+	updateFile(file: StoredFile, body: unknown): void {
+		const { trashed, appProperties } = updateSchema.parse(body);
+		assertPropertySizes(appProperties);
+		file.appProperties = { ...file.appProperties, ...appProperties };
+		if (trashed) this.trashFile(file.ownerSub, file.id);
+		this.saveIndex();
+	}
+
 	async deleteFile(sub: string, id: string): Promise<void> {
 		const subtree = this.getSubtree(sub, id);
 		this.files = this.files.filter((file) => !subtree.includes(file));
@@ -99,7 +117,7 @@ export class FileStore {
 		await Promise.all(subtree.map((file) => rm(this.getContentPath(file.id), { force: true })));
 	}
 
-	/** What the user does in Drive. Trashing a folder trashes its contents. */
+	/** Trashing a folder trashes its contents. */
 	trashFile(sub: string, id: string): void {
 		for (const file of this.getSubtree(sub, id)) file.trashed = true;
 		this.saveIndex();

@@ -1,5 +1,5 @@
 import { generateKeyPairSync, sign } from "node:crypto";
-import { TEST_CLIENT, type TestAccount } from "./testAccounts";
+import type { TestAccount } from "./testAccounts";
 
 const KEY_ID = "dev-key";
 const LIFETIME_SECONDS = 3600;
@@ -8,14 +8,14 @@ const { publicKey, privateKey } = generateKeyPairSync("rsa", { modulusLength: 20
 /** The PEM keys that verify ID tokens, by key id. */
 export const VERIFICATION_KEYS = { [KEY_ID]: publicKey.export({ type: "spki", format: "pem" }) };
 
-export function createIdToken(account: TestAccount): string {
+export function createIdToken(account: TestAccount, clientId: string): string {
 	const issuedAt = Math.floor(Date.now() / 1000);
 	const header = { alg: "RS256", kid: KEY_ID, typ: "JWT" };
 	const claims = {
 		...account,
 		email_verified: true,
 		iss: "https://accounts.google.com",
-		aud: TEST_CLIENT.id,
+		aud: clientId,
 		iat: issuedAt,
 		exp: issuedAt + LIFETIME_SECONDS,
 	};

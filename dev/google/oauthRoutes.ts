@@ -5,7 +5,7 @@ import { renderConsentPage } from "./consentPage";
 import { convertToGoogleError, GoogleError } from "./googleError";
 import type { GoogleState } from "./googleState";
 import { createIdToken, VERIFICATION_KEYS } from "./idToken";
-import { DRIVE_SCOPE, TEST_CLIENT, type TestAccount } from "./testAccounts";
+import { DRIVE_SCOPE, REPLACEMENT_CLIENT, TEST_CLIENT, type TestAccount } from "./testAccounts";
 import { ACCESS_TOKEN_LIFETIME_SECONDS, type TokenGrant } from "./tokenStore";
 
 export const OAUTH_PATHS = {
@@ -32,7 +32,7 @@ export function registerOAuthRoutes(
 ): void {
 	const authorizationsByCode = new Map<string, Authorization>();
 	const consentQuerySchema = z.object({
-		client_id: z.literal(TEST_CLIENT.id),
+		client_id: z.enum([TEST_CLIENT.id, REPLACEMENT_CLIENT.id]),
 		redirect_uri: z.literal(redirectUri),
 		response_type: z.literal("code"),
 		scope: z
@@ -61,17 +61,20 @@ export function registerOAuthRoutes(
 		if (!authorization) throw new GoogleError(400, "invalid_grant", "Malformed auth code.");
 		if (form.redirect_uri !== redirectUri) throw new GoogleError(400, "redirect_uri_mismatch");
 		const { account, scopes, hasRefreshToken } = authorization;
-		const grant = { sub: account.sub, scopes };
+		const grant = { sub: account.sub, scopes, clientId: form.client_id };
 		return {
 			...createTokenResponse(grant),
 			refresh_token: hasRefreshToken ? tokens.issueRefreshToken(grant) : undefined,
-			id_token: scopes.includes("openid") ? createIdToken(account) : undefined,
+			id_token: scopes.includes("openid") ? createIdToken(account, form.client_id) : undefined,
 		};
 	}
 
 	function exchangeRefreshToken(form: FormRoute["Body"]) {
 		const grant = tokens.findRefreshGrant(form.refresh_token);
 		if (!grant) throw new GoogleError(400, "invalid_grant", "Token has been expired or revoked.");
+		if (form.client_id !== (grant.clientId ?? TEST_CLIENT.id)) {
+			throw new GoogleError(401, "unauthorized_client", "Unauthorized");
+		}
 		return createTokenResponse(grant);
 	}
 
@@ -110,7 +113,8 @@ export function registerOAuthRoutes(
 
 	app.post(OAUTH_PATHS.token, faults.createHooks("token"), async (request) => {
 		const form = z.record(z.string()).parse(request.body);
-		if (form.client_id !== TEST_CLIENT.id || form.client_secret !== TEST_CLIENT.secret) {
+		const client = [TEST_CLIENT, REPLACEMENT_CLIENT].find(({ id }) => id === form.client_id);
+		if (!client || form.client_secret !== client.secret) {
 			throw new GoogleError(401, "invalid_client", "Unauthorized");
 		}
 		if (form.grant_type === "authorization_code") return exchangeCode(form);

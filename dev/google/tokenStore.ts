@@ -7,6 +7,8 @@ export const ACCESS_TOKEN_LIFETIME_SECONDS = 3599;
 export interface TokenGrant {
 	sub: string;
 	scopes: string[];
+	/** The OAuth client that the token was issued to. Defaults to `TEST_CLIENT`. */
+	clientId?: string;
 }
 
 /** Refresh tokens survive a restart. Access tokens do not. */

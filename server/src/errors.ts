@@ -16,6 +16,11 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
 	return error instanceof ApiError && error.code === code;
 }
 
+/** A rejection handler that turns `not_found` into undefined. */
+export function ignoreNotFound(error: unknown): undefined {
+	if (!hasErrorCode(error, "not_found")) throw error;
+}
+
 export function formatIssues(error: z.ZodError): string {
 	return error.issues.map(({ path, message }) => [...path, message].join(": ")).join("; ");
 }

@@ -6,6 +6,9 @@ import { registerAuthRoutes } from "./auth/authRoutes";
 import { ConnectFlow } from "./auth/connectFlow";
 import { Grants } from "./auth/grants";
 import { registerBackupRoutes } from "./backup/backupRoutes";
+import type { RouteDependencies } from "./backup/routeDependencies";
+import { registerUploadRoutes } from "./backup/uploadRoutes";
+import { UploadStore } from "./backup/uploadStore";
 import type { Config } from "./config";
 import { Database } from "./database/database";
 import { scheduleExpiredRowDeletion } from "./database/expiredRows";
@@ -13,7 +16,7 @@ import { runMigrations } from "./database/migrations";
 import { DriveClient } from "./google/driveClient";
 import type { GoogleEndpoints } from "./google/endpoints";
 import { GoogleOAuth } from "./google/googleOAuth";
-import { createApp, registerPlugins } from "./http/createApp";
+import { createApp, getTransferRouteOptions, registerPlugins } from "./http/createApp";
 import type { LogStream } from "./http/logging";
 
 /** `src` and the bundle's `dist` are both siblings of this directory. */
@@ -47,12 +50,19 @@ function registerRoutes(app: FastifyInstance, database: Database, options: Serve
 		accounts,
 		connectFlow: new ConnectFlow({ config, database, accounts, grants, oauth }),
 	});
-	registerBackupRoutes(app, {
+	const dependencies: RouteDependencies = {
 		database,
-		accounts,
-		createDriveClient: (account) =>
-			new DriveClient(config, googleEndpoints.driveOrigin, grants.createTokenSource(account)),
-	});
+		uploads: new UploadStore(database, config.TOKEN_ENCRYPTION_KEY),
+		transferRouteOptions: getTransferRouteOptions(config),
+		async authenticateRequest(request) {
+			const session = await accounts.requireSession(request.headers.authorization);
+			const tokenSource = grants.createTokenSource(session);
+			const drive = new DriveClient(config, googleEndpoints.driveOrigin, tokenSource);
+			return { sub: session.sub, drive };
+		},
+	};
+	registerBackupRoutes(app, dependencies);
+	registerUploadRoutes(app, dependencies);
 }
 
 async function shutDownServer(app: FastifyInstance, timeoutMs: number): Promise<void> {

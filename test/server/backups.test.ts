@@ -1,6 +1,8 @@
 import { describe, expect } from "vitest";
+import { getBackupPath } from "@/services/backup/apiContract";
 import { alice, bob, expectError, getDriveArchives, getDriveFolders, test } from "./fixtures";
-import { connectPhone, SMALL_ARCHIVE } from "./phone";
+import { connectPhone, type Phone, SMALL_ARCHIVE } from "./phone";
+import { ResumableUpload } from "./resumableUpload";
 
 describe("the list", () => {
 	test("holds the latest three", async ({ phone }) => {
@@ -43,6 +45,74 @@ test("a download states its type and length and is not cached", async ({ phone }
 		"content-type": "application/zip",
 		"content-length": "1000",
 		"cache-control": "no-store",
+	});
+});
+
+describe("a download by range", () => {
+	test.for([
+		["bytes=10-19", 10, 20],
+		["bytes=990-", 990, 1000],
+		["bytes=990-5000", 990, 1000],
+	] as const)("%s returns those bytes", async ([range, start, end], { phone }) => {
+		const response = await phone.requestRange((await phone.uploadArchive()).backup.id, range);
+		expect(response.status).toBe(206);
+		expect(response.headers.get("content-range")).toBe(`bytes ${start}-${end - 1}/1000`);
+		expect(Buffer.from(await response.arrayBuffer())).toEqual(SMALL_ARCHIVE.subarray(start, end));
+	});
+
+	test("is refused past the end", async ({ phone }) => {
+		const { backup } = await phone.uploadArchive();
+		await expectError(phone.requestRange(backup.id, "bytes=1000-"), 400, "invalid_request");
+	});
+});
+
+describe("POST /backup/upload does not offer for pruning", () => {
+	test("a backup that has an installation", async ({ phone }) => {
+		await new ResumableUpload(phone).sendArchive();
+		const backups = await phone.uploadArchives(3);
+		expect((await phone.uploadArchive()).prunable).toEqual([backups[2]]);
+	});
+
+	test("a kept backup", async ({ phone }) => {
+		const backups = await phone.uploadArchives(3);
+		await phone.requestFlags(backups[2].id, { isKept: true });
+		expect((await phone.uploadArchive()).prunable).toEqual([]);
+	});
+});
+
+test("another phone sees that a backup is kept", async ({ backend, phone }) => {
+	const { backup } = await phone.uploadArchive();
+	await phone.requestFlags(backup.id, { isKept: true });
+	const otherPhone = await connectPhone(backend.serverUrl);
+	expect(await otherPhone.listBackups()).toEqual([{ ...backup, isKept: true }]);
+});
+
+describe("a change archive", () => {
+	async function uploadChain(phone: Phone) {
+		const full = await new ResumableUpload(phone).sendArchive();
+		const change = await new ResumableUpload(phone, SMALL_ARCHIVE, {
+			baseId: full.id,
+		}).sendArchive();
+		return { full, change };
+	}
+
+	test("is listed only with changes=true", async ({ phone }) => {
+		const { full, change } = await uploadChain(phone);
+		expect(await phone.listBackups("?all=true")).toEqual([full]);
+		expect(await phone.listBackups("?all=true&changes=true")).toEqual([change, full]);
+	});
+
+	test("is deleted with its full archive only", async ({ google, phone }) => {
+		const deleted = await uploadChain(phone);
+		const { full, change } = await uploadChain(phone);
+		await phone.requestBackup(deleted.full.id, "DELETE");
+		expect(getDriveArchives(google)).toMatchObject([{ id: full.id }, { id: change.id }]);
+	});
+
+	test("is trashed with its full archive", async ({ google, phone }) => {
+		const { full } = await uploadChain(phone);
+		await phone.requestPath(`${getBackupPath(full.id)}?trash=true`, "DELETE");
+		expect(getDriveArchives(google)).toMatchObject([{ trashed: true }, { trashed: true }]);
 	});
 });
 

@@ -5,6 +5,7 @@ import { json } from "node:stream/consumers";
 import {
 	API_ROUTES,
 	ARCHIVE_CONTENT_TYPE,
+	type BackupFlags,
 	getBackupPath,
 	listResponseSchema,
 	uploadResponseSchema,
@@ -28,9 +29,22 @@ export class Phone {
 		readonly token: string,
 	) {}
 
-	requestPath(path: string, method = "GET") {
-		const headers = { authorization: `Bearer ${this.token}` };
-		return fetch(this.serverUrl + path, { method, headers });
+	requestPath(path: string, method = "GET", init: RequestInit = {}) {
+		const headers = { authorization: `Bearer ${this.token}`, ...init.headers };
+		return fetch(this.serverUrl + path, { ...init, method, headers });
+	}
+
+	requestWithJson(path: string, method: string, body: object) {
+		const headers = { "content-type": "application/json" };
+		return this.requestPath(path, method, { headers, body: JSON.stringify(body) });
+	}
+
+	requestRange(id: string, range: string) {
+		return this.requestPath(getBackupPath(id), "GET", { headers: { range } });
+	}
+
+	requestFlags(id: string, flags: BackupFlags) {
+		return this.requestWithJson(getBackupPath(id), "PATCH", flags);
 	}
 
 	requestList() {

@@ -1,15 +1,29 @@
 import { describe, expect } from "vitest";
-import { obtainConnectCode } from "../support/backendConnect";
-import { alice, expectError, test } from "./fixtures";
+import { REPLACEMENT_CLIENT } from "../../dev/google/testAccounts";
+import {
+	completeBrowserFlow,
+	createConnectRequest,
+	getRedirectUrl,
+	obtainConnectCode,
+	requestSession,
+	submitConsent,
+} from "../support/backendConnect";
+import { alice, expectError, startSecondInstance, test } from "./fixtures";
 import { connectPhone, Phone } from "./phone";
+import { ResumableUpload } from "./resumableUpload";
 
 test("each authenticated route refuses an unknown token", async ({ backend }) => {
 	const phone = new Phone(backend.serverUrl, "unknown");
+	const upload = new ResumableUpload(phone);
 	const requests = [
 		phone.requestList(),
 		phone.requestUpload(),
 		phone.requestBackup("id"),
 		phone.requestBackup("id", "DELETE"),
+		phone.requestFlags("id", { isKept: true }),
+		upload.requestProgress(),
+		upload.requestChunk(0),
+		upload.requestCancellation(),
 		phone.requestDisconnect(),
 	];
 	for (const request of requests) await expectError(request, 401, "reconnect_required");
@@ -88,5 +102,61 @@ describe("Google's tokens", () => {
 		await expectError(phone.requestList(), 401, "reconnect_required");
 		const newPhone = await connectPhone(backend.serverUrl);
 		expect((await newPhone.requestList()).status).toBe(200);
+	});
+});
+
+describe("after the operator changes the OAuth client", () => {
+	const environment = {
+		GOOGLE_CLIENT_ID: REPLACEMENT_CLIENT.id,
+		GOOGLE_CLIENT_SECRET: REPLACEMENT_CLIENT.secret,
+	};
+
+	test("unauthorized_client asks to reconnect", async ({ backend, google, phone }) => {
+		const { serverUrl } = await startSecondInstance(backend, environment);
+		google.tokens.expireAccessTokens();
+		await expectError(new Phone(serverUrl, phone.token).requestList(), 401, "reconnect_required");
+	});
+
+	test("connecting replaces the grant of the old client", async ({ backend, google, phone }) => {
+		const { backup } = await phone.uploadArchive();
+		const { serverUrl } = await startSecondInstance(backend, environment);
+		const { connectUrl, codeVerifier } = createConnectRequest(serverUrl);
+		const callbackUrl = await submitConsent(await getRedirectUrl(connectUrl));
+		const returnUrl = await getRedirectUrl(callbackUrl.replace(backend.serverUrl, serverUrl));
+		const code = new URL(returnUrl).searchParams.get("code") ?? "";
+		const { token } = await (await requestSession(serverUrl, { code, codeVerifier })).json();
+		google.tokens.expireAccessTokens();
+		expect(await new Phone(serverUrl, token).listBackups()).toEqual([backup]);
+	});
+
+	test("invalid_client deletes neither the grant nor the session", async ({
+		backend,
+		google,
+		phone,
+	}) => {
+		const { serverUrl } = await startSecondInstance(backend, { GOOGLE_CLIENT_SECRET: "mistyped" });
+		google.tokens.expireAccessTokens();
+		await expectError(new Phone(serverUrl, phone.token).requestList(), 502, "drive_unavailable");
+		expect((await phone.requestList()).status).toBe(200);
+	});
+});
+
+describe("an administrator's policy", () => {
+	test("blocks a refresh and keeps the session", async ({ google, phone }) => {
+		google.tokens.expireAccessTokens();
+		google.faults.injectFault({ operation: "token", count: 1, error: "adminPolicy" });
+		await expectError(phone.requestList(), 423, "blocked_by_admin");
+		expect((await phone.requestList()).status).toBe(200);
+	});
+
+	test("blocks a Drive request", async ({ google, phone }) => {
+		google.faults.injectFault({ operation: "list", error: "domainPolicy" });
+		await expectError(phone.requestList(), 423, "blocked_by_admin");
+	});
+
+	test("blocks connecting", async ({ backend, google }) => {
+		google.faults.injectFault({ operation: "token", error: "adminPolicy" });
+		const returnUrl = await completeBrowserFlow(createConnectRequest(backend.serverUrl).connectUrl);
+		expect(new URL(returnUrl).searchParams.get("error")).toBe("blocked_by_admin");
 	});
 });

@@ -6,7 +6,7 @@ import {
 	connectQuerySchema,
 	sessionRequestSchema,
 } from "@/services/backup/apiContract";
-import { parseRequest } from "../errors";
+import { hasErrorCode, parseRequest } from "../errors";
 import { CALLBACK_PATH } from "../google/googleOAuth";
 import type { AccountStore } from "./accountStore";
 import type { ConnectFlow } from "./connectFlow";
@@ -45,6 +45,7 @@ export function registerAuthRoutes(
 		const result = await connectFlow
 			.completeAttempt(attempt, query)
 			.catch((error): ConnectResult => {
+				if (hasErrorCode(error, "blocked_by_admin")) return { error: "blocked_by_admin" };
 				request.log.error({ err: error }, "Connecting failed");
 				return { error: "connect_failed" };
 			});

@@ -7,7 +7,7 @@ import type {
 import type { Config } from "../config";
 import type { Database } from "../database/database";
 import { ApiError } from "../errors";
-import type { GoogleOAuth } from "../google/googleOAuth";
+import { ADMIN_POLICY_ERROR, type GoogleOAuth } from "../google/googleOAuth";
 import type { Account, AccountStore } from "./accountStore";
 import type { Grants } from "./grants";
 import { generateSecret, hashSecret } from "./secrets";
@@ -61,6 +61,7 @@ export class ConnectFlow {
 	async completeAttempt(attempt: ConnectAttempt, consent: ConsentResponse): Promise<ConnectResult> {
 		const { database, grants, oauth } = this.dependencies;
 		if (consent.error === "access_denied") return { error: "consent_denied" };
+		if (consent.error === ADMIN_POLICY_ERROR) return { error: "blocked_by_admin" };
 		if (attempt.isExpired || !consent.code) return { error: "connect_failed" };
 
 		const authorization = await oauth.exchangeCode(consent.code);

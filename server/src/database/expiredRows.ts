@@ -2,7 +2,14 @@ import type { FastifyBaseLogger } from "fastify";
 import type { Database } from "./database";
 
 const DELETION_INTERVAL_MS = 60_000;
-const EXPIRING_TABLES = ["accounts", "connect_attempts", "connect_codes", "locks", "rate_limits"];
+const EXPIRING_TABLES = [
+	"accounts",
+	"connect_attempts",
+	"connect_codes",
+	"locks",
+	"rate_limits",
+	"uploads",
+];
 
 /** Deletes expired rows now and once a minute. Returns a function that cancels the schedule. */
 export function scheduleExpiredRowDeletion(database: Database, log: FastifyBaseLogger): () => void {

@@ -1,7 +1,5 @@
+import { UPLOAD_CHUNK_BYTES } from "@/services/backup/apiContract";
 import { ApiError } from "../errors";
-
-/** Drive requires a multiple of 256 KiB. Each running upload holds one buffer of this size. */
-const CHUNK_BYTES = 4 * 1024 * 1024;
 
 /** Reads a source of known length in chunks, and keeps each byte until Drive has acknowledged it. */
 export class ChunkBuffer {
@@ -16,7 +14,7 @@ export class ChunkBuffer {
 		private readonly source: AsyncIterator<Buffer>,
 		private readonly totalBytes: number,
 	) {
-		this.buffer = Buffer.allocUnsafe(Math.min(CHUNK_BYTES, totalBytes));
+		this.buffer = Buffer.allocUnsafe(Math.min(UPLOAD_CHUNK_BYTES, totalBytes));
 	}
 
 	/**

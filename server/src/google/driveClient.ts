@@ -16,7 +16,7 @@ export interface AccessTokenSource {
 }
 
 interface DriveRequest {
-	method: "GET" | "POST" | "PUT" | "DELETE";
+	method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 	/** A path on the Drive origin, or the URL of an upload session. */
 	url: string;
 	query?: Record<string, string>;

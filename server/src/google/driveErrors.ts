@@ -26,6 +26,7 @@ export async function readDriveError(response: Dispatcher.ResponseData): Promise
 	if (statusCode === 404 || reason === "appNotAuthorizedToFile") {
 		return new ApiError("not_found", message);
 	}
+	if (reason === "domainPolicy") return new ApiError("blocked_by_admin", message);
 	if (reason === "storageQuotaExceeded") return new ApiError("drive_full", message);
 	if (DAILY_LIMIT_REASONS.includes(reason)) return new ApiError("rate_limited", message);
 	if (statusCode === 429 || RATE_LIMIT_REASONS.includes(reason)) {

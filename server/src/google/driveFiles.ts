@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { hasErrorCode } from "../errors";
+import { ignoreNotFound } from "../errors";
 import { type DriveClient, JSON_HEADERS } from "./driveClient";
 
 const FILES_PATH = "/drive/v3/files";
@@ -70,15 +70,29 @@ export function createFile(drive: DriveClient, metadata: FileMetadata): Promise<
 	);
 }
 
+/** Drive merges `appProperties` with those that the file has. */
+export function updateFile(
+	drive: DriveClient,
+	id: string,
+	changes: Partial<Pick<DriveFile, "trashed" | "appProperties">>,
+): Promise<DriveFile> {
+	return drive.requestJson(
+		{
+			method: "PATCH",
+			url: getFilePath(id),
+			query: { fields: FILE_FIELDS },
+			headers: JSON_HEADERS,
+			body: JSON.stringify(changes),
+		},
+		driveFileSchema,
+	);
+}
+
 /** Deletes permanently, which frees the user's quota at once. */
 export async function deleteFile(drive: DriveClient, id: string): Promise<void> {
-	try {
-		const response = await drive.retryWithBackoff(() =>
-			drive.sendRequest({ method: "DELETE", url: getFilePath(id) }),
-		);
-		await response.body.dump();
-	} catch (error) {
+	const response = await drive
+		.retryWithBackoff(() => drive.sendRequest({ method: "DELETE", url: getFilePath(id) }))
 		// An earlier attempt may have deleted the file and lost its response.
-		if (!hasErrorCode(error, "not_found")) throw error;
-	}
+		.catch(ignoreNotFound);
+	await response?.body.dump();
 }

@@ -1,10 +1,12 @@
 import { gaxios, OAuth2Client } from "google-auth-library";
 import { z } from "zod/v3";
+import type { ApiErrorCode } from "@/services/backup/apiContract";
 import type { Config } from "../config";
 import { ApiError } from "../errors";
 import type { GoogleEndpoints } from "./endpoints";
 
 export const CALLBACK_PATH = "/auth/google/callback";
+export const ADMIN_POLICY_ERROR = "admin_policy_enforced";
 const DRIVE_FILE_SCOPE = "https://www.googleapis.com/auth/drive.file";
 
 export interface Grant {
@@ -26,16 +28,22 @@ const grantSchema = z
 	}));
 const identitySchema = z.object({ sub: z.string(), email: z.string() });
 
+// `invalid_client` is not listed: it means wrong server settings, and the grants remain valid.
+const ERROR_CODES_BY_REASON = new Map<string, ApiErrorCode>([
+	["invalid_grant", "reconnect_required"],
+	// The refresh token was issued to another OAuth client.
+	["unauthorized_client", "reconnect_required"],
+	[ADMIN_POLICY_ERROR, "blocked_by_admin"],
+]);
+
 /** Drops the library's error, whose message can hold an ID token or an email address. */
 function throwOAuthError(error: unknown): never {
 	const response = error instanceof gaxios.GaxiosError ? error.response : undefined;
 	if (!response) throw new ApiError("drive_unavailable", "Google OAuth gave no valid response.");
 
 	const reason = response.data?.error;
-	if (reason === "invalid_grant") {
-		throw new ApiError("reconnect_required", "The Google grant has expired or was revoked.");
-	}
-	const code = response.status === 429 ? "rate_limited" : "drive_unavailable";
+	const fallbackCode = response.status === 429 ? "rate_limited" : "drive_unavailable";
+	const code = ERROR_CODES_BY_REASON.get(reason) ?? fallbackCode;
 	throw new ApiError(code, `Google OAuth answered ${response.status} (${reason ?? "no reason"}).`);
 }
 

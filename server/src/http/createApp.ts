@@ -5,6 +5,7 @@ import Fastify, {
 	type FastifyInstance,
 	type FastifyReply,
 	type FastifyRequest,
+	type RouteShorthandOptions,
 } from "fastify";
 import { API_ERROR_STATUS, type ErrorResponse } from "@/services/backup/apiContract";
 import type { Config } from "../config";
@@ -14,6 +15,7 @@ import { getLoggerOptions, type LogStream } from "./logging";
 import { createRateLimitStore } from "./rateLimitStore";
 
 const MAX_JSON_BODY_BYTES = 4096;
+const TRANSFER_RATE_LIMIT_FACTOR = 30;
 
 function convertToApiError(error: FastifyError | ApiError): ApiError {
 	if (error instanceof ApiError) return error;
@@ -55,12 +57,21 @@ export function createApp(config: Config, logStream?: LogStream): FastifyInstanc
 	return app;
 }
 
+/** The options of a route that is called once for each few megabytes of an archive. */
+export function getTransferRouteOptions(config: Config): RouteShorthandOptions {
+	const max = TRANSFER_RATE_LIMIT_FACTOR * config.RATE_LIMIT_PER_MINUTE;
+	return { config: { rateLimit: { max, keyGenerator: ({ ip }) => `transfer:${ip}` } } };
+}
+
 export async function registerPlugins(
 	app: FastifyInstance,
 	config: Config,
 	database: Database,
 ): Promise<void> {
-	await app.register(cors, { origin: config.CORS_ORIGINS, methods: ["GET", "POST", "DELETE"] });
+	await app.register(cors, {
+		origin: config.CORS_ORIGINS,
+		methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+	});
 	await app.register(rateLimit, {
 		max: config.RATE_LIMIT_PER_MINUTE,
 		timeWindow: "1 minute",

@@ -108,6 +108,10 @@ export const backup = {
 		noConnection: "No connection, try again later",
 		timeout: "Nothing moved for 60 seconds. Check your connection and try again.",
 		reconnectRequired: "Leafkeep no longer has access to your Drive. Reconnect to go on.",
+		blockedByAdmin:
+			"Your organisation’s administrator doesn’t allow Leafkeep to use this Google account. Ask them, or use another account.",
+		driveUnavailable: "Google Drive isn’t responding right now. Try again later.",
+		rateLimited: "There were too many requests to Google Drive. Try again later.",
 		driveFull: "Your Google Drive is full. Free some space there and try again.",
 		tooLarge: "A Drive backup can be 15 GB at most. Save a backup file instead.",
 		uploadDamaged: "The backup was damaged on its way to Drive. Try again.",

@@ -115,6 +115,10 @@ export const backup: typeof english = {
 		noConnection: "Pas de connexion, réessayez plus tard",
 		timeout: "Le transfert est bloqué depuis 60 secondes. Vérifiez votre connexion et réessayez.",
 		reconnectRequired: "Leafkeep n’a plus accès à votre Drive. Reconnectez-le pour continuer.",
+		blockedByAdmin:
+			"L’administrateur de votre organisation n’autorise pas Leafkeep à utiliser ce compte Google. Contactez-le ou changez de compte.",
+		driveUnavailable: "Google Drive ne répond pas pour le moment. Réessayez plus tard.",
+		rateLimited: "Trop de demandes ont été envoyées à Google Drive. Réessayez plus tard.",
 		driveFull: "Votre Google Drive est plein. Libérez-y de l’espace et réessayez.",
 		tooLarge: "Une sauvegarde Drive est limitée à 15 Go. Enregistrez plutôt un fichier.",
 		uploadDamaged: "La sauvegarde a été endommagée pendant l’envoi. Réessayez.",

@@ -28,6 +28,7 @@ const HEALTH_PATH = "/health";
 const CONNECT_ERROR_CODES = {
 	consent_denied: "backup.errors.cancelled",
 	drive_scope_denied: "backup.errors.driveScopeDenied",
+	blocked_by_admin: "backup.errors.blockedByAdmin",
 	connect_failed: "backup.errors.connectFailed",
 } as const;
 

@@ -6,9 +6,11 @@
  */
 import { z } from "zod/v3";
 
-/** The number of backups that the list returns by default. Older ones are due for pruning. */
+/** The number of full archives that each installation keeps, and the default size of the list. */
 export const RETAINED_BACKUP_COUNT = 3;
 export const MAX_ARCHIVE_BYTES = 15 * 1024 ** 3;
+/** The most that an interrupted upload repeats. Drive requires a multiple of 256 KiB. */
+export const UPLOAD_CHUNK_BYTES = 4 * 1024 ** 2;
 export const ARCHIVE_CONTENT_TYPE = "application/zip";
 
 export const API_ROUTES = {
@@ -29,17 +31,33 @@ export const API_ROUTES = {
 	 * whole body, so check `MAX_ARCHIVE_BYTES` and request the list before a large upload.
 	 */
 	upload: "/backup/upload",
-	/** Authenticated. GET: `listResponseSchema` with the latest three, or all with `?all=true`. */
+	/**
+	 * Authenticated; see `getUploadPath`. The client chooses the UUID.
+	 * PUT with the JSON body `archiveDeclarationSchema` starts the upload unless it exists.
+	 * POST with the query `chunkQuerySchema` and `Content-Type: application/zip` adds the raw body.
+	 * Both answer `uploadProgressSchema`. DELETE: 204. It also deletes a just completed backup.
+	 */
+	resumableUpload: "/backup/uploads/:uploadId",
+	/**
+	 * Authenticated. GET: `listResponseSchema` with the latest three full archives, or all with
+	 * `?all=true`. `&changes=true` adds the change archives.
+	 */
 	list: "/backup/list",
 	/**
-	 * Authenticated; see `getBackupPath`. GET: the archive, with `Content-Length`. DELETE: 204.
-	 * Both fail with `not_found` unless `id` is one of this account's backups.
+	 * Authenticated; see `getBackupPath`. GET: the archive, or with `Range: bytes=<first>-[<last>]`
+	 * a part of it. PATCH with the JSON body `backupFlagsSchema`: 204. DELETE: 204, also for its
+	 * change archives; permanent unless `?trash=true`.
+	 * Each fails with `not_found` unless `id` is one of this account's backups.
 	 */
 	backup: "/backup/:id",
 } as const;
 
 export function getBackupPath(id: string): string {
 	return API_ROUTES.backup.replace(":id", encodeURIComponent(id));
+}
+
+export function getUploadPath(uploadId: string): string {
+	return API_ROUTES.resumableUpload.replace(":uploadId", uploadId);
 }
 
 /** Each code has its own status, so the status alone identifies the error of a failed download. */
@@ -55,6 +73,8 @@ export const API_ERROR_STATUS = {
 	archive_too_large: 413,
 	/** The uploaded bytes differ from the declared size or MD5. No backup was added. */
 	archive_mismatch: 422,
+	/** The administrator of the user's Google Workspace does not allow the app. */
+	blocked_by_admin: 423,
 	/** The rate limit of this server or of Drive was exceeded. */
 	rate_limited: 429,
 	internal_error: 500,
@@ -86,9 +106,12 @@ export const connectResultSchema = z.union([
 	z.object({ code: z.string() }),
 	/**
 	 * `consent_denied`: the user refused. `drive_scope_denied`: the user left the Drive box
-	 * unticked. `connect_failed`: the attempt expired, or Google or the server failed.
+	 * unticked. `blocked_by_admin`: as in `API_ERROR_STATUS`. `connect_failed`: the attempt expired,
+	 * or Google or the server failed.
 	 */
-	z.object({ error: z.enum(["consent_denied", "drive_scope_denied", "connect_failed"]) }),
+	z.object({
+		error: z.enum(["consent_denied", "drive_scope_denied", "blocked_by_admin", "connect_failed"]),
+	}),
 ]);
 export type ConnectResult = z.infer<typeof connectResultSchema>;
 
@@ -110,25 +133,75 @@ const decimalSchema = z
 	.regex(/^\d{1,15}$/)
 	.transform(Number);
 
+/** The file name in Drive, such as `docs-backup-<timestamp>.zip`. */
+const archiveNameSchema = z.string().regex(/^docs-(backup|changes)-[\w.:+-]{1,64}\.zip$/);
+/** In lowercase hex. MD5 is the one checksum that Drive always reports. */
+const md5Schema = z.string().regex(/^[0-9a-f]{32}$/);
+const countSchema = z.number().int().nonnegative().safe();
+export const driveIdSchema = z.string().regex(/^[\w-]{1,100}$/);
+
 export const uploadHeadersSchema = z.object({
-	/** The file name in Drive: `docs-backup-<timestamp>.zip`. */
-	"x-backup-name": z.string().regex(/^docs-backup-[\w.:+-]{1,64}\.zip$/),
+	"x-backup-name": archiveNameSchema,
 	/** The size of the archive in bytes. */
 	"x-backup-size": decimalSchema.pipe(z.number().positive()),
-	/** The MD5 of the archive in lowercase hex. It is the one checksum that Drive always reports. */
-	"x-backup-md5": z.string().regex(/^[0-9a-f]{32}$/),
+	"x-backup-md5": md5Schema,
 	"x-backup-document-count": decimalSchema,
 });
 export type UploadHeaders = z.input<typeof uploadHeadersSchema>;
 
-const backupSummarySchema = z.object({
+/** Drive limits a property's key and value to 124 bytes together. */
+export const MAX_DEVICE_NAME_BYTES = 100;
+
+export const backupFlagsSchema = z.object({
+	/** The user excluded the backup from pruning. */
+	isKept: z.boolean().optional(),
+	/** A restore found damage, so its installation sends the files again. */
+	isDamaged: z.boolean().optional(),
+});
+export type BackupFlags = z.infer<typeof backupFlagsSchema>;
+
+/** What is stored beside an archive. `POST /backup/upload` sets only the first two. */
+const backupAttributesSchema = backupFlagsSchema.extend({
+	sizeBytes: countSchema.positive(),
+	documentCount: countSchema,
+	/** The number of documents of which the backup lacks pages. */
+	incompleteDocumentCount: countSchema.optional(),
+	/** Only this installation prunes the backup. */
+	installationId: z.string().uuid().optional(),
+	deviceName: z
+		.string()
+		.refine((name) => new TextEncoder().encode(name).length <= MAX_DEVICE_NAME_BYTES)
+		.optional(),
+	/** For a change archive, the id of its full archive. */
+	baseId: driveIdSchema.optional(),
+	isEncrypted: z.boolean().optional(),
+});
+
+export const archiveDeclarationSchema = backupAttributesSchema.extend({
+	name: archiveNameSchema,
+	md5: md5Schema,
+});
+export type ArchiveDeclaration = z.infer<typeof archiveDeclarationSchema>;
+
+export const backupSummarySchema = backupAttributesSchema.extend({
 	id: z.string(),
 	/** ISO 8601, by Drive's clock. */
 	createdAt: z.string().datetime(),
-	sizeBytes: z.number().int(),
-	documentCount: z.number().int(),
+	/** The id of the resumable upload that made it. */
+	uploadId: z.string().optional(),
 });
 export type BackupSummary = z.infer<typeof backupSummarySchema>;
+
+/** The chunk has `UPLOAD_CHUNK_BYTES`, or fewer when it ends the archive. */
+export const chunkQuerySchema = z.object({ offset: decimalSchema });
+
+export const uploadProgressSchema = z.object({
+	/** The offset of the next chunk. */
+	storedBytes: countSchema,
+	/** Present once Drive holds the whole archive with the declared size and MD5. */
+	backup: backupSummarySchema.optional(),
+});
+export type UploadProgress = z.infer<typeof uploadProgressSchema>;
 
 /** Backups are ordered newest first, here and in `uploadResponseSchema`. */
 export const listResponseSchema = z.object({ backups: z.array(backupSummarySchema) });
@@ -137,9 +210,9 @@ export type ListResponse = z.infer<typeof listResponseSchema>;
 export const uploadResponseSchema = z.object({
 	/** The verified new backup. */
 	backup: backupSummarySchema,
-	/** The latest three, which remain after pruning. */
+	/** The latest three of the backups that have no `installationId`. */
 	retained: z.array(backupSummarySchema),
-	/** Every backup beyond the latest three. The app prunes each with DELETE, or spares it. */
+	/** The older ones of those, unless kept. The client prunes each with DELETE, or spares it. */
 	prunable: z.array(backupSummarySchema),
 });
 export type UploadResponse = z.infer<typeof uploadResponseSchema>;

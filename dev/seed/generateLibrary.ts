@@ -4,6 +4,7 @@ import { buf as computeCrc32 } from "crc-32";
 import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
 import type { CoreDevice } from "@/device/core/types";
+import { formatDocumentDate } from "@/services/library/documentDates";
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import type { DocumentLocation } from "@/services/library/types";
 import type { ServiceContext } from "@/services/types";
@@ -126,6 +127,7 @@ export async function generateLibrary(
 			pageCount: 1,
 			sizeBytes: sample.page.sizeBytes,
 			thumbnailPath: addFile(id, sample.thumbnail),
+			documentDate: formatDocumentDate(createdAt),
 			createdAt,
 			updatedAt: createdAt,
 		});

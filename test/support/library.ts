@@ -4,7 +4,7 @@ import type { CoreDevice } from "@/device/core/types";
 import { library as english } from "@/i18n/en/library";
 import { Library } from "@/services/library/Library";
 import { LIBRARIES_DIRECTORY } from "@/services/library/paths";
-import type { DocumentContent, DocumentLocation, NewPage } from "@/services/library/types";
+import type { DocumentLocation, NewPage } from "@/services/library/types";
 import { createPreferencesStore } from "@/services/preferencesStore";
 import type { ServiceContext } from "@/services/types";
 
@@ -44,11 +44,7 @@ export async function getLocation({ library }: Context, path: string): Promise<D
 }
 
 /** Writes source files of random bytes to the cache. */
-export async function createContent(
-	{ device }: Context,
-	pageCount = 1,
-	pageBytes = 1000,
-): Promise<DocumentContent> {
+export async function createContent({ device }: Context, pageCount = 1, pageBytes = 1000) {
 	async function writeSource(byteCount: number) {
 		const sourcePath = `cache/sources/${randomUUID()}`;
 		await device.fileSystem.writeFile(sourcePath, randomBytes(byteCount));
@@ -105,8 +101,9 @@ export function readTables({ library }: Context) {
 	return library.snapshots.runWithSnapshot(async ({ tables }) => tables);
 }
 
-/** Asserts that the files on disk are exactly those that the rows refer to, with their hashes. */
+/** Ends the undo offers, then asserts that the files on disk and their hashes match the rows. */
 export async function assertFilesMatchRows({ library, device: { fileSystem } }: Context) {
+	library.undoOffers.finalizeAll();
 	await library.files.waitForDeletions();
 	const { tables, directory } = await library.snapshots.runWithSnapshot(
 		async (snapshot) => snapshot,

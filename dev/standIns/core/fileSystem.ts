@@ -3,7 +3,14 @@ import { bytesToHex } from "@noble/hashes/utils.js";
 import type { Bytes, FileSystem } from "@/device/core/types";
 import { MEGABYTE } from "@/utils/limits";
 import { URL_OPTIONS } from "../../urlOptions";
-import { getDirectoryHandle, openWritable, readBlob, removeEntry, writeBlob } from "./opfs";
+import {
+	getDirectoryHandle,
+	moveFile,
+	openWritable,
+	readBlob,
+	removeEntry,
+	writeBlob,
+} from "./opfs";
 
 async function catchNotFound<Result>(operation: Promise<Result>): Promise<Result | null> {
 	try {
@@ -43,6 +50,7 @@ export const fileSystem: FileSystem = {
 	},
 	deleteDirectory: deleteEntry,
 	getFileSize: async (path) => (await catchNotFound(readBlob(path)))?.size ?? null,
+	getModificationTime: async (path) => (await catchNotFound(readBlob(path)))?.lastModified ?? null,
 	readFile: async (path) => readBytes(await readBlob(path)),
 	readRange: async (path, offset, length) =>
 		readBytes((await readBlob(path)).slice(offset, offset + length)),
@@ -52,6 +60,7 @@ export const fileSystem: FileSystem = {
 		return { write: (bytes) => writable.write(bytes as Bytes), close: () => writable.close() };
 	},
 	copyFile: async (sourcePath, targetPath) => writeBlob(targetPath, await readBlob(sourcePath)),
+	moveFile,
 	copyExternalFile: async (sourceUri, targetPath) =>
 		writeBlob(targetPath, await (await fetch(sourceUri)).blob()),
 	deleteFile: deleteEntry,

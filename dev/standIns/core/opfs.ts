@@ -46,6 +46,16 @@ export async function writeBlob(path: string, content: Blob | BufferSource): Pro
 	await writable.close();
 }
 
+// All current browsers have `move`, but TypeScript's DOM types do not.
+interface MovableHandle extends FileSystemFileHandle {
+	move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+}
+
+export async function moveFile(sourcePath: string, targetPath: string): Promise<void> {
+	const handle = (await getFileHandle(sourcePath, false)) as MovableHandle;
+	await handle.move(await getParentHandle(targetPath), splitPath(targetPath).name);
+}
+
 export async function removeEntry(path: string): Promise<void> {
 	await (await getParentHandle(path)).removeEntry(splitPath(path).name, { recursive: true });
 }

@@ -27,6 +27,10 @@ export const fileSystem: FileSystem = {
 		const file = getFile(path);
 		return file.exists ? file.size : null;
 	},
+	async getModificationTime(path) {
+		const file = getFile(path);
+		return file.exists ? file.lastModified : null;
+	},
 	readFile: (path) => getFile(path).bytes(),
 	async readRange(path, offset, length) {
 		const handle = getFile(path).open(FileMode.ReadOnly);
@@ -51,6 +55,7 @@ export const fileSystem: FileSystem = {
 		};
 	},
 	copyFile: (sourcePath, targetPath) => getFile(sourcePath).copy(getFile(targetPath)),
+	moveFile: (sourcePath, targetPath) => getFile(sourcePath).move(getFile(targetPath)),
 	copyExternalFile: (sourceUri, targetPath) => new File(sourceUri).copy(getFile(targetPath)),
 	deleteFile: deleteEntry,
 	hashFile: (path, algorithm) => BlobUtil.fs.hash(getAbsolutePath(path), algorithm),

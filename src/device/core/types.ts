@@ -21,6 +21,8 @@ export interface FileSystem {
 	deleteDirectory(path: string): Promise<void>;
 	/** Returns null when the file does not exist. */
 	getFileSize(path: string): Promise<number | null>;
+	/** Returns milliseconds since the Unix epoch, or null when the file does not exist. */
+	getModificationTime(path: string): Promise<number | null>;
 	readFile(path: string): Promise<Bytes>;
 	/** Returns fewer than `length` bytes at the end of the file. */
 	readRange(path: string, offset: number, length: number): Promise<Bytes>;
@@ -30,6 +32,8 @@ export interface FileSystem {
 	openWriter(path: string): Promise<FileWriter>;
 	/** `targetPath` must not exist. */
 	copyFile(sourcePath: string, targetPath: string): Promise<void>;
+	/** Renames the file without rewriting its data. `targetPath` must not exist. */
+	moveFile(sourcePath: string, targetPath: string): Promise<void>;
 	/** Copies from a URI that a picker or the camera returned. `targetPath` must not exist. */
 	copyExternalFile(sourceUri: string, targetPath: string): Promise<void>;
 	/** Succeeds when the file does not exist. */

@@ -161,6 +161,8 @@ export const library = {
 			"A predefined category can’t be deleted while it holds documents. Move or delete them first.",
 		locationNotFound: "That category or folder no longer exists.",
 		documentNotFound: "This document no longer exists.",
+		undoExpired: "This can no longer be undone.",
+		cancelled: "Cancelled. Nothing was changed.",
 		notEnoughStorage: "Not enough storage.",
 		restoreInProgress: "A restore is running. Try again when it has finished.",
 		databaseUnavailable: "Leafkeep can’t read its list of documents. Nothing has been deleted.",

@@ -164,6 +164,8 @@ export const library: typeof english = {
 			"Une catégorie prédéfinie ne peut pas être supprimée tant qu’elle contient des documents. Déplacez-les ou supprimez-les d’abord.",
 		locationNotFound: "Cette catégorie ou ce dossier n’existe plus.",
 		documentNotFound: "Ce document n’existe plus.",
+		undoExpired: "Cette action ne peut plus être annulée.",
+		cancelled: "Annulé. Rien n’a été modifié.",
 		notEnoughStorage: "Espace de stockage insuffisant.",
 		restoreInProgress: "Une restauration est en cours. Réessayez quand elle sera terminée.",
 		databaseUnavailable: "Leafkeep ne peut pas lire sa liste de documents. Rien n’a été supprimé.",

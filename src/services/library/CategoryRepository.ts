@@ -1,7 +1,9 @@
 import type { SqlConnection } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
-import type { LibraryDatabase } from "./LibraryDatabase";
-import type { LibraryFiles } from "./LibraryFiles";
+import { describeChange } from "./changes";
+import { readDocumentRows } from "./documentRows";
+import type { DatabaseTask, LibraryDatabase } from "./LibraryDatabase";
+import type { CategoryRow } from "./LibrarySnapshots";
 import { parseName, reserveUniqueName } from "./names";
 import {
 	type GetPredefinedName,
@@ -11,10 +13,13 @@ import {
 } from "./predefinedCategories";
 import { countRows, insertRows, selectRows, selectValues } from "./sql";
 import { getNameColumns, getNameKey } from "./textKeys";
-import type { Category, CategorySummary } from "./types";
+import type { Category, CategorySummary, Folder, UndoHandle } from "./types";
+import { describeDeletion, type UndoOffers } from "./UndoOffers";
 
 type CategoryFields = Pick<Category, "name" | "icon">;
 type NewCategory = Pick<Category, "name" | "icon" | "predefinedKey">;
+
+const CATEGORY_CHANGE = describeChange(["categories"]);
 
 async function assertNameAvailable(connection: SqlConnection, name: string): Promise<void> {
 	if (await countRows(connection, "categories", "nameKey = ?", [getNameKey(name)])) {
@@ -25,7 +30,7 @@ async function assertNameAvailable(connection: SqlConnection, name: string): Pro
 export class CategoryRepository {
 	constructor(
 		private readonly database: LibraryDatabase,
-		private readonly files: LibraryFiles,
+		private readonly undoOffers: UndoOffers,
 		private readonly createUuid: () => string,
 		private readonly getPredefinedName: GetPredefinedName,
 	) {}
@@ -34,6 +39,7 @@ export class CategoryRepository {
 		return this.database.runQuery((connection) =>
 			connection.execute(
 				`SELECT id, name, icon, predefinedKey, sortOrder, createdAt,
+					(SELECT count(*) FROM folders WHERE folders.categoryId = categories.id) AS folderCount,
 					coalesce(documentCount, 0) AS documentCount, coalesce(sizeBytes, 0) AS sizeBytes
 				FROM categories LEFT JOIN (
 					SELECT categoryId, count(*) AS documentCount, sum(sizeBytes) AS sizeBytes
@@ -61,7 +67,7 @@ export class CategoryRepository {
 	async updateCategory(id: string, fields: CategoryFields): Promise<void> {
 		const name = parseName(fields.name, "category");
 		const nameKey = getNameKey(name);
-		await this.database.runUserTransaction(async (connection) => {
+		await this.changeCategories(async (connection) => {
 			const condition = "id = ? AND nameKey = ?";
 			const keepsNameKey = await countRows(connection, "categories", condition, [id, nameKey]);
 			if (!keepsNameKey) await assertNameAvailable(connection, name);
@@ -75,7 +81,7 @@ export class CategoryRepository {
 	}
 
 	async reorderCategories(orderedIds: string[]): Promise<void> {
-		await this.database.runUserTransaction((connection) =>
+		await this.changeCategories((connection) =>
 			connection.execute(
 				"UPDATE categories SET sortOrder = key FROM json_each(?) WHERE categories.id = value",
 				[JSON.stringify(orderedIds)],
@@ -84,22 +90,22 @@ export class CategoryRepository {
 	}
 
 	/** Deletes the category with its folders and documents, unless it is predefined and in use. */
-	async deleteCategory(id: string): Promise<void> {
-		const paths = await this.database.runUserTransaction(async (connection) => {
-			const filePaths = await this.files.listDocumentFiles(connection, "categoryId = ?", [id]);
-			const isPredefined = await countRows(connection, "categories", "id = ? AND isPredefined", [
+	deleteCategory(id: string): Promise<UndoHandle> {
+		return this.undoOffers.runUndoableTransaction(async (connection) => {
+			const categories = await selectRows<CategoryRow>(connection, "categories", "WHERE id = ?", [
 				id,
 			]);
-			if (isPredefined && filePaths.length > 0) {
+			const folders = await selectRows<Folder>(connection, "folders", "WHERE categoryId = ?", [id]);
+			const rows = await readDocumentRows(connection, "categoryId = ?", [id]);
+			if (categories[0]?.predefinedKey && rows.documents.length > 0) {
 				throw new AppError(
 					"library.errors.predefinedCategoryInUse",
 					`Predefined category ${id} has documents`,
 				);
 			}
 			await connection.execute("DELETE FROM categories WHERE id = ?", [id]);
-			return filePaths;
+			return describeDeletion({ ...rows, categories, folders });
 		});
-		this.files.scheduleFileDeletion(paths);
 	}
 
 	/** Applies the current language to the predefined categories that the user has not renamed. */
@@ -107,7 +113,7 @@ export class CategoryRepository {
 		const hasChanged = await this.database.runInternalTransaction((connection) =>
 			this.writePredefinedNames(connection),
 		);
-		if (hasChanged) this.database.notifyListeners();
+		if (hasChanged) this.database.notifyListeners(CATEGORY_CHANGE);
 	}
 
 	/**
@@ -138,12 +144,16 @@ export class CategoryRepository {
 		return true;
 	}
 
+	private changeCategories<Result>(task: DatabaseTask<Result>): Promise<Result> {
+		return this.database.runUserTransaction(task, () => CATEGORY_CHANGE);
+	}
+
 	private getPredefinedCategory(key: PredefinedKey): NewCategory {
 		return { name: this.getPredefinedName(key), icon: PREDEFINED_ICONS[key], predefinedKey: key };
 	}
 
 	private addCategory(category: NewCategory): Promise<Category> {
-		return this.database.runUserTransaction(async (connection) => {
+		return this.changeCategories(async (connection) => {
 			await assertNameAvailable(connection, category.name);
 			const [addedCategory] = await this.appendCategories(connection, [category]);
 			return addedCategory;

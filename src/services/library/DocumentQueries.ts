@@ -1,10 +1,15 @@
-import { endOfMonth } from "date-fns/endOfMonth";
-import { startOfMonth } from "date-fns/startOfMonth";
-import type { SqlValue } from "@/device/core/types";
+import { lightFormat } from "date-fns/lightFormat";
+import type { SqlConnection, SqlValue } from "@/device/core/types";
+import {
+	type DateField,
+	type DocumentFilter,
+	getLocationFilter,
+	getMonthFilter,
+	getNameFilter,
+} from "./documentFilters";
 import type { LibraryDatabase } from "./LibraryDatabase";
-import { getParentId } from "./locations";
-import { getSearchTerms } from "./searchTerms";
-import { countRows, selectRows, selectValues } from "./sql";
+import { getDocumentOrder, NAME_SORT } from "./sortOrders";
+import { countRows, JSON_VALUES, selectRows, selectValues } from "./sql";
 import type {
 	Document,
 	DocumentList,
@@ -18,8 +23,12 @@ import type {
 // Bounds the cost of `listRecentLocations` in a large library.
 const RECENT_DOCUMENT_COUNT = 200;
 
-function getSearchCondition(terms: string[]): string {
-	return ["TRUE", ...terms.map(() => "instr(searchKey, ?)")].join(" AND ");
+// The order of the index `documentsForSearch`.
+const RECENT_ORDER = "updatedAt DESC, searchKey DESC";
+
+interface StorageUsage {
+	fileBytes: number;
+	databaseBytes: number;
 }
 
 /** Reads documents. Every path in a result is a `FileSystem` path. */
@@ -32,23 +41,61 @@ export class DocumentQueries {
 		sort: DocumentSort,
 		limit: number,
 	): Promise<DocumentList> {
-		const column = sort.field === "name" ? "sortKey" : "updatedAt";
-		const direction = sort.direction === "ascending" ? "ASC" : "DESC";
-		const order = `${column} ${direction}, rowid ${direction}`;
-		return this.selectDocuments("parentId = ?", [getParentId(location)], order, limit);
+		return this.selectDocuments(getLocationFilter(location), getDocumentOrder(sort), limit);
 	}
 
-	listDocumentIds(location: DocumentLocation): Promise<string[]> {
-		return this.selectIds("parentId = ?", [getParentId(location)]);
+	listDocumentIds(location: DocumentLocation, sort: DocumentSort = NAME_SORT): Promise<string[]> {
+		return this.selectIds(getLocationFilter(location), getDocumentOrder(sort));
+	}
+
+	/** Returns the ids of the documents in `location` whose `field` is in the local `yyyy-MM` month. */
+	listMonthIds(location: DocumentLocation, field: DateField, month: string): Promise<string[]> {
+		const order = getDocumentOrder({ field, direction: "ascending" });
+		return this.selectIds(getMonthFilter(location, field, month), order);
 	}
 
 	/** Returns the ids of the documents that have the location and modification month of `document`. */
 	listSameMonthIds(document: Document): Promise<string[]> {
-		return this.selectIds("parentId = ? AND updatedAt BETWEEN ? AND ?", [
-			getParentId(document),
-			startOfMonth(document.updatedAt).getTime(),
-			endOfMonth(document.updatedAt).getTime(),
-		]);
+		return this.listMonthIds(document, "date", lightFormat(document.updatedAt, "yyyy-MM"));
+	}
+
+	/** Returns the `limit` most recently modified documents, the most recent first. */
+	listRecentDocuments(limit: number): Promise<Document[]> {
+		return this.database.runQuery((connection) =>
+			this.readDocuments(connection, `ORDER BY ${RECENT_ORDER} LIMIT ?`, [limit]),
+		);
+	}
+
+	/** Returns the documents that exist, in the order of `ids`. */
+	async listDocumentsByIds(ids: string[]): Promise<Document[]> {
+		const documents = await this.database.runQuery((connection) =>
+			this.readDocuments(connection, `WHERE id IN ${JSON_VALUES}`, [JSON.stringify(ids)]),
+		);
+		const documentsById = new Map(documents.map((document) => [document.id, document]));
+		return ids.flatMap((id) => documentsById.get(id) ?? []);
+	}
+
+	/** Returns the total size of the page files of the documents. */
+	async getTotalSize(ids: string[]): Promise<number> {
+		const source = `documents WHERE id IN ${JSON_VALUES}`;
+		const [sizeBytes] = await this.database.runQuery((connection) =>
+			selectValues<number>(connection, "total(sizeBytes)", source, [JSON.stringify(ids)]),
+		);
+		return sizeBytes;
+	}
+
+	/** `fileBytes` counts pages, thumbnails and the sources that are kept until verification. */
+	async getStorageUsage(): Promise<StorageUsage> {
+		const [usage] = await this.database.runQuery((connection) =>
+			connection.execute<StorageUsage>(
+				`SELECT
+					(SELECT total(sizeBytes) FROM files) +
+					(SELECT total(retainedBytes) FROM unverifiedFiles JOIN files USING (path)) AS fileBytes,
+					(page_count - freelist_count) * page_size AS databaseBytes
+				FROM pragma_page_count, pragma_freelist_count, pragma_page_size`,
+			),
+		);
+		return usage;
 	}
 
 	/** Returns the locations of the most recently modified documents, the most recent first. */
@@ -65,25 +112,22 @@ export class DocumentQueries {
 	}
 
 	/** Returns the `limit` most recent documents whose name contains every word of `query`. */
-	searchDocuments(query: string, limit: number): Promise<DocumentList> {
-		const terms = getSearchTerms(query);
-		const order = "updatedAt DESC, searchKey DESC";
-		return this.selectDocuments(getSearchCondition(terms), terms, order, limit);
+	searchDocuments(query: string, limit: number, scope?: DocumentLocation): Promise<DocumentList> {
+		return this.selectDocuments(getNameFilter(query, scope), RECENT_ORDER, limit);
 	}
 
-	searchDocumentIds(query: string): Promise<string[]> {
-		const terms = getSearchTerms(query);
-		return this.selectIds(getSearchCondition(terms), terms);
+	searchDocumentIds(query: string, scope?: DocumentLocation): Promise<string[]> {
+		return this.selectIds(getNameFilter(query, scope), RECENT_ORDER);
 	}
 
 	getDocument(id: string): Promise<DocumentWithPages | null> {
 		return this.database.runQuery(async (connection) => {
-			const [document] = await selectRows<Document>(connection, "documents", "WHERE id = ?", [id]);
+			const [document] = await this.readDocuments(connection, "WHERE id = ?", [id]);
 			if (!document) return null;
 			const clauses = `WHERE documentId = ? ORDER BY "index"`;
 			const pages = await selectRows<Page>(connection, "pages", clauses, [id]);
 			return {
-				...this.resolveThumbnailPath(document),
+				...document,
 				pages: pages.map((page) => ({ ...page, filePath: this.resolvePath(page.filePath) })),
 			};
 		});
@@ -98,31 +142,37 @@ export class DocumentQueries {
 		});
 	}
 
-	private selectIds(condition: string, parameters: SqlValue[]): Promise<string[]> {
+	private selectIds({ condition, parameters }: DocumentFilter, order: string): Promise<string[]> {
 		return this.database.runQuery((connection) =>
-			selectValues(connection, "id", `documents WHERE ${condition}`, parameters),
+			selectValues(connection, "id", `documents WHERE ${condition} ORDER BY ${order}`, parameters),
 		);
 	}
 
 	private selectDocuments(
-		condition: string,
-		parameters: SqlValue[],
+		{ condition, parameters }: DocumentFilter,
 		order: string,
 		limit: number,
 	): Promise<DocumentList> {
 		return this.database.runQuery(async (connection) => {
 			const clauses = `WHERE ${condition} ORDER BY ${order} LIMIT ?`;
-			const [rows, totalCount] = await Promise.all([
-				selectRows<Document>(connection, "documents", clauses, [...parameters, limit]),
+			const [documents, totalCount] = await Promise.all([
+				this.readDocuments(connection, clauses, [...parameters, limit]),
 				countRows(connection, "documents", condition, parameters),
 			]);
-			return { documents: rows.map((row) => this.resolveThumbnailPath(row)), totalCount };
+			return { documents, totalCount };
 		});
 	}
 
-	private resolveThumbnailPath(document: Document): Document {
-		const { thumbnailPath } = document;
-		return { ...document, thumbnailPath: thumbnailPath && this.resolvePath(thumbnailPath) };
+	private async readDocuments(
+		connection: SqlConnection,
+		clauses: string,
+		parameters: SqlValue[],
+	): Promise<Document[]> {
+		const documents = await selectRows<Document>(connection, "documents", clauses, parameters);
+		return documents.map((document) => ({
+			...document,
+			thumbnailPath: document.thumbnailPath && this.resolvePath(document.thumbnailPath),
+		}));
 	}
 
 	private resolvePath(relativePath: string): string {

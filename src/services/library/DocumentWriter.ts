@@ -1,21 +1,39 @@
-import type { CoreDevice, SqlConnection } from "@/device/core/types";
+import type { CoreDevice } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
 import { mapConcurrently } from "@/utils/mapConcurrently";
-import { sumSizes } from "@/utils/sumSizes";
-import { assertFreeSpace, detectFullDisk } from "./freeSpace";
+import { commitWrite, listReleasedIds } from "./commitWrite";
+import { DOCUMENT_DATE_SCHEMA } from "./documentDates";
+import { readDocumentRows } from "./documentRows";
+import { assertFreeSpace } from "./freeSpace";
 import type { LibraryDatabase } from "./LibraryDatabase";
 import type { LibraryFiles } from "./LibraryFiles";
-import { assertLocationExists, findUniqueDocumentName } from "./locations";
-import { FILE_EXTENSIONS } from "./mimeTypes";
 import { parseName } from "./names";
-import { countRows, insertRows } from "./sql";
-import { getNameColumns } from "./textKeys";
-import type { Document, DocumentContent, NewDocument, StoredFile } from "./types";
+import { addRetainedBytes, adoptSources, insertUnverifiedFiles } from "./retainedSources";
+import { JSON_VALUES } from "./sql";
+import type {
+	DocumentChanges,
+	DocumentContent,
+	DocumentRows,
+	NewDocument,
+	StoredFile,
+	UndoHandle,
+	WriteOptions,
+} from "./types";
+import type { UndoOffers } from "./UndoOffers";
+import { type FileCopy, WritePlan } from "./WritePlan";
 
-type ContentColumns = Pick<Document, "sizeBytes" | "thumbnailPath" | "updatedAt">;
+const EMPTY_HANDLE: UndoHandle = { undo: async () => undefined, finalize: () => undefined };
 
-function hasDocument(connection: SqlConnection, id: string): Promise<boolean> {
-	return countRows(connection, "documents", "id = ?", [id]).then(Boolean);
+function parseNewDocument(document: NewDocument): NewDocument {
+	return {
+		...document,
+		name: parseName(document.name, "document"),
+		documentDate: DOCUMENT_DATE_SCHEMA.optional().parse(document.documentDate),
+	};
+}
+
+function assertNotAborted(signal?: AbortSignal): void {
+	if (signal?.aborted) throw new AppError("library.errors.cancelled", "The signal is aborted");
 }
 
 /**
@@ -26,120 +44,121 @@ export class DocumentWriter {
 	constructor(
 		private readonly database: LibraryDatabase,
 		private readonly files: LibraryFiles,
+		private readonly undoOffers: UndoOffers,
 		private readonly device: Pick<CoreDevice, "fileSystem" | "createUuid">,
 	) {}
 
 	/** Does nothing when a document with `document.id` exists, so a repeated save is safe. */
-	async addDocument(document: NewDocument): Promise<void> {
-		const { id, location, source, kind, pageCount } = document;
-		const requestedName = parseName(document.name, "document");
+	async addDocument(document: NewDocument, options?: WriteOptions): Promise<void> {
+		const handle = await this.applyChanges({ additions: [document] }, options);
+		handle.finalize();
+	}
+
+	/** Replaces all pages of an image document. */
+	async replacePages(id: string, content: DocumentContent, options?: WriteOptions): Promise<void> {
+		const { pages, thumbnailSourcePath } = content;
+		const replacements = [{ id, pages, thumbnailSourcePath }];
+		const handle = await this.applyChanges({ replacements }, options);
+		handle.finalize();
+	}
+
+	/** Applies all of the changes in one transaction, or none. */
+	async applyChanges(
+		{ additions = [], replacements = [], deletedIds = [] }: DocumentChanges,
+		options: WriteOptions = {},
+	): Promise<UndoHandle> {
+		const changes = { additions: additions.map(parseNewDocument), replacements, deletedIds };
 		this.database.assertWritable();
-		await this.files.directoryMutex.runExclusive(async () => {
-			if (await this.database.runQuery((connection) => hasDocument(connection, id))) return;
-			await this.storeContent(id, document, async (connection, content) => {
-				await assertLocationExists(connection, location);
-				const name = await findUniqueDocumentName(connection, location, requestedName);
-				const row = {
-					...location,
-					...getNameColumns(name),
-					...content,
-					id,
-					source,
-					kind,
-					pageCount,
-				};
-				await insertRows(connection, "documents", [{ ...row, createdAt: content.updatedAt }]);
-			});
+		return this.files.directoryMutex.runExclusive(async () => {
+			const existingRows = await this.readExistingRows(changes);
+			const existingIds = new Set(existingRows.documents.map(({ id }) => id));
+			changes.additions = changes.additions.filter(({ id }) => !existingIds.has(id));
+			const releasedIds = new Set(listReleasedIds(changes));
+			if (changes.additions.length + releasedIds.size === 0) return EMPTY_HANDLE;
+
+			const plan = new WritePlan(
+				existingRows,
+				existingRows.files.filter(({ documentId }) => releasedIds.has(documentId)),
+				this.database.directory,
+				this.device.createUuid,
+			);
+			for (const content of [...replacements, ...changes.additions]) {
+				plan.addContent(content.id, content);
+			}
+			return this.executePlan(changes, plan, options);
 		});
 	}
 
-	/** Replaces all pages of an image document. A `sourcePath` may be one of its current pages. */
-	async replacePages(id: string, content: DocumentContent): Promise<void> {
-		this.database.assertWritable();
-		const previousPaths = await this.files.directoryMutex.runExclusive(() =>
-			this.storeContent(id, content, async (connection, columns) => {
-				if (!(await hasDocument(connection, id))) {
-					throw new AppError("library.errors.documentNotFound", `No document has id ${id}`);
-				}
-				const paths = await this.files.listDocumentFiles(connection, "id = ?", [id]);
-				await connection.execute("DELETE FROM pages WHERE documentId = ?", [id]);
-				await connection.execute("DELETE FROM files WHERE documentId = ?", [id]);
-				await connection.execute(
-					`UPDATE documents SET pageCount = ?, sizeBytes = ?, thumbnailPath = ?, updatedAt = ?
-					WHERE id = ?`,
-					[content.pages.length, columns.sizeBytes, columns.thumbnailPath, columns.updatedAt, id],
-				);
-				return paths;
-			}),
+	/** Reads the documents that `changes` names, and those from which it takes pages. */
+	private readExistingRows(changes: Required<DocumentChanges>): Promise<DocumentRows> {
+		const contents = [...changes.replacements, ...changes.additions];
+		const ids = [...contents.map(({ id }) => id), ...changes.deletedIds];
+		const pageIds = contents.flatMap(({ pages }) =>
+			pages.flatMap((page) => ("pageId" in page ? page.pageId : [])),
 		);
-		this.files.scheduleFileDeletion(previousPaths);
+		const condition = `id IN (
+			SELECT value FROM json_each(?) UNION SELECT documentId FROM pages WHERE id IN ${JSON_VALUES}
+		)`;
+		return this.database.runQuery((connection) =>
+			readDocumentRows(connection, condition, [JSON.stringify(ids), JSON.stringify(pageIds)]),
+		);
 	}
 
-	/** Copies the files, then runs `writeDocumentRow` and inserts their rows in one transaction. */
-	private async storeContent<Result>(
-		documentId: string,
-		{ pages, thumbnailSourcePath }: DocumentContent,
-		writeDocumentRow: (connection: SqlConnection, columns: ContentColumns) => Promise<Result>,
-	): Promise<Result> {
-		if (pages.length === 0) throw new Error(`Document ${documentId} has no pages`);
-		const { fileSystem, createUuid } = this.device;
-		await assertFreeSpace(fileSystem);
-
-		const pageRows = pages.map((page, index) => {
-			const id = createUuid();
-			return {
-				...page,
-				id,
-				documentId,
-				index,
-				filePath: `${id}.${FILE_EXTENSIONS[page.mimeType]}`,
-			};
-		});
-		const thumbnail = thumbnailSourcePath
-			? { sourcePath: thumbnailSourcePath, filePath: `${createUuid()}.jpg` }
-			: null;
-		const copies = thumbnail ? [...pageRows, thumbnail] : pageRows;
-
-		try {
-			return await detectFullDisk(fileSystem, async () => {
-				const fileRows = await mapConcurrently(copies, ({ sourcePath, filePath }) =>
-					this.copyIntoLibrary(documentId, sourcePath, filePath),
-				);
-				const pageFiles = fileRows.slice(0, pages.length);
-				return this.database.runUserTransaction(async (connection) => {
-					const result = await writeDocumentRow(connection, {
-						sizeBytes: sumSizes(pageFiles),
-						thumbnailPath: thumbnail?.filePath ?? null,
-						updatedAt: Date.now(),
-					});
-					await insertRows(connection, "pages", pageRows);
-					await insertRows(connection, "files", fileRows);
-					return result;
-				});
+	private async executePlan(
+		changes: Required<DocumentChanges>,
+		plan: WritePlan,
+		options: WriteOptions,
+	): Promise<UndoHandle> {
+		const { fileSystem } = this.device;
+		if (plan.copies.length > 0) await assertFreeSpace(fileSystem);
+		const unverifiedFiles = await mapConcurrently(
+			plan.copies.filter(({ sourceRow }) => sourceRow || options.adoptSources),
+			(copy) => addRetainedBytes(fileSystem, copy),
+		);
+		const pendingPaths = plan.copies.map(({ path }) => path);
+		const handle = await this.files.writePendingFiles(pendingPaths, async () => {
+			const copiedFiles = await this.copyFiles(plan.copies, options);
+			return this.undoOffers.runUndoableTransaction(async (connection) => {
+				assertNotAborted(options.signal);
+				await insertUnverifiedFiles(connection, unverifiedFiles);
+				return commitWrite(connection, changes, plan, copiedFiles);
 			});
-		} catch (error) {
-			// The sweep consults the database, so it is also right when COMMIT failed after taking effect.
-			this.files.scheduleSweep();
-			throw error;
-		}
+		});
+		await adoptSources(fileSystem, unverifiedFiles);
+		return handle;
 	}
 
-	private async copyIntoLibrary(
-		documentId: string,
-		sourcePath: string,
-		path: string,
-	): Promise<StoredFile> {
+	private copyFiles(
+		copies: FileCopy[],
+		{ signal, onProgress }: WriteOptions,
+	): Promise<StoredFile[]> {
+		let copiedCount = 0;
+		return mapConcurrently(copies, async (copy) => {
+			assertNotAborted(signal);
+			const file = await this.copyIntoLibrary(copy);
+			onProgress?.(++copiedCount, copies.length);
+			return file;
+		});
+	}
+
+	private async copyIntoLibrary({
+		sourcePath,
+		path,
+		documentId,
+		sourceRow,
+	}: FileCopy): Promise<StoredFile> {
 		const { fileSystem } = this.device;
 		const targetPath = `${this.database.directory}/${path}`;
 		await fileSystem.copyFile(sourcePath, targetPath);
+		// The copy of a stored file inherits its checksums, so that a damaged page stays detectable.
 		const [sourceSize, sizeBytes, sha256] = await Promise.all([
 			fileSystem.getFileSize(sourcePath),
 			fileSystem.getFileSize(targetPath),
-			fileSystem.hashFile(targetPath, "sha256"),
+			sourceRow?.sha256 ?? fileSystem.hashFile(targetPath, "sha256"),
 		]);
-		if (sizeBytes === null || sizeBytes !== sourceSize) {
-			throw new Error(`The copy has ${sizeBytes} bytes, but its source has ${sourceSize}`);
+		if (!sizeBytes || sizeBytes !== sourceSize) {
+			throw new Error(`The copy has ${sizeBytes} bytes, and its source has ${sourceSize}`);
 		}
-		return { path, documentId, sizeBytes, sha256, crc32: null };
+		return { sizeBytes, sha256, crc32: null, ...sourceRow, path, documentId };
 	}
 }

@@ -1,12 +1,15 @@
 import type { SqlConnection } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
-import type { LibraryDatabase } from "./LibraryDatabase";
-import type { LibraryFiles } from "./LibraryFiles";
+import { describeChange } from "./changes";
+import { readDocumentRows } from "./documentRows";
+import type { DatabaseTask, LibraryDatabase } from "./LibraryDatabase";
 import { assertLocationExists } from "./locations";
 import { parseName } from "./names";
-import { countRows, insertRows } from "./sql";
+import { getFolderOrder, NAME_SORT } from "./sortOrders";
+import { countRows, insertRows, selectRows } from "./sql";
 import { getNameColumns } from "./textKeys";
-import type { Folder, FolderSummary } from "./types";
+import type { DocumentSort, Folder, FolderSummary, UndoHandle } from "./types";
+import { describeDeletion, type UndoOffers } from "./UndoOffers";
 
 type FolderIdentity = Pick<Folder, "id" | "categoryId">;
 
@@ -27,17 +30,17 @@ async function assertNameAvailable(
 export class FolderRepository {
 	constructor(
 		private readonly database: LibraryDatabase,
-		private readonly files: LibraryFiles,
+		private readonly undoOffers: UndoOffers,
 		private readonly createUuid: () => string,
 	) {}
 
-	/** Returns the folders of all categories in natural name order. */
-	listFolders(): Promise<FolderSummary[]> {
+	/** Returns the folders of all categories. The date of a folder is that of its latest document. */
+	listFolders(sort: DocumentSort = NAME_SORT): Promise<FolderSummary[]> {
 		return this.database.runQuery((connection) =>
 			connection.execute(
 				`SELECT id, categoryId, name, createdAt,
 					(SELECT count(*) FROM documents WHERE parentId = folders.id) AS documentCount
-				FROM folders ORDER BY sortKey, nameKey`,
+				FROM folders ORDER BY ${getFolderOrder(sort)}`,
 			),
 		);
 	}
@@ -49,7 +52,7 @@ export class FolderRepository {
 			...getNameColumns(parseName(name, "folder")),
 			createdAt: Date.now(),
 		};
-		await this.database.runUserTransaction(async (connection) => {
+		await this.changeFolders(async (connection) => {
 			await assertLocationExists(connection, { categoryId, folderId: null });
 			await assertNameAvailable(connection, folder, folder.nameKey);
 			await insertRows(connection, "folders", [folder]);
@@ -59,7 +62,7 @@ export class FolderRepository {
 
 	async renameFolder(folder: FolderIdentity, newName: string): Promise<void> {
 		const { name, nameKey, sortKey } = getNameColumns(parseName(newName, "folder"));
-		await this.database.runUserTransaction(async (connection) => {
+		await this.changeFolders(async (connection) => {
 			await assertNameAvailable(connection, folder, nameKey);
 			await connection.execute(
 				"UPDATE folders SET name = ?, nameKey = ?, sortKey = ? WHERE id = ?",
@@ -69,12 +72,16 @@ export class FolderRepository {
 	}
 
 	/** Deletes the folder with its documents. */
-	async deleteFolder(id: string): Promise<void> {
-		const paths = await this.database.runUserTransaction(async (connection) => {
-			const filePaths = await this.files.listDocumentFiles(connection, "parentId = ?", [id]);
+	deleteFolder(id: string): Promise<UndoHandle> {
+		return this.undoOffers.runUndoableTransaction(async (connection) => {
+			const folders = await selectRows<Folder>(connection, "folders", "WHERE id = ?", [id]);
+			const rows = await readDocumentRows(connection, "parentId = ?", [id]);
 			await connection.execute("DELETE FROM folders WHERE id = ?", [id]);
-			return filePaths;
+			return describeDeletion({ ...rows, categories: [], folders });
 		});
-		this.files.scheduleFileDeletion(paths);
+	}
+
+	private changeFolders(task: DatabaseTask<void>): Promise<void> {
+		return this.database.runUserTransaction(task, () => describeChange(["folders"]));
 	}
 }

@@ -1,17 +1,20 @@
 import type { CoreDevice, SqlConnection } from "@/device/core/types";
+import { TextRepository } from "@/services/text/TextRepository";
 import { AppError } from "@/utils/AppError";
 import { CategoryRepository } from "./CategoryRepository";
 import { ChecksumBackfill } from "./ChecksumBackfill";
+import { CommitWatermark } from "./CommitWatermark";
 import { DocumentQueries } from "./DocumentQueries";
 import { DocumentRepository } from "./DocumentRepository";
 import { DocumentWriter } from "./DocumentWriter";
 import { FolderRepository } from "./FolderRepository";
-import { LibraryDatabase } from "./LibraryDatabase";
+import { type ChangeListener, LibraryDatabase } from "./LibraryDatabase";
 import { LibraryFiles } from "./LibraryFiles";
 import { LibrarySnapshots } from "./LibrarySnapshots";
-import { getLibraryDirectory, LIBRARIES_DIRECTORY } from "./paths";
+import { getLibraryDirectory, LIBRARIES_DIRECTORY, SOURCES_DIRECTORY } from "./paths";
 import type { GetPredefinedName } from "./predefinedCategories";
 import { prepareDatabase } from "./prepareDatabase";
+import { UndoOffers } from "./UndoOffers";
 
 // The generation is part of the database's file name. It increases when a database that does not
 // open is set aside, so that the file is neither deleted nor overwritten.
@@ -31,21 +34,27 @@ export class Library {
 	readonly files: LibraryFiles;
 	readonly checksums: ChecksumBackfill;
 	readonly snapshots: LibrarySnapshots;
-	private readonly database = new LibraryDatabase();
+	readonly texts: TextRepository;
+	readonly undoOffers: UndoOffers;
+	readonly database: LibraryDatabase;
 
 	constructor(
 		private readonly device: Omit<CoreDevice, "FileImage" | "secretStore">,
 		getPredefinedName: GetPredefinedName,
 	) {
-		const { database } = this;
+		const database = new LibraryDatabase(new CommitWatermark(device.keyValueStore));
 		const { fileSystem, createUuid, waitForIdle } = device;
+		this.database = database;
 		this.files = new LibraryFiles(database, fileSystem);
-		this.categories = new CategoryRepository(database, this.files, createUuid, getPredefinedName);
-		this.folders = new FolderRepository(database, this.files, createUuid);
-		this.documents = new DocumentRepository(database, this.files);
+		const undoOffers = new UndoOffers(database, this.files);
+		this.undoOffers = undoOffers;
+		this.categories = new CategoryRepository(database, undoOffers, createUuid, getPredefinedName);
+		this.folders = new FolderRepository(database, undoOffers, createUuid);
+		this.documents = new DocumentRepository(database, undoOffers);
 		this.queries = new DocumentQueries(database);
-		this.writer = new DocumentWriter(database, this.files, device);
+		this.writer = new DocumentWriter(database, this.files, undoOffers, device);
 		this.checksums = new ChecksumBackfill(database, fileSystem, waitForIdle);
+		this.texts = new TextRepository(database);
 		this.snapshots = new LibrarySnapshots(database, this.files, this.categories, device);
 	}
 
@@ -70,6 +79,7 @@ export class Library {
 	/** Closes the library and deletes the databases and files of all generations. */
 	async deleteAllData(): Promise<void> {
 		await this.close();
+		await this.device.fileSystem.deleteDirectory(SOURCES_DIRECTORY);
 		await this.device.fileSystem.deleteDirectory(LIBRARIES_DIRECTORY);
 		for (let generation = await this.findGeneration(); generation > 0; generation--) {
 			await this.device.databaseStorage.deleteDatabase(getDatabaseName(generation));
@@ -83,7 +93,7 @@ export class Library {
 	}
 
 	/** Calls `listener` after each committed change. Returns the unsubscribe function. */
-	subscribe(listener: () => void): () => void {
+	subscribe(listener: ChangeListener): () => void {
 		return this.database.subscribe(listener);
 	}
 
@@ -116,10 +126,12 @@ export class Library {
 				if (!options.allowOrphanedFiles && (await this.hasPageFiles())) {
 					throw new Error("The database has no schema, but page files exist");
 				}
-				await connection.execute("INSERT INTO library VALUES (?, 0)", [createUuid()]);
+				await connection.execute("INSERT INTO library (id, revision) VALUES (?, 0)", [
+					createUuid(),
+				]);
 				await this.categories.seedPredefinedCategories(connection);
 			});
-			await this.database.attachConnection(connection);
+			await this.database.attachConnection(connection, databaseName);
 		} catch (cause) {
 			await openedConnection?.close().catch(() => undefined);
 			if (cause instanceof AppError) throw cause;

@@ -1,10 +1,13 @@
 import { Mutex } from "async-mutex";
 import type { SqlConnection } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
+import type { CommitWatermark } from "./CommitWatermark";
+import { FULL_CHANGE, type LibraryChange } from "./changes";
 import { getLibraryDirectory } from "./paths";
 import { runTransaction } from "./sql";
 
-type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
+export type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
+export type ChangeListener = (change: LibraryChange) => void;
 
 /**
  * Serializes all access to the one connection, so that a read never observes an open transaction.
@@ -14,18 +17,25 @@ export class LibraryDatabase {
 	/** While true, `runUserTransaction` rejects, because a restore is about to discard the change. */
 	isRestoring = false;
 	private connection: SqlConnection | null = null;
+	private databaseName = "";
 	private libraryId = "";
 	private readonly mutex = new Mutex();
-	private readonly listeners = new Set<() => void>();
+	private readonly listeners = new Set<ChangeListener>();
+
+	constructor(private readonly watermark: CommitWatermark) {}
 
 	/** `FileSystem` path of the directory that the stored paths are relative to. */
 	get directory(): string {
 		return getLibraryDirectory(this.libraryId);
 	}
 
-	async attachConnection(connection: SqlConnection): Promise<void> {
-		const [{ id }] = await connection.execute<{ id: string }>("SELECT id FROM library");
+	async attachConnection(connection: SqlConnection, databaseName: string): Promise<void> {
+		const [{ id, revision }] = await connection.execute<{ id: string; revision: number }>(
+			"SELECT id, revision FROM library",
+		);
+		this.databaseName = databaseName;
 		this.libraryId = id;
+		await this.watermark.reconcileDatabase(connection, this.libraryKey, revision);
 		this.connection = connection;
 	}
 
@@ -37,13 +47,13 @@ export class LibraryDatabase {
 	}
 
 	/** Calls `listener` after each committed change. Returns the unsubscribe function. */
-	subscribe(listener: () => void): () => void {
+	subscribe(listener: ChangeListener): () => void {
 		this.listeners.add(listener);
 		return () => this.listeners.delete(listener);
 	}
 
-	notifyListeners(): void {
-		for (const listener of this.listeners) listener();
+	notifyListeners(change = FULL_CHANGE): void {
+		for (const listener of this.listeners) listener(change);
 	}
 
 	runQuery<Result>(task: DatabaseTask<Result>): Promise<Result> {
@@ -55,15 +65,26 @@ export class LibraryDatabase {
 		return this.runQuery((connection) => runTransaction(connection, () => task(connection)));
 	}
 
-	/** Runs a change by the user in one transaction. */
-	async runUserTransaction<Result>(task: DatabaseTask<Result>): Promise<Result> {
+	/** Runs a change by the user in one transaction, and reports `getChange(result)` to listeners. */
+	async runUserTransaction<Result>(
+		task: DatabaseTask<Result>,
+		getChange: (result: Result) => LibraryChange = () => FULL_CHANGE,
+	): Promise<Result> {
 		this.assertWritable();
-		const result = await this.runInternalTransaction(async (connection) => {
-			await connection.executeScript("UPDATE library SET revision = revision + 1");
-			return task(connection);
+		const { result, revision } = await this.runInternalTransaction(async (connection) => {
+			const [row] = await connection.execute<{ revision: number }>(
+				"UPDATE library SET revision = revision + 1 RETURNING revision",
+			);
+			return { ...row, result: await task(connection) };
 		});
-		this.notifyListeners();
+		this.watermark.recordCommit(this.libraryKey, revision);
+		this.notifyListeners(getChange(result));
 		return result;
+	}
+
+	/** Runs a user transaction that gives deleted files their rows again. */
+	runUndoTransaction(task: DatabaseTask<void>, change: LibraryChange): Promise<void> {
+		return this.watermark.recordUndo(() => this.runUserTransaction(task, () => change));
 	}
 
 	/**
@@ -74,6 +95,8 @@ export class LibraryDatabase {
 		return this.runQuery(async (connection) => {
 			const [{ revision }] = await runTransaction(connection, async () => {
 				await task(connection);
+				// They describe files of the previous directory, which is deleted as a whole.
+				await connection.executeScript("DELETE FROM disposableFiles; DELETE FROM unverifiedFiles");
 				await connection.execute("UPDATE obsoleteLibraries SET id = ? WHERE id = ?", [
 					this.libraryId,
 					libraryId,
@@ -84,6 +107,7 @@ export class LibraryDatabase {
 				);
 			});
 			this.libraryId = libraryId;
+			this.watermark.recordCommit(this.libraryKey, revision);
 			return revision;
 		});
 	}
@@ -93,6 +117,10 @@ export class LibraryDatabase {
 		if (this.isRestoring) {
 			throw new AppError("library.errors.restoreInProgress", "Write rejected during a restore");
 		}
+	}
+
+	private get libraryKey(): string {
+		return `${this.databaseName}/${this.libraryId}`;
 	}
 
 	private getConnection(): SqlConnection {

@@ -1,25 +1,35 @@
 import { Mutex } from "async-mutex";
-import type { FileSystem, SqlConnection, SqlValue } from "@/device/core/types";
-import { mapConcurrently } from "@/utils/mapConcurrently";
+import type { FileSystem } from "@/device/core/types";
+import { FileSweeper } from "./FileSweeper";
+import { detectFullDisk } from "./freeSpace";
 import type { LibraryDatabase } from "./LibraryDatabase";
-import { getLibraryDirectory } from "./paths";
-import { selectValues } from "./sql";
+import { countRows, JSON_VALUES } from "./sql";
 
-type Deletion = () => Promise<unknown>;
+type FileWrite<Result> = (directory: string) => Promise<Result>;
 
-/** Decides when files of the library may be deleted. */
+/** Decides when files of the library may be written and deleted. */
 export class LibraryFiles {
-	/** Held from the first copied file to the commit of its row, and while the sweep compares. */
+	/** Held from the first written file to the commit of its row, and while the sweep deletes. */
 	readonly directoryMutex = new Mutex();
 	private leaseCount = 0;
-	private deferredDeletions: Deletion[] = [];
+	private isSweepDeferred = false;
 	private runningSweep: Promise<unknown> = Promise.resolve();
-	private runningDeletions: Promise<unknown> = Promise.resolve();
+	private readonly retainedIdLists = new Set<string[]>();
+	private readonly sweeper: FileSweeper;
 
 	constructor(
 		private readonly database: LibraryDatabase,
 		private readonly fileSystem: FileSystem,
-	) {}
+	) {
+		this.sweeper = new FileSweeper(database, fileSystem, {
+			directoryMutex: this.directoryMutex,
+			listRetainedDocumentIds: () => [...this.retainedIdLists].flat(),
+			deferIfLeased: () => {
+				this.isSweepDeferred = this.leaseCount > 0;
+				return this.isSweepDeferred;
+			},
+		});
+	}
 
 	/**
 	 * Runs `task` while file deletion is deferred, so that each file that `task` finds in the
@@ -31,73 +41,63 @@ export class LibraryFiles {
 			return await task();
 		} finally {
 			this.leaseCount--;
-			this.startDeletions();
+			if (this.leaseCount === 0 && this.isSweepDeferred) this.scheduleSweep();
 		}
 	}
 
-	/** Returns the `FileSystem` paths of the files of the documents that match `condition`. */
-	async listDocumentFiles(
-		connection: SqlConnection,
-		condition: string,
-		parameters: SqlValue[],
-	): Promise<string[]> {
-		const source = `files WHERE documentId IN (SELECT id FROM documents WHERE ${condition})`;
-		const paths = await selectValues<string>(connection, "path", source, parameters);
-		return paths.map((path) => `${this.database.directory}/${path}`);
+	/** Keeps the deleted files of the documents on disk until the returned function is called. */
+	retainFiles(documentIds: string[]): () => void {
+		const ids = [...documentIds];
+		this.retainedIdLists.add(ids);
+		return () => {
+			this.retainedIdLists.delete(ids);
+			this.scheduleSweep();
+		};
 	}
 
-	/** Deletes `paths` in the background. No committed row may refer to them. */
-	scheduleFileDeletion(paths: string[]): void {
-		this.scheduleDeletion(() => mapConcurrently(paths, (path) => this.fileSystem.deleteFile(path)));
-	}
-
-	/** Runs `sweepOrphans` in the background. The sweep at the next launch repeats a failed one. */
-	scheduleSweep(): void {
-		this.runningSweep = this.sweepOrphans().catch(() => undefined);
-	}
-
-	/** Resolves when the scheduled sweep and the deletions that no lease defers have ended. */
-	async waitForDeletions(): Promise<void> {
-		await this.runningSweep;
-		await this.runningDeletions;
+	/** Runs `writePendingFiles` with `directoryMutex` held. */
+	runWithPendingFiles<Result>(paths: string[], write: FileWrite<Result>): Promise<Result> {
+		return this.directoryMutex.runExclusive(() => this.writePendingFiles(paths, write));
 	}
 
 	/**
-	 * Schedules the deletion of unreferenced files and of obsolete library directories. A directory
-	 * that this database does not name is never touched: it may belong to a lost database.
+	 * Records the relative `paths` as pending, then calls `write`, which writes the files and commits
+	 * their rows. The sweep deletes each that gets no row. The caller holds `directoryMutex`.
 	 */
-	private sweepOrphans(): Promise<void> {
-		return this.directoryMutex.runExclusive(async () => {
-			const { referencedNames, obsoleteIds } = await this.database.runQuery(async (connection) => ({
-				referencedNames: new Set(await selectValues<string>(connection, "path", "files")),
-				obsoleteIds: await selectValues<string>(connection, "id", "obsoleteLibraries"),
-			}));
-			const { directory } = this.database;
-			const names = await this.fileSystem.listDirectory(directory);
-			const orphanNames = names.filter((name) => !referencedNames.has(name));
-			this.scheduleFileDeletion(orphanNames.map((name) => `${directory}/${name}`));
-			for (const id of obsoleteIds) this.scheduleDeletion(() => this.deleteObsoleteLibrary(id));
-		});
-	}
-
-	private async deleteObsoleteLibrary(libraryId: string): Promise<void> {
-		await this.fileSystem.deleteDirectory(getLibraryDirectory(libraryId));
-		await this.database.runInternalTransaction((connection) =>
-			connection.execute("DELETE FROM obsoleteLibraries WHERE id = ?", [libraryId]),
-		);
-	}
-
-	private scheduleDeletion(deletion: Deletion): void {
-		this.deferredDeletions.push(deletion);
-		this.startDeletions();
-	}
-
-	private startDeletions(): void {
-		if (this.leaseCount > 0) return;
-		for (const deletion of this.deferredDeletions) {
-			// The next sweep repeats a deletion that fails.
-			this.runningDeletions = this.runningDeletions.then(deletion).catch(() => undefined);
+	async writePendingFiles<Result>(paths: string[], write: FileWrite<Result>): Promise<Result> {
+		try {
+			return await detectFullDisk(this.fileSystem, async () => {
+				await this.recordPendingFiles(paths);
+				return write(this.database.directory);
+			});
+		} catch (error) {
+			// The sweep consults the database, so it is also right when COMMIT failed after taking effect.
+			this.scheduleSweep();
+			throw error;
 		}
-		this.deferredDeletions = [];
+	}
+
+	/** Sweeps in the background. The sweep at the next launch repeats a failed one. */
+	scheduleSweep(): void {
+		this.isSweepDeferred = false;
+		this.runningSweep = this.runningSweep.then(() => this.sweeper.sweep()).catch(() => undefined);
+	}
+
+	/** Resolves when the scheduled sweeps have deleted what no lease defers. */
+	async waitForDeletions(): Promise<void> {
+		await this.runningSweep;
+	}
+
+	private recordPendingFiles(paths: string[]): Promise<void> {
+		const parameters = [JSON.stringify(paths)];
+		return this.database.runInternalTransaction(async (connection) => {
+			if (await countRows(connection, "files", `path IN ${JSON_VALUES}`, parameters)) {
+				throw new Error("A pending path belongs to a stored file");
+			}
+			await connection.execute(
+				"INSERT OR IGNORE INTO disposableFiles (path) SELECT value FROM json_each(?)",
+				parameters,
+			);
+		});
 	}
 }

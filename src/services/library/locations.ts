@@ -1,6 +1,6 @@
 import type { SqlConnection } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
-import { getCandidateKeyPrefix, reserveUniqueName } from "./names";
+import { getCandidateKeyPrefix, NameRegistry, reserveUniqueName } from "./names";
 import { countRows, selectValues } from "./sql";
 import type { DocumentLocation } from "./types";
 
@@ -24,6 +24,18 @@ export async function assertLocationExists(
 			`No location has categoryId ${categoryId} and folderId ${folderId}`,
 		);
 	}
+}
+
+/** Returns a registry that holds the names of the documents directly in `location`. */
+export async function readDocumentNames(
+	connection: SqlConnection,
+	location: DocumentLocation,
+): Promise<NameRegistry> {
+	const source = "documents WHERE parentId = ?";
+	const nameKeys = await selectValues<string>(connection, "nameKey", source, [
+		getParentId(location),
+	]);
+	return new NameRegistry(new Set(nameKeys));
 }
 
 /** Returns `name`, with a numeric suffix when another document in `location` has that name. */

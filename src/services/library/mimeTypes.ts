@@ -4,6 +4,7 @@ export const FILE_EXTENSIONS = {
 	"image/jpeg": "jpg",
 	"image/png": "png",
 	"image/heic": "heic",
+	"image/webp": "webp",
 } as const;
 
 export type MimeType = keyof typeof FILE_EXTENSIONS;

@@ -8,6 +8,7 @@ const CONNECTION_PRAGMAS = `
 	PRAGMA journal_mode = WAL;
 	PRAGMA synchronous = FULL;
 	PRAGMA foreign_keys = ON;
+	PRAGMA secure_delete = ON;
 	PRAGMA temp_store = MEMORY;
 	PRAGMA cache_size = -16384;`;
 
@@ -33,7 +34,9 @@ export async function prepareDatabase(
 	if (version === MIGRATIONS.length) return;
 
 	await runTransaction(connection, async () => {
-		for (const migration of MIGRATIONS.slice(version)) await connection.executeScript(migration);
+		for (const step of MIGRATIONS.slice(version).flat()) {
+			await (typeof step === "string" ? connection.executeScript(step) : step(connection));
+		}
 		if (version === 0) await populateNewDatabase();
 		await connection.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`);
 	});

@@ -4,7 +4,7 @@ import type { SqlConnection, SqlValue } from "@/device/core/types";
 // each value separately, which dominates the time of large reads and writes.
 
 /** The columns that hold user data, without those derived from `name`. */
-const COLUMNS = {
+export const COLUMNS = {
 	categories: ["id", "name", "icon", "predefinedKey", "hasCustomName", "sortOrder", "createdAt"],
 	folders: ["id", "categoryId", "name", "createdAt"],
 	documents: [
@@ -17,6 +17,7 @@ const COLUMNS = {
 		"pageCount",
 		"sizeBytes",
 		"thumbnailPath",
+		"documentDate",
 		"createdAt",
 		"updatedAt",
 	],
@@ -24,7 +25,7 @@ const COLUMNS = {
 	files: ["path", "documentId", "sizeBytes", "sha256", "crc32"],
 } as const;
 
-type TableName = keyof typeof COLUMNS;
+export type TableName = keyof typeof COLUMNS;
 
 const KEY_COLUMNS: Record<TableName, string[]> = {
 	categories: ["nameKey"],
@@ -43,6 +44,7 @@ export async function insertRows(
 	table: TableName,
 	rows: readonly object[],
 ): Promise<void> {
+	if (rows.length === 0) return;
 	const columns = [...COLUMNS[table], ...KEY_COLUMNS[table]];
 	await connection.execute(
 		`INSERT INTO ${table} (${columns.map((column) => `"${column}"`).join()})

@@ -59,3 +59,7 @@ export function getNameColumns(name: string): NameColumns {
 	const searchKey = getSearchKey(name);
 	return { name, nameKey: getNameKey(name), searchKey, sortKey: getSortKey(searchKey) };
 }
+
+export function addNameColumns<Row extends { name: string }>(row: Row): Row & NameColumns {
+	return { ...row, ...getNameColumns(row.name) };
+}

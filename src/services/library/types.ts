@@ -14,6 +14,7 @@ export interface Category {
 }
 
 export interface CategorySummary extends Category {
+	folderCount: number;
 	documentCount: number;
 	sizeBytes: number;
 }
@@ -45,7 +46,10 @@ export interface Document extends DocumentLocation {
 	/** Total size of the page files. */
 	sizeBytes: number;
 	thumbnailPath: string | null;
+	/** `yyyy-MM-dd`: the day on which the document was added, unless the user set another. */
+	documentDate: string;
 	createdAt: number;
+	/** When the pages last changed. */
 	updatedAt: number;
 }
 
@@ -74,14 +78,37 @@ export interface StoredFile {
 	crc32: number | null;
 }
 
-export interface NewPage extends Pick<Page, "mimeType" | "width" | "height"> {
+/** Documents with their pages and files. Every path is relative to the library directory. */
+export interface DocumentRows {
+	documents: Document[];
+	pages: Page[];
+	files: StoredFile[];
+}
+
+export interface PageSource extends Pick<Page, "mimeType" | "width" | "height"> {
 	/** `FileSystem` path of the file to copy into the library. */
 	sourcePath: string;
 }
 
+export interface NewPage extends PageSource {
+	/** What the page was made from. It replaces the page if that and its source are both damaged. */
+	fallback?: PageSource;
+}
+
+/**
+ * A page of any document. It keeps its id and file when that document is replaced or deleted by the
+ * same change. Otherwise it is copied, with its recorded checksums.
+ */
+export interface ExistingPage {
+	pageId: string;
+}
+
 export interface DocumentContent {
-	pages: NewPage[];
-	/** `FileSystem` path of a small JPEG to copy into the library. */
+	pages: (NewPage | ExistingPage)[];
+	/**
+	 * `FileSystem` path of a small JPEG to copy into the library. When it is null and the first page
+	 * is the first page of an existing document, the thumbnail of that document is used.
+	 */
 	thumbnailSourcePath: string | null;
 }
 
@@ -89,10 +116,43 @@ export interface NewDocument
 	extends DocumentContent,
 		Pick<Document, "id" | "name" | "source" | "kind" | "pageCount"> {
 	location: DocumentLocation;
+	/** Defaults to the current day. */
+	documentDate?: string;
+}
+
+export interface PageReplacement extends DocumentContent {
+	id: string;
+	/** Defaults to the length of `pages`, which is wrong for a PDF. */
+	pageCount?: number;
+}
+
+export interface DocumentChanges {
+	/** A document whose id exists is skipped, so a repeated save is safe. */
+	additions?: NewDocument[];
+	replacements?: PageReplacement[];
+	deletedIds?: string[];
+}
+
+export interface WriteOptions {
+	/**
+	 * After the commit, moves the source and fallback files into the library's keeping, until the
+	 * copies are verified. A file of the library is never moved.
+	 */
+	adoptSources?: boolean;
+	signal?: AbortSignal;
+	onProgress?(copiedFileCount: number, totalFileCount: number): void;
+}
+
+/** The open offer to undo a change. The next launch finalizes an offer that was left open. */
+export interface UndoHandle {
+	undo(): Promise<void>;
+	/** Ends the offer and deletes the files that the change removed. Does nothing after `undo`. */
+	finalize(): void;
 }
 
 export interface DocumentSort {
-	field: "name" | "date";
+	/** "date" is the modification date. */
+	field: "name" | "date" | "documentDate";
 	direction: "ascending" | "descending";
 }
 

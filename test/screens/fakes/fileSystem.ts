@@ -46,6 +46,11 @@ const copyFile = defineAsync((uri, targetUri) =>
 	fs.copyFileSync(resolveSourceUri(uri), parseFileUri(targetUri), fs.constants.COPYFILE_EXCL),
 );
 
+const moveFile = defineAsync((uri, targetUri) => {
+	assert(!getStats(targetUri), `${targetUri} already exists`);
+	fs.renameSync(parseFileUri(uri), parseFileUri(targetUri));
+});
+
 class FileSystemFile {
 	constructor(readonly uri: string) {}
 
@@ -83,6 +88,10 @@ class FileSystemFile {
 
 	copy(target: FileSystemFile) {
 		return copyFile(this.uri, target.uri);
+	}
+
+	move(target: FileSystemFile) {
+		return moveFile(this.uri, target.uri);
 	}
 
 	/** Mode "w" does not truncate, and creates a missing file on Android only. */

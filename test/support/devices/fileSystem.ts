@@ -1,4 +1,6 @@
+import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
@@ -34,6 +36,8 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
 		deleteDirectory: (directory) => fs.rm(resolvePath(directory), { recursive: true, force: true }),
 		getFileSize: async (filePath) =>
 			(await fs.stat(resolvePath(filePath)).catch(ignoreMissing))?.size ?? null,
+		getModificationTime: async (filePath) =>
+			(await fs.stat(resolvePath(filePath)).catch(ignoreMissing))?.mtimeMs ?? null,
 		readFile: async (filePath) => new Uint8Array(await fs.readFile(resolvePath(filePath))),
 		readRange: (filePath, offset, length) =>
 			readFromFile(filePath, async (handle) => {
@@ -48,6 +52,10 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
 		},
 		copyFile: (sourcePath, targetPath) =>
 			fs.copyFile(resolvePath(sourcePath), resolvePath(targetPath), fs.constants.COPYFILE_EXCL),
+		async moveFile(sourcePath, targetPath) {
+			assert(!existsSync(resolvePath(targetPath)), `${targetPath} exists`);
+			await fs.rename(resolvePath(sourcePath), resolvePath(targetPath));
+		},
 		copyExternalFile: (sourceUri, targetPath) =>
 			fs.copyFile(fileURLToPath(sourceUri), resolvePath(targetPath), fs.constants.COPYFILE_EXCL),
 		deleteFile: (filePath) => fs.rm(resolvePath(filePath), { force: true }),

@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
+import { DOCUMENT_DATE_SCHEMA, formatDocumentDate } from "@/services/library/documentDates";
 import { FILE_EXTENSIONS, type MimeType } from "@/services/library/mimeTypes";
-import { NAME_SCHEMAS } from "@/services/library/names";
+import { STORED_NAME_SCHEMAS } from "@/services/library/names";
 import { PREDEFINED_KEYS } from "@/services/library/predefinedCategories";
 import { AppError } from "@/utils/AppError";
 import { FILES_PREFIX, MANIFEST_NAME, SCHEMA_VERSION } from "./format";
@@ -24,7 +25,7 @@ const pathSchema = z
 export const categorySchema = z
 	.object({
 		id: idSchema,
-		name: NAME_SCHEMAS.category,
+		name: STORED_NAME_SCHEMAS.category,
 		icon: z.string(),
 		isPredefined: z.boolean(),
 		predefinedKey: z.enum(PREDEFINED_KEYS).nullable(),
@@ -38,23 +39,30 @@ export const categorySchema = z
 export const folderSchema = z.object({
 	id: idSchema,
 	categoryId: idSchema,
-	name: NAME_SCHEMAS.folder,
+	name: STORED_NAME_SCHEMAS.folder,
 	createdAt: dateTimeSchema,
 });
 
-export const documentSchema = z.object({
-	id: idSchema,
-	categoryId: idSchema,
-	folderId: idSchema.nullable(),
-	name: NAME_SCHEMAS.document,
-	source: z.enum(["scan", "import"]),
-	kind: z.enum(["pdf", "images"]),
-	pageCount: countSchema,
-	sizeBytes: countSchema,
-	thumbnailPath: pathSchema.nullable(),
-	createdAt: dateTimeSchema,
-	updatedAt: dateTimeSchema,
-});
+export const documentSchema = z
+	.object({
+		id: idSchema,
+		categoryId: idSchema,
+		folderId: idSchema.nullable(),
+		name: STORED_NAME_SCHEMAS.document,
+		source: z.enum(["scan", "import"]),
+		kind: z.enum(["pdf", "images"]),
+		pageCount: countSchema,
+		sizeBytes: countSchema,
+		thumbnailPath: pathSchema.nullable(),
+		// Absent from the archives of release 1.0.0.
+		documentDate: DOCUMENT_DATE_SCHEMA.optional(),
+		createdAt: dateTimeSchema,
+		updatedAt: dateTimeSchema,
+	})
+	.transform((row) => ({
+		...row,
+		documentDate: row.documentDate ?? formatDocumentDate(row.createdAt),
+	}));
 
 export const pageSchema = z.object({
 	id: idSchema,

@@ -1,9 +1,4 @@
-/**
- * `MIGRATIONS[n]` upgrades a database from `user_version` n to n + 1. Released migrations never
- * change; append a new one.
- */
-export const MIGRATIONS: readonly string[] = [
-	`
+export const CREATE_TABLES = `
 	-- A single row. id names the directory of the files; revision counts the user's changes.
 	CREATE TABLE library (id TEXT NOT NULL, revision INTEGER NOT NULL) STRICT;
 
@@ -77,5 +72,4 @@ export const MIGRATIONS: readonly string[] = [
 	) STRICT;
 	CREATE INDEX filesByDocument ON files (documentId);
 	CREATE INDEX filesWithoutCrc32 ON files (path) WHERE crc32 IS NULL;
-	`,
-];
+`;

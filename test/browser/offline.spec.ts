@@ -6,6 +6,8 @@ import { expect } from "./support/fixtures";
 import { importFiles } from "./support/media";
 import { scanDocument } from "./support/scan";
 
+test.use({ preloadsLibraries: true });
+
 async function goOffline(page: Page) {
 	await page.locator("body[data-preloaded]").waitFor({ timeout: 90_000 });
 	await page.context().setOffline(true);

@@ -40,7 +40,7 @@ export function Button({
 	const isMotionReduced = useReducedMotion();
 	const scale = useSharedValue(1);
 	const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-	const tone = variant === "link" ? "link" : "text";
+	const tone = TONES[variant];
 
 	function animateScale(targetScale: number): void {
 		if (!isMotionReduced) scale.set(withTiming(targetScale, { duration: 90 }));

@@ -3,7 +3,28 @@ import { startWebServer } from "../../support/webServer";
 
 export { expect };
 
-export const test = base.extend<object, { appUrl: string }>({
+const SKIP_PRELOAD = { name: "skipPreload", value: "true" };
+const DISABLE_TEXT = {
+	name: "settings\\text",
+	value: JSON.stringify({ state: { isEnabled: false }, version: 1 }),
+};
+
+/** Both cost seconds of CPU time, so a test that needs one enables it with `test.use`. */
+interface AppOptions {
+	preloadsLibraries: boolean;
+	readsText: boolean;
+}
+
+export const test = base.extend<AppOptions, { appUrl: string }>({
+	preloadsLibraries: [false, { option: true }],
+	readsText: [false, { option: true }],
+	storageState: ({ appUrl, preloadsLibraries, readsText }, use) => {
+		const localStorage = [
+			...(preloadsLibraries ? [] : [SKIP_PRELOAD]),
+			...(readsText ? [] : [DISABLE_TEXT]),
+		];
+		return use({ cookies: [], origins: [{ origin: appUrl, localStorage }] });
+	},
 	appUrl: [
 		// biome-ignore lint/correctness/noEmptyPattern: Playwright requires a destructuring pattern.
 		async ({}, use) => {

@@ -17,6 +17,7 @@ const { values: options, positionals: sectionNames } = parseArgs({
 	options: {
 		device: { type: "string", default: "phone" },
 		language: { type: "string", default: "en" },
+		theme: { type: "string", default: "dark" },
 		"font-scale": { type: "string", default: "1" },
 		"output-directory": { type: "string", default: "test-results/tour" },
 	},
@@ -24,19 +25,22 @@ const { values: options, positionals: sectionNames } = parseArgs({
 
 function captureSection(sectionName: string) {
 	const { viewport, insets } = DEVICES[options.device];
-	return runInBrowser({ viewport, locale: LOCALES[options.language] }, async (page, backend) => {
-		let stateCount = 0;
+	return runInBrowser(
+		{ viewport, locale: LOCALES[options.language], colorScheme: options.theme },
+		async (page, backend) => {
+			let stateCount = 0;
 
-		async function captureState(stateName: string) {
-			const fileName = `${sectionName} ${String(++stateCount).padStart(2, "0")} ${stateName}.png`;
-			await page.screenshot({ path: path.join(options["output-directory"], fileName) });
-		}
+			async function captureState(stateName: string) {
+				const fileName = `${sectionName} ${String(++stateCount).padStart(2, "0")} ${stateName}.png`;
+				await page.screenshot({ path: path.join(options["output-directory"], fileName) });
+			}
 
-		await setSafeAreaInsets(page, insets);
-		await simulateFontScale(page, Number(options["font-scale"]));
-		const tour = new Tour({ page, backend, language: options.language, onState: captureState });
-		await TOUR_SECTIONS[sectionName](tour);
-	});
+			await setSafeAreaInsets(page, insets);
+			await simulateFontScale(page, Number(options["font-scale"]));
+			const tour = new Tour({ page, backend, language: options.language, onState: captureState });
+			await TOUR_SECTIONS[sectionName](tour);
+		},
+	);
 }
 
 /** Saves a screenshot of each state in the sections named on the command line, or in all. */

@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
 	"@noble",
 	"@scure",
 	"@zip.js",
+	"image-meta",
 	"lucide",
 	"p-map",
 	"react-freeze",

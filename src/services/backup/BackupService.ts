@@ -5,6 +5,7 @@ import type { BackupStore } from "./BackupStore";
 import { type BackupStatusStore, createBackupStatusStore } from "./backupStatusStore";
 import { DriveAccount } from "./DriveAccount";
 import { DriveBackups } from "./DriveBackups";
+import { BackupEncryption } from "./encryption/BackupEncryption";
 import { HttpBackupStore } from "./HttpBackupStore";
 import { JobRunner } from "./JobRunner";
 import { createBackupReviewStore } from "./reviewStore";
@@ -16,6 +17,7 @@ export class BackupService {
 	readonly status: BackupStatusStore;
 	readonly review = createBackupReviewStore();
 	readonly jobs: JobRunner;
+	readonly encryption: BackupEncryption;
 	readonly drive: DriveBackups;
 	readonly files: BackupFiles;
 	readonly account: DriveAccount;
@@ -29,8 +31,9 @@ export class BackupService {
 		this.status = createBackupStatusStore(context.device.keyValueStore);
 		this.jobs = new JobRunner(context.device);
 		this.staging = new StagingArea(context.device);
-		const { status, review, jobs, staging } = this;
-		const dependencies = { ...context, status, review, jobs, staging };
+		this.encryption = new BackupEncryption(context.device);
+		const { status, review, jobs, staging, encryption } = this;
+		const dependencies = { ...context, status, review, jobs, staging, encryption };
 		this.account = new DriveAccount(context.device, status);
 		this.drive = new DriveBackups(dependencies, store);
 		this.files = new BackupFiles(dependencies, sharing);
@@ -57,11 +60,13 @@ export class BackupService {
 			this.status.setState({ lastBackupRevision: null });
 		}
 		await this.staging.deleteUnreservedFiles();
+		await this.encryption.loadState();
 	}
 
 	async stopForReset(): Promise<void> {
 		await this.disconnectDrive();
 		await this.staging.releasePath();
+		await this.encryption.stopForReset();
 		this.status.setState(this.status.getInitialState());
 	}
 }

@@ -1,16 +1,15 @@
 import { Mutex } from "async-mutex";
-import { buf as updateCrc32 } from "crc-32";
 import type { FileSystem } from "@/device/core/types";
-import { sumSizes } from "@/utils/sumSizes";
+import { updateCrc32 } from "@/utils/updateCrc32";
 import type { LibraryDatabase } from "./LibraryDatabase";
 import { selectRows } from "./sql";
 import type { StoredFile } from "./types";
 
 // About 5 ms of interpreted JavaScript.
-const SLICE_BYTES = 128 * 1024;
+const SLICE_BYTES = 256 * 1024;
 
-/** Awaited before each slice. It yields the thread, and may throw to stop the backfill. */
-type BeforeSlice = (processedBytes: number, totalBytes: number) => Promise<void>;
+/** Awaited before each slice. It yields the thread, and may throw to stop the computation. */
+type BeforeSlice = () => Promise<void>;
 
 /** Computes the CRC-32 values that zip entries need. Saving skips them because they are slow. */
 export class ChecksumBackfill {
@@ -34,39 +33,46 @@ export class ChecksumBackfill {
 			.catch(() => undefined);
 	}
 
-	/** Records the CRC-32 of each file that lacks one. An unreadable file keeps a null value. */
+	/** Records the CRC-32 of each file that lacks one. A damaged file keeps a null value. */
 	async fillMissingChecksums(beforeSlice: BeforeSlice): Promise<void> {
 		const { files, directory } = await this.database.runQuery(async (connection) => ({
 			files: await selectRows<StoredFile>(connection, "files", "WHERE crc32 IS NULL"),
 			directory: this.database.directory,
 		}));
-		const totalBytes = sumSizes(files);
-		let processedBytes = 0;
-		for (const { path, sizeBytes } of files) {
-			const crc32 = await this.computeCrc32(`${directory}/${path}`, sizeBytes, (offset) =>
-				beforeSlice(processedBytes + offset, totalBytes),
-			);
-			processedBytes += sizeBytes;
-			if (crc32 === null) continue;
-			await this.database.runInternalTransaction((connection) =>
-				connection.execute("UPDATE files SET crc32 = ? WHERE path = ?", [crc32, path]),
-			);
+		for (const file of files) {
+			const path = `${directory}/${file.path}`;
+			// A damaged file may be repaired later, and must not keep the CRC-32 of its damage.
+			const sha256 = await this.fileSystem.hashFile(path, "sha256").catch(() => null);
+			if (sha256 !== file.sha256) continue;
+			const crc32 = await this.computeCrc32(path, file.sizeBytes, beforeSlice);
+			if (crc32 !== null) await this.recordChecksums([{ ...file, crc32 }]);
 		}
 	}
 
-	private async computeCrc32(
+	async recordChecksums(files: StoredFile[]): Promise<void> {
+		await this.database.runInternalTransaction((connection) =>
+			connection.execute(
+				`UPDATE files SET crc32 = value ->> 'crc32' FROM json_each(?)
+				WHERE files.path = value ->> 'path' AND sha256 = value ->> 'sha256'`,
+				[JSON.stringify(files)],
+			),
+		);
+	}
+
+	/** Returns null when the file at the `FileSystem` path `path` is unreadable or too short. */
+	async computeCrc32(
 		path: string,
 		sizeBytes: number,
-		beforeSlice: (offset: number) => Promise<void>,
+		beforeSlice: BeforeSlice,
 	): Promise<number | null> {
 		let crc32 = 0;
 		for (let offset = 0; offset < sizeBytes; offset += SLICE_BYTES) {
-			await beforeSlice(offset);
+			await beforeSlice();
 			const length = Math.min(SLICE_BYTES, sizeBytes - offset);
 			const bytes = await this.fileSystem.readRange(path, offset, length).catch(() => null);
 			if (bytes?.length !== length) return null;
 			crc32 = updateCrc32(bytes, crc32);
 		}
-		return crc32 >>> 0;
+		return crc32;
 	}
 }

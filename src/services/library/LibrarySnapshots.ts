@@ -1,14 +1,19 @@
 import type { CoreDevice, SqlConnection } from "@/device/core/types";
+import { TimeSlicer } from "@/utils/TimeSlicer";
 import type { CategoryRepository } from "./CategoryRepository";
+import { insertMissingRows } from "./insertMissingRows";
 import type { LibraryDatabase } from "./LibraryDatabase";
 import type { LibraryFiles } from "./LibraryFiles";
 import { getLibraryDirectory } from "./paths";
-import { insertRows, selectRows, selectValues } from "./sql";
+import { insertRows, selectRows, selectValues, type TableName } from "./sql";
 import { getNameColumns } from "./textKeys";
 import type { Category, Document, Folder, Page, StoredFile } from "./types";
 
-// Bounds the time for which preparing one statement blocks the JavaScript thread.
-const ROWS_PER_INSERT = 1000;
+// Bounds the time for which one statement blocks the JavaScript thread.
+const ROWS_PER_STATEMENT = 500;
+
+/** Rolls back a transaction that inserted nothing, so that it does not count as a change. */
+class NothingAddedError extends Error {}
 
 export interface CategoryRow extends Category {
 	/** False while the name is a translation that follows the app's language. */
@@ -35,25 +40,51 @@ async function readRevision(connection: SqlConnection): Promise<number> {
 	return revision;
 }
 
+async function readTable<Row>(
+	connection: SqlConnection,
+	table: TableName,
+	timeSlicer: TimeSlicer,
+): Promise<Row[]> {
+	const rowIds = await selectValues<number>(connection, "rowid", `${table} ORDER BY rowid`);
+	const clauses = `WHERE rowid >= ? ORDER BY rowid LIMIT ${ROWS_PER_STATEMENT}`;
+	const rows: Row[] = [];
+	for (let offset = 0; offset < rowIds.length; offset += ROWS_PER_STATEMENT) {
+		await timeSlicer.yieldIfElapsed();
+		rows.push(...(await selectRows<Row>(connection, table, clauses, [rowIds[offset]])));
+	}
+	return rows;
+}
+
 async function readTables(connection: SqlConnection): Promise<LibraryTables> {
+	const timeSlicer = new TimeSlicer(() => undefined);
 	const categories = await selectRows<CategoryRow>(connection, "categories");
 	return {
 		categories: categories.map((row) => ({ ...row, hasCustomName: Boolean(row.hasCustomName) })),
-		folders: await selectRows(connection, "folders"),
-		documents: await selectRows(connection, "documents"),
-		pages: await selectRows(connection, "pages"),
-		files: await selectRows(connection, "files"),
+		folders: await readTable(connection, "folders", timeSlicer),
+		documents: await readTable(connection, "documents", timeSlicer),
+		pages: await readTable(connection, "pages", timeSlicer),
+		files: await readTable(connection, "files", timeSlicer),
 	};
 }
 
+async function countAllRows(connection: SqlConnection): Promise<number> {
+	const [{ rowCount }] = await connection.execute<{ rowCount: number }>(
+		`SELECT (SELECT count(*) FROM categories) + (SELECT count(*) FROM folders)
+			+ (SELECT count(*) FROM documents) AS rowCount`,
+	);
+	return rowCount;
+}
+
 async function replaceTables(connection: SqlConnection, tables: LibraryTables): Promise<void> {
+	const timeSlicer = new TimeSlicer(() => undefined);
 	await connection.executeScript("DELETE FROM categories");
 	for (const table of ["categories", "folders", "documents", "pages", "files"] as const) {
-		for (let offset = 0; offset < tables[table].length; offset += ROWS_PER_INSERT) {
+		for (let offset = 0; offset < tables[table].length; offset += ROWS_PER_STATEMENT) {
 			const rows = tables[table]
-				.slice(offset, offset + ROWS_PER_INSERT)
+				.slice(offset, offset + ROWS_PER_STATEMENT)
 				.map((row) => ("name" in row ? { ...row, ...getNameColumns(row.name) } : row));
 			await insertRows(connection, table, rows);
+			await timeSlicer.yieldIfElapsed();
 		}
 	}
 }
@@ -72,16 +103,47 @@ export class LibrarySnapshots {
 		return this.database.runQuery(readRevision);
 	}
 
+	/** Returns consistent rows. Their files may be deleted at any time. */
+	readSnapshot(): Promise<LibrarySnapshot> {
+		return this.database.runQuery(async (connection) => ({
+			tables: await readTables(connection),
+			directory: this.database.directory,
+			revision: await readRevision(connection),
+		}));
+	}
+
 	/** Runs `task` on a consistent snapshot whose files stay on disk until `task` ends. */
 	runWithSnapshot<Result>(task: (snapshot: LibrarySnapshot) => Promise<Result>): Promise<Result> {
-		return this.files.runWithLease(async () => {
-			const snapshot = await this.database.runQuery(async (connection) => ({
-				tables: await readTables(connection),
-				directory: this.database.directory,
-				revision: await readRevision(connection),
-			}));
-			return task(snapshot);
-		});
+		return this.files.runWithLease(async () => task(await this.readSnapshot()));
+	}
+
+	/** Inserts what the library lacks of `batches`, in one transaction. Their files are pending. */
+	async addMissingRows(batches: LibraryTables[]): Promise<void> {
+		const timeSlicer = new TimeSlicer(() => undefined);
+		try {
+			await this.database.runUserTransaction(async (connection) => {
+				const rowCount = await countAllRows(connection);
+				const [sortOffset] = await selectValues<number>(
+					connection,
+					"coalesce(max(sortOrder) + 1, 0)",
+					"categories",
+				);
+				for (const batch of batches) {
+					await timeSlicer.yieldIfElapsed();
+					const categories = batch.categories.map((category) => ({
+						...category,
+						sortOrder: sortOffset + category.sortOrder,
+					}));
+					await insertMissingRows(connection, { ...batch, categories });
+				}
+				if ((await countAllRows(connection)) === rowCount) throw new NothingAddedError();
+				await this.categories.writePredefinedNames(connection);
+			});
+		} catch (error) {
+			if (!(error instanceof NothingAddedError)) throw error;
+		} finally {
+			this.files.scheduleSweep();
+		}
 	}
 
 	/**

@@ -78,7 +78,7 @@ test.each(["files/../../page.jpg", "files/..\\page.jpg", "/files/page.jpg", "fil
 
 test("a newer schemaVersion is reported before invalid rows and entry names", async () => {
 	const zip = await createEditedArchive((manifest) =>
-		Object.assign(manifest, { schemaVersion: 2, documents: "moved" }),
+		Object.assign(manifest, { schemaVersion: 3, documents: "moved" }),
 	);
 	zip.file("../outside.txt", "text");
 	expect(await getRestoreErrorCode(await compressWithJszip(zip))).toBe("archive.errors.tooNew");

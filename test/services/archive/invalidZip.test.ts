@@ -4,7 +4,7 @@ import { TextReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js/lib/zip-
 import fc from "fast-check";
 import JSZip from "jszip";
 import { expect, test } from "vitest";
-import { restoreArchive, unpackArchive } from "@/services/backup/archive";
+import { restoreArchive } from "@/services/backup/archive";
 import { MEGABYTE } from "@/utils/limits";
 import { openTestContext } from "../testContext";
 import {
@@ -12,6 +12,7 @@ import {
 	compressWithJszip,
 	createSampleArchive,
 	getRestoreErrorCode,
+	overrideFileSystem,
 	readVerifiedTables,
 	restoreOnNewDevice,
 	storeArchive,
@@ -99,15 +100,24 @@ test("stops at an entry that inflates past its declared size", async () => {
 	const bytes = await compressWithJszip(zip.file(file.path, new Uint8Array(20 * MEGABYTE)));
 	overwriteHeaders(bytes, file);
 	const target = await openTestContext();
-	const { fileSystem } = target.device;
 	await storeArchive(target, bytes);
-	await fileSystem.createDirectory("cache/files");
+	let writtenBytes = 0;
+	const countingTarget = overrideFileSystem(target, {
+		async openWriter(path) {
+			const writer = await target.device.fileSystem.openWriter(path);
+			function write(chunk: Uint8Array) {
+				writtenBytes += chunk.length;
+				return writer.write(chunk);
+			}
+			return { write, close: () => writer.close() };
+		},
+	});
 
-	await expect(unpackArchive(target, ARCHIVE_PATH, "cache/files")).rejects.toMatchObject({
+	await expect(restoreArchive(countingTarget, ARCHIVE_PATH)).rejects.toMatchObject({
 		code: "archive.errors.damaged",
 		cause: { message: "Invalid uncompressed size" },
 	});
-	expect(await fileSystem.getFileSize(`cache/${file.path}`)).toBeLessThan(100_000);
+	expect(writtenBytes).toBeLessThan(100_000);
 });
 
 test("refuses a manifest that declares more than 256 MB, without inflating it", async () => {

@@ -1,65 +1,42 @@
-import { ZipWriter } from "@zip.js/zip.js/lib/zip-core-native.js";
 import { pMapIterable } from "p-map";
-import type { FileSystem } from "@/device/core/types";
-import type { LibrarySnapshot } from "@/services/library/LibrarySnapshots";
 import type { StoredFile } from "@/services/library/types";
+import { AppError } from "@/utils/AppError";
 import { sumSizes } from "@/utils/sumSizes";
-import {
-	COMPRESSION_METHOD_STORE,
-	configureZip,
-	RangeReader,
-	readExactRange,
-	type WriteChunk,
-} from "./fileStreams";
+import { addEntry } from "./addEntry";
+import { CHUNK_BYTES, readExactRange, type WriteChunk } from "./fileStreams";
 import { FILES_PREFIX, MANIFEST_NAME } from "./format";
-import { omitDamagedFiles } from "./omitDamagedFiles";
+import { addTextEntries } from "./pageTexts";
+import type { Manifest } from "./parseManifest";
+import { StoredZipWriter } from "./StoredZipWriter";
 import { serializeManifest } from "./serializeManifest";
 import type { TaskMonitor } from "./TaskMonitor";
-import type { ArchiveSummary } from "./types";
+import type { ArchiveContext } from "./types";
 
 // The number of files that are hashed natively ahead of the one that is being written.
 const HASH_LOOKAHEAD = 8;
+const CHECKSUMS_PER_TRANSACTION = 250;
 
-/** Writes one snapshot as a zip. Entries are stored, because their formats are compressed. */
+/** Writes the entries of one archive. They are stored, because their formats are compressed. */
 export class ArchiveWriter {
-	private readonly zipWriter: ZipWriter<unknown>;
-	private sizeBytes = 0;
+	private readonly zipWriter: StoredZipWriter;
+	private unrecordedFiles: StoredFile[] = [];
 
 	constructor(
-		private readonly fileSystem: FileSystem,
+		private readonly context: ArchiveContext,
 		private readonly monitor: TaskMonitor,
 		writeChunk: WriteChunk,
 	) {
-		const destination = new WritableStream<Uint8Array>({
-			write: async (chunk) => {
-				await monitor.runCheckpoint();
-				await writeChunk(chunk);
-				this.sizeBytes += chunk.length;
-			},
-		});
-		configureZip("stored");
-		this.zipWriter = new ZipWriter(destination, {
-			compressionMethod: COMPRESSION_METHOD_STORE,
-			lastModDate: new Date(),
-			extendedTimestamp: false,
+		this.zipWriter = new StoredZipWriter(async (chunk) => {
+			await monitor.runCheckpoint();
+			await writeChunk(chunk);
 		});
 	}
 
-	async writeSnapshot(snapshot: LibrarySnapshot): Promise<ArchiveSummary> {
-		const files = await this.addIntactFiles(snapshot.directory, snapshot.tables.files);
-		const { tables, omissions } = await omitDamagedFiles(snapshot.tables, files, this.monitor);
-		await this.addManifest(await serializeManifest(tables, omissions, this.monitor));
-		await this.zipWriter.close();
-		return {
-			sizeBytes: this.sizeBytes,
-			documentCount: tables.documents.length,
-			revision: snapshot.revision,
-			omissions,
-		};
-	}
-
-	/** Skips each file that is unreadable or has another SHA-256 than when it was saved. */
-	private async addIntactFiles(directory: string, files: StoredFile[]): Promise<StoredFile[]> {
+	/**
+	 * Adds `files` and fills in each `crc32` that is null. Skips and returns those that are
+	 * unreadable or have another SHA-256 than when they were saved.
+	 */
+	async addFiles(directory: string, files: StoredFile[]): Promise<Set<StoredFile>> {
 		this.monitor.setProgress({ phase: "packing", processedBytes: 0, totalBytes: sumSizes(files) });
 		const checkedFiles = pMapIterable(
 			files,
@@ -69,18 +46,35 @@ export class ArchiveWriter {
 			},
 			{ concurrency: HASH_LOOKAHEAD },
 		);
-		const addedFiles: StoredFile[] = [];
+		const damagedFiles = new Set<StoredFile>();
 		for await (const { file, sourcePath, isIntact } of checkedFiles) {
 			await this.monitor.runCheckpoint();
-			if (isIntact) addedFiles.push(await this.addFile(file, sourcePath));
-			else this.monitor.addProcessedBytes(file.sizeBytes);
+			if (isIntact) {
+				await this.addFile(file, sourcePath);
+			} else {
+				damagedFiles.add(file);
+				this.monitor.addProcessedBytes(file.sizeBytes);
+			}
 		}
-		return addedFiles;
+		await this.recordChecksums();
+		return damagedFiles;
+	}
+
+	addTexts(hashes: string[]): Promise<void> {
+		return addTextEntries(this.context.library, this.zipWriter, hashes, this.monitor);
+	}
+
+	/** The manifest is the last entry, next to the directory that is read with it. */
+	async closeWithManifest(manifest: Manifest): Promise<void> {
+		const chunks = await serializeManifest(manifest, this.monitor);
+		await addEntry(this.zipWriter, MANIFEST_NAME, chunks, this.monitor);
+		await this.zipWriter.close();
 	}
 
 	/** Retries a failed read once, so that a transient error does not omit an intact file. */
 	private async hasSha256(path: string, expectedSha256: string): Promise<boolean> {
-		const computeSha256 = () => this.fileSystem.hashFile(path, "sha256");
+		const computeSha256 = (): Promise<string> =>
+			this.context.device.fileSystem.hashFile(path, "sha256");
 		try {
 			return (await computeSha256().catch(computeSha256)) === expectedSha256;
 		} catch {
@@ -88,26 +82,34 @@ export class ArchiveWriter {
 		}
 	}
 
-	/** Returns `file` with its CRC-32, which zip.js computes when none is recorded yet. */
-	private async addFile(file: StoredFile, sourcePath: string): Promise<StoredFile> {
-		const source = new RangeReader(file.sizeBytes, (offset, length) => {
+	private async addFile(file: StoredFile, sourcePath: string): Promise<void> {
+		const { sizeBytes } = file;
+		const crc32 = file.crc32 ?? (await this.fillChecksum(file, sourcePath));
+		await this.zipWriter.startEntry({ name: FILES_PREFIX + file.path, sizeBytes, crc32 });
+		for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
+			const length = Math.min(CHUNK_BYTES, sizeBytes - offset);
+			const { fileSystem } = this.context.device;
+			await this.zipWriter.writeBytes(await readExactRange(fileSystem, sourcePath, offset, length));
 			this.monitor.addProcessedBytes(length);
-			return readExactRange(this.fileSystem, sourcePath, offset, length);
-		});
-		const options =
-			file.crc32 === null
-				? {}
-				: { passThrough: true, crc32: file.crc32, uncompressedSize: file.sizeBytes };
-		const { crc32 = 0 } = await this.zipWriter.add(FILES_PREFIX + file.path, source, options);
-		return { ...file, crc32 };
+		}
 	}
 
-	private async addManifest(text: string): Promise<void> {
-		const bytes = new TextEncoder().encode(text);
-		const source = new RangeReader(bytes.length, async (offset, length) => {
-			await this.monitor.runCheckpoint();
-			return bytes.slice(offset, offset + length);
-		});
-		await this.zipWriter.add(MANIFEST_NAME, source);
+	private async fillChecksum(file: StoredFile, sourcePath: string): Promise<number> {
+		const { checksums } = this.context.library;
+		const crc32 = await checksums.computeCrc32(sourcePath, file.sizeBytes, () =>
+			this.monitor.runCheckpoint(),
+		);
+		if (crc32 === null) {
+			throw new AppError("archive.errors.storageFailed", "A verified file became unreadable");
+		}
+		file.crc32 = crc32;
+		if (this.unrecordedFiles.push(file) === CHECKSUMS_PER_TRANSACTION) await this.recordChecksums();
+		return crc32;
+	}
+
+	private async recordChecksums(): Promise<void> {
+		if (this.unrecordedFiles.length === 0) return;
+		await this.context.library.checksums.recordChecksums(this.unrecordedFiles);
+		this.unrecordedFiles = [];
 	}
 }

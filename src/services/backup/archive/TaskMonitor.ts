@@ -1,19 +1,13 @@
 import { AppError } from "@/utils/AppError";
-import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
+import { TimeSlicer } from "@/utils/TimeSlicer";
 import type { ArchiveOptions, ArchiveProgress } from "./types";
 
-// A yield lasts until the next frame on a phone, so a shorter time slice costs throughput.
-const TIME_SLICE_MS = 30;
-const ROWS_PER_CHECKPOINT = 100;
+const ROWS_PER_CHECKPOINT = 50;
 
-/**
- * Cancellation, progress and time slicing of one operation. Awaiting a `FileSystem` call does not
- * release the thread on a phone, where range reads and writes are synchronous.
- */
+/** Cancellation, progress and time slicing of one operation. */
 export class TaskMonitor {
 	private progress: ArchiveProgress | null = null;
-	private sliceStartTime = performance.now();
-	private pendingYield: Promise<void> | null = null;
+	private readonly timeSlicer = new TimeSlicer(() => this.reportProgress());
 
 	constructor(private readonly options: ArchiveOptions) {}
 
@@ -26,16 +20,14 @@ export class TaskMonitor {
 
 	addProcessedBytes(byteCount: number): void {
 		if (!this.progress) return;
-		const processedBytes = this.progress.processedBytes + byteCount;
+		const { totalBytes } = this.progress;
+		const processedBytes = Math.min(this.progress.processedBytes + byteCount, totalBytes);
 		this.setProgress({ ...this.progress, processedBytes });
 	}
 
 	/** Yields to the event loop when the time slice has elapsed, and throws after an abort. */
 	async runCheckpoint(): Promise<void> {
-		if (performance.now() - this.sliceStartTime >= TIME_SLICE_MS) {
-			this.pendingYield ??= this.startNextSlice();
-			await this.pendingYield;
-		}
+		await this.timeSlicer.yieldIfElapsed();
 		// React Native's AbortSignal has neither `throwIfAborted` nor `reason`.
 		if (this.options.signal?.aborted) {
 			throw new AppError("archive.errors.cancelled", "options.signal is aborted");
@@ -43,10 +35,13 @@ export class TaskMonitor {
 	}
 
 	/** Calls `visitRow` for each row, with checkpoints in between. */
-	async forEachRow<Row>(rows: readonly Row[], visitRow: (row: Row) => void): Promise<void> {
+	async forEachRow<Row>(
+		rows: readonly Row[],
+		visitRow: (row: Row, index: number) => void,
+	): Promise<void> {
 		for (let index = 0; index < rows.length; index++) {
 			if (index % ROWS_PER_CHECKPOINT === 0) await this.runCheckpoint();
-			visitRow(rows[index]);
+			visitRow(rows[index], index);
 		}
 	}
 
@@ -59,14 +54,22 @@ export class TaskMonitor {
 		return results;
 	}
 
-	private async startNextSlice(): Promise<void> {
-		this.reportProgress();
-		await yieldToEventLoop();
-		this.sliceStartTime = performance.now();
-		this.pendingYield = null;
+	async filterRows<Row>(rows: readonly Row[], isIncluded: (row: Row) => boolean): Promise<Row[]> {
+		const results: Row[] = [];
+		await this.forEachRow(rows, (row) => isIncluded(row) && results.push(row));
+		return results;
 	}
 
-	private reportProgress(): void {
+	async indexRows<Row>(
+		rows: readonly Row[],
+		getKey: (row: Row) => string,
+	): Promise<Map<string, Row>> {
+		const rowsByKey = new Map<string, Row>();
+		await this.forEachRow(rows, (row) => rowsByKey.set(getKey(row), row));
+		return rowsByKey;
+	}
+
+	reportProgress(): void {
 		if (this.progress) this.options.onProgress?.(this.progress);
 	}
 }

@@ -13,7 +13,10 @@ function createUniqueConstraint(description: string): (key: string) => void {
 	};
 }
 
-async function assertConsistentLocations(tables: LibraryTables, monitor: TaskMonitor) {
+export async function assertConsistentLocations(
+	tables: LibraryTables,
+	monitor: TaskMonitor,
+): Promise<void> {
 	const assertUniqueId = createUniqueConstraint("category, folder or document id");
 	const assertUniqueName = createUniqueConstraint("name");
 	const assertUniquePredefinedKey = createUniqueConstraint("predefinedKey");
@@ -41,7 +44,7 @@ async function assertConsistentLocations(tables: LibraryTables, monitor: TaskMon
 	});
 }
 
-async function assertConsistentPages(tables: LibraryTables, monitor: TaskMonitor) {
+async function assertConsistentPages(tables: LibraryTables, monitor: TaskMonitor): Promise<void> {
 	const assertUniqueId = createUniqueConstraint("page id");
 	const assertUniqueIndex = createUniqueConstraint("page index");
 	const referencedIds = new Set<string>();
@@ -57,7 +60,7 @@ async function assertConsistentPages(tables: LibraryTables, monitor: TaskMonitor
 }
 
 /** Each file is the page or the thumbnail of exactly one document, which its row names. */
-async function assertConsistentFiles(tables: LibraryTables, monitor: TaskMonitor) {
+async function assertConsistentFiles(tables: LibraryTables, monitor: TaskMonitor): Promise<void> {
 	const documentIdsByPath = new Map<string, string>();
 	function addReference(path: string, documentId: string): void {
 		assertIntact(!documentIdsByPath.has(path), "Two rows refer to the same file");

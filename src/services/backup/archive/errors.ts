@@ -1,10 +1,17 @@
 import type { FileSystem } from "@/device/core/types";
 import { detectFullDisk } from "@/services/library/freeSpace";
-import { AppError } from "@/utils/AppError";
+import { AppError, hasErrorCode } from "@/utils/AppError";
 
 /** Rejects the archive as damaged unless `condition` is truthy. */
 export function assertIntact(condition: unknown, message: string): asserts condition {
 	if (!condition) throw new AppError("archive.errors.damaged", message);
+}
+
+/** Whether `error` blames the bytes of an archive, and not its source, version or key. */
+export function isDamageError(error: unknown): boolean {
+	return (["damaged", "notABackup", "unsupported"] as const).some((name) =>
+		hasErrorCode(error, `archive.errors.${name}`),
+	);
 }
 
 /** Converts a failure of `call` to an `AppError`, so that it is not attributed to the archive. */

@@ -1,46 +1,13 @@
-import { configure, Reader } from "@zip.js/zip.js/lib/zip-core-native.js";
 import type { Bytes, FileSystem } from "@/device/core/types";
+import { AppError } from "@/utils/AppError";
 import { MEGABYTE } from "@/utils/limits";
 import { runStorageCall } from "./errors";
+import type { ArchiveSource } from "./types";
 
-export const COMPRESSION_METHOD_STORE = 0;
-
-const CHUNK_BYTES = {
-	// Larger than a scanned page. zip.js builds no stream pipeline for an entry of one chunk.
-	stored: MEGABYTE,
-	// Inflating runs in JavaScript and cannot be interrupted within a chunk.
-	compressed: 32 * 1024,
-};
-
-// zip.js queues the entries above this count, and starts a timer for them.
-const MAX_CONCURRENT_ENTRIES = 16;
+/** Larger than a scanned page, so that most files take one read. */
+export const CHUNK_BYTES = MEGABYTE;
 
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
-
-export function configureZip(entryType: keyof typeof CHUNK_BYTES): void {
-	configure({
-		useWebWorkers: false,
-		maxWorkers: MAX_CONCURRENT_ENTRIES,
-		chunkSize: CHUNK_BYTES[entryType],
-	});
-}
-
-/** A random-access source for zip.js. `readRange` receives only ranges within `sizeBytes`. */
-export class RangeReader extends Reader<void> {
-	constructor(
-		sizeBytes: number,
-		private readonly readRange: (offset: number, length: number) => Promise<Bytes>,
-	) {
-		super();
-		this.size = sizeBytes;
-	}
-
-	override async readUint8Array(offset: number, length: number): Promise<Bytes> {
-		const availableLength = Math.min(length, this.size - offset);
-		if (offset < 0 || availableLength <= 0) return new Uint8Array();
-		return this.readRange(offset, availableLength);
-	}
-}
 
 /** Throws when the file ends before `offset + length`. */
 export function readExactRange(
@@ -54,6 +21,18 @@ export function readExactRange(
 		if (bytes.length !== length) throw new Error(`Read ${bytes.length} of ${length} bytes`);
 		return bytes;
 	});
+}
+
+export async function openFileSource(fileSystem: FileSystem, path: string): Promise<ArchiveSource> {
+	const sizeBytes = await runStorageCall(fileSystem, () => fileSystem.getFileSize(path));
+	if (sizeBytes === null) {
+		throw new AppError("archive.errors.storageFailed", "No file exists at path");
+	}
+	return {
+		id: path,
+		sizeBytes,
+		readRange: (offset, length) => readExactRange(fileSystem, path, offset, length),
+	};
 }
 
 /** Creates the file at `path`, lets `writeContent` append to it, and closes it. */

@@ -1,3 +1,5 @@
 // Load this module with `import()`: it evaluates zip.js.
+
+export { compareBackup, readBackupFilePaths, restoreBackup } from "../restore/restoreBackup";
 export { inspectArchive, restoreArchive, unpackArchive } from "./restoreArchive";
 export { writeArchive } from "./writeArchive";

@@ -4,7 +4,8 @@ import { FILE_EXTENSIONS, type MimeType } from "@/services/library/mimeTypes";
 import { STORED_NAME_SCHEMAS } from "@/services/library/names";
 import { PREDEFINED_KEYS } from "@/services/library/predefinedCategories";
 import { AppError } from "@/utils/AppError";
-import { FILES_PREFIX, MANIFEST_NAME, SCHEMA_VERSION } from "./format";
+import { ALGORITHM, TAG_BYTES } from "../encryption/segments";
+import { FILES_PREFIX, MANIFEST_NAME } from "./format";
 
 // The input of each row schema is a manifest row, and its output is a library row.
 
@@ -22,7 +23,7 @@ const pathSchema = z
 	.regex(new RegExp(`^${FILES_PREFIX}[\\w-]{1,64}\\.\\w{1,8}$`))
 	.transform((path) => path.slice(FILES_PREFIX.length));
 
-export const categorySchema = z
+const categorySchema = z
 	.object({
 		id: idSchema,
 		name: STORED_NAME_SCHEMAS.category,
@@ -36,14 +37,14 @@ export const categorySchema = z
 	.refine(({ isPredefined, predefinedKey }) => isPredefined === (predefinedKey !== null))
 	.refine(({ isPredefined, hasCustomName }) => isPredefined || hasCustomName);
 
-export const folderSchema = z.object({
+const folderSchema = z.object({
 	id: idSchema,
 	categoryId: idSchema,
 	name: STORED_NAME_SCHEMAS.folder,
 	createdAt: dateTimeSchema,
 });
 
-export const documentSchema = z
+const documentSchema = z
 	.object({
 		id: idSchema,
 		categoryId: idSchema,
@@ -64,7 +65,7 @@ export const documentSchema = z
 		documentDate: row.documentDate ?? formatDocumentDate(row.createdAt),
 	}));
 
-export const pageSchema = z.object({
+const pageSchema = z.object({
 	id: idSchema,
 	documentId: idSchema,
 	index: countSchema,
@@ -74,7 +75,7 @@ export const pageSchema = z.object({
 	height: countSchema,
 });
 
-export const fileSchema = z.object({
+const fileSchema = z.object({
 	path: pathSchema,
 	documentId: idSchema,
 	sizeBytes: countSchema,
@@ -82,19 +83,52 @@ export const fileSchema = z.object({
 	crc32: countSchema,
 });
 
+export const ROW_SCHEMAS = {
+	categories: categorySchema,
+	folders: folderSchema,
+	documents: documentSchema,
+	pages: pageSchema,
+	files: fileSchema,
+};
+
+export const omissionSchema = z.object({
+	documentId: z.string(),
+	documentName: z.string(),
+	omittedPageCount: countSchema,
+	isWholeDocument: z.boolean(),
+});
+
+const encryptionSchema = z.object({
+	algorithm: z.literal(ALGORITHM),
+	keyId: z.string(),
+	salt: z.string().regex(/^[0-9a-f]{64}$/),
+	// The range of the ciphertext in the file.
+	offset: countSchema,
+	length: countSchema.min(TAG_BYTES),
+});
+
+export type Envelope = z.infer<typeof encryptionSchema>;
+
+export const envelopeSchema = z.object({ encryption: encryptionSchema.optional() });
+
 export const versionSchema = z.object({ schemaVersion: z.number().int() });
 
 // Rows are parsed separately, so that a large table does not block the thread.
-const tableSchema = z.custom<unknown[]>(Array.isArray);
+export const tableSchema = z.custom<unknown[]>(Array.isArray);
 
 export const manifestSchema = z.object({
-	schemaVersion: z.literal(SCHEMA_VERSION),
+	schemaVersion: z.number().min(1),
+	id: idSchema.optional(),
+	baseId: idSchema.optional(),
+	// They are only looked up, so an invalid one has no effect.
+	removedDocumentIds: z.custom<string[]>(Array.isArray).optional(),
 	createdAt: dateTimeSchema,
 	categories: tableSchema,
 	folders: tableSchema,
 	documents: tableSchema,
 	pages: tableSchema,
 	files: tableSchema,
+	omissions: tableSchema.default(() => []),
 });
 
 export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;

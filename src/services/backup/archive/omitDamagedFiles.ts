@@ -1,47 +1,55 @@
-import type { LibraryTables } from "@/services/library/LibrarySnapshots";
-import type { Document, Page, StoredFile } from "@/services/library/types";
+import type { StoredFile } from "@/services/library/types";
 import { sumSizes } from "@/utils/sumSizes";
+import type { DocumentRecord } from "./documentRecords";
 import type { TaskMonitor } from "./TaskMonitor";
 import type { Omission } from "./types";
 
+function restrictRecord(record: DocumentRecord, files: StoredFile[]): DocumentRecord {
+	const { thumbnailPath, pageCount } = record.document;
+	const paths = new Set(files.map(({ path }) => path));
+	const pages = record.pages
+		.filter(({ filePath }) => paths.has(filePath))
+		.map((page, index) => ({ ...page, index }));
+	const document = {
+		...record.document,
+		pageCount: pageCount - (record.pages.length - pages.length),
+		sizeBytes: sumSizes(files.filter(({ path }) => path !== thumbnailPath)),
+		thumbnailPath: thumbnailPath && paths.has(thumbnailPath) ? thumbnailPath : null,
+	};
+	return { document, pages, files };
+}
+
 /**
- * Returns consistent tables that refer only to `intactFiles`. A document keeps its intact pages,
- * and is omitted when it has none. A lost thumbnail is not an omission: it holds no user content.
+ * Returns records that refer only to intact files. A document keeps its intact pages, and is
+ * omitted when it has none. A lost thumbnail is not an omission: it holds no user content.
  */
 export async function omitDamagedFiles(
-	tables: LibraryTables,
-	intactFiles: StoredFile[],
+	allRecords: DocumentRecord[],
+	isIntact: (file: StoredFile) => boolean,
 	monitor: TaskMonitor,
-): Promise<{ tables: LibraryTables; omissions: Omission[] }> {
-	const filesByPath = new Map(intactFiles.map((file) => [file.path, file]));
-	const pagesByDocumentId = new Map<string, Page[]>(tables.documents.map(({ id }) => [id, []]));
-	for (const page of tables.pages) pagesByDocumentId.get(page.documentId)?.push(page);
-
-	const documents: Document[] = [];
-	const pages: Page[] = [];
+): Promise<{ records: DocumentRecord[]; omissions: Omission[] }> {
+	const records: DocumentRecord[] = [];
 	const omissions: Omission[] = [];
-	await monitor.forEachRow(tables.documents, (document) => {
-		const { id: documentId, name: documentName, thumbnailPath } = document;
-		const allPages = pagesByDocumentId.get(documentId) ?? [];
-		const intactPages = allPages
-			.filter(({ filePath }) => filesByPath.has(filePath))
-			.sort((left, right) => left.index - right.index);
-		const omittedPageCount = allPages.length - intactPages.length;
-		const isWholeDocument = intactPages.length === 0;
-		if (omittedPageCount > 0) {
-			omissions.push({ documentId, documentName, omittedPageCount, isWholeDocument });
-		}
-		if (isWholeDocument) return;
-
-		pages.push(...intactPages.map((page, index) => ({ ...page, index })));
-		documents.push({
-			...document,
-			pageCount: document.pageCount - omittedPageCount,
-			sizeBytes: sumSizes(intactPages.flatMap(({ filePath }) => filesByPath.get(filePath) ?? [])),
-			thumbnailPath: thumbnailPath && filesByPath.has(thumbnailPath) ? thumbnailPath : null,
-		});
+	await monitor.forEachRow(allRecords, (record) => {
+		const { document, files, pages } = record;
+		const rest = files.every(isIntact) ? record : restrictRecord(record, files.filter(isIntact));
+		const omittedPageCount = pages.length - rest.pages.length;
+		const isWholeDocument = rest.pages.length === 0;
+		if (!isWholeDocument) records.push(rest);
+		if (omittedPageCount === 0) return;
+		const { id: documentId, name: documentName } = document;
+		omissions.push({ documentId, documentName, omittedPageCount, isWholeDocument });
 	});
-	const documentIds = new Set(documents.map(({ id }) => id));
-	const files = intactFiles.filter(({ documentId }) => documentIds.has(documentId));
-	return { tables: { ...tables, documents, pages, files }, omissions };
+	return { records, omissions };
+}
+
+/** Combines the omissions of two successive steps, so that each document appears once. */
+export function mergeOmissions(earlier: Omission[], later: Omission[]): Omission[] {
+	const omissionsById = new Map(earlier.map((omission) => [omission.documentId, omission]));
+	for (const omission of later) {
+		const earlierCount = omissionsById.get(omission.documentId)?.omittedPageCount ?? 0;
+		const omittedPageCount = earlierCount + omission.omittedPageCount;
+		omissionsById.set(omission.documentId, { ...omission, omittedPageCount });
+	}
+	return [...omissionsById.values()];
 }

@@ -3,33 +3,30 @@ import { AppError } from "@/utils/AppError";
 import { assertConsistentTables } from "./assertConsistentTables";
 import { MANIFEST_NAME, SCHEMA_VERSION } from "./format";
 import {
-	categorySchema,
-	documentSchema,
-	fileSchema,
-	folderSchema,
 	manifestSchema,
-	pageSchema,
+	omissionSchema,
 	parseValue,
+	ROW_SCHEMAS,
 	type Schema,
 	versionSchema,
 } from "./manifestSchema";
 import type { TaskMonitor } from "./TaskMonitor";
+import type { Omission } from "./types";
 
 export interface Manifest {
+	/** Absent from the archives of release 1.0.0. */
+	id?: string;
 	createdAt: number;
+	/** In an archive of changes, the `id` of its full archive. */
+	baseId?: string;
+	/** In an archive of changes, the documents of the full archive that no longer apply. */
+	removedDocumentIds?: string[];
+	/** An archive of changes has all categories and folders, but only the documents that differ. */
 	tables: LibraryTables;
+	omissions: Omission[];
 }
 
-function parseJson(text: string): unknown {
-	try {
-		return JSON.parse(text);
-	} catch {
-		// The message of a SyntaxError may quote document names, so it is not kept as the cause.
-		throw new AppError("archive.errors.damaged", `${MANIFEST_NAME} is not valid JSON`);
-	}
-}
-
-function assertSupportedVersion(json: unknown): void {
+export function assertSupportedVersion(json: unknown): void {
 	const schemaVersion = versionSchema.safeParse(json).data?.schemaVersion;
 	if (schemaVersion === undefined) {
 		throw new AppError("archive.errors.notABackup", `${MANIFEST_NAME} has no schemaVersion`);
@@ -40,20 +37,35 @@ function assertSupportedVersion(json: unknown): void {
 	}
 }
 
-/** Validates the text of `manifest.json`: its version first, then its rows and their relations. */
-export async function parseManifest(text: string, monitor: TaskMonitor): Promise<Manifest> {
-	const json = parseJson(text);
-	assertSupportedVersion(json);
-	const manifest = parseValue(manifestSchema, json);
-	const parseRows = <Row>(schema: Schema<Row>, rows: unknown[]) =>
-		monitor.mapRows(rows, (row) => parseValue(schema, row));
+/** Validates the rows of `manifest.json` and their relations. It reuses the arrays of `json`. */
+export async function parseManifest(json: unknown, monitor: TaskMonitor): Promise<Manifest> {
+	// In place, so that the rows are not in memory twice.
+	async function parseRows<Row>(schema: Schema<Row>, rows: unknown[]): Promise<Row[]> {
+		await monitor.forEachRow(rows, (row, index) => {
+			rows[index] = parseValue(schema, row);
+		});
+		return rows as Row[];
+	}
+
+	const { categories, folders, documents, pages, files, omissions, ...identity } = parseValue(
+		manifestSchema,
+		json,
+	);
 	const tables = {
-		categories: await parseRows(categorySchema, manifest.categories),
-		folders: await parseRows(folderSchema, manifest.folders),
-		documents: await parseRows(documentSchema, manifest.documents),
-		pages: await parseRows(pageSchema, manifest.pages),
-		files: await parseRows(fileSchema, manifest.files),
+		categories: await parseRows(ROW_SCHEMAS.categories, categories),
+		folders: await parseRows(ROW_SCHEMAS.folders, folders),
+		documents: await parseRows(ROW_SCHEMAS.documents, documents),
+		pages: await parseRows(ROW_SCHEMAS.pages, pages),
+		files: await parseRows(ROW_SCHEMAS.files, files),
 	};
 	await assertConsistentTables(tables, monitor);
-	return { createdAt: manifest.createdAt, tables };
+	const { id, createdAt, baseId, removedDocumentIds } = identity;
+	return {
+		id,
+		createdAt,
+		baseId,
+		removedDocumentIds,
+		tables,
+		omissions: await parseRows(omissionSchema, omissions),
+	};
 }

@@ -1,70 +1,109 @@
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
+import { AppError } from "@/utils/AppError";
 import { assertConsistentTables } from "./assertConsistentTables";
-import { FILES_PREFIX, SCHEMA_VERSION } from "./format";
-import {
-	categorySchema,
-	documentSchema,
-	fileSchema,
-	folderSchema,
-	pageSchema,
-	parseValue,
-	type Schema,
-} from "./manifestSchema";
+import { FILES_PREFIX, MAX_MANIFEST_BYTES, SCHEMA_VERSION } from "./format";
+import { parseValue, ROW_SCHEMAS } from "./manifestSchema";
+import type { Manifest } from "./parseManifest";
 import type { TaskMonitor } from "./TaskMonitor";
-import type { Omission } from "./types";
+
+const ROWS_PER_CHUNK = 500;
+const LONGEST_CRC32 = 0xffffffff;
+
+type TableName = keyof LibraryTables;
 
 function formatIsoDate(timestamp: number): string {
 	return new Date(timestamp).toISOString();
 }
 
-/**
- * Returns the text of `manifest.json`. It applies the validation of `parseManifest`, so that an
- * archive that a restore would refuse never counts as a backup.
- */
-export async function serializeManifest(
-	tables: LibraryTables,
-	omissions: Omission[],
-	monitor: TaskMonitor,
-): Promise<string> {
-	function convertRows<Row>(
-		rows: Row[],
-		schema: Schema<unknown>,
-		convertRow: (row: Row) => object,
-	) {
-		return monitor.mapRows(rows, (row) => {
-			const manifestRow = convertRow(row);
-			parseValue(schema, manifestRow);
-			return manifestRow;
-		});
-	}
+const ROW_CONVERTERS: { [Name in TableName]: (row: LibraryTables[Name][number]) => object } = {
+	categories: (category) => ({
+		...category,
+		isPredefined: category.predefinedKey !== null,
+		createdAt: formatIsoDate(category.createdAt),
+	}),
+	folders: (folder) => ({ ...folder, createdAt: formatIsoDate(folder.createdAt) }),
+	documents: (document) => ({
+		...document,
+		thumbnailPath: document.thumbnailPath && FILES_PREFIX + document.thumbnailPath,
+		createdAt: formatIsoDate(document.createdAt),
+		updatedAt: formatIsoDate(document.updatedAt),
+	}),
+	pages: (page) => ({ ...page, filePath: FILES_PREFIX + page.filePath }),
+	// Only `measureManifest` meets a file whose CRC-32 is not yet known.
+	files: (file) => ({
+		...file,
+		path: FILES_PREFIX + file.path,
+		crc32: file.crc32 ?? LONGEST_CRC32,
+	}),
+};
 
+/** Passes the tables, as UTF-8 members of a JSON object, to `addChunk`. Returns their size. */
+async function encodeTables(
+	tables: LibraryTables,
+	monitor: TaskMonitor,
+	callbacks: { checkRow?(name: TableName, row: object): void; addChunk?(chunk: Uint8Array): void },
+): Promise<number> {
+	let sizeBytes = 0;
+	function addText(text: string): void {
+		const chunk = new TextEncoder().encode(text);
+		sizeBytes += chunk.length;
+		assertManifestSize(sizeBytes);
+		callbacks.addChunk?.(chunk);
+	}
+	async function encodeTable<Name extends TableName>(name: Name): Promise<void> {
+		const rows: LibraryTables[Name][number][] = tables[name];
+		addText(`,"${name}":[`);
+		for (let offset = 0; offset < rows.length; offset += ROWS_PER_CHUNK) {
+			const chunkRows = await monitor.mapRows(
+				rows.slice(offset, offset + ROWS_PER_CHUNK),
+				(row) => {
+					const manifestRow = ROW_CONVERTERS[name](row);
+					callbacks.checkRow?.(name, manifestRow);
+					return manifestRow;
+				},
+			);
+			addText((offset > 0 ? "," : "") + JSON.stringify(chunkRows).slice(1, -1));
+		}
+		addText("]");
+	}
+	for (const name of Object.keys(ROW_CONVERTERS)) await encodeTable(name as TableName);
+	return sizeBytes;
+}
+
+function assertManifestSize(sizeBytes: number): void {
+	if (sizeBytes <= MAX_MANIFEST_BYTES) return;
+	throw new AppError("archive.errors.tooManyPages", "The manifest exceeds MAX_MANIFEST_BYTES");
+}
+
+/**
+ * Returns the size of `tables` in a manifest. It applies the rules and the limit of a restore, so
+ * that an archive that a restore would refuse is never written.
+ */
+export async function measureManifest(
+	tables: LibraryTables,
+	monitor: TaskMonitor,
+): Promise<number> {
 	await assertConsistentTables(tables, monitor);
-	return JSON.stringify({
-		schemaVersion: SCHEMA_VERSION,
-		createdAt: formatIsoDate(Date.now()),
-		categories: await convertRows(tables.categories, categorySchema, (category) => ({
-			...category,
-			isPredefined: category.predefinedKey !== null,
-			createdAt: formatIsoDate(category.createdAt),
-		})),
-		folders: await convertRows(tables.folders, folderSchema, (folder) => ({
-			...folder,
-			createdAt: formatIsoDate(folder.createdAt),
-		})),
-		documents: await convertRows(tables.documents, documentSchema, (document) => ({
-			...document,
-			thumbnailPath: document.thumbnailPath && FILES_PREFIX + document.thumbnailPath,
-			createdAt: formatIsoDate(document.createdAt),
-			updatedAt: formatIsoDate(document.updatedAt),
-		})),
-		pages: await convertRows(tables.pages, pageSchema, (page) => ({
-			...page,
-			filePath: FILES_PREFIX + page.filePath,
-		})),
-		files: await convertRows(tables.files, fileSchema, (file) => ({
-			...file,
-			path: FILES_PREFIX + file.path,
-		})),
-		omissions,
+	return encodeTables(tables, monitor, {
+		checkRow: (name, row) => parseValue<unknown>(ROW_SCHEMAS[name], row),
 	});
+}
+
+/** Returns the chunks of `manifest.json`, with the lowest version that can express `manifest`. */
+export async function serializeManifest(
+	{ tables, createdAt, omissions, ...identity }: Manifest,
+	monitor: TaskMonitor,
+): Promise<Uint8Array[]> {
+	const hasWebp = tables.pages.some(({ mimeType }) => mimeType === "image/webp");
+	const schemaVersion = identity.baseId || hasWebp ? SCHEMA_VERSION : 1;
+	const header = JSON.stringify({
+		schemaVersion,
+		createdAt: formatIsoDate(createdAt),
+		...identity,
+	});
+	const chunks: Uint8Array[] = [new TextEncoder().encode(header.slice(0, -1))];
+	await encodeTables(tables, monitor, { addChunk: (chunk) => chunks.push(chunk) });
+	chunks.push(new TextEncoder().encode(`,"omissions":${JSON.stringify(omissions)}}`));
+	assertManifestSize(chunks.reduce((total, { length }) => total + length, 0));
+	return chunks;
 }

@@ -1,17 +1,7 @@
 import type { FileSystem } from "@/device/core/types";
-import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { AppError } from "@/utils/AppError";
 import { formatBytes } from "@/utils/format";
 import { MIN_FREE_BYTES } from "@/utils/limits";
-import { sumSizes } from "@/utils/sumSizes";
-
-// The JSON of one manifest row and, for a file, its two zip headers.
-const ROW_OVERHEAD_BYTES = 600;
-
-export function estimateArchiveBytes(tables: LibraryTables): number {
-	const rowCount = Object.values(tables).reduce((total, rows) => total + rows.length, 0);
-	return sumSizes(tables.files) + rowCount * ROW_OVERHEAD_BYTES;
-}
 
 /**
  * Throws unless writing `byteCount` bytes leaves the `MIN_FREE_BYTES` that saving a document

@@ -1,14 +1,19 @@
 import type { Bytes, CoreDevice } from "@/device/core/types";
 import type { ServiceContext } from "@/services/types";
+import type { RecoveryKey } from "../encryption/recoveryKey";
+
+export type ArchiveDevice = Pick<
+	CoreDevice,
+	"fileSystem" | "createUuid" | "getRandomBytes" | "importAesKey"
+>;
 
 export type ArchiveContext = Pick<
-	ServiceContext<Pick<CoreDevice, "fileSystem">>,
-	"device" | "library"
+	ServiceContext<ArchiveDevice>,
+	"device" | "library" | "reportError"
 >;
 
 export interface ArchiveProgress {
-	/** `checking` computes missing CRC-32 values, and is skipped when all are recorded. */
-	phase: "checking" | "packing" | "unpacking";
+	phase: "packing" | "downloading" | "unpacking";
 	processedBytes: number;
 	totalBytes: number;
 }
@@ -34,12 +39,13 @@ export interface ArchiveSummary {
 	/** The library revision that the archive contains. */
 	revision: number;
 	omissions: Omission[];
-}
-
-export interface ArchiveInfo {
 	createdAt: number;
-	documentCount: number;
-	sizeBytes: number;
+	/** The library files that this archive stores, and a marker for each page text that it stores. */
+	filePaths: string[];
+	/** Describes a full archive to its archives of changes. Null for an archive of changes. */
+	baseline: string | null;
+	isEncrypted: boolean;
+	keyId: string | null;
 }
 
 export interface ByteRange {
@@ -70,6 +76,16 @@ export interface PackOptions {
 	maxBytes?: number;
 	/** Makes an archive of changes. */
 	base?: ArchiveBase;
+}
+
+export interface WriteOptions extends ArchiveOptions, PackOptions {
+	/** Encrypts the archive. */
+	recoveryKey?: RecoveryKey | null;
+}
+
+export interface ReadOptions extends ArchiveOptions {
+	/** The keys among which an encrypted archive finds its own. */
+	recoveryKeys?: RecoveryKey[];
 }
 
 /** What a completed restore means for later backups. */

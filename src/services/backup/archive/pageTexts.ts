@@ -1,0 +1,66 @@
+import { z } from "zod/v3";
+import type { Library } from "@/services/library/Library";
+import type { StoredFile } from "@/services/library/types";
+import { fileTextSchema } from "@/services/text/fileTextSchema";
+import { groupBy } from "@/utils/groupBy";
+import type { Archive } from "./Archive";
+import { addEntry } from "./addEntry";
+import { parseValue, tableSchema } from "./manifestSchema";
+import { readJsonEntry } from "./readJsonEntry";
+import type { StoredZipWriter } from "./StoredZipWriter";
+import type { TaskMonitor } from "./TaskMonitor";
+
+// Texts are grouped by the first two digits of their file's SHA-256. That keeps the zip directory
+// short, and a restore of one document reads 1/256 of the text for each of its pages.
+
+const textEntrySchema = z.object({ texts: tableSchema });
+
+function getTextPath(sha256: string): string {
+	return `text/${sha256.slice(0, 2)}.json`;
+}
+
+/** Stands for a text in `ArchiveSummary.filePaths`. */
+export function getTextMarker(sha256: string): string {
+	return `text/${sha256}`;
+}
+
+export async function addTextEntries(
+	library: Library,
+	zipWriter: StoredZipWriter,
+	hashes: string[],
+	monitor: TaskMonitor,
+): Promise<void> {
+	for (const [path, groupHashes] of groupBy(hashes, getTextPath)) {
+		const rows = await monitor.mapRows(
+			await library.texts.exportTexts(groupHashes),
+			JSON.stringify,
+		);
+		const content = new TextEncoder().encode(`{"texts":[${rows.join()}]}`);
+		await addEntry(zipWriter, path, [content], monitor);
+	}
+}
+
+/** Returns the entries that may hold the text of `files`. */
+export async function listTextPaths(files: StoredFile[], monitor: TaskMonitor): Promise<string[]> {
+	return [...(await monitor.indexRows(files, ({ sha256 }) => getTextPath(sha256))).keys()];
+}
+
+/** Gives the library the text that `archive` holds for `files`, whose rows are committed. */
+export async function importTextEntries(
+	library: Library,
+	archive: Archive,
+	files: StoredFile[],
+	monitor: TaskMonitor,
+): Promise<void> {
+	const paths = (await listTextPaths(files, monitor)).filter((path) => archive.locateEntry(path));
+	if (paths.length === 0) return;
+	const entryNames = new Set(paths.map((path) => archive.getEntryName(path)));
+	for await (const entry of archive.zipFile.listFileEntries()) {
+		if (!entryNames.has(entry.filename)) continue;
+		const json = await readJsonEntry(archive.zipFile, entry, monitor);
+		const { texts } = parseValue(textEntrySchema, json);
+		await library.texts.importTexts(
+			await monitor.mapRows(texts, (text) => parseValue(fileTextSchema, text)),
+		);
+	}
+}

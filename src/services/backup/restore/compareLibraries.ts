@@ -1,0 +1,83 @@
+import type { LibraryTables } from "@/services/library/LibrarySnapshots";
+import { getParentId } from "@/services/library/locations";
+import { getNameKey } from "@/services/library/textKeys";
+import { type DocumentRecord, groupRows } from "../archive/documentRecords";
+import type { Backup } from "../archive/openBackup";
+import type { TaskMonitor } from "../archive/TaskMonitor";
+import { matchDocuments } from "./matchDocuments";
+import { sortByName } from "./sortByName";
+import type { ComparedDocument, Comparison, DocumentDifference } from "./types";
+
+type Lists = Pick<Comparison, "onlyInBackup" | "onlyOnPhone" | "different" | "identicalCount">;
+
+interface Location {
+	names: string[];
+	/** Equal for the same place in two libraries, whatever their ids and languages. */
+	key: string;
+}
+
+function indexLocations({
+	categories,
+	folders,
+}: Pick<LibraryTables, "categories" | "folders">): (record: DocumentRecord) => Location {
+	const locations: Record<string, Location> = {};
+	for (const { id, name, predefinedKey } of categories) {
+		locations[id] = { names: [name], key: predefinedKey ?? getNameKey(name) };
+	}
+	for (const { id, name, categoryId } of folders) {
+		const { names, key } = locations[categoryId];
+		locations[id] = { names: [...names, name], key: `${key}\n${getNameKey(name)}` };
+	}
+	return ({ document }) => locations[getParentId(document)];
+}
+
+function describeDocument({ document }: DocumentRecord, location: Location): ComparedDocument {
+	const { id, name, pageCount, sizeBytes, documentDate } = document;
+	return { id, name, pageCount, sizeBytes, documentDate, locationNames: location.names };
+}
+
+export async function compareLibraries(
+	backup: Backup,
+	phoneTables: LibraryTables,
+	monitor: TaskMonitor,
+): Promise<Lists> {
+	const phoneRecords = await groupRows(phoneTables, monitor);
+	const { matches, phoneOnlyRecords } = await matchDocuments(backup.records, phoneRecords, monitor);
+	const locateInBackup = indexLocations(backup);
+	const locateOnPhone = indexLocations(phoneTables);
+
+	function findDetailDifference(
+		inBackup: DocumentRecord,
+		onPhone: DocumentRecord,
+	): DocumentDifference["kind"] | null {
+		if (inBackup.document.name !== onPhone.document.name) return "name";
+		const isSameLocation =
+			getParentId(inBackup.document) === getParentId(onPhone.document) ||
+			locateInBackup(inBackup).key === locateOnPhone(onPhone).key;
+		if (!isSameLocation) return "location";
+		return inBackup.document.documentDate === onPhone.document.documentDate ? null : "date";
+	}
+
+	const onlyInBackup: ComparedDocument[] = [];
+	const different: DocumentDifference[] = [];
+	await monitor.forEachRow(matches, ({ backupRecord, equalRecord, editedRecord }) => {
+		const inBackup = describeDocument(backupRecord, locateInBackup(backupRecord));
+		const phoneRecord = equalRecord ?? editedRecord;
+		if (!phoneRecord) {
+			onlyInBackup.push(inBackup);
+			return;
+		}
+		const kind = equalRecord ? findDetailDifference(backupRecord, equalRecord) : "pages";
+		const onPhone = describeDocument(phoneRecord, locateOnPhone(phoneRecord));
+		if (kind) different.push({ kind, inBackup, onPhone });
+	});
+	const onlyOnPhone = await monitor.mapRows(phoneOnlyRecords, (record) =>
+		describeDocument(record, locateOnPhone(record)),
+	);
+	return {
+		onlyInBackup: await sortByName(onlyInBackup, ({ name }) => name, monitor),
+		onlyOnPhone: await sortByName(onlyOnPhone, ({ name }) => name, monitor),
+		different: await sortByName(different, ({ inBackup }) => inBackup.name, monitor),
+		identicalCount: matches.length - onlyInBackup.length - different.length,
+	};
+}

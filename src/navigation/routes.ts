@@ -10,9 +10,10 @@ export type Routes = {
 	Search: { location?: DocumentLocation } | undefined;
 	/** `findText` opens "Find in document" with that text. */
 	Viewer: { documentId: string; pageIndex?: number; findText?: string };
-	/** `returnsToSave` is set when `SaveScan` is below the scanner in the stack. */
-	Scanner: { draftId: string; returnsToSave?: boolean };
-	SaveScan: { draftId: string };
+	/** With `returnsToCaller`, Done goes back to the screen below, which holds the draft. */
+	Scanner: { draftId: string; returnsToCaller?: boolean };
+	/** `isResumed` is set when Edit pages reopens unsaved changes. */
+	SaveScan: { draftId: string; isResumed?: boolean };
 	EditPage: { draftId: string; pageId: string };
 	/** `origin` is the list where the user started, or null for Home. */
 	Import: { files: PickedFile[]; origin: DocumentLocation | null };

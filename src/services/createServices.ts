@@ -42,7 +42,6 @@ export function createServices(device: Device): Services {
 	const participants: LifecycleParticipant[] = [
 		sharing,
 		scan,
-		{ start: () => scan.drafts.recoverLostDrafts() },
 		importer,
 		backup,
 		{

@@ -11,6 +11,7 @@ import {
 import { expect, test } from "./support/fixtures";
 import { pressTwice } from "./support/gestures";
 import {
+	addSmallPhotos,
 	openScanner,
 	saveScan,
 	scanDocument,
@@ -19,6 +20,11 @@ import {
 } from "./support/scan";
 
 const DRAFTS_DIRECTORY = "data/drafts";
+
+async function scanSmallPhoto(page) {
+	await addSmallPhotos(page, [100]);
+	await pressButtons(page, "Keep", "Done");
+}
 
 test("Check 2: Scan and save", async ({ page }) => {
 	await openApp(page, "camera=samples");
@@ -57,9 +63,13 @@ test("Check 7: Duplicate name", async ({ page }) => {
 test("with under 20 MB free, Save fails and the pages can be saved later", async ({ page }) => {
 	await openApp(page, "camera=samples&free=10");
 	await openScanner(page);
-	await scanPages(page, 1);
+	await expect(page.getByText("Storage is almost full: 10 MB left.")).toBeVisible();
+	await scanSmallPhoto(page);
 	await pressButtons(page, "Save");
 	await expect(page.getByRole("alert")).toHaveText("Not enough storage.");
+	await expect(
+		page.getByText(/^Free up 1\d MB, then save again. Your scan is kept.$/),
+	).toBeVisible();
 	expect(await listStoredFiles(page)).toEqual([]);
 
 	await openApp(page);
@@ -93,7 +103,7 @@ test.describe("in the scanner", () => {
 	});
 
 	test("Keep for later keeps the entered name and category", async ({ page }) => {
-		await scanPages(page, 1);
+		await scanSmallPhoto(page);
 		await getNameField(page).fill("Lease");
 		await pressButtons(page, "Category", "Travel", "Back", "Keep for later", "Resume");
 
@@ -110,7 +120,7 @@ test.describe("in the scanner", () => {
 	});
 
 	test("an empty name is refused until it is corrected", async ({ page }) => {
-		await scanPages(page, 1);
+		await scanSmallPhoto(page);
 		await getNameField(page).fill(" ");
 		await pressButtons(page, "Save");
 		await expect(page.getByText("Enter a name.")).toBeVisible();
@@ -120,7 +130,7 @@ test.describe("in the scanner", () => {
 	});
 
 	test("a double tap on Save saves once", async ({ page }) => {
-		await scanPages(page, 1);
+		await scanSmallPhoto(page);
 		await waitForRenderedPages(page);
 		await pressTwice(getButton(page, "Save"));
 		await getButton(page, "Sort").waitFor();

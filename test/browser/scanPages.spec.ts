@@ -1,25 +1,29 @@
 import { createImage } from "../support/generatedFiles";
 import { getButton, getItem, openApp, openItems, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { dragFingers } from "./support/gestures";
-import { captureViewerPage, getQuarterColors } from "./support/media";
-import { addPhotos, openScanner, saveScan, scanPages, waitForRenderedPages } from "./support/scan";
+import { captureViewerPage, getQuarterColors, importFiles } from "./support/media";
+import {
+	addPhotos,
+	addSmallPhotos,
+	openScanner,
+	saveScan,
+	waitForRenderedPages,
+} from "./support/scan";
 
-/** Opens the scanner and adds one small photo for each width. The widths identify the pages. */
 async function scanPhotos(page, widths) {
-	const files = widths.map(async (width) => ({
-		name: `${width}.jpg`,
-		mimeType: "image/jpeg",
-		buffer: await createImage("jpeg", { width, height: 140 }),
-	}));
 	await openApp(page, "camera=samples");
 	await openScanner(page);
-	await addPhotos(page, await Promise.all(files));
+	await addSmallPhotos(page, widths);
 	await getButton(page, "More actions").waitFor({ timeout: 90_000 });
 }
 
+/** The name of a cell may end in a warning. */
+function getPageCell(page, number = "\\d+") {
+	return getButton(page, new RegExp(`^Page ${number}(,|$)`));
+}
+
 function expectThumbnailWidths(page, widths) {
-	const images = getButton(page, /^Page \d+$/).locator("img");
+	const images = getPageCell(page).locator("img");
 	return expect
 		.poll(() => images.evaluateAll((all) => all.map((image) => image.naturalWidth)))
 		.toEqual(widths);
@@ -33,8 +37,8 @@ test.describe("on Save Document", () => {
 	});
 
 	test("a long press and a drag reorder the pages", async ({ page }) => {
-		const firstPage = getButton(page, "Page 1");
-		const target = await getButton(page, "Page 3").boundingBox();
+		const firstPage = getPageCell(page, 1);
+		const target = await getPageCell(page, 3).boundingBox();
 		await firstPage.hover();
 		await page.mouse.down();
 		// The cell grows when the long press has picked it up.
@@ -43,7 +47,7 @@ test.describe("on Save Document", () => {
 			.toBeGreaterThan(target.width + 1);
 		await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 10 });
 		await expect
-			.poll(async () => (await getButton(page, "Page 3").boundingBox()).x)
+			.poll(async () => (await getPageCell(page, 3).boundingBox()).x)
 			.toBeLessThan(target.x);
 		await page.mouse.up();
 
@@ -51,17 +55,21 @@ test.describe("on Save Document", () => {
 	});
 
 	test("the menu of a page reorders it", async ({ page }) => {
-		await pressButtons(page, "Page 3", "Move earlier");
+		await getPageCell(page, 3).click();
+		await pressButtons(page, "Move earlier");
 		await expectThumbnailWidths(page, [101, 103, 102]);
 	});
 
-	test("a page can be removed", async ({ page }) => {
-		await pressButtons(page, "Remove page 2", "Remove");
+	test("a page can be removed, and Undo brings it back", async ({ page }) => {
+		await pressButtons(page, "Remove page 2");
 		await expectThumbnailWidths(page, [101, 103]);
+		await pressButtons(page, "Undo");
+		await expectThumbnailWidths(page, [101, 102, 103]);
 	});
 
 	test("a page can be edited again", async ({ page }) => {
-		await pressButtons(page, "Page 2", "Edit page", "Rotate", "Done");
+		await getPageCell(page, 2).click();
+		await pressButtons(page, "Edit page", "Rotate", "Done");
 		await expectThumbnailWidths(page, [101, 140, 103]);
 	});
 });
@@ -77,7 +85,9 @@ test.describe("Edit pages", () => {
 
 	test("adds a page to a saved scan", async ({ page }) => {
 		await pressButtons(page, "Add page");
-		await scanPages(page, 1);
+		await addSmallPhotos(page, [103]);
+		await pressButtons(page, "Keep", "Done");
+		await expect(getPageCell(page, 3).getByTestId("selection")).toBeInViewport();
 		await pressButtons(page, "Save");
 		await getButton(page, "Share").waitFor();
 		await pressButtons(page, "Back");
@@ -96,8 +106,21 @@ test.describe("Edit pages", () => {
 	});
 
 	test("leaves the scan as it was when the changes are discarded", async ({ page }) => {
-		await pressButtons(page, "Remove page 1", "Remove", "Back", "Discard", "Edit pages");
+		await pressButtons(page, "Remove page 1", "Back", "Discard", "Edit pages");
 		await expectThumbnailWidths(page, [101, 102]);
+	});
+
+	test("says that it reopens kept changes, and can start over", async ({ page }) => {
+		await pressButtons(page, "Remove page 1", "Back", "Keep for later", "Edit pages");
+		await expect(page.getByText("Your unsaved changes from earlier are shown.")).toBeVisible();
+
+		await pressButtons(page, "Start over", "Discard");
+		await expectThumbnailWidths(page, [101, 102]);
+	});
+
+	test("does not offer the Original look", async ({ page }) => {
+		await pressButtons(page, "Edit page");
+		await expect(page.getByRole("radio")).toHaveText(["Color", "Gray", "B&W", "As saved"]);
 	});
 });
 
@@ -113,10 +136,55 @@ test("photos past the 100th go to a second draft", async ({ page }) => {
 	await expect(page.getByText(/· \d+ pages$/)).toHaveText([/· 100 pages$/, /· 2 pages$/]);
 });
 
-test("a swipe that starts on a thumbnail scrolls the strip", async ({ page }) => {
-	await scanPhotos(page, Array(5).fill(100));
-	const { y, height } = await getButton(page, "Page 5").boundingBox();
-	await expect(getButton(page, "Page 1")).not.toBeInViewport();
-	await dragFingers(page, y + height / 2, [120, 370]);
-	await expect(getButton(page, "Page 1")).toBeInViewport();
+test("Save document shows twelve pages and Add page at once", async ({ page }) => {
+	await scanPhotos(page, Array(12).fill(100));
+	await pressButtons(page, "Done");
+	await getButton(page, "Save").waitFor();
+
+	for (const control of [
+		getPageCell(page, 1),
+		getPageCell(page, 12),
+		getButton(page, "Add page"),
+	]) {
+		await expect(control).toBeInViewport({ ratio: 1 });
+	}
+});
+
+test("a swipe that starts on a thumbnail scrolls the grid", async ({ page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await scanPhotos(page, Array(13).fill(100));
+	await expect(getPageCell(page, 13)).toBeInViewport({ ratio: 0.9 });
+	await expect(getPageCell(page, 1)).not.toBeInViewport();
+
+	const { x, y } = await getPageCell(page, 8).boundingBox();
+	const session = await page.context().newCDPSession(page);
+	const swipe = { x: x + 20, y: y + 60, yDistance: 300, speed: 3000, gestureSourceType: "touch" };
+	await session.send("Input.synthesizeScrollGesture", swipe);
+	await expect(getPageCell(page, 1)).toBeInViewport();
+});
+
+test("unreadable photos are counted and named", async ({ page }) => {
+	const createFile = (name) => ({
+		name,
+		mimeType: "image/jpeg",
+		buffer: Buffer.from("not an image"),
+	});
+	await openApp(page, "camera=samples");
+	await openScanner(page);
+	await addPhotos(page, ["a.jpg", "b.jpg", "c.jpg"].map(createFile));
+
+	await expect(page.getByRole("alert")).toHaveText(
+		"3 photos couldn’t be read and weren’t added: a.jpg, b.jpg, c.jpg.",
+	);
+});
+
+test("an imported picture can be edited", async ({ page }) => {
+	await openApp(page);
+	await importFiles(page, [
+		{ name: "Ticket.png", buffer: await createImage("png", { width: 100, height: 140 }) },
+	]);
+	await openItems(page, "Ticket");
+	await pressButtons(page, "Edit pages", "Rotate", "Save", "Edit pages");
+
+	await expectThumbnailWidths(page, [140]);
 });

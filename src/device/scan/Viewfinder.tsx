@@ -24,6 +24,8 @@ export function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps
 			ref={camera}
 			facing="back"
 			pictureSize={PICTURE_SIZE}
+			// Without this, iOS takes a phone that lies flat for portrait.
+			responsiveOrientationWhenOrientationLocked
 			enableTorch={isTorchOn}
 			onCameraReady={onReady}
 			onMountError={onError}

@@ -5,5 +5,6 @@ export async function hasCameraPermission(): Promise<boolean> {
 }
 
 export async function requestCameraPermission(): Promise<boolean> {
-	return (await Camera.requestCameraPermissionsAsync()).granted;
+	// A request reaches Android even when the permission is granted, and can pause the activity.
+	return (await hasCameraPermission()) || (await Camera.requestCameraPermissionsAsync()).granted;
 }

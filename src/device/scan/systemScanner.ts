@@ -4,11 +4,12 @@ import type { SystemScanner } from "./types";
 
 const JPEG_QUALITY = 90;
 
-async function scanPages(): Promise<string[]> {
+async function scanPages(maxPageCount: number | null): Promise<string[]> {
 	// The plugin throws at import when its native module is missing.
 	const { default: scanner } = await import("react-native-document-scanner-plugin");
 	const { scannedImages } = await scanner.scanDocument({
-		maxNumDocuments: 1,
+		// Android reads the key as an integer whenever it is present.
+		...(maxPageCount !== null && { maxNumDocuments: maxPageCount }),
 		croppedImageQuality: JPEG_QUALITY,
 	});
 	return scannedImages ?? [];

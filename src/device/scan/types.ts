@@ -7,9 +7,9 @@ export type SkiaModule = typeof ReactNativeSkia;
 export interface SystemScanner {
 	/**
 	 * Resolves to the URIs of the cropped pages, or to an empty array when the user cancels. The
-	 * promise may never settle.
+	 * promise may never settle. iOS ignores `maxPageCount`; null is no limit.
 	 */
-	scanPages(): Promise<string[]>;
+	scanPages(maxPageCount: number | null): Promise<string[]>;
 	/** Returns the URIs of the scanned pages that have not been deleted, oldest first. */
 	listOutputFiles(): Promise<string[]>;
 }
@@ -36,6 +36,7 @@ export interface ScanDevice {
 	Viewfinder: ComponentType<ViewfinderProps>;
 	/** Never shows a prompt. */
 	hasCameraPermission(): Promise<boolean>;
+	/** Shows a prompt only when the permission is missing. */
 	requestCameraPermission(): Promise<boolean>;
 	openAppSettings(): Promise<void>;
 	/** Deletes a file that `Viewfinder` or `systemScanner` returned. */

@@ -1,78 +1,74 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
-import { Header } from "@/components/ui/Header";
-import { Screen } from "@/components/ui/Screen";
 import { useDocument } from "@/hooks/documents";
-import { useDraft } from "@/hooks/drafts";
-import { useServices } from "@/hooks/useServices";
-import { useShowLocation } from "@/hooks/useShowLocation";
+import { type SaveRequest, useDraft, useSaveDraft } from "@/hooks/drafts";
+import { useShowLocation } from "@/hooks/folders";
 import type { ScreenProps } from "@/navigation/routes";
-import type { DocumentDetails } from "@/services/scan/DraftSaver";
+import { getParentId } from "@/services/library/locations";
 import { showToast } from "@/utils/toastStore";
 import { checkPageLimit } from "./components/checkPageLimit";
-import { PagesOverview } from "./components/PagesOverview";
+import { SavedPagesEditor } from "./components/SavedPagesEditor";
 import { SaveScanForm } from "./components/SaveScanForm";
 import { useLeaveDraft } from "./hooks/useLeaveDraft";
 
 export function SaveScanScreen({ navigation, route }: ScreenProps<"SaveScan">): ReactElement {
-	const { draftId } = route.params;
+	const { draftId, isResumed = false } = route.params;
 	const { t } = useTranslation();
-	const { saver } = useServices().scan;
 	const showLocation = useShowLocation();
 	const draft = useDraft(draftId);
 	const { name, location } = draft;
 	const { data: document } = useDocument(draftId);
-	const { dialog, allowLeaving } = useLeaveDraft(draft);
-	const save = useMutation({
-		mutationFn: (details: DocumentDetails) => saver.saveDraft(draftId, details),
-	});
-	// The pages of a document that was deleted during the edit are saved as a new document.
+	const { save, missingBytes } = useSaveDraft(draftId);
+	// The pages of a document that a restore removed during the edit are saved as a new document.
 	const replacesPages = draft.isEdit && document !== null;
+	// The screen stays busy while it closes after the save.
+	const saveState = { isSaving: save.isPending || save.data === "saved", missingBytes };
 
-	function saveDraft(details: DocumentDetails): void {
-		save.mutate(details, {
-			onSuccess() {
+	function showSavedDocuments(request: SaveRequest): void {
+		const locations = [request].flat().map((details) => details.location);
+		const count = locations.length;
+		if (replacesPages) navigation.goBack();
+		else if (new Set(locations.map(getParentId)).size === 1) showLocation(locations[0]);
+		else navigation.popToTop();
+		showToast(count === 1 ? t("common.saved") : t("scan.separate.saved", { count }));
+	}
+
+	const { dialog, allowLeaving } = useLeaveDraft(draft, {
+		isSaving: saveState.isSaving,
+		onStay: () => save.data === "cancelled" && saveDraft(save.variables),
+	});
+
+	function saveDraft(request: SaveRequest): void {
+		save.mutate(request, {
+			onSuccess(result) {
+				if (result === "cancelled") return;
 				allowLeaving();
-				if (replacesPages) navigation.goBack();
-				else showLocation(details.location);
-				showToast(t("common.saved"));
+				showSavedDocuments(request);
 			},
 		});
 	}
 
 	function addPage(): void {
-		if (checkPageLimit(draft)) navigation.navigate("Scanner", { draftId, returnsToSave: true });
+		if (checkPageLimit(draft)) navigation.navigate("Scanner", { draftId, returnsToCaller: true });
 	}
 
 	return (
 		<>
 			{replacesPages ? (
-				<PagesOverview draft={draft} title={t("scan.save.editTitle")} isSaving={save.isPending}>
-					<Button
-						label={t("scan.addPage")}
-						variant="secondary"
-						disabled={save.isPending}
-						onPress={addPage}
-					/>
-					<Button
-						label={t("common.save")}
-						isBusy={save.isPending}
-						disabled={draft.pages.length === 0}
-						onPress={() => location && saveDraft({ name, location })}
-					/>
-				</PagesOverview>
+				<SavedPagesEditor
+					draft={draft}
+					isResumed={isResumed}
+					saveState={saveState}
+					onAddPage={addPage}
+					onSave={() => location && saveDraft({ name, location })}
+				/>
 			) : (
-				<Screen>
-					<Header title={t("scan.save.title")} />
-					<SaveScanForm
-						draft={draft}
-						isSaving={save.isPending}
-						onAddPage={addPage}
-						onSubmit={saveDraft}
-					/>
-				</Screen>
+				<SaveScanForm
+					draft={draft}
+					saveState={saveState}
+					onAddPage={addPage}
+					onSubmit={saveDraft}
+				/>
 			)}
 			{dialog}
 		</>

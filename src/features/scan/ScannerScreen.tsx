@@ -1,94 +1,137 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
+import { DarkTheme } from "@/components/ui/DarkTheme";
 import { InertView } from "@/components/ui/InertView";
-import { useDraft } from "@/hooks/drafts";
-import { useServices } from "@/hooks/useServices";
+import { useDraft, useDraftEditor } from "@/hooks/drafts";
+import { usePreference } from "@/hooks/preferences";
 import type { ScreenProps } from "@/navigation/routes";
+import { SPACING } from "@/theme/tokens";
 import { CaptureStep } from "./components/CaptureStep";
 import { CloseButton } from "./components/CloseButton";
 import { checkPageLimit } from "./components/checkPageLimit";
+import { ModePicker } from "./components/ModePicker";
 import { PageReview } from "./components/PageReview";
 import { PagesOverview } from "./components/PagesOverview";
+import { PhotoBatchProgress } from "./components/PhotoBatchProgress";
 import { useLeaveDraft } from "./hooks/useLeaveDraft";
-import { usePageCapture } from "./hooks/usePageCapture";
+import { type CapturedPages, usePageCapture } from "./hooks/usePageCapture";
 
 type Step = { name: "capture" | "overview" } | { name: "review"; pageId: string };
 
 export function ScannerScreen({ navigation, route }: ScreenProps<"Scanner">): ReactElement {
-	const { draftId, returnsToSave } = route.params;
+	const { draftId, returnsToCaller } = route.params;
 	const { t } = useTranslation();
-	const { editor } = useServices().scan;
+	const editor = useDraftEditor();
 	const draft = useDraft(draftId);
-	const { dialog, allowLeaving } = useLeaveDraft(draft, !returnsToSave);
+	const [mode] = usePreference("scanMode");
+	const { dialog, allowLeaving } = useLeaveDraft(draft, { isEnabled: !returnsToCaller });
 	const [step, setStep] = useState<Step>({ name: "capture" });
-	const capture = usePageCapture(draftId, (pageIds) =>
-		setStep(pageIds.length === 1 ? { name: "review", pageId: pageIds[0] } : { name: "overview" }),
-	);
+
+	function showCapturedPages({ draft, pageIds, source }: CapturedPages): void {
+		if (mode === "card" && draft.pages.at(-1)?.isAwaitingBack) return;
+		if (mode === "stack" && source === "camera" && checkPageLimit(draft)) return;
+		const isReviewed = mode !== "stack" && pageIds.length === 1;
+		setStep(isReviewed ? { name: "review", pageId: pageIds[0] } : { name: "overview" });
+	}
+
+	const capture = usePageCapture(draftId, showCapturedPages);
 	const reviewedPage = draft.pages.find(({ id }) => step.name === "review" && id === step.pageId);
-	const showsOverview = step.name === "overview";
-	const isCapturing = !reviewedPage && !showsOverview;
-	if (showsOverview && draft.pages.length === 0) setStep({ name: "capture" });
+	const isCapturing = !reviewedPage && step.name !== "overview";
 
 	// The back swipe of iOS would compete with the corner handles.
 	useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
-	function addPage(): void {
-		setStep({ name: checkPageLimit(draft) ? "capture" : "overview" });
+	/** Leaving the review accepts the page as it is shown. */
+	function showStep(name: "capture" | "overview"): void {
+		if (reviewedPage) editor.confirmOutlines(draftId, reviewedPage.id);
+		setStep({ name });
 	}
 
-	function openSaveScreen(): void {
+	function skipCardBack(pageId: string): void {
+		editor.skipCardBack(draftId, pageId);
+		setStep({ name: "review", pageId });
+	}
+
+	function finishScanning(): void {
 		allowLeaving();
-		// Replaces the scanner when the stack has no such screen.
-		navigation.popTo("SaveScan", { draftId });
+		if (returnsToCaller) navigation.goBack();
+		else navigation.replace("SaveScan", { draftId });
 	}
 
-	const addPageButton = <Button label={t("scan.addPage")} variant="secondary" onPress={addPage} />;
+	const addPageButton = (
+		<Button
+			label={t("scan.addPage")}
+			variant="secondary"
+			onPress={() => showStep(checkPageLimit(draft) ? "capture" : "overview")}
+		/>
+	);
 	return (
-		<View style={styles.fill}>
-			{/* The camera keeps running below the other steps, so the next shot needs no restart. */}
-			<InertView isInert={!isCapturing} style={StyleSheet.absoluteFill}>
-				<CaptureStep
-					pages={draft.pages}
-					capture={capture}
-					isActive={isCapturing}
-					onShowPages={() => setStep({ name: "overview" })}
-					onDone={openSaveScreen}
-				/>
-			</InertView>
-			{reviewedPage && (
-				<PageReview
-					key={reviewedPage.id}
-					draft={draft}
-					page={reviewedPage}
-					leading={<CloseButton />}
-				>
-					<Button
-						label={t("scan.review.retake")}
-						variant="secondary"
-						onPress={() => editor.removePage(draftId, reviewedPage.id)}
+		<DarkTheme>
+			<View style={styles.fill}>
+				{/* The camera keeps running below the other steps, so the next shot needs no restart. */}
+				<InertView isInert={!isCapturing} style={StyleSheet.absoluteFill}>
+					<CaptureStep
+						pages={draft.pages}
+						capture={capture}
+						isActive={isCapturing}
+						onShowPages={() => showStep("overview")}
+						onSkipCardBack={skipCardBack}
+						onDone={finishScanning}
 					/>
-					{addPageButton}
-					<Button label={t("scan.review.keep")} onPress={() => setStep({ name: "overview" })} />
-				</PageReview>
-			)}
-			{showsOverview && (
-				<PagesOverview
-					draft={draft}
-					title={t("common.pageCount", { count: draft.pages.length })}
-					leading={<CloseButton />}
-					initialIndex={draft.pages.length - 1}
-				>
-					{addPageButton}
-					<Button label={t("common.done")} onPress={openSaveScreen} />
-				</PagesOverview>
-			)}
-			{dialog}
-		</View>
+				</InertView>
+				{reviewedPage && (
+					<PageReview
+						key={reviewedPage.id}
+						draft={draft}
+						page={reviewedPage}
+						leading={<CloseButton />}
+					>
+						<Button
+							label={t("scan.review.retake")}
+							variant="secondary"
+							onPress={() => editor.discardPage(draftId, reviewedPage.id)}
+						/>
+						{addPageButton}
+						<Button label={t("scan.review.keep")} onPress={() => showStep("overview")} />
+					</PageReview>
+				)}
+				{step.name === "overview" && (
+					<PagesOverview
+						draft={draft}
+						title={t("common.pageCount", { count: draft.pages.length })}
+						leading={<CloseButton />}
+						// The system scanner has no place for it.
+						picker={capture.usesSystemScanner && <ModePicker />}
+						initialPage={draft.pages.at(-1)}
+					>
+						{addPageButton}
+						<Button
+							label={t("common.done")}
+							disabled={draft.pages.length === 0}
+							onPress={finishScanning}
+						/>
+					</PagesOverview>
+				)}
+				<SafeAreaView edges={["bottom", "left", "right"]} style={styles.progress}>
+					<PhotoBatchProgress draftId={draftId} />
+				</SafeAreaView>
+				{dialog}
+			</View>
+		</DarkTheme>
 	);
 }
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
+	progress: {
+		position: "absolute",
+		left: 0,
+		right: 0,
+		bottom: 0,
+		padding: SPACING.sm,
+		pointerEvents: "box-none",
+	},
 });

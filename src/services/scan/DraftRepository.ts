@@ -6,7 +6,7 @@ import { MAX_SCAN_PAGE_COUNT } from "@/utils/limits";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import { type DraftFileRole, getDraftFileName, getPhotoOrigin } from "./draftFiles";
 import { createDraft, createPage, IDENTITY_EDIT, listPageFiles } from "./draftPages";
-import type { Draft, DraftPage } from "./types";
+import type { Draft, DraftPage, FileChecksum } from "./types";
 
 export const DRAFTS_DIRECTORY = "data/drafts";
 
@@ -25,6 +25,8 @@ export class DraftRepository {
 	readonly store: StoreApi<DraftsState>;
 	/** The files that this process created. A draft may be about to refer to them. */
 	private readonly createdPaths = new Set<string>();
+	/** Removed pages whose removal can still be undone. */
+	private readonly retainedPages = new Set<DraftPage>();
 	private runningDeletions: Promise<unknown> = Promise.resolve();
 
 	constructor(private readonly device: CoreDevice) {
@@ -63,6 +65,22 @@ export class DraftRepository {
 		this.updateDraft(draftId, ({ pages }) => ({ pages: getPages(pages), hasChanges: true }));
 	}
 
+	/** Does nothing when the page does not exist. */
+	updatePage(draftId: string, pageId: string, getPage: (page: DraftPage) => DraftPage): void {
+		this.updateDraft(draftId, ({ pages }) => ({
+			pages: pages.map((page) => (page.id === pageId ? getPage(page) : page)),
+		}));
+	}
+
+	/** Keeps the files of `page` until the returned function is called or the process ends. */
+	retainPageFiles(page: DraftPage): () => void {
+		this.retainedPages.add(page);
+		return () => {
+			this.retainedPages.delete(page);
+			this.deleteUnreferencedFiles(listPageFiles(page));
+		};
+	}
+
 	/** Calls `write` with a new path, and deletes the file if it rejects. */
 	async createFile<Result>(
 		role: DraftFileRole,
@@ -79,6 +97,28 @@ export class DraftRepository {
 			this.deleteUnreferencedFiles([path]);
 			throw error;
 		}
+	}
+
+	async computeChecksum(path: string): Promise<FileChecksum> {
+		const { fileSystem } = this.device;
+		const sizeBytes = await fileSystem.getFileSize(path);
+		if (sizeBytes === null) throw new Error(`The draft file ${path} does not exist`);
+		return { sizeBytes, sha256: await fileSystem.hashFile(path, "sha256") };
+	}
+
+	/** Hashes only files of earlier processes, because only those can have met a power cut. */
+	async isFileIntact(path: string, { sizeBytes, sha256 }: FileChecksum): Promise<boolean> {
+		const { fileSystem } = this.device;
+		if ((await fileSystem.getFileSize(path)) !== sizeBytes) return false;
+		if (sha256 === undefined || this.createdPaths.has(path)) return true;
+		return (await fileSystem.hashFile(path, "sha256")) === sha256;
+	}
+
+	/** Returns the size on disk of the photos and images of all drafts. */
+	async getSizeBytes(): Promise<number> {
+		const paths = [...new Set(this.listReferencedFiles())];
+		const sizes = await mapConcurrently(paths, (path) => this.device.fileSystem.getFileSize(path));
+		return sizes.reduce((total: number, sizeBytes) => total + (sizeBytes ?? 0), 0);
 	}
 
 	/** Deletes, in idle time, those of `paths` that no draft refers to. */
@@ -131,12 +171,14 @@ export class DraftRepository {
 	}
 
 	async deleteAllData(): Promise<void> {
+		this.retainedPages.clear();
 		this.store.setState({ drafts: [] });
 		await this.device.fileSystem.deleteDirectory(DRAFTS_DIRECTORY);
 	}
 
 	private listReferencedFiles(): string[] {
-		return this.listDrafts().flatMap((draft) => draft.pages.flatMap(listPageFiles));
+		const pages = this.listDrafts().flatMap((draft) => draft.pages);
+		return [...pages, ...this.retainedPages].flatMap(listPageFiles);
 	}
 
 	private setDrafts(drafts: Draft[]): void {

@@ -1,169 +1,159 @@
 import type { Mutex } from "async-mutex";
 import { assertFreeSpace } from "@/services/library/freeSpace";
-import type {
-	DocumentContent,
-	DocumentLocation,
-	DocumentWithPages,
-	Page,
-	StoredFile,
-} from "@/services/library/types";
-import { AppError } from "@/utils/AppError";
-import { mapConcurrently } from "@/utils/mapConcurrently";
+import type { DocumentChanges, DocumentWithPages, NewDocument } from "@/services/library/types";
+import { MEGABYTE, MIN_FREE_BYTES } from "@/utils/limits";
+import type { DraftRepair } from "./DraftRepair";
 import type { DraftRepository } from "./DraftRepository";
+import { DraftSignals } from "./DraftSignals";
+import { assertPagesFinished, findUnfinishedPage, getDocumentContent } from "./documentContent";
 import {
-	createPage,
+	getSizeBytes,
 	hasUnsavedPages,
-	IDENTITY_EDIT,
-	isReadyToSave,
 	isSavedAs,
 	listFullImages,
+	splitIntoDocuments,
 } from "./draftPages";
 import type { RenderQueue } from "./RenderQueue";
-import type { Draft, DraftPage, ScanContext } from "./types";
+import type {
+	DocumentDetails,
+	Draft,
+	DraftPage,
+	PageImage,
+	SaveResult,
+	ScanContext,
+} from "./types";
 
-export interface DocumentDetails {
-	name: string;
-	location: DocumentLocation;
-}
+/** An upper estimate for the images of a page and their copies in the library. */
+const UNRENDERED_PAGE_BYTES = 2 * MEGABYTE;
 
-function getDocumentContent(pages: DraftPage[]): DocumentContent {
-	const failedIndex = pages.findIndex((page, index) => !isReadyToSave(page, index));
-	if (failedIndex >= 0) {
-		throw new AppError("scan.errors.pageFailed", `The page at index ${failedIndex} has no image`, {
-			values: { number: failedIndex + 1 },
-		});
-	}
-	return {
-		pages: listFullImages(pages).map(({ path, width, height }) => ({
-			sourcePath: path,
-			mimeType: "image/jpeg",
-			width,
-			height,
-		})),
-		thumbnailSourcePath: pages[0].images.thumbnail?.path ?? null,
-	};
+/** Returns the pages of each document. */
+type SplitPages = (pages: DraftPage[]) => DraftPage[][];
+
+const keepTogether: SplitPages = (pages) => [pages];
+
+function createScan(id: string, pages: DraftPage[], details: DocumentDetails): NewDocument {
+	const content = getDocumentContent(pages);
+	return { ...content, ...details, id, source: "scan", kind: "images", pageCount: pages.length };
 }
 
 /** Whether a restore has given `document` pages that `draft` did not start from. */
-function hasConflictingPages(document: DocumentWithPages, draft: Draft): boolean {
-	const { basePageIds } = draft;
-	if (!basePageIds || isSavedAs(draft, document)) return false;
-	return document.pages.some(({ id }) => !basePageIds.includes(id));
+function hasConflictingPages({ pages }: DocumentWithPages, { basePageIds }: Draft): boolean {
+	return basePageIds !== undefined && pages.some(({ id }) => !basePageIds.includes(id));
 }
 
-/** Copies pages between the drafts and the library. */
+/** Moves drafts into the library. A failed or cancelled save keeps the draft. */
 export class DraftSaver {
+	private readonly signals = new DraftSignals();
+
 	constructor(
 		private readonly context: ScanContext,
 		private readonly drafts: DraftRepository,
 		private readonly renderQueue: RenderQueue,
+		private readonly repair: DraftRepair,
 		private readonly draftMutex: Mutex,
 	) {}
 
 	/**
-	 * Adds the draft to the library, or replaces the pages of its document if that exists, and then
-	 * deletes the draft. A failure keeps the draft. Does nothing when it has no unsaved pages.
-	 * An edit that conflicts with a restore becomes a new document beside the restored one.
+	 * Adds the draft to the library, or replaces the pages of its document if that exists. An edit
+	 * that conflicts with a restore becomes a new document beside the restored one.
 	 */
-	saveDraft(draftId: string, details: DocumentDetails): Promise<void> {
+	saveDraft(draftId: string, details: DocumentDetails): Promise<SaveResult> {
 		const { library, device } = this.context;
-		return this.draftMutex.runExclusive(async () => {
-			await this.finishRendering(draftId);
-			const draft = this.drafts.getDraft(draftId);
-			if (!draft || !hasUnsavedPages(draft)) return;
-
-			const content = getDocumentContent(draft.pages);
+		return this.runSave(draftId, keepTogether, async (draft) => {
 			const document = await library.queries.getDocument(draftId);
-			if (!document) {
-				await this.addScan(draftId, content, details);
-			} else if (hasConflictingPages(document, draft)) {
-				const { name, categoryId, folderId } = document;
-				const location = { categoryId, folderId };
-				await this.addScan(device.createUuid(), content, { name, location });
-			} else {
-				await library.writer.replacePages(draftId, content);
+			if (!document) return { additions: [createScan(draftId, draft.pages, details)] };
+			if (hasConflictingPages(document, draft) && !isSavedAs(draft, document)) {
+				const { name, categoryId, folderId, documentDate } = document;
+				const copyDetails = { name, location: { categoryId, folderId }, documentDate };
+				return { additions: [createScan(device.createUuid(), draft.pages, copyDetails)] };
 			}
-			this.drafts.deleteDraft(draftId);
+			const savedPageIds = document.pages.map(({ id }) => id);
+			return { replacements: [{ id: draftId, ...getDocumentContent(draft.pages, savedPageIds) }] };
 		});
-	}
-
-	/** Copies a saved scan into a draft with the same id, unless it has unsaved changes already. */
-	createEditDraft(documentId: string): Promise<void> {
-		const { queries, files } = this.context.library;
-		return this.draftMutex.runExclusive(async () => {
-			const existingDraft = this.drafts.getDraft(documentId);
-			if (existingDraft && hasUnsavedPages(existingDraft)) return;
-			this.drafts.deleteDraft(documentId);
-			await files.runWithLease(async () => {
-				const document = await queries.getDocument(documentId);
-				if (!document) {
-					throw new AppError("library.errors.documentNotFound", `No document has id ${documentId}`);
-				}
-				const { id, name, categoryId, folderId, sizeBytes } = document;
-				await assertFreeSpace(this.context.device.fileSystem, sizeBytes);
-				const storedFiles = await queries.listStoredFiles(id);
-				const pages = await mapConcurrently(document.pages, (page) =>
-					this.copySavedPage(page, storedFiles),
-				);
-				this.drafts.addDraft({
-					id,
-					name,
-					location: { categoryId, folderId },
-					isEdit: true,
-					basePageIds: document.pages.map((page) => page.id),
-					hasChanges: false,
-					pages,
-				});
-			});
-		});
-	}
-
-	private addScan(id: string, content: DocumentContent, details: DocumentDetails): Promise<void> {
-		return this.context.library.writer.addDocument({
-			...content,
-			...details,
-			id,
-			source: "scan",
-			kind: "images",
-			pageCount: content.pages.length,
-		});
-	}
-
-	/** Resolves when each page of the draft is ready to save or has failed again. */
-	private async finishRendering(draftId: string): Promise<void> {
-		const getPages = (): DraftPage[] => this.drafts.getDraft(draftId)?.pages ?? [];
-		if (getPages().every(isReadyToSave)) return;
-		await assertFreeSpace(this.context.device.fileSystem);
-		this.renderQueue.openDraft(draftId);
-		await this.renderQueue.waitUntil(() =>
-			getPages().every((page, index) => page.hasFailed || isReadyToSave(page, index)),
-		);
 	}
 
 	/**
-	 * A page whose file is missing or damaged becomes a page that fails to render, which the user can
-	 * remove. A copy would get a new checksum when it is saved, and then count as intact.
+	 * Adds all documents of `splitIntoDocuments` or none. Each has its entry of `details`, and the id
+	 * of its first page, which makes a repeated save idempotent.
 	 */
-	private copySavedPage(
-		{ filePath, width, height }: Page,
-		storedFiles: StoredFile[],
-	): Promise<DraftPage> {
-		const { fileSystem, createUuid } = this.context.device;
-		return this.drafts.createFile("document", async (path) => {
-			const expectedSha256 = storedFiles.find((file) => file.path === filePath)?.sha256;
-			const sizeBytes = await fileSystem.getFileSize(filePath);
-			// A read error may be transient, so it fails the edit instead of marking the page.
-			const isIntact =
-				sizeBytes !== null && (await fileSystem.hashFile(filePath, "sha256")) === expectedSha256;
-			if (isIntact) await fileSystem.copyFile(filePath, path);
-			return createPage({
-				id: createUuid(),
-				origin: "document",
-				photoPath: path,
-				edit: IDENTITY_EDIT,
-				analysis: { width, height, corners: null },
-				images: isIntact ? { full: { path, width, height, sizeBytes, revision: 0 } } : {},
-			});
+	saveSeparateDocuments(draftId: string, details: DocumentDetails[]): Promise<SaveResult> {
+		return this.runSave(draftId, splitIntoDocuments, async (draft) => ({
+			additions: splitIntoDocuments(draft.pages).map((pages, index) =>
+				// A photo that was still being added has no entry.
+				createScan(pages[0].id, pages, details[index] ?? { ...details[0], name: draft.name }),
+			),
+		}));
+	}
+
+	/** Stops the running save of the draft, unless it has reached its commit. */
+	cancelSave(draftId: string): void {
+		this.signals.abortDraft(draftId);
+	}
+
+	/** Returns the verified full-size image of each page, or no image when `signal` aborts. */
+	async renderPages(
+		draftId: string,
+		signal?: AbortSignal,
+	): Promise<(PageImage & { pageId: string })[]> {
+		await this.finishRendering(draftId, keepTogether, signal);
+		if (signal?.aborted) return [];
+		const pages = this.listPages(draftId);
+		return listFullImages(pages).map((image, index) => ({ ...image, pageId: pages[index].id }));
+	}
+
+	/** Returns how much storage the user must free to save the draft, rounded up to a megabyte. */
+	async getMissingBytes(draftId: string): Promise<number> {
+		const pages = this.listPages(draftId);
+		const unrenderedCount = pages.length - listFullImages(pages).length;
+		const requiredBytes =
+			MIN_FREE_BYTES + getSizeBytes(pages) + unrenderedCount * UNRENDERED_PAGE_BYTES;
+		const missingBytes = requiredBytes - (await this.context.device.fileSystem.getFreeBytes());
+		return Math.max(1, Math.ceil(missingBytes / MEGABYTE)) * MEGABYTE;
+	}
+
+	/** Does nothing when the draft has no unsaved pages. */
+	private runSave(
+		draftId: string,
+		splitPages: SplitPages,
+		getChanges: (draft: Draft) => Promise<DocumentChanges>,
+	): Promise<SaveResult> {
+		const { writer } = this.context.library;
+		const signal = this.signals.getSignal(draftId);
+		return this.draftMutex.runExclusive(async () => {
+			try {
+				await this.finishRendering(draftId, splitPages, signal);
+				if (signal.aborted) return "cancelled";
+				const draft = this.drafts.getDraft(draftId);
+				if (!draft || !hasUnsavedPages(draft)) return "saved";
+				const changes = await getChanges(draft);
+				(await writer.applyChanges(changes, { signal, adoptSources: true })).finalize();
+			} catch (error) {
+				if (signal.aborted) return "cancelled";
+				throw error;
+			}
+			this.drafts.deleteDraft(draftId);
+			return "saved";
 		});
+	}
+
+	/** Rejects when a page fails to render again. */
+	private async finishRendering(
+		draftId: string,
+		splitPages: SplitPages,
+		signal: AbortSignal | undefined,
+	): Promise<void> {
+		const listDocuments = (): DraftPage[][] => splitPages(this.listPages(draftId));
+		const isFinished = (): boolean => !findUnfinishedPage(listDocuments());
+		await this.repair.repairDraft(draftId);
+		if (isFinished()) return;
+		await assertFreeSpace(this.context.device.fileSystem);
+		if (signal?.aborted) return;
+		this.renderQueue.openDraft(draftId);
+		await this.renderQueue.waitUntil(isFinished, signal);
+		if (!signal?.aborted) assertPagesFinished(listDocuments());
+	}
+
+	private listPages(draftId: string): DraftPage[] {
+		return this.drafts.getDraft(draftId)?.pages ?? [];
 	}
 }

@@ -1,15 +1,25 @@
+import { hasErrorCode } from "@/utils/AppError";
 import type { Size } from "@/utils/size";
 import type { DraftRepository } from "./DraftRepository";
-import { getScreenImage, IDENTITY_EDIT, isIdentityEdit } from "./draftPages";
-import { analyzePhoto } from "./imaging/analyzePhoto";
-import { openPhoto } from "./imaging/photoImage";
+import {
+	createPage,
+	getPhoto,
+	getScreenImage,
+	IDENTITY_EDIT,
+	isIdentityEdit,
+	isSavedPageCopy,
+	listPageFiles,
+	listPhotos,
+	updatePhoto,
+} from "./draftPages";
+import { analyzeCroppedPage, analyzePhoto } from "./imaging/analyzePhoto";
+import { type CardSide, renderCardPage } from "./imaging/renderCardPage";
 import { renderPage } from "./imaging/renderPage";
-import { getImageSize, SkiaScope } from "./imaging/SkiaScope";
-import type { PageEdit, PageOutput, PhotoAnalysis, SkiaApi } from "./imaging/types";
-import type { DraftPage, ImageKind, PageImage, ScanContext } from "./types";
+import type { PageEdit, PageOutput, PhotoAnalysis, RenderedPage } from "./imaging/types";
+import type { DraftPage, DraftPhoto, ImageKind, PageImage, ScanContext } from "./types";
 
 const UNPROCESSED_CONVERSIONS = {
-	full: { maxSide: 3000, quality: 0.8 },
+	full: { maxPixelCount: 3000 * 2250, quality: 0.8 },
 	thumbnail: { maxSide: 386, quality: 0.8 },
 };
 
@@ -17,13 +27,11 @@ export type PageTask = "analysis" | ImageKind;
 
 type ImageFile = Omit<PageImage, "revision">;
 
-function measurePhoto(skia: SkiaApi, photoBytes: Uint8Array): PhotoAnalysis {
-	const scope = new SkiaScope(skia);
-	try {
-		return { ...getImageSize(openPhoto(scope, photoBytes)), corners: null };
-	} finally {
-		scope.releaseAll();
-	}
+/** A saved page changes only when the user changes it. */
+function applyAnalysis(photo: DraftPhoto, { corners, rotation = 0 }: PhotoAnalysis): PageEdit {
+	if (isSavedPageCopy(photo)) return photo.edit;
+	const keepsRotation = photo.isRotatedByUser || photo.edit.rotation !== 0;
+	return { ...photo.edit, corners, rotation: keepsRotation ? photo.edit.rotation : rotation };
 }
 
 /** Does the pixel work for one page, and stores the result unless the page has changed since. */
@@ -36,72 +44,115 @@ export class PageProcessor {
 	/** A failure sets `hasFailed` on the page, which keeps its photo. */
 	async runTask(draftId: string, page: DraftPage, task: PageTask): Promise<void> {
 		try {
-			if (task === "analysis") await this.analyzePage(draftId, page);
+			if (task === "analysis") await this.analyzeNextPhoto(draftId, page);
 			else this.storeImage(draftId, page, task, await this.createImage(page, task));
-		} catch {
-			this.updatePage(draftId, page, () => ({ hasFailed: true }));
+		} catch (error) {
+			const lacksStorage = hasErrorCode(error, "library.errors.notEnoughStorage");
+			this.updateUnchangedPage(draftId, page, (currentPage) => {
+				if (!lacksStorage) this.context.reportError(error);
+				return { ...currentPage, hasFailed: true, lacksStorage };
+			});
 		}
 	}
 
-	/** Makes the whole photo the page, through the platform's decoder instead of Skia. */
+	/** Makes each whole photo of `page` a page, through the platform's decoder instead of Skia. */
 	async keepUnprocessedPhoto(draftId: string, page: DraftPage): Promise<void> {
-		const revision = page.revision + 1;
-		const full = { ...(await this.convertPhoto(page, "full")), revision };
-		const thumbnail = { ...(await this.convertPhoto(page, "thumbnail")), revision };
-		this.updatePage(draftId, page, () => ({
-			photoPath: full.path,
-			analysis: { width: full.width, height: full.height, corners: null },
-			edit: IDENTITY_EDIT,
-			revision,
-			images: { full, thumbnail },
-			hasFailed: false,
-		}));
-		this.drafts.deleteUnreferencedFiles([full.path, thumbnail.path]);
+		const newPages = [await this.createUnprocessedPage(page.id, page, page.revision + 1)];
+		if (page.cardBack) {
+			newPages.push(
+				await this.createUnprocessedPage(this.context.device.createUuid(), page.cardBack, 0),
+			);
+		}
+		this.drafts.changePages(draftId, (pages) =>
+			pages.flatMap((oldPage) => (oldPage.id === page.id ? newPages : oldPage)),
+		);
+		this.drafts.deleteUnreferencedFiles(newPages.flatMap(listPageFiles));
 	}
 
-	private async analyzePage(draftId: string, page: DraftPage): Promise<void> {
-		const { fileSystem, loadSkia } = this.context.device;
-		const analyze = page.origin === "photo" ? analyzePhoto : measurePhoto;
-		const analysis = await analyze(await loadSkia(), await fileSystem.readFile(page.photoPath));
-		this.updatePage(draftId, page, ({ edit }) => ({
-			analysis,
-			edit: { ...edit, corners: analysis.corners },
-		}));
+	private async analyzeNextPhoto(draftId: string, page: DraftPage): Promise<void> {
+		const side = page.analysis ? "back" : "front";
+		const photo = getPhoto(page, side);
+		const isCropped = photo.origin === "systemScanner" || photo.origin === "document";
+		const analyze = isCropped ? analyzeCroppedPage : analyzePhoto;
+		const skia = await this.context.device.loadSkia();
+		const analysis = await analyze(skia, await this.readPhoto(photo));
+		this.updateUnchangedPage(draftId, page, (currentPage) =>
+			updatePhoto(currentPage, side, { analysis, edit: applyAnalysis(photo, analysis) }),
+		);
 	}
 
-	private createImage(page: DraftPage, kind: ImageKind): Promise<ImageFile> {
-		const { origin, photoPath, edit, analysis } = page;
+	private async createImage(page: DraftPage, kind: ImageKind): Promise<ImageFile> {
+		const { device, preferences } = this.context;
 		if (kind === "full") {
+			if (!isSavedPageCopy(page))
+				return this.renderPhotos(page, preferences.getState().pageQuality);
+			if (!page.analysis || !isIdentityEdit(page.edit)) return this.renderPhotos(page, "source");
 			// Encoding a saved page again would lower its quality.
-			return origin === "document" && analysis && isIdentityEdit(edit)
-				? this.describeFile(photoPath, analysis)
-				: this.renderFile(photoPath, edit, this.context.preferences.getState().pageQuality);
+			await this.assertPhotoIntact(page);
+			return this.describeFile(page.photoPath, page.analysis);
 		}
 		// Scaling a finished image is several times faster than processing the photo again.
 		const screenImage = getScreenImage(page);
-		return screenImage
-			? this.renderFile(screenImage.path, IDENTITY_EDIT, kind)
-			: this.renderFile(photoPath, edit, kind);
+		if (!screenImage) return this.renderPhotos(page, kind);
+		const bytes = await device.fileSystem.readFile(screenImage.path);
+		return this.writeImage(await renderPage(await device.loadSkia(), bytes, IDENTITY_EDIT, kind));
 	}
 
-	private async renderFile(
-		sourcePath: string,
-		edit: PageEdit,
-		output: PageOutput,
-	): Promise<ImageFile> {
-		const { fileSystem, loadSkia } = this.context.device;
-		const sourceBytes = await fileSystem.readFile(sourcePath);
-		const { bytes, width, height } = await renderPage(await loadSkia(), sourceBytes, edit, output);
+	private async renderPhotos(page: DraftPage, output: PageOutput): Promise<ImageFile> {
+		const skia = await this.context.device.loadSkia();
+		if (!page.isCard) {
+			return this.writeImage(await renderPage(skia, await this.readPhoto(page), page.edit, output));
+		}
+		const sides: CardSide[] = [];
+		for (const photo of listPhotos(page)) {
+			sides.push({ photoBytes: await this.readPhoto(photo), edit: photo.edit });
+		}
+		return this.writeImage(await renderCardPage(skia, sides, output));
+	}
+
+	private async readPhoto(photo: DraftPhoto): Promise<Uint8Array> {
+		await this.assertPhotoIntact(photo);
+		return this.context.device.fileSystem.readFile(photo.photoPath);
+	}
+
+	/** A truncated JPEG decodes without an error, as part of its picture. */
+	private async assertPhotoIntact({ photoPath, photoChecksum }: DraftPhoto): Promise<void> {
+		if (photoChecksum && !(await this.drafts.isFileIntact(photoPath, photoChecksum))) {
+			throw new Error(`The photo ${photoPath} does not match its checksum`);
+		}
+	}
+
+	private writeImage({ bytes, ...size }: RenderedPage): Promise<ImageFile> {
 		return this.drafts.createFile("derived", async (path) => {
-			await fileSystem.writeFile(path, bytes);
-			return { path, width, height, sizeBytes: bytes.length };
+			await this.context.device.fileSystem.writeFile(path, bytes);
+			return this.describeFile(path, size);
 		});
 	}
 
-	private convertPhoto(page: DraftPage, kind: "full" | "thumbnail"): Promise<ImageFile> {
-		const conversion = { ...UNPROCESSED_CONVERSIONS[kind], sourcePath: page.photoPath };
+	private async createUnprocessedPage(
+		id: string,
+		photo: DraftPhoto,
+		revision: number,
+	): Promise<DraftPage> {
+		const full = { ...(await this.convertPhoto(photo, "full")), revision };
+		const thumbnail = { ...(await this.convertPhoto(photo, "thumbnail")), revision };
+		const { path, width, height, sizeBytes, sha256 } = full;
+		return createPage({
+			id,
+			revision,
+			origin: photo.origin,
+			photoPath: path,
+			photoChecksum: { sizeBytes, sha256 },
+			analysis: { width, height, corners: null },
+			edit: IDENTITY_EDIT,
+			images: { full, thumbnail },
+		});
+	}
+
+	private convertPhoto(photo: DraftPhoto, kind: "full" | "thumbnail"): Promise<ImageFile> {
+		const conversion = { ...UNPROCESSED_CONVERSIONS[kind], sourcePath: photo.photoPath };
 		// The full-size image replaces the photo of the page.
-		const role = kind === "full" ? page.origin : "derived";
+		const role = kind === "full" ? photo.origin : "derived";
 		return this.drafts.createFile(role, async (targetPath) => {
 			const size = await this.context.device.convertImage({ ...conversion, targetPath });
 			return this.describeFile(targetPath, size);
@@ -109,30 +160,25 @@ export class PageProcessor {
 	}
 
 	private async describeFile(path: string, { width, height }: Size): Promise<ImageFile> {
-		const sizeBytes = await this.context.device.fileSystem.getFileSize(path);
-		if (sizeBytes === null) throw new Error(`The draft file ${path} does not exist`);
-		return { path, width, height, sizeBytes };
+		return { path, width, height, ...(await this.drafts.computeChecksum(path)) };
 	}
 
 	private storeImage(draftId: string, page: DraftPage, kind: ImageKind, file: ImageFile): void {
-		this.updatePage(draftId, page, ({ images, revision }) => ({
-			images: { ...images, [kind]: { ...file, revision } },
+		this.updateUnchangedPage(draftId, page, (currentPage) => ({
+			...currentPage,
+			images: { ...currentPage.images, [kind]: { ...file, revision: page.revision } },
 		}));
 		this.drafts.deleteUnreferencedFiles([file.path]);
 	}
 
 	/** Does nothing when the page was edited or removed after `source` was read. */
-	private updatePage(
+	private updateUnchangedPage(
 		draftId: string,
 		source: DraftPage,
-		getChanges: (page: DraftPage) => Partial<DraftPage>,
+		getPage: (currentPage: DraftPage) => DraftPage,
 	): void {
-		this.drafts.updateDraft(draftId, ({ pages }) => ({
-			pages: pages.map((page) =>
-				page.id === source.id && page.revision === source.revision
-					? { ...page, ...getChanges(page) }
-					: page,
-			),
-		}));
+		this.drafts.updatePage(draftId, source.id, (page) =>
+			page.revision === source.revision ? getPage(page) : page,
+		);
 	}
 }

@@ -54,14 +54,16 @@ export class RenderQueue {
 		};
 	}
 
-	/** Resolves when `isDone` returns true after a change of the drafts, or when no job is left. */
-	waitUntil(isDone: () => boolean): Promise<void> {
+	/** Resolves when a change makes `isDone` true, when no job is left, or when `signal` aborts. */
+	waitUntil(isDone: () => boolean, signal: AbortSignal | undefined): Promise<void> {
 		return new Promise((resolve) => {
 			const unsubscribe = this.drafts.store.subscribe(() => isDone() && endWait());
 			function endWait(): void {
 				unsubscribe();
+				signal?.removeEventListener("abort", endWait);
 				resolve();
 			}
+			signal?.addEventListener("abort", endWait);
 			void this.waitForIdle().then(endWait);
 		});
 	}

@@ -1,11 +1,15 @@
 import { Mutex } from "async-mutex";
 import type { DocumentLocation } from "@/services/library/types";
+import { DocumentEdits } from "./DocumentEdits";
 import { DraftEditor } from "./DraftEditor";
+import { DraftRepair } from "./DraftRepair";
 import { DraftRepository } from "./DraftRepository";
 import { DraftSaver } from "./DraftSaver";
 import { createDraft, hasUnsavedPages, isSavedAs } from "./draftPages";
+import { PageAppender } from "./PageAppender";
 import { PageCapture } from "./PageCapture";
 import { PageProcessor } from "./PageProcessor";
+import { findRunningBatch } from "./PhotoBatches";
 import { RenderQueue } from "./RenderQueue";
 import type { Draft, ScanContext } from "./types";
 
@@ -17,18 +21,32 @@ export class ScanService {
 	readonly processor: PageProcessor;
 	readonly renderQueue: RenderQueue;
 	readonly saver: DraftSaver;
-	/** The drafts that this process has opened. The cleanup after launch skips them. */
-	private readonly openedDraftIds = new Set<string>();
+	private readonly edits: DocumentEdits;
+	private readonly repair: DraftRepair;
+	private hasOpenedDraft = false;
 	// A page that arrived during a save would be deleted with the saved draft.
 	private readonly draftMutex = new Mutex();
 
 	constructor(private readonly context: ScanContext) {
-		this.drafts = new DraftRepository(context.device);
-		this.capture = new PageCapture(context, this.drafts, this.draftMutex);
-		this.editor = new DraftEditor(this.drafts, context.preferences);
-		this.processor = new PageProcessor(context, this.drafts);
-		this.renderQueue = new RenderQueue(this.drafts, this.processor);
-		this.saver = new DraftSaver(context, this.drafts, this.renderQueue, this.draftMutex);
+		const { draftMutex } = this;
+		const drafts = new DraftRepository(context.device);
+		this.drafts = drafts;
+		this.capture = new PageCapture(context, drafts, new PageAppender(context, drafts, draftMutex));
+		this.editor = new DraftEditor(drafts);
+		this.processor = new PageProcessor(context, drafts);
+		this.renderQueue = new RenderQueue(drafts, this.processor);
+		this.edits = new DocumentEdits(context, drafts, draftMutex);
+		this.repair = new DraftRepair(drafts, this.edits);
+		this.saver = new DraftSaver(context, drafts, this.renderQueue, this.repair, draftMutex);
+	}
+
+	/** Puts the drafts of an earlier process in order before Home offers to resume them. */
+	async start(): Promise<void> {
+		await this.drafts.recoverLostDrafts();
+		this.capture.photoBatches.markInterruptedBatches();
+		for (const draft of this.drafts.listDrafts()) {
+			if (!hasUnsavedPages(draft) || (await this.isSaved(draft))) this.drafts.deleteDraft(draft.id);
+		}
 	}
 
 	/** Creates and opens an empty draft, and returns its id. */
@@ -39,31 +57,40 @@ export class ScanService {
 		return draft.id;
 	}
 
-	/** Opens a draft of the pages of a saved scan. The id of the draft is `documentId`. */
-	async startEditDraft(documentId: string): Promise<void> {
-		this.openDraft(documentId);
-		await this.saver.createEditDraft(documentId);
+	/** Opens a draft of the pages of a saved document. The id of the draft is `documentId`. */
+	async startEditDraft(documentId: string): Promise<{ isResumed: boolean }> {
+		const result = await this.edits.createEditDraft(documentId);
+		this.resumeDraft(documentId);
+		return result;
 	}
 
-	/** Renders the pages of the draft in the background, including those that have failed. */
-	openDraft(draftId: string): void {
-		this.openedDraftIds.add(draftId);
-		this.renderQueue.openDraft(draftId);
+	/** Repairs and renders the pages of the draft in the background, also those that have failed. */
+	resumeDraft(draftId: string): void {
+		this.openDraft(draftId);
+		this.draftMutex
+			.runExclusive(() => this.repair.repairDraft(draftId))
+			.catch(this.context.reportError);
 	}
 
-	/** Deletes the draft unless it has unsaved pages. */
+	/** Also stops the draft's save and the photos that are being added to it. */
+	discardDraft(draftId: string): void {
+		this.capture.cancelCaptures(draftId);
+		this.saver.cancelSave(draftId);
+		this.drafts.deleteDraft(draftId);
+	}
+
+	/** Stops the draft's save. Deletes the draft unless it has unsaved pages or is receiving some. */
 	closeDraft(draftId: string): void {
+		this.saver.cancelSave(draftId);
 		const draft = this.drafts.getDraft(draftId);
-		if (draft && !hasUnsavedPages(draft)) this.drafts.deleteDraft(draftId);
+		if (!draft || hasUnsavedPages(draft)) return;
+		const { batches } = this.capture.photoBatches.store.getState();
+		if (!findRunningBatch(batches, draftId)) this.drafts.deleteDraft(draftId);
 	}
 
 	async cleanUpAfterLaunch(): Promise<void> {
-		for (const draft of this.drafts.listDrafts()) {
-			const isObsolete = !hasUnsavedPages(draft) || (await this.isSaved(draft));
-			if (isObsolete && !this.openedDraftIds.has(draft.id)) this.drafts.deleteDraft(draft.id);
-		}
 		// Once a scan has started, a captured file may be one that is about to be added to it.
-		if (this.openedDraftIds.size === 0) {
+		if (!this.hasOpenedDraft) {
 			await this.context.device.clearCameraCache();
 			await this.capture.recoverScannerPages();
 		}
@@ -86,10 +113,17 @@ export class ScanService {
 		}
 	}
 
-	/** Whether the process ended between the commit of the draft's document and its deletion. */
+	private openDraft(draftId: string): void {
+		this.hasOpenedDraft = true;
+		this.renderQueue.openDraft(draftId);
+	}
+
+	/** Whether the process ended between the commit of the draft's documents and its deletion. */
 	private async isSaved(draft: Draft): Promise<boolean> {
-		if (draft.isEdit) return false;
-		const document = await this.context.library.queries.getDocument(draft.id);
-		return document !== null && isSavedAs(draft, document);
+		const { queries } = this.context.library;
+		const document = await queries.getDocument(draft.id);
+		if (document) return isSavedAs(draft, document);
+		// A separate document has the id of its first page.
+		return (await queries.getDocument(draft.pages[0].id)) !== null;
 	}
 }

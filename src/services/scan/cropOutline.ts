@@ -22,17 +22,22 @@ function getSmallestCornerDepth(quad: Quad): number {
 }
 
 /**
- * Moves the corner at `cornerIndex` towards `target`, as far as it stays inside `photoSize` and
+ * Moves the corner at `cornerIndex` towards `target`, as far as it stays inside `bounds` and
  * the outline stays convex.
  */
-export function moveCorner(quad: Quad, cornerIndex: number, target: Point, photoSize: Size): Quad {
+export function moveCorner(
+	quad: Quad,
+	cornerIndex: number,
+	target: Point,
+	bounds: Point & Size,
+): Quad {
 	"worklet";
 	const start = quad[cornerIndex];
-	const deltaX = Math.min(Math.max(target.x, 0), photoSize.width) - start.x;
-	const deltaY = Math.min(Math.max(target.y, 0), photoSize.height) - start.y;
+	const deltaX = Math.min(Math.max(target.x, bounds.x), bounds.x + bounds.width) - start.x;
+	const deltaY = Math.min(Math.max(target.y, bounds.y), bounds.y + bounds.height) - start.y;
 	// A detected outline may be narrower than the limit; it can then only widen.
 	const minDepth = Math.min(
-		MIN_CORNER_DEPTH * Math.min(photoSize.width, photoSize.height),
+		MIN_CORNER_DEPTH * Math.min(bounds.width, bounds.height),
 		getSmallestCornerDepth(quad),
 	);
 	const getMovedQuad = (fraction: number): Quad => {

@@ -1,9 +1,9 @@
 import { createTimestampName } from "@/services/library/names";
-import type { Document, DocumentLocation } from "@/services/library/types";
+import type { DocumentLocation, DocumentWithPages } from "@/services/library/types";
 import { MAX_SCAN_PAGE_COUNT } from "@/utils/limits";
 import { sumSizes } from "@/utils/sumSizes";
 import type { PageEdit } from "./imaging/types";
-import type { Draft, DraftPage, ImageKind, PageImage } from "./types";
+import type { Draft, DraftPage, DraftPhoto, ImageKind, PageImage, PageSide } from "./types";
 
 /** The edit that leaves a photo as it is. */
 export const IDENTITY_EDIT: PageEdit = { corners: null, rotation: 0, look: "original" };
@@ -21,6 +21,35 @@ export function createPage(
 	fields: Pick<DraftPage, "id" | "origin" | "photoPath" | "edit"> & Partial<DraftPage>,
 ): DraftPage {
 	return { analysis: null, revision: 0, images: {}, hasFailed: false, ...fields };
+}
+
+export function listPhotos(page: DraftPage): DraftPhoto[] {
+	return page.cardBack ? [page, page.cardBack] : [page];
+}
+
+export function getPhoto(page: DraftPage, side: PageSide): DraftPhoto {
+	return side === "back" && page.cardBack ? page.cardBack : page;
+}
+
+export function updatePhoto(
+	page: DraftPage,
+	side: PageSide,
+	changes: Partial<DraftPhoto>,
+): DraftPage {
+	return side === "back" && page.cardBack
+		? { ...page, cardBack: { ...page.cardBack, ...changes } }
+		: { ...page, ...changes };
+}
+
+export function isSavedPageCopy({ origin }: DraftPhoto): boolean {
+	return origin === "document" || origin === "import";
+}
+
+/** Returns why the user should check the crop of a new photo, or undefined. */
+export function getOutlineProblem(photo: DraftPhoto): "doubtful" | "notFound" | undefined {
+	const certainty = photo.analysis?.certainty;
+	const isSettled = certainty === "certain" || photo.isOutlineConfirmed || isSavedPageCopy(photo);
+	return isSettled ? undefined : certainty;
 }
 
 /** Returns the image of `kind` only if it shows the current edit. */
@@ -50,17 +79,44 @@ export function isReadyToSave(page: DraftPage, index: number): boolean {
 	);
 }
 
-export function listPageFiles({ photoPath, images }: DraftPage): string[] {
-	return [photoPath, ...Object.values(images).map((image) => image.path)];
+export function listPageFiles(page: DraftPage): string[] {
+	return [
+		...listPhotos(page).map((photo) => photo.photoPath),
+		...Object.values(page.images).map((image) => image.path),
+	];
+}
+
+/** Returns the pages of each document of a save as separate documents. */
+export function splitIntoDocuments(pages: DraftPage[]): DraftPage[][] {
+	const documents: DraftPage[][] = [];
+	for (const page of pages) {
+		const lastDocument = documents.at(-1);
+		if (lastDocument && page.continuesDocument) lastDocument.push(page);
+		else documents.push([page]);
+	}
+	return documents;
+}
+
+function isUnchangedEdit({ pages, basePageIds }: Draft): boolean {
+	return (
+		pages.length === basePageIds?.length &&
+		pages.every(({ id, edit }, index) => id === basePageIds[index] && isIdentityEdit(edit))
+	);
 }
 
 export function hasUnsavedPages(draft: Draft): boolean {
-	return draft.hasChanges && draft.pages.length > 0;
+	return draft.hasChanges && draft.pages.length > 0 && !isUnchangedEdit(draft);
 }
 
 /** Whether `document` is the result of saving `draft` in its current state. */
-export function isSavedAs({ pages }: Draft, document: Document): boolean {
-	return document.pageCount === pages.length && document.sizeBytes === getSizeBytes(pages);
+export function isSavedAs({ pages, basePageIds }: Draft, document: DocumentWithPages): boolean {
+	if (document.pageCount !== pages.length || document.sizeBytes !== getSizeBytes(pages))
+		return false;
+	// Reordering pages changes neither their count nor their size.
+	return document.pages.every(
+		({ id }, index) =>
+			!basePageIds?.includes(id) || (id === pages[index].id && isIdentityEdit(pages[index].edit)),
+	);
 }
 
 export function isDraftFull(draft: Draft): boolean {

@@ -1,4 +1,10 @@
-import { getCurrentImage, getScreenImage, isReadyToSave } from "./draftPages";
+import {
+	getCurrentImage,
+	getScreenImage,
+	isReadyToSave,
+	isSavedPageCopy,
+	listPhotos,
+} from "./draftPages";
 import type { PageTask } from "./PageProcessor";
 import type { DraftPage } from "./types";
 
@@ -17,7 +23,7 @@ export interface VisiblePage {
 /** Returns the next job of `page`, if any. `imageKind` is the image that it needs. */
 function listNextJob(page: DraftPage, imageKind: "preview" | "full"): Job[] {
 	if (page.hasFailed) return [];
-	if (!page.analysis) return [{ page, task: "analysis" }];
+	if (listPhotos(page).some((photo) => !photo.analysis)) return [{ page, task: "analysis" }];
 	const image = imageKind === "preview" ? getScreenImage(page) : getCurrentImage(page, "full");
 	if (!image) return [{ page, task: imageKind }];
 	return getCurrentImage(page, "thumbnail") ? [] : [{ page, task: "thumbnail" }];
@@ -35,7 +41,7 @@ export function listPreviewJobs(pages: DraftPage[], visiblePage: VisiblePage | n
 export function listFullSizeJobs(pages: DraftPage[], visiblePage: VisiblePage | null): Job[] {
 	// An unchanged saved page lacks only its thumbnail, which must not delay a save.
 	const isUrgent = (page: DraftPage, index: number): boolean =>
-		page.origin !== "document" || !isReadyToSave(page, index);
+		!isSavedPageCopy(page) || !isReadyToSave(page, index);
 	return [...pages.filter(isUrgent), ...pages.filter((page, index) => !isUrgent(page, index))]
 		.filter(({ id }) => !(visiblePage?.isEditing && id === visiblePage.pageId))
 		.flatMap((page) => listNextJob(page, "full"));

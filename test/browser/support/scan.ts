@@ -1,4 +1,5 @@
 import type { FileChooser, Page } from "@playwright/test";
+import { createImage } from "../../support/generatedFiles";
 import { getButton, getNameField, pressButtons } from "./app";
 
 interface SaveOptions {
@@ -27,6 +28,20 @@ export async function addPhotos(page: Page, files: Parameters<FileChooser["setFi
 	const chooser = page.waitForEvent("filechooser");
 	await pressButtons(page, "From photos");
 	await (await chooser).setFiles(files);
+}
+
+/** From the scanner, adds one small photo for each width. The widths identify the pages. */
+export async function addSmallPhotos(page: Page, widths: number[]) {
+	const files = widths.map(async (width) => ({
+		name: `${width}.jpg`,
+		mimeType: "image/jpeg",
+		buffer: await createImage("jpeg", { width, height: 140 }),
+	}));
+	await addPhotos(page, await Promise.all(files));
+}
+
+export function selectRadio(page: Page, name: string) {
+	return page.getByRole("radio", { name, exact: true }).click();
 }
 
 /** On Save Document, waits until all pages are rendered. */

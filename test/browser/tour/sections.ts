@@ -1,7 +1,7 @@
 import { visitBackup } from "./backupSection";
 import { visitImportAndViewer } from "./importSection";
 import { visitHome, visitLists } from "./librarySections";
-import { visitScanner } from "./scanSection";
+import { visitScanModes, visitScanner } from "./scanSection";
 import { visitLock, visitSettings } from "./settingsSections";
 
 /** Each section starts from an empty browser profile. */
@@ -9,6 +9,7 @@ export const TOUR_SECTIONS = {
 	home: visitHome,
 	lists: visitLists,
 	scanner: visitScanner,
+	modes: visitScanModes,
 	import: visitImportAndViewer,
 	settings: visitSettings,
 	lock: visitLock,

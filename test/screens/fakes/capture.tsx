@@ -17,21 +17,32 @@ export const capture = createPhoneState(() => ({
 	isScannerAvailable: true,
 	/** The number of pages that the user scans with the system scanner. 0 cancels it. */
 	scannedPageCount: 1,
+	permissionRequestCount: 0,
 }));
 
 const getPermission = defineAsync(() => ({ granted: capture.isPermissionGranted }));
 
 export const ExpoCamera = {
 	getCameraPermissionsAsync: getPermission,
-	requestCameraPermissionsAsync: getPermission,
+	requestCameraPermissionsAsync() {
+		capture.permissionRequestCount++;
+		return getPermission();
+	},
 };
 
-export function CameraView({ ref, onCameraReady }) {
+export function CameraView({ ref, onCameraReady, responsiveOrientationWhenOrientationLocked }) {
 	const isReady = useRef(false);
 	useImperativeHandle(ref, () => ({
 		takePicture: defineAsync(async () => {
 			assert(isReady.current, "Camera is not ready yet");
+			assert(
+				!IS_IOS || responsiveOrientationWhenOrientationLocked,
+				"A phone that lies flat is taken for portrait",
+			);
+			// iOS refuses a second photo while it takes one.
+			isReady.current = false;
 			const bytes = await createImage("jpeg", { width: 400, height: 300, orientation: 6 });
+			isReady.current = true;
 			return { uri: writeOutputFile(DIRECTORIES.cache, `Camera/${randomUUID()}.jpg`, bytes) };
 		}),
 	}));
@@ -56,6 +67,7 @@ export async function writeScannedPage() {
 
 export const DocumentScanner = {
 	scanDocument: defineSystemScreen(async ({ maxNumDocuments = Number.POSITIVE_INFINITY }) => {
+		assert(maxNumDocuments >= 1, "maxNumDocuments must be positive");
 		const { isScannerAvailable, scannedPageCount } = capture;
 		if (!isScannerAvailable) throw new Error("document scan error");
 		if (scannedPageCount === 0) return { status: "cancel" };

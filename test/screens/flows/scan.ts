@@ -1,9 +1,23 @@
+import { fireEvent, screen } from "@testing-library/react-native";
 import { capture, DocumentScanner, writeScannedPage } from "../fakes/capture";
 import { findFiles, IS_IOS, setAppState } from "../fakes/phone";
 import { killApp, launchApp, relaunchApp } from "../support/app";
-import { enterText, findButton, findText, pressButtons } from "../support/queries";
+import { enterText, findButton, findText, pressButtons, waitUntil } from "../support/queries";
 
 const CAPTURED_FILE_PATTERN = /DOCUMENT_SCAN_|mlkit_docscan_ui_client|\/Camera\//;
+
+async function selectMode(name) {
+	fireEvent.press(await waitUntil(`the mode ${name}`, () => screen.queryByRole("radio", { name })));
+}
+
+/** Cancels the scanner that opens by itself, and opens it again in the mode `name`. */
+async function scanInMode(name, pageCount) {
+	DocumentScanner.scanDocument.mockResolvedValueOnce({ status: "cancel" });
+	capture.scannedPageCount = pageCount;
+	await pressButtons("Add", "Scan");
+	await selectMode(name);
+	await pressButtons("Open scanner");
+}
 
 async function saveScan() {
 	await pressButtons("Done");
@@ -20,6 +34,25 @@ describe("the system scanner", () => {
 		if (!IS_IOS) await pressButtons("Add page", "Keep");
 		await saveScan();
 		expect(await findButton(/^Lease, .*2 pages/)).toBeOnTheScreen();
+	});
+
+	test("returns a whole stack at once in the Stack mode", async () => {
+		await scanInMode("Stack", 5);
+		await findText("5 pages");
+		await saveScan();
+		expect(await findButton(/^Lease, .*5 pages/)).toBeOnTheScreen();
+	});
+
+	test("returns both sides of one page in the Card mode", async () => {
+		await scanInMode("Card", 2);
+		await findText("Front");
+		await pressButtons("Keep");
+		expect(await findText("1 page")).toBeOnTheScreen();
+	});
+
+	test("opens without a request for the permission that is granted", async () => {
+		await pressButtons("Add", "Scan", "Keep");
+		expect(capture.permissionRequestCount).toBe(0);
 	});
 
 	test("leaves no file of its own behind", async () => {
@@ -63,7 +96,7 @@ describe("the system scanner", () => {
 describe("the built-in camera", () => {
 	beforeEach(async () => {
 		capture.isScannerAvailable = false;
-		await pressButtons("Add", "Scan", "Take photo");
+		await pressButtons("Add", "Scan", "Take photo", "Crop");
 		await findButton("Top left corner");
 	});
 

@@ -73,18 +73,33 @@ describe("picked photos", () => {
 		expect({ width, height, exif }).toEqual({ width: 40, height: 60, exif: undefined });
 	});
 
-	test("a file that is not an image is reported and the other photos are added", async () => {
+	test("a file that is not an image is named and the other photos are added", async () => {
 		const context = await launchScan();
 		await context.device.addPickedFile("first.png", await createImage("png"));
 		await context.device.addPickedFile("broken.jpg", Buffer.from("not an image"));
 		await context.device.addPickedFile("last.jpg", await createImage());
-		const { pageIds, errors } = await context.scan.capture.addPickedPhotos(
+		const { pageIds, errors, missingNames } = await context.scan.capture.addPickedPhotos(
 			context.scan.startDraft(null),
 		);
 
 		expect(pageIds).toHaveLength(2);
 		expect(errors).toMatchObject([{ code: "scan.errors.unreadablePhoto" }]);
+		expect(missingNames).toEqual(["broken.jpg"]);
 		await assertFilesMatchDrafts(context);
+	});
+
+	test("a long screenshot keeps its width", async () => {
+		const context = await launchScan();
+		const draftId = context.scan.startDraft(null);
+		await context.scan.renderQueue.stopRendering();
+		await context.device.addPickedFile(
+			"chat.jpg",
+			await createImage("jpeg", { width: 600, height: 6000 }),
+		);
+		await context.scan.capture.addPickedPhotos(draftId);
+
+		const photo = await context.device.fileSystem.readFile(getPages(context, draftId)[0].photoPath);
+		expect((await sharp(photo).metadata()).width).toBe(600);
 	});
 });
 
@@ -96,7 +111,7 @@ describe("the system scanner", () => {
 		await context.scan.capture.addScannerPages(draftId);
 		await waitForBackgroundWork(context);
 
-		expect(getPages(context, draftId)[0].analysis).toEqual({
+		expect(getPages(context, draftId)[0].analysis).toMatchObject({
 			width: 900,
 			height: 1200,
 			corners: null,

@@ -38,7 +38,7 @@ test("pages that were not rendered before a crash can be saved after the relaunc
 test("a new page gets the look that was chosen last", async () => {
 	const context = await launchScan();
 	const { draftId, pageIds } = await createRenderedDraft(context, [30, 31]);
-	context.scan.editor.editPage(draftId, pageIds[1], { look: "gray" });
+	context.scan.editor.setLook(draftId, pageIds[1], "gray");
 	await addScannerPages(context, draftId, [32]);
 	await waitForBackgroundWork(context);
 
@@ -49,10 +49,19 @@ test("a new page gets the look that was chosen last", async () => {
 	]);
 });
 
+test("a look that was tried in one scan is not the look of the next", async () => {
+	const context = await launchScan();
+	const first = await createRenderedDraft(context, [30]);
+	context.scan.editor.setLook(first.draftId, first.pageIds[0], "blackWhite");
+	const second = await createRenderedDraft(context, [31]);
+
+	expect(getPages(context, second.draftId)[0].edit.look).toBe("color");
+});
+
 test("applying a look to all pages renders only the pages that it changes", async () => {
 	const context = await launchScan();
 	const { draftId, pageIds } = await createRenderedDraft(context, [30, 31]);
-	context.scan.editor.editPage(draftId, pageIds[1], { look: "gray" });
+	context.scan.editor.setLook(draftId, pageIds[1], "gray");
 	await waitForBackgroundWork(context);
 	const before = getPages(context, draftId);
 	context.scan.editor.applyLookToAllPages(draftId, "gray");
@@ -64,23 +73,47 @@ test("applying a look to all pages renders only the pages that it changes", asyn
 	expect(after[1]).toEqual(before[1]);
 });
 
-test("removing a page deletes its files", async () => {
+test("a final removal of a page deletes its files", async () => {
 	const context = await launchScan();
 	const { draftId, pageIds } = await createRenderedDraft(context, [30, 31]);
-	context.scan.editor.removePage(draftId, pageIds[0]);
+	context.scan.editor.removePage(draftId, pageIds[0]).finalize();
 
 	expect(listDraftPageCounts(context)).toEqual([1]);
 	await assertFilesMatchDrafts(context);
 });
 
-test("the cleanup after launch deletes an empty draft", async () => {
+test("an undone removal puts the page back at its index, with its files", async () => {
+	const context = await launchScan();
+	const { draftId, pageIds } = await createRenderedDraft(context, [30, 31, 32]);
+	const pagesBefore = getPages(context, draftId);
+	const removal = context.scan.editor.removePage(draftId, pageIds[1]);
+	await waitForBackgroundWork(context);
+	removal.undo();
+
+	expect(getPages(context, draftId)).toEqual(pagesBefore);
+	await assertFilesMatchDrafts(context);
+});
+
+test("the size of the drafts is that of their files", async () => {
+	const context = await launchScan();
+	const { fileSystem } = context.device;
+	await createRenderedDraft(context, [30, 31]);
+	let expectedBytes = 0;
+	for (const name of await fileSystem.listDirectory(DRAFTS_DIRECTORY)) {
+		expectedBytes += await fileSystem.getFileSize(`${DRAFTS_DIRECTORY}/${name}`);
+	}
+
+	expect(await context.scan.drafts.getSizeBytes()).toBe(expectedBytes);
+});
+
+test("a launch deletes an empty draft", async () => {
 	const context = await launchScan();
 	context.scan.startDraft(null);
 
 	expect(listDraftPageCounts(await relaunchAndCleanUp(context.core))).toEqual([]);
 });
 
-test("the cleanup after launch deletes an unchanged edit with its files", async () => {
+test("a launch deletes an unchanged edit with its files", async () => {
 	const context = await launchScan();
 	await context.scan.startEditDraft(await createSavedScan(context, [30]));
 	await waitForBackgroundWork(context);

@@ -82,9 +82,29 @@ describe("a page that cannot be rendered", () => {
 		expect(getPages(context, draftId).map((page) => page.hasFailed)).toEqual([false, true, false]);
 	});
 
+	test("reaches the crash reports", async () => {
+		const { context } = await createDraftWithDamagedPage();
+		expect(context.reportedErrors).toHaveLength(1);
+	});
+
+	test("because the disk is full fails the save for lack of storage", async () => {
+		const context = await launchScan();
+		const { fileSystem } = context.device;
+		const getFreeBytes = vi.spyOn(fileSystem, "getFreeBytes");
+		vi.spyOn(fileSystem, "writeFile").mockImplementation(async () => {
+			getFreeBytes.mockResolvedValueOnce(0);
+			throw new Error("ENOSPC");
+		});
+		const { draftId } = await createRenderedDraft(context, [30]);
+
+		await expect(context.scan.saver.saveDraft(draftId, context.details)).rejects.toMatchObject({
+			code: "library.errors.notEnoughStorage",
+		});
+	});
+
 	test("can be removed so that the other pages are saved", async () => {
 		const { context, draftId, pageIds } = await createDraftWithDamagedPage();
-		context.scan.editor.removePage(draftId, pageIds[1]);
+		context.scan.editor.discardPage(draftId, pageIds[1]);
 		await context.scan.saver.saveDraft(draftId, context.details);
 
 		expect(await readSavedWidths(context, draftId)).toEqual([30, 32]);

@@ -1,13 +1,14 @@
 import { expect, test, vi } from "vitest";
 import { restoreArchive, writeArchive } from "@/services/backup/archive";
-import { getLocation, readTables } from "../../support/library";
+import { getLocation } from "../../support/library";
 import {
 	createRenderedDraft,
 	createSavedScan,
 	getPages,
 	launchScan,
 	listDraftPageCounts,
-	readSavedWidths,
+	readWidthsByName,
+	relaunchAndCleanUp,
 	waitForBackgroundWork,
 } from "./scanContext";
 
@@ -22,21 +23,13 @@ async function createBackedUpScan() {
 
 async function removeFirstPageInEdit(context, documentId) {
 	await context.scan.startEditDraft(documentId);
-	context.scan.editor.removePage(documentId, getPages(context, documentId)[0].id);
+	context.scan.editor.discardPage(documentId, getPages(context, documentId)[0].id);
 	await waitForBackgroundWork(context);
 }
 
 async function saveDraft(context, draftId) {
 	await context.scan.saver.saveDraft(draftId, context.details);
 	await waitForBackgroundWork(context);
-}
-
-async function readWidthsByName(context) {
-	const widthsByName = {};
-	for (const { id, name } of (await readTables(context)).documents) {
-		widthsByName[name] = await readSavedWidths(context, id);
-	}
-	return widthsByName;
 }
 
 test("an edit does not overwrite pages that a restore brought back", async () => {
@@ -64,6 +57,18 @@ test("an edit whose draft outlasted its save does not conflict with that save", 
 	await removeFirstPageInEdit(context, id);
 	vi.spyOn(context.scan.drafts, "deleteDraft").mockImplementationOnce(() => {});
 	await saveDraft(context, id);
+	const relaunched = await relaunchAndCleanUp(context.core);
+	await saveDraft(relaunched, id);
+
+	expect(await readWidthsByName(relaunched)).toEqual({ Lease: [31, 32] });
+});
+
+test("an edit of a document that a restore removed is saved as a new document", async () => {
+	const context = await launchScan();
+	await writeArchive(context, ARCHIVE_PATH);
+	const id = await createSavedScan(context, [30, 31, 32]);
+	await removeFirstPageInEdit(context, id);
+	await restoreArchive(context, ARCHIVE_PATH);
 	await saveDraft(context, id);
 
 	expect(await readWidthsByName(context)).toEqual({ Lease: [31, 32] });

@@ -1,19 +1,14 @@
-import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
 import { MIN_FREE_BYTES } from "@/utils/limits";
-import { assertFilesMatchRows, readTables } from "../../support/library";
+import { getLocation, readTables } from "../../support/library";
 import {
-	addScannerPages,
 	assertFilesMatchDrafts,
-	createPageImage,
 	createRenderedDraft,
-	createSavedScan,
-	getPages,
 	launchScan,
 	listDraftPageCounts,
 	readSavedWidths,
+	readWidthsByName,
 	relaunchAndCleanUp,
-	waitForBackgroundWork,
 } from "./scanContext";
 
 describe("saving a draft", () => {
@@ -59,91 +54,54 @@ describe("saving a draft", () => {
 	});
 });
 
-describe("editing the pages of a saved scan", () => {
-	async function startEdit() {
+describe("saving separate documents", () => {
+	test("cuts before each page that does not continue a document", async () => {
 		const context = await launchScan();
-		const id = await createSavedScan(context, [30, 31, 32]);
-		await context.scan.startEditDraft(id);
-		const { editor, saver } = context.scan;
-		return { context, id, pageIds: getPages(context, id).map((page) => page.id), editor, saver };
-	}
+		const { draftId, pageIds } = await createRenderedDraft(context, [30, 31, 32]);
+		context.scan.editor.setContinuesDocument(draftId, [pageIds[1]], true);
+		await context.scan.saver.saveSeparateDocuments(draftId, [
+			context.details,
+			{ ...context.details, name: "Receipt" },
+		]);
 
-	test("adds, reorders, rotates and removes pages", async () => {
-		const { context, id, pageIds, editor, saver } = await startEdit();
-		await addScannerPages(context, id, [33]);
-		editor.removePage(id, pageIds[0]);
-		editor.rotatePage(id, pageIds[1]);
-		editor.movePage(id, pageIds[2], 0);
-		await saver.saveDraft(id, context.details);
-
-		expect(await readSavedWidths(context, id)).toEqual([32, 40, 33]);
-		await assertFilesMatchRows(context);
-		await assertFilesMatchDrafts(context);
+		expect(await readWidthsByName(context)).toEqual({ Lease: [30, 31], Receipt: [32] });
+		expect(listDraftPageCounts(context)).toEqual([]);
 	});
 
-	test("updates the page count, size, thumbnail and modification date", async () => {
-		const { context, id, pageIds, editor, saver } = await startEdit();
-		const before = await context.library.queries.getDocument(id);
-		editor.removePage(id, pageIds[0]);
-		await saver.saveDraft(id, context.details);
-		await waitForBackgroundWork(context);
-
-		const after = await context.library.queries.getDocument(id);
-		const thumbnail = await context.device.fileSystem.readFile(after.thumbnailPath);
-		expect(after.pageCount).toBe(2);
-		expect(after.sizeBytes).toBeLessThan(before.sizeBytes);
-		expect(after.updatedAt).toBeGreaterThan(before.updatedAt);
-		expect((await sharp(thumbnail).metadata()).width).toBe(31);
-	});
-
-	test("keeps the bytes of pages that end up unchanged", async () => {
-		const { context, id, pageIds, editor, saver } = await startEdit();
-		async function readPageBytes() {
-			const { pages } = await context.library.queries.getDocument(id);
-			return Promise.all(pages.map((page) => context.device.fileSystem.readFile(page.filePath)));
-		}
-		const [first, second, third] = await readPageBytes();
-		for (let turn = 0; turn < 4; turn++) editor.rotatePage(id, pageIds[0]);
-		editor.movePage(id, pageIds[0], 1);
-		await saver.saveDraft(id, context.details);
-		await waitForBackgroundWork(context);
-
-		expect(await readPageBytes()).toEqual([second, first, third]);
-	});
-
-	test("resumes unsaved changes after a relaunch", async () => {
-		const { context, id, pageIds, editor } = await startEdit();
-		editor.removePage(id, pageIds[0]);
-		await waitForBackgroundWork(context);
-		const relaunched = await relaunchAndCleanUp(context.core);
-		await relaunched.scan.startEditDraft(id);
-
-		expect(getPages(relaunched, id)).toHaveLength(2);
-		expect(await readSavedWidths(relaunched, id)).toEqual([30, 31, 32]);
-	});
-
-	test("saves a new document when the scan was deleted in the meantime", async () => {
-		const { context, id, pageIds, editor, saver } = await startEdit();
-		editor.removePage(id, pageIds[0]);
-		await context.library.documents.deleteDocuments([id]);
-		await context.library.files.waitForDeletions();
-		await saver.saveDraft(id, context.details);
-		await waitForBackgroundWork(context);
-
-		expect(await readSavedWidths(context, id)).toEqual([31, 32]);
-	});
-
-	test.each([
-		["missing", (fileSystem, path) => fileSystem.deleteFile(path)],
-		["damaged", async (fileSystem, path) => fileSystem.writeFile(path, await createPageImage(30))],
-	])("marks a page whose file is %s as failed", async (_title, damageFile) => {
+	test("gives each its own date and place", async () => {
 		const context = await launchScan();
-		const id = await createSavedScan(context, [30, 31]);
-		const { pages } = await context.library.queries.getDocument(id);
-		await damageFile(context.device.fileSystem, pages[0].filePath);
-		await context.scan.startEditDraft(id);
-		await waitForBackgroundWork(context);
+		const { draftId, pageIds } = await createRenderedDraft(context, [30, 31]);
+		const location = await getLocation(context, "Payments/Water");
+		const details = { name: "Acme Water", documentDate: "2026-03-14" };
+		await context.scan.saver.saveSeparateDocuments(draftId, [
+			context.details,
+			{ ...details, location },
+		]);
 
-		expect(getPages(context, id).map((page) => page.hasFailed)).toEqual([true, false]);
+		expect(await context.library.queries.getDocument(pageIds[1])).toMatchObject({
+			...details,
+			...location,
+		});
+	});
+
+	test("saves none when one cannot be saved", async () => {
+		const context = await launchScan();
+		const { draftId } = await createRenderedDraft(context, [30, 31]);
+		const invalidDetails = { name: "Receipt", location: { categoryId: "missing", folderId: null } };
+
+		await expect(
+			context.scan.saver.saveSeparateDocuments(draftId, [context.details, invalidDetails]),
+		).rejects.toThrow();
+		expect(await readWidthsByName(context)).toEqual({});
+		expect(listDraftPageCounts(context)).toEqual([2]);
+	});
+
+	test("leaves no draft after a kill that follows the commit", async () => {
+		const context = await launchScan();
+		const { draftId } = await createRenderedDraft(context, [30, 31]);
+		vi.spyOn(context.scan.drafts, "deleteDraft").mockImplementationOnce(() => {});
+		await context.scan.saver.saveSeparateDocuments(draftId, [context.details, context.details]);
+
+		expect(listDraftPageCounts(await relaunchAndCleanUp(context.core))).toEqual([]);
 	});
 });

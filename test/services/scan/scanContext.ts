@@ -1,11 +1,11 @@
-import { expect } from "vitest";
+import { expect, vi } from "vitest";
 import { DRAFTS_DIRECTORY } from "@/services/scan/DraftRepository";
 import { listPageFiles } from "@/services/scan/draftPages";
 import { ScanService } from "@/services/scan/ScanService";
 import { createMediaDevice } from "../../support/devices/media";
 import { createScanDevice } from "../../support/devices/scan";
 import { createImage } from "../../support/generatedFiles";
-import { getLocation, reopenAndSweep } from "../../support/library";
+import { getLocation, readTables, reopenAndSweep } from "../../support/library";
 import { createTestDevice } from "../testContext";
 
 /** Starts the scan service on `core`. A second call on one device simulates a relaunch. */
@@ -13,7 +13,9 @@ export async function launchScan(core = createTestDevice()) {
 	const device = { ...core, ...createScanDevice(core), ...createMediaDevice(core) };
 	const context = await reopenAndSweep(device);
 	const location = await getLocation(context, "Business");
-	return { ...context, core, scan: new ScanService(context), details: { name: "Lease", location } };
+	const scan = new ScanService(context);
+	await scan.start();
+	return { ...context, core, scan, details: { name: "Lease", location } };
 }
 
 export async function relaunchAndCleanUp(core) {
@@ -62,6 +64,23 @@ export async function createSavedScan(context, widths) {
 	await context.scan.saver.saveDraft(draftId, context.details);
 	await waitForBackgroundWork(context);
 	return draftId;
+}
+
+export async function readWidthsByName(context) {
+	const widthsByName = {};
+	for (const { id, name } of (await readTables(context)).documents) {
+		widthsByName[name] = await readSavedWidths(context, id);
+	}
+	return widthsByName;
+}
+
+/** Calls `action` at the start of the next call of `target[methodName]`. */
+export function runBeforeNextCall(target, methodName, action) {
+	const originalMethod = target[methodName];
+	vi.spyOn(target, methodName).mockImplementationOnce(async (...args) => {
+		await action();
+		return originalMethod(...args);
+	});
 }
 
 export function getPages({ scan }, draftId) {

@@ -96,7 +96,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 			async runOperation({ context, id }) {
 				await context.scan.startEditDraft(id);
 				const [first, second] = getPages(context, id);
-				context.scan.editor.removePage(id, first.id);
+				context.scan.editor.discardPage(id, first.id);
 				context.scan.editor.rotatePage(id, second.id);
 				await context.scan.saver.saveDraft(id, context.details);
 			},

@@ -2,25 +2,26 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DiscardDialog } from "@/components/scan/DiscardDialog";
+import { formatPhotoNames } from "@/components/scan/formatPhotoNames";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { PromptCard } from "@/components/ui/PromptCard";
-import { useUnsavedDrafts } from "@/hooks/drafts";
+import { useDraftActions, useInterruptedPhotoBatches, useUnsavedDrafts } from "@/hooks/drafts";
 import { useOverlay } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
+import { listMissingNames, type PhotoBatch } from "@/services/scan/PhotoBatches";
 import type { Draft } from "@/services/scan/types";
 
 function DraftCard({ draft: { id, name, isEdit, pages } }: { draft: Draft }): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { scan } = useServices();
+	const { resumeDraft, discardDraft } = useDraftActions();
 	const [overlay, openOverlay] = useOverlay();
 	const description = [name, t("common.pageCount", { count: pages.length })]
 		.filter(Boolean)
 		.join(" · ");
 
-	function resumeDraft(): void {
-		scan.openDraft(id);
+	function openSaveScreen(): void {
+		resumeDraft(id);
 		navigation.navigate("SaveScan", { draftId: id });
 	}
 
@@ -29,7 +30,7 @@ function DraftCard({ draft: { id, name, isEdit, pages } }: { draft: Draft }): Re
 			title: t(isEdit ? "scan.drafts.discardEditTitle" : "scan.drafts.discardTitle"),
 			message: description,
 			confirmLabel: t("scan.drafts.discard"),
-			onConfirm: () => scan.drafts.deleteDraft(id),
+			onConfirm: () => discardDraft(id),
 		});
 	}
 
@@ -42,7 +43,7 @@ function DraftCard({ draft: { id, name, isEdit, pages } }: { draft: Draft }): Re
 				<Button
 					label={t("scan.drafts.resume")}
 					accessibilityHint={description}
-					onPress={resumeDraft}
+					onPress={openSaveScreen}
 				/>
 				<Button
 					label={t("scan.drafts.discard")}
@@ -56,7 +57,30 @@ function DraftCard({ draft: { id, name, isEdit, pages } }: { draft: Draft }): Re
 	);
 }
 
-/** Offers to resume each draft that has unsaved pages. */
+function InterruptedPhotosCard({ batch }: { batch: PhotoBatch }): ReactElement {
+	const { t } = useTranslation();
+	const { dismissPhotoBatch } = useDraftActions();
+	const names = listMissingNames(batch);
+	return (
+		<PromptCard
+			title={t("scan.photos.interrupted")}
+			detail={t("scan.photos.missing", { count: names.length, names: formatPhotoNames(names) })}
+		>
+			<Button
+				label={t("common.ok")}
+				variant="secondary"
+				onPress={() => dismissPhotoBatch(batch.id)}
+			/>
+		</PromptCard>
+	);
+}
+
+/** Offers to resume each draft that has unsaved pages, and names photos that did not reach one. */
 export function DraftCards(): ReactElement[] {
-	return useUnsavedDrafts().map((draft) => <DraftCard key={draft.id} draft={draft} />);
+	const drafts = useUnsavedDrafts();
+	const batches = useInterruptedPhotoBatches();
+	return [
+		...drafts.map((draft) => <DraftCard key={draft.id} draft={draft} />),
+		...batches.map((batch) => <InterruptedPhotosCard key={batch.id} batch={batch} />),
+	];
 }

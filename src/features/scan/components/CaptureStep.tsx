@@ -8,30 +8,57 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { LoadingState } from "@/components/ui/PendingState";
 import { Screen } from "@/components/ui/Screen";
+import { useFreeBytes } from "@/hooks/drafts";
 import { useIsContentHidden } from "@/hooks/ui/useIsContentHidden";
-import { useServices } from "@/hooks/useServices";
+import { useDevice } from "@/hooks/useDevice";
+import { formatBytes } from "@/utils/format";
+import { MEGABYTE } from "@/utils/limits";
 import { useCameraPermission } from "../hooks/useCameraPermission";
-import { BuiltInCamera, type CaptureProps } from "./BuiltInCamera";
+import { useNextCardSide } from "../hooks/useNextCardSide";
 import { CloseButton } from "./CloseButton";
+import { BuiltInCamera } from "./camera/BuiltInCamera";
+import type { CaptureProps } from "./camera/types";
+import { ModePicker } from "./ModePicker";
+import { Warning } from "./Warning";
+
+/** The storage that a save must leave free, and the photos and pages of about 15 sheets. */
+const LOW_STORAGE_BYTES = 100 * MEGABYTE;
 
 /** Shows the built-in camera, opens the system scanner, or explains why neither is possible. */
 export function CaptureStep(props: CaptureProps): ReactElement {
 	const { pages, capture, isActive, onDone } = props;
 	const { t } = useTranslation();
-	const { openAppSettings } = useServices().device;
+	const { openAppSettings } = useDevice();
 	const isPermitted = useCameraPermission();
 	const isHidden = useIsContentHidden();
 	const [hasCameraFailed, setHasCameraFailed] = useState(false);
+	const cardSide = useNextCardSide(pages);
+	const freeBytes = useFreeBytes();
+	const storageWarning =
+		freeBytes !== undefined && freeBytes < LOW_STORAGE_BYTES
+			? t("scan.storage.low", { size: formatBytes(freeBytes) })
+			: undefined;
 
-	const opensSystemScanner = isActive && isPermitted === true && capture.usesSystemScanner;
-	// The system scanner would open above the lock screen.
-	const openSystemScanner = useEffectEvent(() => !isHidden && capture.openSystemScanner());
+	const isLoading = isPermitted === null || freeBytes === undefined;
+	const opensSystemScanner = isActive && !isLoading && isPermitted && capture.usesSystemScanner;
+	const openSystemScanner = useEffectEvent(() => {
+		// The system scanner would cover the lock screen, or what the user must read first.
+		const hasUnreadNotice =
+			pages.length === 0 && (cardSide !== null || storageWarning !== undefined);
+		if (!isHidden && !hasUnreadNotice) capture.openSystemScanner();
+	});
 	useEffect(() => {
 		if (opensSystemScanner) openSystemScanner();
 	}, [opensSystemScanner]);
 
 	if (isPermitted && !capture.usesSystemScanner && !hasCameraFailed) {
-		return <BuiltInCamera {...props} onError={() => setHasCameraFailed(true)} />;
+		return (
+			<BuiltInCamera
+				{...props}
+				storageWarning={storageWarning}
+				onError={() => setHasCameraFailed(true)}
+			/>
+		);
 	}
 
 	function getNotice(): ComponentProps<typeof EmptyState> {
@@ -54,10 +81,11 @@ export function CaptureStep(props: CaptureProps): ReactElement {
 		// A failure of the system scanner may look like a cancellation, or give no result at all.
 		return {
 			Icon: ScanLine,
-			title: t("scan.notices.systemTitle"),
-			message: t("scan.notices.systemMessage"),
+			title: t(cardSide ? `scan.card.titles.${cardSide}` : "scan.notices.systemTitle"),
+			message: t(cardSide ? "scan.card.instructions" : "scan.notices.systemMessage"),
 			children: (
 				<>
+					<ModePicker />
 					<Button label={t("scan.notices.openScanner")} onPress={capture.openSystemScanner} />
 					<Button
 						label={t("scan.notices.useBuiltIn")}
@@ -73,7 +101,8 @@ export function CaptureStep(props: CaptureProps): ReactElement {
 	return (
 		<Screen>
 			<Header title={t("scan.notices.title")} leading={<CloseButton />} />
-			{isPermitted === null ? (
+			{storageWarning && <Warning message={storageWarning} />}
+			{isLoading ? (
 				<LoadingState />
 			) : (
 				<EmptyState {...notice}>

@@ -15,17 +15,23 @@ interface EditorLayoutProps extends PropsWithChildren {
 	title: string;
 	/** Replaces the back button. */
 	leading?: ReactNode;
-	image: ReactNode;
+	/** Covers the header. It must be absolutely positioned. */
+	headerOverlay?: ReactNode;
+	/** Follows the header. */
+	notice?: ReactNode;
+	content: ReactNode;
 	controls: ReactNode;
 	/** Follows `controls`, with the margins of the buttons. */
 	picker?: ReactNode;
 }
 
-/** An image above its controls and the buttons in `children`, or beside them in landscape. */
+/** The content above its controls and the buttons in `children`, or beside them in landscape. */
 export function EditorLayout({
 	title,
 	leading,
-	image,
+	headerOverlay,
+	notice,
+	content,
 	controls,
 	picker,
 	children,
@@ -35,14 +41,20 @@ export function EditorLayout({
 	const isLandscape = size.width > size.height;
 	const panelWidth = isLandscape ? size.width / 2 : size.width;
 	const paddingHorizontal = panelWidth < MIN_WIDTH_WITH_FULL_MARGIN ? SPACING.lg / 2 : SPACING.lg;
-	const header = <Header title={title} leading={leading} />;
+	const header = (
+		<View style={styles.header}>
+			<Header title={title} leading={leading} />
+			{notice}
+			{headerOverlay}
+		</View>
+	);
 
 	return (
 		<Screen>
 			<MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>
 				<View onLayout={updateSize} style={[styles.fill, isLandscape && styles.row]}>
 					{!isLandscape && header}
-					<View style={styles.image}>{image}</View>
+					<View style={styles.content}>{content}</View>
 					<View style={isLandscape ? styles.fill : styles.bottomPanel}>
 						{isLandscape && header}
 						<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.controls}>
@@ -62,7 +74,8 @@ export function EditorLayout({
 const useStyles = createThemedStyles((colors) => ({
 	fill: { flex: 1 },
 	row: { flexDirection: "row" },
-	image: { flex: 1, minHeight: 160, backgroundColor: colors.card },
+	header: { zIndex: 1 },
+	content: { flex: 1, minHeight: 160, backgroundColor: colors.card },
 	bottomPanel: { flexShrink: 1 },
 	controls: { flexGrow: 1, justifyContent: "center", paddingTop: SPACING.xs },
 	buttons: { paddingTop: 12, paddingBottom: SPACING.md },

@@ -1,11 +1,11 @@
-import { useMutation } from "@tanstack/react-query";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useServices } from "@/hooks/useServices";
+import { useDraftActions, useKeepUnprocessedPhoto } from "@/hooks/drafts";
+import { useDevice } from "@/hooks/useDevice";
 import { getScreenImage } from "@/services/scan/draftPages";
 import type { DraftPage } from "@/services/scan/types";
 import { SPACING } from "@/theme/tokens";
@@ -18,18 +18,28 @@ interface PagePreviewProps {
 
 function PageFailure({ draftId, page }: PagePreviewProps): ReactElement {
 	const { t } = useTranslation();
-	const { scan } = useServices();
-	const keepPhoto = useMutation({
-		mutationFn: () => scan.processor.keepUnprocessedPhoto(draftId, page),
-	});
+	const { resumeDraft } = useDraftActions();
+	const keepPhoto = useKeepUnprocessedPhoto(draftId);
+	const retryButton = <Button label={t("common.retry")} onPress={() => resumeDraft(draftId)} />;
+	if (page.lacksStorage) {
+		return (
+			<EmptyState
+				Icon={TriangleAlert}
+				title={t("library.errors.notEnoughStorage")}
+				message={t("scan.storage.pageAdvice")}
+			>
+				{retryButton}
+			</EmptyState>
+		);
+	}
 	return (
 		<EmptyState Icon={TriangleAlert} title={t("scan.review.failedTitle")}>
-			<Button label={t("common.retry")} onPress={() => scan.openDraft(draftId)} />
+			{retryButton}
 			<Button
 				label={t("scan.review.keepPhoto")}
 				variant="secondary"
 				isBusy={keepPhoto.isPending}
-				onPress={() => keepPhoto.mutate()}
+				onPress={() => keepPhoto.mutate(page)}
 			/>
 		</EmptyState>
 	);
@@ -38,7 +48,7 @@ function PageFailure({ draftId, page }: PagePreviewProps): ReactElement {
 /** The page as it will be saved. The previous image stays visible while the next one renders. */
 export function PagePreview({ draftId, page }: PagePreviewProps): ReactElement {
 	const { t } = useTranslation();
-	const { FileImage } = useServices().device;
+	const { FileImage } = useDevice();
 	if (page.hasFailed) return <PageFailure draftId={draftId} page={page} />;
 
 	const currentImage = getScreenImage(page);
@@ -53,7 +63,9 @@ export function PagePreview({ draftId, page }: PagePreviewProps): ReactElement {
 				contentFit="contain"
 				style={styles.image}
 			/>
-			{!currentImage && <BusyBadge label={t("scan.review.preparing")} />}
+			{!currentImage && (
+				<BusyBadge label={t(page.analysis ? "scan.review.preparing" : "scan.review.findingPage")} />
+			)}
 		</View>
 	);
 }

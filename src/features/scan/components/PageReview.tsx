@@ -5,21 +5,22 @@ import Maximize from "lucide-react-native/icons/maximize";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Button } from "@/components/ui/Button";
+import { RadioSegments } from "@/components/ui/RadioSegments";
 import { ToolbarButton } from "@/components/ui/Toolbar";
-import { useVisiblePage } from "@/hooks/drafts";
-import { useServices } from "@/hooks/useServices";
+import { useDraftEditor, useVisiblePage } from "@/hooks/drafts";
+import { getOutlineProblem, getPhoto, isSavedPageCopy } from "@/services/scan/draftPages";
 import type { Quad } from "@/services/scan/geometry";
 import type { PageLook } from "@/services/scan/imaging/types";
-import type { Draft, DraftPage } from "@/services/scan/types";
-import { SPACING } from "@/theme/tokens";
+import type { Draft, DraftPage, PageSide } from "@/services/scan/types";
 import { showToast } from "@/utils/toastStore";
+import { useCrop } from "../hooks/useCrop";
 import { CropEditor } from "./crop/CropEditor";
+import { DirectionPad } from "./crop/DirectionPad";
+import { Magnifier } from "./crop/Magnifier";
 import { EditorLayout } from "./EditorLayout";
-import { LookPicker } from "./LookPicker";
 import { PagePreview } from "./PagePreview";
 import { PageTools } from "./PageTools";
+import { Warning } from "./Warning";
 
 interface PageReviewProps extends PropsWithChildren {
 	draft: Draft;
@@ -27,80 +28,108 @@ interface PageReviewProps extends PropsWithChildren {
 	leading?: ReactNode;
 }
 
-/** Edits the crop, rotation and look of `page`, above the buttons in `children`. */
+/** Shows the finished page and edits its crop, rotation and look, above the buttons in `children`. */
 export function PageReview({ draft, page, leading, children }: PageReviewProps): ReactElement {
 	const { t } = useTranslation();
-	const { editor } = useServices().scan;
-	const [isCropping, setIsCropping] = useState(page.origin === "photo");
+	const editor = useDraftEditor();
+	const [side, setSide] = useState<PageSide>("front");
+	const [isCropSelected, setIsCropSelected] = useState(false);
+	const photo = getPhoto(page, side);
+	const setCorners = (corners: Quad | null): void =>
+		editor.cropPage(draft.id, page.id, corners, side);
+	const crop = useCrop(photo, setCorners);
 	useVisiblePage(page.id, { isEditing: true });
 
-	const { corners, look } = page.edit;
-	const cornersToRestore = corners === null ? (page.analysis?.corners ?? null) : null;
-	const hasOtherLooks = draft.pages.some(({ edit }) => edit.look !== look);
-
-	function setCorners(newCorners: Quad | null): void {
-		editor.editPage(draft.id, page.id, { corners: newCorners });
-	}
+	const { corners, look } = photo.edit;
+	const { selectedIndex } = crop;
+	const isCropping = isCropSelected && photo.analysis !== null && !page.hasFailed;
+	const cornersToRestore = corners === null ? (photo.analysis?.corners ?? null) : null;
+	const outlineProblem = getOutlineProblem({ ...photo, isOutlineConfirmed: false });
+	const lookLabels: Record<PageLook, string> = {
+		color: t("scan.looks.color"),
+		gray: t("scan.looks.gray"),
+		blackWhite: t("scan.looks.blackWhite"),
+		// The photo of a saved page no longer exists.
+		original: t(isSavedPageCopy(page) ? "scan.looks.asSaved" : "scan.looks.original"),
+	};
 
 	function setLook(newLook: PageLook): void {
-		editor.editPage(draft.id, page.id, { look: newLook });
-		setIsCropping(false);
-	}
-
-	function rotatePage(): void {
-		editor.rotatePage(draft.id, page.id);
-		setIsCropping(false);
+		editor.setLook(draft.id, page.id, newLook);
+		setIsCropSelected(false);
 	}
 
 	function applyLookToAllPages(): void {
 		editor.applyLookToAllPages(draft.id, look);
-		showToast(t("scan.review.appliedToAll", { look: t(`scan.looks.${look}`) }));
+		setIsCropSelected(false);
+		showToast(t("scan.review.appliedToAll", { look: lookLabels[look] }));
 	}
 
-	const preview = (
-		<>
-			<PagePreview draftId={draft.id} page={page} />
-			{hasOtherLooks && !page.hasFailed && (
-				<Button
-					label={t("scan.review.applyToAll")}
-					Icon={CopyCheck}
-					variant="secondary"
-					onPress={applyLookToAllPages}
-					style={styles.applyToAll}
-				/>
-			)}
-		</>
-	);
 	const controls = (
-		<PageTools onRotate={rotatePage}>
+		<PageTools onRotate={() => editor.rotatePage(draft.id, page.id, side)}>
+			<ToolbarButton
+				label={t(isCropSelected ? "scan.review.preview" : "scan.review.crop")}
+				Icon={isCropSelected ? Eye : Crop}
+				onPress={() => setIsCropSelected(!isCropSelected)}
+			/>
 			<ToolbarButton
 				label={t(cornersToRestore ? "scan.review.findPage" : "scan.review.wholePhoto")}
 				Icon={cornersToRestore ? ScanLine : Maximize}
 				disabled={corners === cornersToRestore}
 				onPress={() => setCorners(cornersToRestore)}
 			/>
-			<ToolbarButton
-				label={t(isCropping ? "scan.review.preview" : "scan.review.crop")}
-				Icon={isCropping ? Eye : Crop}
-				onPress={() => setIsCropping(!isCropping)}
-			/>
+			{draft.pages.length > 1 && (
+				<ToolbarButton
+					label={t("scan.review.applyToAllShort")}
+					aria-label={t("scan.review.applyToAll")}
+					Icon={CopyCheck}
+					disabled={draft.pages.every(({ edit }) => edit.look === look)}
+					onPress={applyLookToAllPages}
+				/>
+			)}
 		</PageTools>
+	);
+	const picker = (
+		<>
+			{page.cardBack && (
+				<RadioSegments<PageSide>
+					label={t("scan.card.side")}
+					options={{ front: t("scan.card.front"), back: t("scan.card.back") }}
+					value={side}
+					onChange={setSide}
+				/>
+			)}
+			{isCropping && selectedIndex !== null ? (
+				<DirectionPad onStep={(direction) => crop.stepCorner(selectedIndex, direction)} />
+			) : (
+				<RadioSegments
+					label={t("scan.review.look")}
+					options={lookLabels}
+					value={look}
+					onChange={setLook}
+				/>
+			)}
+		</>
 	);
 	return (
 		<EditorLayout
 			title={t("scan.pageNumber", { number: draft.pages.indexOf(page) + 1 })}
 			leading={leading}
-			image={
-				isCropping && !page.hasFailed ? <CropEditor page={page} onChange={setCorners} /> : preview
+			notice={
+				outlineProblem && (
+					<Warning
+						message={t(`scan.review.${outlineProblem}`)}
+						isHidden={photo.isOutlineConfirmed}
+					/>
+				)
 			}
+			content={
+				isCropping ? <CropEditor crop={crop} /> : <PagePreview draftId={draft.id} page={page} />
+			}
+			headerOverlay={isCropping && <Magnifier crop={crop} />}
 			controls={controls}
-			picker={<LookPicker value={look} onChange={setLook} />}
+			picker={picker}
 		>
 			{children}
 		</EditorLayout>
 	);
 }
-
-const styles = StyleSheet.create({
-	applyToAll: { position: "absolute", bottom: SPACING.lg, alignSelf: "center", maxWidth: "94%" },
-});

@@ -14,11 +14,14 @@ export function PageTools({
 	return (
 		<View style={styles.row}>
 			<View style={styles.cell}>
-				<ToolbarButton label={t("scan.review.rotate")} Icon={RotateCw} onPress={onRotate} />
+				<ToolbarButton
+					label={t("scan.review.rotate")}
+					Icon={RotateCw}
+					isRepeatable
+					onPress={onRotate}
+				/>
 			</View>
-			{Children.map(children, (child) => (
-				<View style={styles.cell}>{child}</View>
-			))}
+			{Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
 		</View>
 	);
 }

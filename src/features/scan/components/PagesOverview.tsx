@@ -1,83 +1,84 @@
 import Crop from "lucide-react-native/icons/crop";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FileText from "lucide-react-native/icons/file-text";
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { InertView } from "@/components/ui/InertView";
 import { ToolbarButton } from "@/components/ui/Toolbar";
-import { useVisiblePage } from "@/hooks/drafts";
-import { useServices } from "@/hooks/useServices";
-import type { Draft } from "@/services/scan/types";
-import { SPACING } from "@/theme/tokens";
+import { useDraftEditor, useVisiblePage } from "@/hooks/drafts";
+import type { Draft, DraftPage } from "@/services/scan/types";
 import { usePageActions } from "../hooks/usePageActions";
+import { usePageSelection } from "../hooks/usePageSelection";
+import { DraftPageGrid } from "./DraftPageGrid";
 import { EditorLayout } from "./EditorLayout";
-import { PagePreview } from "./PagePreview";
 import { PageTools } from "./PageTools";
-import { RenderProgress } from "./RenderProgress";
-import { PageStrip } from "./strip/PageStrip";
+import { getPagesWarning, getPageWarning } from "./pageWarnings";
+import { Warning } from "./Warning";
 
 interface PagesOverviewProps extends PropsWithChildren {
 	draft: Draft;
 	title: string;
 	leading?: ReactNode;
-	initialIndex?: number;
-	isSaving?: boolean;
+	notice?: ReactNode;
+	picker?: ReactNode;
+	initialPage: DraftPage | undefined;
+	isLocked?: boolean;
 }
 
-/** The selected page and the thumbnails of all pages, above the buttons in `children`. */
+/** All pages and the tools for the selected one, above the buttons in `children`. */
 export function PagesOverview({
 	draft,
-	initialIndex = 0,
-	isSaving = false,
+	notice,
+	initialPage,
+	isLocked = false,
 	...layoutProps
 }: PagesOverviewProps): ReactElement {
 	const { t } = useTranslation();
-	const { editor } = useServices().scan;
-	const { overlay, editPage, confirmRemoval, openMenu } = usePageActions(draft);
-	const { pages } = draft;
-	const [selection, setSelection] = useState({
-		id: pages.at(initialIndex)?.id,
-		index: initialIndex,
-	});
-	// The selection follows a page that moves, and passes to the successor of one that is removed.
-	const page =
-		pages.find(({ id }) => id === selection.id) ?? pages.at(selection.index) ?? pages.at(-1);
+	const editor = useDraftEditor();
+	const { overlay, editPage, openMenu } = usePageActions(draft);
+	const [page, selectPage] = usePageSelection(draft.pages, initialPage);
 	useVisiblePage(page?.id, { isEditing: false });
+	const warning = getPagesWarning(draft.pages);
+
+	function pressPage(pressedPage: DraftPage): void {
+		if (pressedPage.id === page?.id || getPageWarning(pressedPage)) editPage(pressedPage);
+		selectPage(pressedPage.id);
+	}
 
 	if (!page) {
 		const emptyState = <EmptyState Icon={FileText} title={t("scan.pages.empty")} />;
-		return <EditorLayout {...layoutProps} image={emptyState} controls={null} />;
+		return <EditorLayout {...layoutProps} notice={notice} content={emptyState} controls={null} />;
 	}
 
-	const controls = (
+	const notices = (
 		<>
-			<InertView isInert={isSaving} style={isSaving && styles.locked}>
-				<PageTools onRotate={() => editor.rotatePage(draft.id, page.id)}>
-					<ToolbarButton label={t("scan.pages.edit")} Icon={Crop} onPress={() => editPage(page)} />
-					<ToolbarButton
-						label={t("scan.pages.more")}
-						Icon={Ellipsis}
-						onPress={() => openMenu(page)}
-					/>
-				</PageTools>
-				<PageStrip
-					draft={draft}
-					selectedIndex={pages.indexOf(page)}
-					onPressPage={(pressed) => setSelection({ id: pressed.id, index: pages.indexOf(pressed) })}
-					onRemovePage={confirmRemoval}
-				/>
-			</InertView>
-			<View style={styles.progress}>{isSaving && <RenderProgress pages={pages} />}</View>
-			{overlay}
+			{notice}
+			{warning && <Warning message={warning} />}
 		</>
 	);
-	const preview = <PagePreview draftId={draft.id} page={page} />;
-	return <EditorLayout {...layoutProps} image={preview} controls={controls} />;
+	const grid = (
+		<InertView isInert={isLocked} style={styles.fill}>
+			<DraftPageGrid draft={draft} selectedId={page.id} onPressPage={pressPage} />
+		</InertView>
+	);
+	const controls = (
+		<InertView isInert={isLocked}>
+			<PageTools onRotate={() => editor.rotatePage(draft.id, page.id)}>
+				<ToolbarButton label={t("scan.pages.edit")} Icon={Crop} onPress={() => editPage(page)} />
+				<ToolbarButton
+					label={t("scan.pages.more")}
+					Icon={Ellipsis}
+					onPress={() => openMenu(page)}
+				/>
+			</PageTools>
+			{overlay}
+		</InertView>
+	);
+	return <EditorLayout {...layoutProps} notice={notices} content={grid} controls={controls} />;
 }
 
 const styles = StyleSheet.create({
-	locked: { pointerEvents: "none" },
-	progress: { paddingHorizontal: SPACING.lg },
+	fill: { flex: 1 },
 });

@@ -1,98 +1,125 @@
 import { useForm } from "@tanstack/react-form";
-import type { ReactElement } from "react";
+import Scissors from "lucide-react-native/icons/scissors";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { z } from "zod/v3";
+import { StyleSheet, View } from "react-native";
 import { DestinationFields } from "@/components/library/DestinationFields";
+import { DocumentDateField } from "@/components/library/DocumentDateField";
+import { DOCUMENT_FORM_SCHEMA } from "@/components/library/documentFormSchema";
 import { NameField } from "@/components/library/NameField";
 import { Button } from "@/components/ui/Button";
+import { Header } from "@/components/ui/Header";
 import { InertView } from "@/components/ui/InertView";
+import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import { useDefaultDestination } from "@/hooks/useDefaultDestination";
-import { useServices } from "@/hooks/useServices";
-import { NAME_SCHEMAS } from "@/services/library/names";
-import type { DocumentLocation } from "@/services/library/types";
-import type { DocumentDetails } from "@/services/scan/DraftSaver";
-import type { Draft } from "@/services/scan/types";
+import { type SaveRequest, useDraftEditor } from "@/hooks/drafts";
+import { useDefaultDestination } from "@/hooks/folders";
+import type { DocumentDetails, Draft } from "@/services/scan/types";
 import { SPACING } from "@/theme/tokens";
-import { usePageActions } from "../hooks/usePageActions";
-import { PagesSummary } from "./PagesSummary";
-import { RenderProgress } from "./RenderProgress";
-import { PageStrip } from "./strip/PageStrip";
-
-const FORM_SCHEMA = z.object({
-	name: NAME_SCHEMAS.document,
-	location: z.custom<DocumentLocation | null>().refine((location) => location !== null),
-});
+import { FormPages } from "./FormPages";
+import { type SaveState, SaveStatus } from "./SaveStatus";
+import { SeparateDocuments } from "./separate/SeparateDocuments";
 
 interface SaveScanFormProps {
 	draft: Draft;
-	isSaving: boolean;
+	saveState: SaveState;
 	onAddPage(): void;
-	onSubmit(details: DocumentDetails): void;
+	onSubmit(request: SaveRequest): void;
 }
 
+/** Save document. The draft keeps each value that the user enters over a crash. */
 export function SaveScanForm({
 	draft,
-	isSaving,
+	saveState,
 	onAddPage,
 	onSubmit,
 }: SaveScanFormProps): ReactElement {
+	const { id, pages, documentDate } = draft;
 	const { t } = useTranslation();
-	const { editor } = useServices().scan;
-	const { overlay, editPage, confirmRemoval, openMenu } = usePageActions(draft);
+	const editor = useDraftEditor();
+	const [separateDefaults, setSeparateDefaults] = useState<DocumentDetails | null>(null);
 	const form = useForm({
 		defaultValues: { name: draft.name, location: useDefaultDestination(draft.location) },
-		validators: { onSubmit: FORM_SCHEMA },
-		// The draft keeps the entered values over a crash.
-		listeners: { onChange: ({ formApi }) => editor.setDetails(draft.id, formApi.state.values) },
-		onSubmit: ({ value }) => onSubmit(FORM_SCHEMA.parse(value)),
+		validators: { onSubmit: DOCUMENT_FORM_SCHEMA },
+		onSubmitMeta: { isSeparate: false },
+		onSubmit({ value, meta }) {
+			const details = { ...DOCUMENT_FORM_SCHEMA.parse(value), documentDate };
+			if (meta.isSeparate) setSeparateDefaults(details);
+			else onSubmit(details);
+		},
 	});
-	const hasPages = draft.pages.length > 0;
+
+	if (separateDefaults) {
+		return (
+			<SeparateDocuments
+				draft={draft}
+				defaults={separateDefaults}
+				saveState={saveState}
+				onBack={() => setSeparateDefaults(null)}
+				onSubmit={onSubmit}
+			/>
+		);
+	}
 
 	const footer = (
 		<>
-			{isSaving && <RenderProgress pages={draft.pages} />}
+			<SaveStatus draft={draft} {...saveState} />
 			<Button
 				label={t("common.save")}
-				isBusy={isSaving}
-				disabled={!hasPages}
+				isBusy={saveState.isSaving}
+				disabled={pages.length === 0}
 				onPress={() => form.handleSubmit()}
 			/>
 		</>
 	);
 	return (
-		<ScrollContent footer={footer}>
-			<InertView isInert={isSaving} style={[styles.pages, isSaving && styles.locked]}>
-				<PageStrip
-					draft={draft}
-					onPressPage={(page) => (page.hasFailed ? editPage(page) : openMenu(page))}
-					onRemovePage={confirmRemoval}
-					onAddPage={onAddPage}
-				/>
-				<PagesSummary pages={draft.pages} />
-			</InertView>
-			<InertView isInert={isSaving} style={[styles.fields, isSaving && styles.locked]}>
-				<form.Field name="name">
-					{(field) => <NameField kind="document" field={field} />}
-				</form.Field>
-				<form.Field name="location">
-					{({ state, handleChange }) => (
-						<DestinationFields
-							value={state.value}
-							hasError={!state.meta.isValid}
-							onChange={handleChange}
+		<Screen>
+			<Header title={t("scan.save.title")} />
+			<ScrollContent footer={footer}>
+				<InertView isInert={saveState.isSaving} style={styles.fields}>
+					<FormPages draft={draft} onAddPage={onAddPage} />
+					{pages.length > 1 && (
+						<Button
+							label={t("scan.separate.open")}
+							Icon={Scissors}
+							variant="link"
+							onPress={() => form.handleSubmit({ isSeparate: true })}
+							style={styles.separateButton}
 						/>
 					)}
-				</form.Field>
-			</InertView>
-			{overlay}
-		</ScrollContent>
+					<View>
+						<form.Field
+							name="name"
+							listeners={{ onChange: ({ value }) => editor.setDetails(id, { name: value }) }}
+						>
+							{(field) => <NameField kind="document" field={field} />}
+						</form.Field>
+					</View>
+					<form.Field
+						name="location"
+						listeners={{
+							onChange: ({ value }) => value && editor.setDetails(id, { location: value }),
+						}}
+					>
+						{({ state, handleChange }) => (
+							<DestinationFields
+								value={state.value}
+								hasError={!state.meta.isValid}
+								onChange={handleChange}
+							/>
+						)}
+					</form.Field>
+					<DocumentDateField
+						value={documentDate}
+						onChange={(date) => editor.setDetails(id, { documentDate: date })}
+					/>
+				</InertView>
+			</ScrollContent>
+		</Screen>
 	);
 }
 
 const styles = StyleSheet.create({
-	pages: { marginHorizontal: -SPACING.lg },
 	fields: { gap: SPACING.md },
-	locked: { pointerEvents: "none" },
+	separateButton: { marginVertical: -SPACING.sm },
 });

@@ -1,20 +1,27 @@
+import Contrast from "lucide-react-native/icons/contrast";
 import Gauge from "lucide-react-native/icons/gauge";
+import Layers from "lucide-react-native/icons/layers";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceRow } from "@/components/ui/ChoiceRow";
 import { Section } from "@/components/ui/Section";
 import { usePreference } from "@/hooks/preferences";
-import { useServices } from "@/hooks/useServices";
+import { useDevice } from "@/hooks/useDevice";
 import type { Preferences } from "@/services/preferencesStore";
 
 export function ScanSettingsSection(): ReactElement {
 	const { t } = useTranslation();
-	const { systemScanner } = useServices().device;
+	const { systemScanner } = useDevice();
 	const [scanner, setScanner] = usePreference("scanner");
+	const [mode, setMode] = usePreference("scanMode");
+	const [look, setLook] = usePreference("pageLook");
 	const [quality, setQuality] = usePreference("pageQuality");
 
-	function describeOption(option: Preferences["scanner" | "pageQuality"]) {
+	function describeOption(option: Preferences["scanner" | "scanMode" | "pageQuality"]): {
+		label: string;
+		detail: string;
+	} {
 		return {
 			label: t(`scan.settings.${option}.label`),
 			detail: t(`scan.settings.${option}.detail`),
@@ -32,6 +39,29 @@ export function ScanSettingsSection(): ReactElement {
 					onChange={setScanner}
 				/>
 			)}
+			<ChoiceRow
+				label={t("scan.settings.mode")}
+				Icon={Layers}
+				options={{
+					page: describeOption("page"),
+					stack: describeOption("stack"),
+					card: describeOption("card"),
+				}}
+				value={mode}
+				onChange={setMode}
+			/>
+			<ChoiceRow
+				label={t("scan.settings.look")}
+				Icon={Contrast}
+				options={{
+					color: { label: t("scan.looks.color") },
+					gray: { label: t("scan.looks.gray") },
+					blackWhite: { label: t("scan.looks.blackWhite") },
+					original: { label: t("scan.looks.original") },
+				}}
+				value={look}
+				onChange={setLook}
+			/>
 			<ChoiceRow
 				label={t("scan.settings.quality")}
 				Icon={Gauge}

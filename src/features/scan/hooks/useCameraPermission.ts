@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
-import { useServices } from "@/hooks/useServices";
+import { useDevice } from "@/hooks/useDevice";
 
 /** Requests the permission on mount. Returns null until the user has answered. */
 export function useCameraPermission(): boolean | null {
-	const { requestCameraPermission, hasCameraPermission } = useServices().device;
+	const { requestCameraPermission, hasCameraPermission } = useDevice();
 	const [isGranted, setIsGranted] = useState<boolean | null>(null);
 
 	useEffect(() => {

@@ -1,37 +1,54 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ConfirmButtons } from "@/components/ui/ConfirmDialog";
 import { Dialog } from "@/components/ui/Dialog";
+import { useDraftActions, useRunningPhotoBatch } from "@/hooks/drafts";
 import { useLeaveConfirmation } from "@/hooks/ui/useLeaveConfirmation";
-import { useServices } from "@/hooks/useServices";
 import { hasUnsavedPages } from "@/services/scan/draftPages";
 import type { Draft } from "@/services/scan/types";
 
+interface LeaveDraftOptions {
+	/** False for a screen that returns to another screen of the same draft. */
+	isEnabled?: boolean;
+	/** Holds the question back, because a save that has reached its commit cannot be stopped. */
+	isSaving?: boolean;
+	onStay?(): void;
+}
+
 /**
- * Asks whether to keep or discard the unsaved pages before the screen closes. `isEnabled` is false
- * for a screen that returns to another screen of the same draft. The caller renders `dialog`.
+ * Before the screen closes, stops a running save and asks whether to keep or discard the unsaved
+ * pages. The caller renders `dialog`.
  */
 export function useLeaveDraft(
 	draft: Draft,
-	isEnabled = true,
+	{ isEnabled = true, isSaving = false, onStay }: LeaveDraftOptions,
 ): { dialog: ReactElement | null; allowLeaving(): void } {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { scan } = useServices();
-	const { prompt, allowLeaving } = useLeaveConfirmation(isEnabled && hasUnsavedPages(draft));
+	const { closeDraft, discardDraft } = useDraftActions();
+	const isAddingPhotos = useRunningPhotoBatch(draft.id) !== undefined;
+	const hasUnsavedWork = hasUnsavedPages(draft) || isAddingPhotos;
+	const { prompt, allowLeaving } = useLeaveConfirmation(isEnabled && hasUnsavedWork);
 
+	const handleLeaveAttempt = useEffectEvent(() => closeDraft(draft.id));
 	useEffect(() => {
-		if (isEnabled) return navigation.addListener("beforeRemove", () => scan.closeDraft(draft.id));
-	}, [isEnabled, navigation, scan, draft.id]);
+		if (isEnabled) return navigation.addListener("beforeRemove", () => handleLeaveAttempt());
+	}, [isEnabled, navigation]);
 
-	function discardDraft(): void {
-		scan.drafts.deleteDraft(draft.id);
+	function discardAndLeave(): void {
+		discardDraft(draft.id);
 		prompt?.onConfirm();
 	}
 
-	const dialog = prompt && (
+	function cancelLeaving(): void {
+		prompt?.onClose();
+		onStay?.();
+	}
+
+	if (!prompt || isSaving) return { dialog: null, allowLeaving };
+	const dialog = (
 		<Dialog
 			title={t("scan.drafts.leaveTitle")}
 			message={t("scan.drafts.leaveMessage")}
@@ -41,12 +58,12 @@ export function useLeaveDraft(
 					<ConfirmButtons
 						confirmLabel={t("scan.drafts.discard")}
 						isDestructive
-						onConfirm={discardDraft}
-						onClose={prompt.onClose}
+						onConfirm={discardAndLeave}
+						onClose={cancelLeaving}
 					/>
 				</>
 			}
-			onClose={prompt.onClose}
+			onClose={cancelLeaving}
 		/>
 	);
 	return { dialog, allowLeaving };

@@ -1,53 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import ArrowLeftToLine from "lucide-react-native/icons/arrow-left-to-line";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
-import ArrowRightToLine from "lucide-react-native/icons/arrow-right-to-line";
 import Crop from "lucide-react-native/icons/crop";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DiscardDialog } from "@/components/scan/DiscardDialog";
+import { listMoveMenuItems } from "@/components/pages/moveMenuItems";
 import { MenuSheet } from "@/components/ui/MenuSheet";
+import { useDraftEditor, useRemovePage } from "@/hooks/drafts";
 import { useOverlay } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
 import type { Draft, DraftPage } from "@/services/scan/types";
 
 interface PageActions {
 	/** The caller renders this element. */
 	overlay: ReactElement | null;
 	editPage(page: DraftPage): void;
-	confirmRemoval(page: DraftPage): void;
 	openMenu(page: DraftPage): void;
 }
 
-export function usePageActions({ id: draftId, pages }: Draft): PageActions {
+export function usePageActions(draft: Draft): PageActions {
+	const { id: draftId, pages } = draft;
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { editor } = useServices().scan;
+	const editor = useDraftEditor();
+	const removePage = useRemovePage();
 	const [overlay, openOverlay] = useOverlay();
 
 	function editPage(page: DraftPage): void {
 		navigation.navigate("EditPage", { draftId, pageId: page.id });
 	}
 
-	function confirmRemoval(page: DraftPage): void {
-		openOverlay(DiscardDialog, {
-			title: t("scan.pages.removeTitle", { number: pages.indexOf(page) + 1 }),
-			confirmLabel: t("scan.pages.remove"),
-			onConfirm: () => editor.removePage(draftId, page.id),
-		});
-	}
-
 	function openMenu(page: DraftPage): void {
-		const index = pages.indexOf(page);
-		const moves = [
-			{ label: t("scan.pages.moveEarlier"), Icon: ArrowLeft, targetIndex: index - 1 },
-			{ label: t("scan.pages.moveLater"), Icon: ArrowRight, targetIndex: index + 1 },
-			{ label: t("scan.pages.moveToStart"), Icon: ArrowLeftToLine, targetIndex: 0 },
-			{ label: t("scan.pages.moveToEnd"), Icon: ArrowRightToLine, targetIndex: pages.length - 1 },
-		].filter(({ targetIndex }) => targetIndex !== index && pages[targetIndex] !== undefined);
-
+		const index = pages.findIndex(({ id }) => id === page.id);
 		openOverlay(MenuSheet, {
 			title: t("scan.pageNumber", { number: index + 1 }),
 			items: [
@@ -57,19 +39,18 @@ export function usePageActions({ id: draftId, pages }: Draft): PageActions {
 					Icon: Crop,
 					onPress: () => editPage(page),
 				},
-				...moves.map(({ targetIndex, ...item }) => ({
-					...item,
-					onPress: () => editor.movePage(draftId, page.id, targetIndex),
-				})),
+				...listMoveMenuItems(index, pages.length, (targetIndex) =>
+					editor.movePage(draftId, page.id, targetIndex),
+				),
 				{
 					label: t("scan.pages.remove"),
 					Icon: Trash,
 					isDestructive: true,
-					onPress: () => confirmRemoval(page),
+					onPress: () => removePage(draft, index),
 				},
 			],
 		});
 	}
 
-	return { overlay, editPage, confirmRemoval, openMenu };
+	return { overlay, editPage, openMenu };
 }

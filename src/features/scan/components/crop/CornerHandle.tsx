@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
 	type SharedValue,
@@ -8,11 +8,12 @@ import Animated, {
 	useSharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { Touchable } from "@/components/ui/Touchable";
 import { moveCorner } from "@/services/scan/cropOutline";
-import type { Quad } from "@/services/scan/geometry";
+import type { Point, Quad } from "@/services/scan/geometry";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, TOUCH_SIZE } from "@/theme/tokens";
-import { DIRECTION_NAMES, type Direction } from "./DirectionPad";
+import { DIRECTION_NAMES, DIRECTIONS, type Direction } from "./DirectionPad";
 import { getViewPoint, type PhotoLayout } from "./photoLayout";
 
 const MIN_DRAG_DISTANCE = 3;
@@ -26,7 +27,7 @@ interface CornerHandleProps {
 	isSelected: boolean;
 	onPress(): void;
 	/** Called by the actions of a screen reader. */
-	onStep(direction: Direction): void;
+	onStep(direction: Point): void;
 	onDragEnd(quad: Quad): void;
 }
 
@@ -43,7 +44,7 @@ export function CornerHandle({
 }: CornerHandleProps): ReactElement {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const { scale, photoSize } = layout;
+	const { scale, bounds } = layout;
 	/** From the finger to the corner, in photo pixels. */
 	const grabOffset = useSharedValue({ x: 0, y: 0 });
 	const wasDragged = useSharedValue(false);
@@ -62,7 +63,7 @@ export function CornerHandle({
 		.onUpdate(({ absoluteX, absoluteY }) => {
 			const { x, y } = grabOffset.get();
 			const target = { x: x + absoluteX / scale, y: y + absoluteY / scale };
-			quad.set(moveCorner(quad.get(), index, target, photoSize));
+			quad.set(moveCorner(quad.get(), index, target, bounds));
 		})
 		.onEnd(() => {
 			draggedIndex.set(null);
@@ -77,20 +78,22 @@ export function CornerHandle({
 	return (
 		<GestureDetector gesture={drag}>
 			<Animated.View style={[styles.anchor, positionStyle]}>
-				<Pressable
-					role="button"
+				<Touchable
+					isRepeatable
 					aria-label={label}
 					aria-expanded={isSelected}
 					accessibilityActions={DIRECTION_NAMES.map((name) => ({
 						name,
 						label: t(`scan.directions.${name}`),
 					}))}
-					onAccessibilityAction={(event) => onStep(event.nativeEvent.actionName as Direction)}
+					onAccessibilityAction={(event) =>
+						onStep(DIRECTIONS[event.nativeEvent.actionName as Direction])
+					}
 					onPress={() => !wasDragged.get() && onPress()}
 					style={styles.target}
 				>
 					<View style={[styles.knob, isSelected && styles.selectedKnob]} />
-				</Pressable>
+				</Touchable>
 			</Animated.View>
 		</GestureDetector>
 	);

@@ -1,40 +1,24 @@
-import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useServices } from "@/hooks/useServices";
-import type { Quad } from "@/services/scan/geometry";
-import type { DraftPage } from "@/services/scan/types";
-import type { Size } from "@/utils/size";
-import { BusyBadge } from "../BusyBadge";
+import type { Crop } from "../../hooks/useCrop";
 import { CropOverlay } from "./CropOverlay";
-import { getPhotoLayout, PHOTO_MARGIN } from "./photoLayout";
+import { getViewPoint } from "./photoLayout";
+import { RotatedPhoto } from "./RotatedPhoto";
 
-interface CropEditorProps {
-	page: DraftPage;
-	onChange(corners: Quad): void;
-}
-
-/** Shows the photo at once, and the outline of the page as soon as it has been detected. */
-export function CropEditor({ page, onChange }: CropEditorProps): ReactElement {
-	const { t } = useTranslation();
-	const { FileImage } = useServices().device;
-	const [viewSize, setViewSize] = useState<Size>({ width: 0, height: 0 });
+/** An analysed photo in the rotation of its page, with the outline of that page. */
+export function CropEditor({ crop }: { crop: Crop }): ReactElement {
+	const { layout, updateViewSize } = crop;
 	return (
-		<View onLayout={(event) => setViewSize(event.nativeEvent.layout)} style={styles.frame}>
-			<FileImage
-				path={page.photoPath}
-				cachePolicy="none"
-				contentFit="contain"
-				style={styles.photo}
-			/>
-			{!page.analysis && <BusyBadge label={t("scan.review.findingPage")} />}
-			{page.analysis && viewSize.width > 0 && (
-				<CropOverlay
-					photoPath={page.photoPath}
-					layout={getPhotoLayout(page.analysis, viewSize)}
-					corners={page.edit.corners}
-					onChange={onChange}
-				/>
+		<View testID="cropEditor" onLayout={updateViewSize} style={styles.frame}>
+			{layout.scale > 0 && (
+				<>
+					<RotatedPhoto
+						crop={crop}
+						scale={layout.scale}
+						origin={getViewPoint({ x: 0, y: 0 }, layout)}
+					/>
+					<CropOverlay crop={crop} />
+				</>
 			)}
 		</View>
 	);
@@ -42,5 +26,4 @@ export function CropEditor({ page, onChange }: CropEditorProps): ReactElement {
 
 const styles = StyleSheet.create({
 	frame: { flex: 1 },
-	photo: { flex: 1, margin: PHOTO_MARGIN },
 });

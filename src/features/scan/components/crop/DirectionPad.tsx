@@ -6,8 +6,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
+import type { Point } from "@/services/scan/geometry";
 import { createThemedStyles } from "@/theme/colorScheme";
-import { RADIUS, TOUCH_SIZE } from "@/theme/tokens";
+import { RADIUS, SPACING } from "@/theme/tokens";
 
 export const DIRECTIONS = {
 	left: { x: -1, y: 0, Icon: ArrowLeft },
@@ -21,7 +22,7 @@ export type Direction = keyof typeof DIRECTIONS;
 export const DIRECTION_NAMES = Object.keys(DIRECTIONS) as Direction[];
 
 /** Moves the selected corner without a drag. */
-export function DirectionPad({ onStep }: { onStep(direction: Direction): void }): ReactElement {
+export function DirectionPad({ onStep }: { onStep(direction: Point): void }): ReactElement {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
@@ -31,7 +32,8 @@ export function DirectionPad({ onStep }: { onStep(direction: Direction): void })
 					key={direction}
 					label={t(`scan.directions.${direction}`)}
 					Icon={DIRECTIONS[direction].Icon}
-					onPress={() => onStep(direction)}
+					isRepeatable
+					onPress={() => onStep(DIRECTIONS[direction])}
 				/>
 			))}
 		</View>
@@ -40,12 +42,10 @@ export function DirectionPad({ onStep }: { onStep(direction: Direction): void })
 
 const useStyles = createThemedStyles((colors) => ({
 	pad: {
-		position: "absolute",
-		top: "50%",
-		alignSelf: "center",
 		flexDirection: "row",
-		marginTop: -TOUCH_SIZE / 2,
+		justifyContent: "space-evenly",
+		marginTop: SPACING.xs,
 		borderRadius: RADIUS.control,
-		backgroundColor: colors.control,
+		backgroundColor: colors.panel,
 	},
 }));

@@ -1,40 +1,23 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
-import { useServices } from "@/hooks/useServices";
-import type { Quad } from "@/services/scan/geometry";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { createThemedStyles, useColors } from "@/theme/colorScheme";
-import { SPACING } from "@/theme/tokens";
-import type { PhotoLayout } from "./photoLayout";
+import { RADIUS } from "@/theme/tokens";
+import type { Crop } from "../../hooks/useCrop";
+import { RotatedPhoto } from "./RotatedPhoto";
 
-const DIAMETER = 112;
-const BORDER_WIDTH = 3;
-const INNER_RADIUS = DIAMETER / 2 - BORDER_WIDTH;
+/** No higher than the header and the margin of the photo. */
+const LENS_SIZE = { width: 144, height: 84 };
 const MAGNIFICATION = 2.5;
 
-interface MagnifierProps {
-	photoPath: string;
-	layout: PhotoLayout;
-	quad: SharedValue<Quad>;
-	draggedIndex: SharedValue<number | null>;
-}
-
-/** Shows the photo around the dragged corner, on the side that the finger does not cover. */
-export function Magnifier({ photoPath, layout, quad, draggedIndex }: MagnifierProps): ReactElement {
+/** Shows the photo around the dragged corner. It covers the header, never the photo. */
+export function Magnifier({ crop }: { crop: Crop }): ReactElement {
 	const colors = useColors();
 	const styles = useStyles();
-	const { FileImage } = useServices().device;
-	const { photoSize, viewSize } = layout;
-	const scale = layout.scale * MAGNIFICATION;
-	const rightOffset = viewSize.width - DIAMETER - 2 * SPACING.sm;
+	const { quad, draggedIndex } = crop;
+	const scale = crop.layout.scale * MAGNIFICATION;
 
-	const lensStyle = useAnimatedStyle(() => {
-		const { x } = quad.get()[draggedIndex.get() ?? 0];
-		return {
-			opacity: draggedIndex.get() === null ? 0 : 1,
-			transform: [{ translateX: x < photoSize.width / 2 ? rightOffset : 0 }],
-		};
-	});
+	const lensStyle = useAnimatedStyle(() => ({ opacity: draggedIndex.get() === null ? 0 : 1 }));
 	const photoStyle = useAnimatedStyle(() => {
 		const { x, y } = quad.get()[draggedIndex.get() ?? 0];
 		return { transform: [{ translateX: -x * scale }, { translateY: -y * scale }] };
@@ -43,11 +26,7 @@ export function Magnifier({ photoPath, layout, quad, draggedIndex }: MagnifierPr
 	return (
 		<Animated.View aria-hidden testID="magnifier" style={[styles.lens, lensStyle]}>
 			<Animated.View style={[styles.photo, photoStyle]}>
-				<FileImage
-					path={photoPath}
-					cachePolicy="none"
-					style={{ width: photoSize.width * scale, height: photoSize.height * scale }}
-				/>
+				{scale > 0 && <RotatedPhoto crop={crop} scale={scale} origin={{ x: 0, y: 0 }} />}
 			</Animated.View>
 			<Plus size={44} strokeWidth={1.2} color={colors.link} style={styles.crosshair} />
 		</Animated.View>
@@ -56,20 +35,19 @@ export function Magnifier({ photoPath, layout, quad, draggedIndex }: MagnifierPr
 
 const useStyles = createThemedStyles((colors) => ({
 	lens: {
+		...LENS_SIZE,
 		position: "absolute",
-		top: SPACING.sm,
-		left: SPACING.sm,
-		width: DIAMETER,
-		height: DIAMETER,
+		top: 0,
+		alignSelf: "center",
 		alignItems: "center",
 		justifyContent: "center",
 		overflow: "hidden",
-		borderWidth: BORDER_WIDTH,
+		borderWidth: 3,
 		borderColor: colors.text,
-		borderRadius: DIAMETER / 2,
+		borderRadius: RADIUS.control,
 		backgroundColor: colors.page,
 		pointerEvents: "none",
 	},
-	photo: { position: "absolute", top: INNER_RADIUS, left: INNER_RADIUS },
+	photo: { position: "absolute", top: "50%", left: "50%" },
 	crosshair: { position: "relative" },
 }));

@@ -1,25 +1,40 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { useServices } from "@/hooks/useServices";
+import { useDevice } from "@/hooks/useDevice";
 import { getCurrentImage, getScreenImage } from "@/services/scan/draftPages";
 import type { DraftPage } from "@/services/scan/types";
 import { createThemedStyles, useColors } from "@/theme/colorScheme";
 import { ICON_SIZE, RADIUS } from "@/theme/tokens";
 import type { Size } from "@/utils/size";
 
-export function PageThumbnail({ page, width, height }: Size & { page: DraftPage }): ReactElement {
+/** In a wider frame, the thumbnail image looks blurred. */
+const MAX_THUMBNAIL_WIDTH = 120;
+
+interface PageThumbnailProps extends Size {
+	page: DraftPage;
+	/** Shows the photo until the page is rendered. A grid cannot afford to decode its photos. */
+	showsPhotoFirst?: boolean;
+}
+
+export function PageThumbnail({
+	page,
+	width,
+	height,
+	showsPhotoFirst = false,
+}: PageThumbnailProps): ReactElement {
 	const colors = useColors();
 	const styles = useStyles();
-	const { FileImage } = useServices().device;
-	const image = getCurrentImage(page, "thumbnail") ?? getScreenImage(page);
+	const { FileImage } = useDevice();
+	const thumbnail = width <= MAX_THUMBNAIL_WIDTH ? getCurrentImage(page, "thumbnail") : undefined;
+	const image = thumbnail ?? getScreenImage(page);
 
 	function renderContent(): ReactElement {
 		if (page.hasFailed) return <TriangleAlert size={ICON_SIZE.regular} color={colors.warning} />;
-		if (!image) return <ActivityIndicator color={colors.muted} />;
+		if (!image && !showsPhotoFirst) return <ActivityIndicator color={colors.muted} />;
 		return (
 			<FileImage
-				path={image.path}
+				path={image?.path ?? page.photoPath}
 				cachePolicy="none"
 				contentFit="contain"
 				style={StyleSheet.absoluteFill}

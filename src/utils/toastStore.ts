@@ -1,9 +1,15 @@
 import { createStore } from "zustand/vanilla";
 
+export interface ToastAction {
+	label: string;
+	onPress(): void;
+}
+
 export interface Toast {
 	message: string;
 	/** A progress toast stays until it is replaced or hidden. */
 	tone: "success" | "error" | "progress";
+	action?: ToastAction;
 }
 
 export interface UndoOffer {
@@ -20,8 +26,12 @@ interface ToastState {
 
 export const toastStore = createStore<ToastState>(() => ({ toast: null, undoToast: null }));
 
-export function showToast(message: string, tone: Toast["tone"] = "success"): void {
-	toastStore.setState({ toast: { message, tone } });
+export function showToast(
+	message: string,
+	tone: Toast["tone"] = "success",
+	action?: ToastAction,
+): void {
+	toastStore.setState({ toast: { message, tone, action } });
 }
 
 export function hideToast(): void {

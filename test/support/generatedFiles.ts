@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { PDFDocument, PDFHexString, rgb } from "pdf-lib";
+import { PDFDocument, PDFHexString, rgb } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 
 /** An A4 PDF. Each page has a blue upper half and the text "Page N". */

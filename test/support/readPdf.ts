@@ -4,9 +4,15 @@ import type { PDFDocumentProxy } from "pdfjs-dist";
 export async function readPdf<Result>(
 	bytes: Uint8Array,
 	read: (document: PDFDocumentProxy) => Promise<Result>,
+	password?: string,
 ) {
 	const { getDocument } = await import("pdfjs-dist/legacy/build/pdf.mjs");
-	const task = getDocument({ data: new Uint8Array(bytes), stopAtErrors: true, verbosity: 0 });
+	const task = getDocument({
+		data: new Uint8Array(bytes),
+		password,
+		stopAtErrors: true,
+		verbosity: 0,
+	});
 	return task.promise.then(read).finally(() => task.destroy());
 }
 

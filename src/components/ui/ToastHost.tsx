@@ -1,6 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { type PropsWithChildren, type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, ActivityIndicator, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
@@ -28,7 +28,7 @@ interface ToastHostProps {
 	isScreenReaderEnabled(): Promise<boolean>;
 }
 
-function ToastCard({ message, tone, children }: PropsWithChildren<Toast>): ReactElement {
+function ToastCard({ message, tone, action }: Toast): ReactElement {
 	const colors = useColors();
 	const styles = useStyles();
 	return (
@@ -43,7 +43,13 @@ function ToastCard({ message, tone, children }: PropsWithChildren<Toast>): React
 					{message}
 				</Text>
 			</View>
-			{children}
+			{action && (
+				<Touchable aria-label={action.label} onPress={action.onPress} style={styles.actionButton}>
+					<Text variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.actionLabel}>
+						{action.label}
+					</Text>
+				</Touchable>
+			)}
 		</View>
 	);
 }
@@ -61,7 +67,6 @@ function MessageToast(): ReactElement | null {
 
 function UndoToast({ isScreenReaderEnabled }: ToastHostProps): ReactElement | null {
 	const { t } = useTranslation();
-	const styles = useStyles();
 	const undoToast = useStore(toastStore, (state) => state.undoToast);
 	const undoLabel = t("common.undo");
 
@@ -75,15 +80,8 @@ function UndoToast({ isScreenReaderEnabled }: ToastHostProps): ReactElement | nu
 	}, [undoToast, undoLabel, isScreenReaderEnabled]);
 
 	if (!undoToast) return null;
-	return (
-		<ToastCard message={undoToast.message} tone="success">
-			<Touchable aria-label={undoLabel} onPress={acceptUndoOffer} style={styles.undoButton}>
-				<Text variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.undoLabel}>
-					{undoLabel}
-				</Text>
-			</Touchable>
-		</ToastCard>
-	);
+	const action = { label: undoLabel, onPress: acceptUndoOffer };
+	return <ToastCard message={undoToast.message} tone="success" action={action} />;
 }
 
 export function ToastHost(props: ToastHostProps): ReactElement | null {
@@ -128,12 +126,12 @@ const useStyles = createThemedStyles((colors) => ({
 		pointerEvents: "none",
 	},
 	message: { flexShrink: 1 },
-	undoButton: {
+	actionButton: {
 		alignSelf: "stretch",
 		minHeight: TOUCH_SIZE,
 		justifyContent: "center",
 		paddingLeft: SPACING.sm,
 		paddingRight: SPACING.md,
 	},
-	undoLabel: { color: colors.linkOnControl },
+	actionLabel: { color: colors.linkOnControl },
 }));

@@ -4,6 +4,7 @@ import { common } from "./common";
 import { importing } from "./importing";
 import { library } from "./library";
 import { lock } from "./lock";
+import { pdf } from "./pdf";
 import { scan } from "./scan";
 import { settings } from "./settings";
 import { sharing } from "./sharing";
@@ -16,6 +17,7 @@ export const en = {
 	importing,
 	library,
 	lock,
+	pdf,
 	scan,
 	settings,
 	sharing,

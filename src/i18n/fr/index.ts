@@ -5,6 +5,7 @@ import { common } from "./common";
 import { importing } from "./importing";
 import { library } from "./library";
 import { lock } from "./lock";
+import { pdf } from "./pdf";
 import { scan } from "./scan";
 import { settings } from "./settings";
 import { sharing } from "./sharing";
@@ -17,6 +18,7 @@ export const fr: typeof en = {
 	importing,
 	library,
 	lock,
+	pdf,
 	scan,
 	settings,
 	sharing,

@@ -12,14 +12,6 @@ export function useRetryLaunch(): UseMutationResult<void, Error, void> {
 	return useMutation({ mutationFn: () => launcher.runLaunch() });
 }
 
-export function useLaunchNewLibrary(): UseMutationResult<void, Error, void> {
-	const { library, launcher } = useServices();
-	return useMutation({
-		mutationFn: () => library.openNewGeneration(),
-		onSuccess: () => void launcher.runLaunch(),
-	});
-}
-
 /** Returns a function that sends an error to the crash reports. */
 export function useReportError(): (error: unknown) => void {
 	return useServices().reportError;

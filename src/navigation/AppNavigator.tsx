@@ -38,15 +38,20 @@ function LanguageBoundary({ children }: PropsWithChildren): ReactElement {
 interface AppNavigatorProps {
 	/** The initial stack, from the bottom. */
 	initialRouteNames: (keyof Routes)[];
+	onIsAtHomeChange?(isAtHome: boolean): void;
 }
 
 // No screen uses a native modal presentation, because the lock screen could not cover it.
-export function AppNavigator({ initialRouteNames }: AppNavigatorProps): ReactElement {
+export function AppNavigator({
+	initialRouteNames,
+	onIsAtHomeChange,
+}: AppNavigatorProps): ReactElement {
 	const colorScheme = use(ColorSchemeContext);
 	return (
 		<NavigationContainer
 			theme={THEMES[colorScheme]}
 			documentTitle={{ enabled: false }}
+			onStateChange={(state) => onIsAtHomeChange?.(state?.index === 0)}
 			initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}
 		>
 			<Stack.Navigator

@@ -4,6 +4,7 @@ import { BackupService } from "./backup/BackupService";
 import { ImportService } from "./import/ImportService";
 import { Launcher } from "./launch/Launcher";
 import { Library } from "./library/Library";
+import { LibraryMaintenance } from "./library/LibraryMaintenance";
 import { LockService } from "./lock/LockService";
 import { ResetService } from "./lock/ResetService";
 import { MonitoringService } from "./monitoring/MonitoringService";
@@ -37,19 +38,12 @@ export function createServices(device: Device): Services {
 	const backup = new BackupService(context, sharing);
 	const lock = new LockService(context);
 	const reset = new ResetService(context, lock);
-	const { library } = context;
-	library.subscribe(() => library.checksums.scheduleBackfill());
 	const participants: LifecycleParticipant[] = [
+		new LibraryMaintenance(context),
 		sharing,
 		scan,
 		importer,
 		backup,
-		{
-			async cleanUpAfterLaunch() {
-				library.files.scheduleSweep();
-				library.checksums.scheduleBackfill();
-			},
-		},
 	];
 	const launcher = new Launcher({ ...context, lock, reset, monitoring }, participants);
 	return { ...context, monitoring, scan, importer, sharing, backup, lock, launcher };

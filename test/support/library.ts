@@ -101,9 +101,10 @@ export function readTables({ library }: Context) {
 	return library.snapshots.runWithSnapshot(async ({ tables }) => tables);
 }
 
-/** Ends the undo offers, then asserts that the files on disk and their hashes match the rows. */
+/** Releases all retained files, then asserts that the files and their hashes match the rows. */
 export async function assertFilesMatchRows({ library, device: { fileSystem } }: Context) {
 	library.undoOffers.finalizeAll();
+	await library.verifier.verifyRecentFiles(0);
 	await library.files.waitForDeletions();
 	const { tables, directory } = await library.snapshots.runWithSnapshot(
 		async (snapshot) => snapshot,

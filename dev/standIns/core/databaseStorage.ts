@@ -30,7 +30,7 @@ async function callWorker<Result>(method: string, ...parameters: unknown[]): Pro
 }
 
 export const databaseStorage: DatabaseStorage = {
-	hasDatabase: async (name) => (await callWorker<string[]>("listFiles")).includes(name),
+	listFileNames: () => callWorker("listFiles"),
 	async openDatabase(name) {
 		const connectionId = await callWorker<number>("openDatabase", name);
 		return {

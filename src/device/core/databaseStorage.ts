@@ -6,9 +6,7 @@ import type { DatabaseStorage } from "./types";
 const DATABASE_DIRECTORY = "data/database";
 
 export const databaseStorage: DatabaseStorage = {
-	async hasDatabase(name) {
-		return (await fileSystem.getFileSize(`${DATABASE_DIRECTORY}/${name}`)) !== null;
-	},
+	listFileNames: () => fileSystem.listDirectory(DATABASE_DIRECTORY),
 	openDatabase: (name) => openSqlConnection(name, getFileUri(DATABASE_DIRECTORY)),
 	async deleteDatabase(name) {
 		// expo-sqlite's own delete leaves the write-ahead log, which holds document names.

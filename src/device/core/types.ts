@@ -54,7 +54,8 @@ export interface SqlConnection {
 }
 
 export interface DatabaseStorage {
-	hasDatabase(name: string): Promise<boolean>;
+	/** Returns the names of the databases, and of their logs and journals. */
+	listFileNames(): Promise<string[]>;
 	/** Creates the database when it does not exist. */
 	openDatabase(name: string): Promise<SqlConnection>;
 	/** The database must be closed. Succeeds when it does not exist. */

@@ -124,9 +124,18 @@ export const library = {
 	},
 	recovery: {
 		title: "Your library didn’t open",
-		confirmTitle: "Restore into a new library?",
+		recover: "Recover my documents",
+		recoverDetail: "Rebuilds the list from the pages on this phone. No backup is needed.",
+		recovering: "Recovering your documents…",
+		recovered_one: "{{count, number}} document recovered.",
+		recovered_other: "{{count, number}} documents recovered.",
+		unfiled_one: "{{count, number}} is in the folder “{{folderName}}”.",
+		unfiled_other: "{{count, number}} are in the folder “{{folderName}}”.",
+		folderName: "Recovered",
+		documentName: "Recovered",
+		confirmTitle: "Restore from a backup?",
 		confirmMessage:
-			"Leafkeep will start an empty library for your backup. The one that didn’t open stays on this phone, untouched, but is no longer shown.",
+			"Nothing changes until the restore has finished. Documents on this phone that are not in the backup are then recovered too.",
 		confirm: "Continue",
 	},
 	icons: {

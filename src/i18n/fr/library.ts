@@ -127,9 +127,18 @@ export const library: typeof english = {
 	},
 	recovery: {
 		title: "Votre bibliothèque ne s’est pas ouverte",
-		confirmTitle: "Restaurer dans une nouvelle bibliothèque ?",
+		recover: "Récupérer mes documents",
+		recoverDetail: "Reconstruit la liste à partir des pages de ce téléphone, sans sauvegarde.",
+		recovering: "Récupération de vos documents…",
+		recovered_one: "{{count, number}} document récupéré.",
+		recovered_other: "{{count, number}} documents récupérés.",
+		unfiled_one: "{{count, number}} se trouve dans le dossier « {{folderName}} ».",
+		unfiled_other: "{{count, number}} se trouvent dans le dossier « {{folderName}} ».",
+		folderName: "Récupérés",
+		documentName: "Récupéré",
+		confirmTitle: "Restaurer une sauvegarde ?",
 		confirmMessage:
-			"Leafkeep créera une bibliothèque vide pour votre sauvegarde. Celle qui ne s’est pas ouverte reste intacte sur ce téléphone, mais ne sera plus affichée.",
+			"Rien ne change avant la fin de la restauration. Les documents de ce téléphone absents de la sauvegarde sont ensuite récupérés aussi.",
 		confirm: "Continuer",
 	},
 	icons: {

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import i18next from "i18next";
 import { createStore } from "zustand/vanilla";
+import type { RecoveryResult } from "@/services/library/recovery/LibraryRecovery";
 import type { LockService } from "@/services/lock/LockService";
 import type { ResetService } from "@/services/lock/ResetService";
 import type { MonitoringService } from "@/services/monitoring/MonitoringService";
@@ -10,7 +11,8 @@ import type { LifecycleParticipant, ServiceContext } from "@/services/types";
 const CLEANUP_DELAY_MS = 1000;
 
 export interface LaunchState {
-	status: "opening" | "open" | "failed";
+	/** While "restoring", a provisional library is open for a restore, and no service has started. */
+	status: "opening" | "open" | "failed" | "restoring";
 	/** The cause, while `status` is "failed". */
 	error: Error | null;
 }
@@ -30,7 +32,11 @@ export class Launcher {
 	constructor(
 		private readonly dependencies: LauncherDependencies,
 		private readonly participants: LifecycleParticipant[],
-	) {}
+	) {
+		dependencies.library.database.corruption.subscribe(({ error }) => {
+			if (error) this.failLaunch(error);
+		});
+	}
 
 	/** Starts what runs until the process ends, then launches. Call it once. */
 	startApp(): Promise<void> {
@@ -50,21 +56,38 @@ export class Launcher {
 
 	/** Runs a pending reset, loads the lock and opens the library. A failure goes to `state`. */
 	runLaunch(): Promise<void> {
-		const { device, library, reportError } = this.dependencies;
+		const { library } = this.dependencies;
 		return this.mutex.runExclusive(async () => {
 			try {
 				await this.prepareLock();
 				if (this.isOpen()) return;
-				await library.open();
-				for (const participant of this.participants) await participant.start?.();
+				const hasRestored = this.state.getState().status === "restoring" && !library.isProvisional;
+				if (!hasRestored) await library.open();
+				await this.startServices();
 			} catch (error) {
-				reportError(error);
-				this.state.setState({ status: "failed", error: error as Error });
-				return;
+				this.failLaunch(error as Error);
 			}
-			this.state.setState({ status: "open", error: null });
-			this.translateCategories();
-			device.startTimer(() => this.cleanUpAfterLaunch(), CLEANUP_DELAY_MS);
+		});
+	}
+
+	/** Opens a provisional library. The next `runLaunch` keeps it only if a restore has committed. */
+	prepareRestore(): Promise<void> {
+		return this.mutex.runExclusive(async () => {
+			if (this.state.getState().status !== "failed") return;
+			await this.dependencies.library.openNewGeneration();
+			this.state.setState({ status: "restoring", error: null });
+		});
+	}
+
+	/** Rebuilds the library that failed and opens it. Resolves to null when none has failed. */
+	recoverDocuments(onProgress?: (fraction: number) => void): Promise<RecoveryResult | null> {
+		const { library } = this.dependencies;
+		return this.mutex.runExclusive(async () => {
+			if (this.state.getState().status !== "failed") return null;
+			await library.openNewGeneration();
+			const result = await library.recovery.rebuildLibrary(onProgress);
+			await this.startServices();
+			return result;
 		});
 	}
 
@@ -90,6 +113,23 @@ export class Launcher {
 				if (this.isOpen()) await participant.cleanUpAfterLaunch?.().catch(reportError);
 			});
 		}
+	}
+
+	private async startServices(): Promise<void> {
+		const { device, library } = this.dependencies;
+		for (const participant of this.participants) await participant.start?.();
+		const hasFailedBefore = this.state.getState().status !== "opening";
+		this.state.setState({ status: "open", error: null });
+		// What was read from the previous database is stale.
+		if (hasFailedBefore) library.database.notifyListeners();
+		this.translateCategories();
+		device.startTimer(() => this.cleanUpAfterLaunch(), CLEANUP_DELAY_MS);
+	}
+
+	private failLaunch(error: Error): void {
+		if (error === this.state.getState().error) return;
+		this.dependencies.reportError(error);
+		this.state.setState({ status: "failed", error });
 	}
 
 	private isOpen(): boolean {

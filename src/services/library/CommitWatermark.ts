@@ -4,20 +4,20 @@ import { createPersistedStore } from "@/services/createPersistedStore";
 import { runTransaction } from "./sql";
 
 interface Watermark {
-	/** Identifies the database and the library that the other fields describe. */
-	libraryKey: string;
+	libraryId: string;
 	revision: number;
 	/** The revision of the latest undo. */
 	undoRevision: number;
 	unfinishedUndoCount: number;
 }
 
-const INITIAL_WATERMARK: Watermark = {
-	libraryKey: "",
-	revision: 0,
-	undoRevision: 0,
-	unfinishedUndoCount: 0,
-};
+function getStoreName(databaseName: string): string {
+	return `commitWatermark:${databaseName}`;
+}
+
+export function deleteWatermark(keyValueStore: KeyValueStore, databaseName: string): void {
+	keyValueStore.remove(getStoreName(databaseName));
+}
 
 /**
  * Records the latest revision outside the database. SQLite silently drops the commits that follow a
@@ -26,13 +26,17 @@ const INITIAL_WATERMARK: Watermark = {
 export class CommitWatermark {
 	private readonly store: StoreApi<Watermark>;
 
-	constructor(keyValueStore: KeyValueStore) {
-		this.store = createPersistedStore(keyValueStore, "commitWatermark", INITIAL_WATERMARK);
+	constructor(keyValueStore: KeyValueStore, databaseName: string) {
+		this.store = createPersistedStore(keyValueStore, getStoreName(databaseName), {
+			libraryId: "",
+			revision: 0,
+			undoRevision: 0,
+			unfinishedUndoCount: 0,
+		});
 	}
 
-	recordCommit(libraryKey: string, revision: number): void {
-		const isSameLibrary = libraryKey === this.store.getState().libraryKey;
-		this.updateStore({ ...(isSameLibrary ? {} : INITIAL_WATERMARK), libraryKey, revision });
+	recordCommit(libraryId: string, revision: number): void {
+		this.updateStore({ libraryId, revision });
 	}
 
 	/** Runs the transaction of an undo, which stays recorded as unfinished unless it commits. */
@@ -43,37 +47,36 @@ export class CommitWatermark {
 		this.updateStore({ undoRevision: revision, unfinishedUndoCount: unfinishedUndoCount - 1 });
 	}
 
-	/** Forgets the records of disposable files that a lost commit or a failed undo contradicts. */
-	async reconcileDatabase(
-		connection: SqlConnection,
-		libraryKey: string,
-		revision: number,
-	): Promise<void> {
+	/**
+	 * Withdraws each permission to delete that a lost commit or a failed undo may contradict. Returns
+	 * the revision of the database afterwards.
+	 */
+	async reconcileDatabase(connection: SqlConnection, revision: number): Promise<number> {
 		const watermark = this.store.getState();
 		const hasLostCommits = watermark.revision > revision;
 		const hasLostUndo = watermark.undoRevision > revision || watermark.unfinishedUndoCount > 0;
-		if (watermark.libraryKey !== libraryKey || !(hasLostCommits || hasLostUndo)) return;
+		if (!hasLostCommits && !hasLostUndo) return revision;
 
-		// A revision that a backup has seen must not describe other content.
+		// A revision that a backup has seen must not come to describe other content.
 		const nextRevision = Math.max(revision, watermark.revision) + 1;
 		await runTransaction(connection, async () => {
-			await connection.execute("DELETE FROM disposableFiles WHERE iif(documentId IS NULL, ?, ?)", [
-				Number(hasLostCommits),
-				Number(hasLostUndo),
-			]);
-			await connection.execute(
-				"UPDATE library SET revision = ?, hasLostCommits = hasLostCommits OR ?",
-				[nextRevision, Number(hasLostCommits)],
-			);
+			await connection.execute("UPDATE library SET revision = ?", [nextRevision]);
+			if (hasLostUndo)
+				await connection.execute("DELETE FROM disposableFiles WHERE documentId IS NOT NULL");
+			if (!hasLostCommits) return;
+			await connection.execute("DELETE FROM disposableFiles WHERE documentId IS NULL");
+			await connection.execute("DELETE FROM obsoleteLibraries WHERE id = ?", [watermark.libraryId]);
+			await connection.execute("UPDATE library SET hasLostCommits = TRUE");
 		});
 		this.updateStore({ revision: nextRevision, unfinishedUndoCount: 0 });
+		return nextRevision;
 	}
 
 	private updateStore(fields: Partial<Watermark>): void {
 		try {
 			this.store.setState(fields);
 		} catch {
-			// The transaction has committed, so its caller must not see a failure.
+			// A transaction that has committed must not look like a failure to its caller.
 		}
 	}
 }

@@ -1,9 +1,9 @@
 import type { Mutex } from "async-mutex";
-import type { FileSystem } from "@/device/core/types";
+import type { FileSystem, SqlConnection } from "@/device/core/types";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import { describeChange } from "./changes";
 import type { LibraryDatabase } from "./LibraryDatabase";
-import { getLibraryDirectory, getRetainedPaths } from "./paths";
+import { getLibraryDirectory, getRetainedPaths, SOURCES_DIRECTORY } from "./paths";
 import { JSON_VALUES, selectValues } from "./sql";
 
 // Bounds the time for which a save waits for the sweep.
@@ -17,11 +17,6 @@ interface SweepGuards {
 	deferIfLeased(): boolean;
 }
 
-interface DisposableFile {
-	path: string;
-	hasSources: boolean;
-}
-
 // Leaves out the files of retained documents, and those from which an unverified file was made.
 const DELETABLE_FILES = `disposableFiles
 	WHERE path > ? AND coalesce(documentId, '') NOT IN ${JSON_VALUES} AND ? || '/' || path NOT IN (
@@ -31,6 +26,17 @@ const DELETABLE_FILES = `disposableFiles
 		WHERE fallback IS NOT NULL
 	)
 	ORDER BY path LIMIT ${FILES_PER_BATCH}`;
+
+/** Lets the sweep delete each of the relative `paths`, unless it gets a row in `files` first. */
+export async function recordDisposableFiles(
+	connection: SqlConnection,
+	paths: string[],
+): Promise<void> {
+	await connection.execute(
+		"INSERT OR IGNORE INTO disposableFiles (path) SELECT value FROM json_each(?)",
+		[JSON.stringify(paths)],
+	);
+}
 
 /** Deletes what the database records as deleted, pending or obsolete, and nothing else. */
 export class FileSweeper {
@@ -43,11 +49,8 @@ export class FileSweeper {
 	async sweep(): Promise<void> {
 		const { directoryMutex } = this.guards;
 		await this.reportPurgedDocuments();
-		let cursor: string | undefined = "";
-		while (cursor !== undefined) {
-			const afterPath: string = cursor;
-			cursor = await directoryMutex.runExclusive(() => this.deleteBatch(afterPath));
-		}
+		await this.deleteDisposableFiles();
+		await directoryMutex.runExclusive(() => this.deleteReleasedSources());
 		// The mutex excludes a running restore, whose directory is obsolete until it commits.
 		const obsoleteIds = await directoryMutex.runExclusive(() =>
 			this.database.runQuery((connection) =>
@@ -73,38 +76,63 @@ export class FileSweeper {
 		this.database.notifyListeners({ ...describeChange([]), purgedDocumentIds });
 	}
 
-	/** Deletes the next files after `afterPath`. Returns the last path if more may follow. */
+	private async deleteDisposableFiles(): Promise<void> {
+		let cursor = "";
+		for (;;) {
+			const lastPath = await this.guards.directoryMutex.runExclusive(() =>
+				this.deleteBatch(cursor),
+			);
+			if (!lastPath) break;
+			cursor = lastPath;
+		}
+		if (cursor) this.database.notifyListeners(describeChange(["files"]));
+	}
+
+	/** Deletes the next files after `afterPath`. Returns the last path, or undefined at the end. */
 	private async deleteBatch(afterPath: string): Promise<string | undefined> {
-		const files = await this.database.runQuery((connection) =>
-			selectValues<DisposableFile>(
-				connection,
-				"json_object('path', path, 'hasSources', path IN (SELECT path FROM unverifiedFiles))",
-				DELETABLE_FILES,
-				[afterPath, JSON.stringify(this.guards.listRetainedDocumentIds()), this.database.directory],
-			),
-		);
-		if (files.length === 0 || this.guards.deferIfLeased()) return undefined;
+		const { database, fileSystem, guards } = this;
+		const paths = await database.runQuery((connection) => {
+			const retainedIds = JSON.stringify(guards.listRetainedDocumentIds());
+			return selectValues<string>(connection, "path", DELETABLE_FILES, [
+				afterPath,
+				retainedIds,
+				database.directory,
+			]);
+		});
+		if (paths.length === 0 || guards.deferIfLeased()) return undefined;
 
 		// A file that cannot be deleted keeps its record, and does not hold up the others.
-		const deletedPaths = await mapConcurrently(files, (file) =>
-			this.deleteFile(file).catch(() => null),
+		const deletedPaths = await mapConcurrently(paths, (path) =>
+			fileSystem.deleteFile(`${database.directory}/${path}`).then(
+				() => path,
+				() => null,
+			),
 		);
-		await this.database.runInternalTransaction(async (connection) => {
+		await database.runInternalTransaction(async (connection) => {
 			for (const table of ["disposableFiles", "unverifiedFiles"]) {
 				const statement = `DELETE FROM ${table} WHERE path IN ${JSON_VALUES}`;
 				await connection.execute(statement, [JSON.stringify(deletedPaths)]);
 			}
 		});
-		const isLastBatch = files.length < FILES_PER_BATCH;
-		this.database.notifyListeners(describeChange(["files"]));
-		return isLastBatch ? undefined : files.at(-1)?.path;
+		return paths.at(-1);
 	}
 
-	private async deleteFile({ path, hasSources }: DisposableFile): Promise<string> {
-		const retainedPaths = hasSources ? Object.values(getRetainedPaths(path)) : [];
-		for (const retainedPath of retainedPaths) await this.fileSystem.deleteFile(retainedPath);
-		await this.fileSystem.deleteFile(`${this.database.directory}/${path}`);
-		return path;
+	/** Deletes the sources of the files that have been verified or deleted. */
+	private async deleteReleasedSources(): Promise<void> {
+		const names = await this.fileSystem.listDirectory(SOURCES_DIRECTORY);
+		if (names.length === 0) return;
+		const unverifiedPaths = await this.database.runQuery((connection) =>
+			selectValues<string>(connection, "path", "unverifiedFiles"),
+		);
+		const retainedPaths = new Set(
+			unverifiedPaths.flatMap((path) => Object.values(getRetainedPaths(path))),
+		);
+		await mapConcurrently(
+			names
+				.map((name) => `${SOURCES_DIRECTORY}/${name}`)
+				.filter((path) => !retainedPaths.has(path)),
+			(path) => this.fileSystem.deleteFile(path),
+		);
 	}
 
 	private async deleteObsoleteLibrary(libraryId: string): Promise<void> {

@@ -3,7 +3,8 @@ import { TextRepository } from "@/services/text/TextRepository";
 import { AppError } from "@/utils/AppError";
 import { CategoryRepository } from "./CategoryRepository";
 import { ChecksumBackfill } from "./ChecksumBackfill";
-import { CommitWatermark } from "./CommitWatermark";
+import { deleteWatermark } from "./CommitWatermark";
+import { DatabaseFiles, getDatabaseName } from "./DatabaseFiles";
 import { DocumentQueries } from "./DocumentQueries";
 import { DocumentRepository } from "./DocumentRepository";
 import { DocumentWriter } from "./DocumentWriter";
@@ -11,18 +12,12 @@ import { FolderRepository } from "./FolderRepository";
 import { type ChangeListener, LibraryDatabase } from "./LibraryDatabase";
 import { LibraryFiles } from "./LibraryFiles";
 import { LibrarySnapshots } from "./LibrarySnapshots";
+import { PageVerifier } from "./PageVerifier";
 import { getLibraryDirectory, LIBRARIES_DIRECTORY, SOURCES_DIRECTORY } from "./paths";
 import type { GetPredefinedName } from "./predefinedCategories";
 import { prepareDatabase } from "./prepareDatabase";
+import { LibraryRecovery } from "./recovery/LibraryRecovery";
 import { UndoOffers } from "./UndoOffers";
-
-// The generation is part of the database's file name. It increases when a database that does not
-// open is set aside, so that the file is neither deleted nor overwritten.
-const GENERATION_KEY = "databaseGeneration";
-
-function getDatabaseName(generation: number): string {
-	return `library-${generation}.db`;
-}
 
 /** The user's categories, folders and documents: one database and one directory of files. */
 export class Library {
@@ -36,13 +31,17 @@ export class Library {
 	readonly snapshots: LibrarySnapshots;
 	readonly texts: TextRepository;
 	readonly undoOffers: UndoOffers;
+	readonly verifier: PageVerifier;
+	readonly recovery: LibraryRecovery;
+	readonly databaseFiles: DatabaseFiles;
 	readonly database: LibraryDatabase;
+	private hasPredecessor = false;
 
 	constructor(
 		private readonly device: Omit<CoreDevice, "FileImage" | "secretStore">,
 		getPredefinedName: GetPredefinedName,
 	) {
-		const database = new LibraryDatabase(new CommitWatermark(device.keyValueStore));
+		const database = new LibraryDatabase(device.keyValueStore);
 		const { fileSystem, createUuid, waitForIdle } = device;
 		this.database = database;
 		this.files = new LibraryFiles(database, fileSystem);
@@ -55,25 +54,41 @@ export class Library {
 		this.writer = new DocumentWriter(database, this.files, undoOffers, device);
 		this.checksums = new ChecksumBackfill(database, fileSystem, waitForIdle);
 		this.texts = new TextRepository(database);
+		this.verifier = new PageVerifier(this, fileSystem);
+		this.databaseFiles = new DatabaseFiles(device);
+		this.recovery = new LibraryRecovery({
+			database,
+			device,
+			files: this.files,
+			databaseFiles: this.databaseFiles,
+		});
 		this.snapshots = new LibrarySnapshots(database, this.files, this.categories, device);
 	}
 
-	/** Opens the database, or creates it at the first launch. */
-	open(): Promise<void> {
-		return this.openDatabase({ allowOrphanedFiles: false });
+	/** True for a new generation until its first change commits. Until then, `open` discards it. */
+	get isProvisional(): boolean {
+		return this.hasPredecessor && this.database.revision === 0;
 	}
 
-	/** Opens an empty library. The database that failed to open and its files stay on disk. */
+	/** Opens the database, or creates it at the first launch. */
+	async open(): Promise<void> {
+		await this.openDatabase({ isNewGeneration: false });
+		while (this.isProvisional) {
+			await this.discardProvisionalLibrary();
+			await this.openDatabase({ isNewGeneration: false });
+		}
+	}
+
+	/** Opens an empty, provisional library. The database that failed to open is not touched. */
 	async openNewGeneration(): Promise<void> {
-		const generation = await this.findGeneration();
-		this.device.keyValueStore.set(GENERATION_KEY, String(generation + 1));
-		await this.openDatabase({ allowOrphanedFiles: true });
+		if (!this.isProvisional) await this.openDatabase({ isNewGeneration: true });
 	}
 
 	/** Waits for a running save or restore and for background deletions, then closes. */
 	async close(): Promise<void> {
 		await this.files.waitForDeletions();
 		await this.files.directoryMutex.runExclusive(() => this.database.close());
+		this.hasPredecessor = false;
 	}
 
 	/** Closes the library and deletes the databases and files of all generations. */
@@ -81,15 +96,12 @@ export class Library {
 		await this.close();
 		await this.device.fileSystem.deleteDirectory(SOURCES_DIRECTORY);
 		await this.device.fileSystem.deleteDirectory(LIBRARIES_DIRECTORY);
-		for (let generation = await this.findGeneration(); generation > 0; generation--) {
-			await this.device.databaseStorage.deleteDatabase(getDatabaseName(generation));
-		}
+		await this.databaseFiles.deleteAllDatabases();
 	}
 
 	/** Whether a database or a page file exists. Does not need an open library. */
 	async hasStoredData(): Promise<boolean> {
-		const databaseName = getDatabaseName(await this.findGeneration());
-		return (await this.device.databaseStorage.hasDatabase(databaseName)) || this.hasPageFiles();
+		return (await this.databaseFiles.listDatabases()).length > 0 || this.hasPageFiles();
 	}
 
 	/** Calls `listener` after each committed change. Returns the unsubscribe function. */
@@ -97,12 +109,12 @@ export class Library {
 		return this.database.subscribe(listener);
 	}
 
-	private async findGeneration(): Promise<number> {
-		const { keyValueStore, databaseStorage } = this.device;
-		let generation = Number(keyValueStore.getString(GENERATION_KEY)) || 1;
-		// After a loss of the settings, only the database files show the later generations.
-		while (await databaseStorage.hasDatabase(getDatabaseName(generation + 1))) generation++;
-		return generation;
+	private async discardProvisionalLibrary(): Promise<void> {
+		// The sweep deletes what an unfinished restore wrote.
+		this.files.scheduleSweep();
+		await this.close();
+		await this.device.fileSystem.deleteDirectory(this.database.directory);
+		await this.databaseFiles.discardDatabase(this.database.name);
 	}
 
 	private async hasPageFiles(): Promise<boolean> {
@@ -113,25 +125,38 @@ export class Library {
 		return false;
 	}
 
-	private async openDatabase(options: { allowOrphanedFiles: boolean }): Promise<void> {
-		const { databaseStorage, fileSystem, createUuid } = this.device;
-		await this.database.close();
+	private async populateNewDatabase(
+		connection: SqlConnection,
+		databaseName: string,
+	): Promise<void> {
+		const { keyValueStore, createUuid } = this.device;
+		deleteWatermark(keyValueStore, databaseName);
+		await connection.execute("INSERT INTO library (id, revision) VALUES (?, 0)", [createUuid()]);
+		await this.categories.seedPredefinedCategories(connection);
+	}
+
+	private async openDatabase({ isNewGeneration }: { isNewGeneration: boolean }): Promise<void> {
+		const { databaseStorage, fileSystem } = this.device;
+		await this.close();
 		let openedConnection: SqlConnection | undefined;
 		try {
-			const databaseName = getDatabaseName(await this.findGeneration());
+			const latest = await this.databaseFiles.findLatestGeneration();
+			const databaseName = getDatabaseName(latest.generation + Number(isNewGeneration));
 			const connection = await databaseStorage.openDatabase(databaseName);
 			openedConnection = connection;
-			await prepareDatabase(connection, async () => {
-				// An empty library would hide from the user that the database was lost.
-				if (!options.allowOrphanedFiles && (await this.hasPageFiles())) {
-					throw new Error("The database has no schema, but page files exist");
-				}
-				await connection.execute("INSERT INTO library (id, revision) VALUES (?, 0)", [
-					createUuid(),
-				]);
-				await this.categories.seedPredefinedCategories(connection);
+			await prepareDatabase(connection, {
+				copyDatabase: () => this.databaseFiles.copyBeforeMigration(connection, databaseName),
+				populateNewDatabase: async () => {
+					const isProvisional = isNewGeneration || (latest.hasPredecessor && !latest.isRecorded);
+					// An empty library would hide from the user that the database was lost.
+					if (!isProvisional && (await this.hasPageFiles())) {
+						throw new Error("The database has no schema, but page files exist");
+					}
+					await this.populateNewDatabase(connection, databaseName);
+				},
 			});
 			await this.database.attachConnection(connection, databaseName);
+			this.hasPredecessor = isNewGeneration || latest.hasPredecessor;
 		} catch (cause) {
 			await openedConnection?.close().catch(() => undefined);
 			if (cause instanceof AppError) throw cause;

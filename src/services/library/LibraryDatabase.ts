@@ -1,13 +1,20 @@
 import { Mutex } from "async-mutex";
-import type { SqlConnection } from "@/device/core/types";
+import { createStore } from "zustand/vanilla";
+import type { KeyValueStore, SqlConnection } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
-import type { CommitWatermark } from "./CommitWatermark";
+import { CommitWatermark } from "./CommitWatermark";
 import { FULL_CHANGE, type LibraryChange } from "./changes";
+import { assertIntegrity, isCorruptionError } from "./integrity";
 import { getLibraryDirectory } from "./paths";
 import { runTransaction } from "./sql";
 
 export type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
 export type ChangeListener = (change: LibraryChange) => void;
+
+interface OpenDatabase {
+	connection: SqlConnection;
+	watermark: CommitWatermark;
+}
 
 /**
  * Serializes all access to the one connection, so that a read never observes an open transaction.
@@ -16,33 +23,42 @@ export type ChangeListener = (change: LibraryChange) => void;
 export class LibraryDatabase {
 	/** While true, `runUserTransaction` rejects, because a restore is about to discard the change. */
 	isRestoring = false;
-	private connection: SqlConnection | null = null;
-	private databaseName = "";
+	/** The file name of the database. */
+	name = "";
+	/** The number of changes by the user. */
+	revision = 0;
+	/** `error` is set from the first task that meets corruption until a database is attached. */
+	readonly corruption = createStore<{ error: AppError | null }>(() => ({ error: null }));
+	private openDatabase: OpenDatabase | null = null;
 	private libraryId = "";
 	private readonly mutex = new Mutex();
 	private readonly listeners = new Set<ChangeListener>();
 
-	constructor(private readonly watermark: CommitWatermark) {}
+	constructor(private readonly keyValueStore: KeyValueStore) {}
 
 	/** `FileSystem` path of the directory that the stored paths are relative to. */
 	get directory(): string {
 		return getLibraryDirectory(this.libraryId);
 	}
 
-	async attachConnection(connection: SqlConnection, databaseName: string): Promise<void> {
+	async attachConnection(connection: SqlConnection, name: string): Promise<void> {
+		if (this.corruption.getState().error) await assertIntegrity(connection);
 		const [{ id, revision }] = await connection.execute<{ id: string; revision: number }>(
 			"SELECT id, revision FROM library",
 		);
-		this.databaseName = databaseName;
+		const watermark = new CommitWatermark(this.keyValueStore, name);
+		this.revision = await watermark.reconcileDatabase(connection, revision);
+		this.name = name;
 		this.libraryId = id;
-		await this.watermark.reconcileDatabase(connection, this.libraryKey, revision);
-		this.connection = connection;
+		this.openDatabase = { connection, watermark };
+		this.corruption.setState({ error: null });
 	}
 
 	close(): Promise<void> {
 		return this.mutex.runExclusive(async () => {
-			await this.connection?.close();
-			this.connection = null;
+			const connection = this.openDatabase?.connection;
+			this.openDatabase = null;
+			await connection?.close();
 		});
 	}
 
@@ -57,7 +73,21 @@ export class LibraryDatabase {
 	}
 
 	runQuery<Result>(task: DatabaseTask<Result>): Promise<Result> {
-		return this.mutex.runExclusive(() => task(this.getConnection()));
+		return this.mutex.runExclusive(async () => {
+			const { connection } = this.getOpenDatabase();
+			try {
+				return await task(connection);
+			} catch (cause) {
+				if (!isCorruptionError(cause)) throw cause;
+				const error = new AppError(
+					"library.errors.databaseUnavailable",
+					"The database is corrupt",
+					{ cause },
+				);
+				this.corruption.setState({ error });
+				throw error;
+			}
+		});
 	}
 
 	/** Runs a transaction that is not a change by the user: no revision and no notification. */
@@ -71,20 +101,23 @@ export class LibraryDatabase {
 		getChange: (result: Result) => LibraryChange = () => FULL_CHANGE,
 	): Promise<Result> {
 		this.assertWritable();
+		const { watermark } = this.getOpenDatabase();
 		const { result, revision } = await this.runInternalTransaction(async (connection) => {
 			const [row] = await connection.execute<{ revision: number }>(
 				"UPDATE library SET revision = revision + 1 RETURNING revision",
 			);
 			return { ...row, result: await task(connection) };
 		});
-		this.watermark.recordCommit(this.libraryKey, revision);
+		this.revision = revision;
+		watermark.recordCommit(this.libraryId, revision);
 		this.notifyListeners(getChange(result));
 		return result;
 	}
 
 	/** Runs a user transaction that gives deleted files their rows again. */
-	runUndoTransaction(task: DatabaseTask<void>, change: LibraryChange): Promise<void> {
-		return this.watermark.recordUndo(() => this.runUserTransaction(task, () => change));
+	async runUndoTransaction(task: DatabaseTask<void>, change: LibraryChange): Promise<void> {
+		const { watermark } = this.getOpenDatabase();
+		await watermark.recordUndo(() => this.runUserTransaction(task, () => change));
 	}
 
 	/**
@@ -94,37 +127,35 @@ export class LibraryDatabase {
 	switchLibrary(libraryId: string, task: DatabaseTask<void>): Promise<number> {
 		return this.runQuery(async (connection) => {
 			const [{ revision }] = await runTransaction(connection, async () => {
+				// Both tables describe files of the previous directory, which is deleted as a whole.
+				await connection.execute("DELETE FROM unverifiedFiles");
 				await task(connection);
-				// They describe files of the previous directory, which is deleted as a whole.
-				await connection.executeScript("DELETE FROM disposableFiles; DELETE FROM unverifiedFiles");
-				await connection.execute("UPDATE obsoleteLibraries SET id = ? WHERE id = ?", [
-					this.libraryId,
-					libraryId,
-				]);
+				await connection.execute("DELETE FROM disposableFiles WHERE documentId IS NOT NULL");
+				await connection.execute("DELETE FROM obsoleteLibraries WHERE id = ?", [libraryId]);
+				await connection.execute("INSERT INTO obsoleteLibraries VALUES (?)", [this.libraryId]);
 				return connection.execute<{ revision: number }>(
 					"UPDATE library SET id = ?, revision = revision + 1 RETURNING revision",
 					[libraryId],
 				);
 			});
 			this.libraryId = libraryId;
-			this.watermark.recordCommit(this.libraryKey, revision);
+			this.revision = revision;
+			this.getOpenDatabase().watermark.recordCommit(libraryId, revision);
 			return revision;
 		});
 	}
 
 	assertWritable(): void {
-		this.getConnection();
+		this.getOpenDatabase();
 		if (this.isRestoring) {
 			throw new AppError("library.errors.restoreInProgress", "Write rejected during a restore");
 		}
 	}
 
-	private get libraryKey(): string {
-		return `${this.databaseName}/${this.libraryId}`;
-	}
-
-	private getConnection(): SqlConnection {
-		if (this.connection) return this.connection;
-		throw new AppError("library.errors.databaseUnavailable", "The database is closed");
+	/** A corrupt database gets no further task, because a write could spread the damage. */
+	private getOpenDatabase(): OpenDatabase {
+		const { error } = this.corruption.getState();
+		if (this.openDatabase && !error) return this.openDatabase;
+		throw error ?? new AppError("library.errors.databaseUnavailable", "The database is closed");
 	}
 }

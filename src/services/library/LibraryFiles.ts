@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 import type { FileSystem } from "@/device/core/types";
-import { FileSweeper } from "./FileSweeper";
+import { FileSweeper, recordDisposableFiles } from "./FileSweeper";
 import { detectFullDisk } from "./freeSpace";
 import type { LibraryDatabase } from "./LibraryDatabase";
 import { countRows, JSON_VALUES } from "./sql";
@@ -94,10 +94,7 @@ export class LibraryFiles {
 			if (await countRows(connection, "files", `path IN ${JSON_VALUES}`, parameters)) {
 				throw new Error("A pending path belongs to a stored file");
 			}
-			await connection.execute(
-				"INSERT OR IGNORE INTO disposableFiles (path) SELECT value FROM json_each(?)",
-				parameters,
-			);
+			await recordDisposableFiles(connection, paths);
 		});
 	}
 }

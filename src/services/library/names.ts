@@ -23,8 +23,8 @@ export function normalizeName(text: string): string {
 }
 
 /** For example "Scan 2027-01-07 10.41". */
-export function createTimestampName(prefix: string): string {
-	return `${prefix} ${lightFormat(Date.now(), "yyyy-MM-dd HH.mm")}`;
+export function createTimestampName(prefix: string, time = Date.now()): string {
+	return `${prefix} ${lightFormat(time, "yyyy-MM-dd HH.mm")}`;
 }
 
 export function truncateName(name: string, maxLength: number): string {

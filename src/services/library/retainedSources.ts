@@ -1,7 +1,7 @@
 import type { FileSystem, SqlConnection } from "@/device/core/types";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import { getRetainedPaths, LIBRARIES_DIRECTORY, SOURCES_DIRECTORY } from "./paths";
-import type { PageSource } from "./types";
+import type { PageSource, StoredFile } from "./types";
 
 /** A stored file that may not have reached the disk yet, and the files that it was made from. */
 export interface UnverifiedFile {
@@ -10,6 +10,10 @@ export interface UnverifiedFile {
 	/** Where the source was when it was copied. */
 	sourcePath: string;
 	fallback?: PageSource | null;
+}
+
+interface UnverifiedFileRow extends UnverifiedFile {
+	retainedBytes: number;
 }
 
 interface SourceMove {
@@ -30,7 +34,7 @@ function listMoves({ path, sourcePath, fallback }: UnverifiedFile): SourceMove[]
 export async function addRetainedBytes(
 	fileSystem: FileSystem,
 	file: UnverifiedFile,
-): Promise<UnverifiedFile & { retainedBytes: number }> {
+): Promise<UnverifiedFileRow> {
 	let retainedBytes = 0;
 	for (const { originalPath } of listMoves(file)) {
 		retainedBytes += (await fileSystem.getFileSize(originalPath)) ?? 0;
@@ -38,9 +42,24 @@ export async function addRetainedBytes(
 	return { ...file, retainedBytes };
 }
 
+/** Returns a row for each of the recovered `files` whose source is still retained. */
+export async function findRetainedSources(
+	fileSystem: FileSystem,
+	files: StoredFile[],
+): Promise<UnverifiedFileRow[]> {
+	const names = new Set(await fileSystem.listDirectory(SOURCES_DIRECTORY));
+	return files
+		.filter(({ path }) => names.has(path))
+		.map(({ path, sizeBytes }) => ({
+			path,
+			sourcePath: getRetainedPaths(path).source,
+			retainedBytes: sizeBytes,
+		}));
+}
+
 export async function insertUnverifiedFiles(
 	connection: SqlConnection,
-	files: (UnverifiedFile & { retainedBytes: number })[],
+	files: UnverifiedFileRow[],
 ): Promise<void> {
 	if (files.length === 0) return;
 	await connection.execute(

@@ -4,7 +4,7 @@ import type { SqlConnection, SqlValue } from "@/device/core/types";
 // each value separately, which dominates the time of large reads and writes.
 
 /** The columns that hold user data, without those derived from `name`. */
-export const COLUMNS = {
+const COLUMNS = {
 	categories: ["id", "name", "icon", "predefinedKey", "hasCustomName", "sortOrder", "createdAt"],
 	folders: ["id", "categoryId", "name", "createdAt"],
 	documents: [
@@ -26,6 +26,8 @@ export const COLUMNS = {
 } as const;
 
 export type TableName = keyof typeof COLUMNS;
+
+export const TABLE_NAMES = Object.keys(COLUMNS) as TableName[];
 
 const KEY_COLUMNS: Record<TableName, string[]> = {
 	categories: ["nameKey"],

@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, rmSync } from "node:fs";
+import { existsSync, mkdirSync, readdirSync, rmSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
 import type { DatabaseStorage, SqlValue } from "@/device/core/types";
@@ -13,7 +13,7 @@ export function createNodeDatabaseStorage(
 ): DatabaseStorage & { closeAll(): void } {
 	const databases: Database.Database[] = [];
 	return {
-		hasDatabase: async (name) => existsSync(path.join(directory, name)),
+		listFileNames: async () => (existsSync(directory) ? readdirSync(directory) : []),
 		async openDatabase(name) {
 			mkdirSync(directory, { recursive: true });
 			const database = new Database(path.join(directory, name));
@@ -35,7 +35,7 @@ export function createNodeDatabaseStorage(
 			};
 		},
 		async deleteDatabase(name) {
-			for (const suffix of ["-wal", "-shm", ""])
+			for (const suffix of ["-wal", "-shm", "-journal", ""])
 				rmSync(path.join(directory, name + suffix), { force: true });
 		},
 		closeAll() {

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useRevealOnError } from "@/hooks/ui/useScrollToError";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Text } from "./Text";
@@ -20,8 +21,9 @@ export function Field({
 }: PropsWithChildren<FieldProps>): ReactElement {
 	const { t } = useTranslation();
 	const fieldStyles = useFieldStyles();
+	const viewRef = useRevealOnError(errorMessage !== undefined);
 	return (
-		<View style={fieldStyles.field}>
+		<View ref={viewRef} style={fieldStyles.field}>
 			<Text variant="label">
 				{label}
 				{isOptional && <Text variant="caption" tone="muted">{` ${t("common.optional")}`}</Text>}

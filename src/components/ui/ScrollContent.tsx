@@ -1,7 +1,13 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useRef } from "react";
+import { View } from "react-native";
+import {
+	KeyboardAwareScrollView,
+	type KeyboardAwareScrollViewRef,
+	KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { InvalidFieldContext, useScrollToError } from "@/hooks/ui/useScrollToError";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { SPACING } from "@/theme/tokens";
 
@@ -12,7 +18,10 @@ interface ScrollContentProps extends PropsWithChildren {
 	keyboardClearance?: number;
 }
 
-/** The padded, scrolling body of a screen. It scrolls a focused field clear of the keyboard. */
+/**
+ * The padded, scrolling body of a screen. It scrolls a focused field clear of the keyboard, and the
+ * first `Field` with an error into view.
+ */
 export function ScrollContent({
 	children,
 	footer,
@@ -21,19 +30,33 @@ export function ScrollContent({
 	const styles = useStyles();
 	const { bottom } = useSafeAreaInsets();
 	const [{ height: footerHeight }, updateFooterSize] = useLayoutSize();
+	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+	const contentRef = useRef<View>(null);
+	const { addInvalidField, scrollToError } = useScrollToError(scrollRef, contentRef);
+
+	// Submitting again leaves the errors unchanged, so the fields report nothing.
+	function observeFooterPress(): boolean {
+		scrollToError();
+		return false;
+	}
+
 	return (
 		<>
 			<KeyboardAwareScrollView
+				ref={scrollRef}
 				bottomOffset={footerHeight + keyboardClearance + SPACING.xl}
 				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={styles.content}
+				contentContainerStyle={styles.container}
 			>
-				{children}
+				<View ref={contentRef} style={styles.content}>
+					<InvalidFieldContext value={addInvalidField}>{children}</InvalidFieldContext>
+				</View>
 			</KeyboardAwareScrollView>
 			{footer && (
 				<KeyboardStickyView
 					offset={{ opened: bottom }}
 					onLayout={updateFooterSize}
+					onStartShouldSetResponderCapture={observeFooterPress}
 					style={styles.footer}
 				>
 					{footer}
@@ -44,6 +67,7 @@ export function ScrollContent({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+	container: { flexGrow: 1 },
 	content: {
 		flexGrow: 1,
 		gap: SPACING.md,

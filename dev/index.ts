@@ -8,7 +8,6 @@ import { mediaDevice } from "./standIns/media";
 import { privacyDevice } from "./standIns/privacy";
 import { scanDevice } from "./standIns/scan";
 import { windowDevice } from "./standIns/window";
-import { URL_OPTIONS } from "./urlOptions";
 
 const device = {
 	...coreDevice,
@@ -20,8 +19,7 @@ const device = {
 };
 
 async function startApp(): Promise<void> {
-	const { seedDocumentCount, randomSeed } = URL_OPTIONS;
-	if (seedDocumentCount) await seedLibrary(device, seedDocumentCount, randomSeed);
+	await seedLibrary(device);
 	registerRootComponent(createApp(device));
 }
 

@@ -1,3 +1,5 @@
+import type { NamedDocument } from "./seed/addNamedDocuments";
+
 const parameters = new URLSearchParams(window.location.search);
 
 function getNumber(name: string): number | null {
@@ -9,6 +11,8 @@ export const URL_OPTIONS = {
 	seedDocumentCount: getNumber("seed"),
 	/** `?randomSeed=N` varies the generated documents. */
 	randomSeed: getNumber("randomSeed") ?? 1,
+	/** `?documents=[{"path":"Business/Lease"}]` adds those scans to an empty library. */
+	namedDocuments: JSON.parse(parameters.get("documents") ?? "[]") as NamedDocument[],
 	/** `?free=MB` overrides the free storage. */
 	freeMegabytes: getNumber("free"),
 	/** `?backupPort=N` selects another local server; 0 is a build without a server. */

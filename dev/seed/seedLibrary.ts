@@ -2,6 +2,8 @@ import type { Device } from "@/device/types";
 import { library as english } from "@/i18n/en/library";
 import { Library } from "@/services/library/Library";
 import { drawPaper, PAPER_COUNT } from "../papers/drawPaper";
+import { URL_OPTIONS } from "../urlOptions";
+import { addNamedDocuments } from "./addNamedDocuments";
 import { generateLibrary, type SamplePage } from "./generateLibrary";
 
 // Small pages keep 10,000 documents within the storage quota of a browser.
@@ -23,20 +25,21 @@ async function createSamplePage(paperIndex: number): Promise<SamplePage> {
 	};
 }
 
-/** Fills the library with `documentCount` generated documents, unless it has any. */
-export async function seedLibrary(
-	device: Device,
-	documentCount: number,
-	seed: number,
-): Promise<void> {
+/** Fills the library as the URL options ask, unless it has documents. */
+export async function seedLibrary(device: Device): Promise<void> {
+	const { seedDocumentCount: documentCount, randomSeed: seed, namedDocuments } = URL_OPTIONS;
+	if (!documentCount && namedDocuments.length === 0) return;
 	const library = new Library(device, (key) => english.predefined[key]);
 	await library.open();
 	const { totalCount } = await library.queries.searchDocuments("", 1);
-	if (totalCount === 0) {
+	if (totalCount === 0 && documentCount) {
 		const samplePages = await Promise.all(
 			Array.from({ length: PAPER_COUNT }, (_, index) => createSamplePage(index)),
 		);
 		await generateLibrary({ library, device }, { documentCount, seed, samplePages });
+	}
+	if (totalCount === 0) {
+		await addNamedDocuments({ library, device }, namedDocuments, await createSamplePage(0));
 	}
 	await library.close();
 }

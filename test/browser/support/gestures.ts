@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import type { Locator, Page } from "@playwright/test";
 
 /** Moves one finger for each pair of x coordinates along the line at `y`. */
@@ -7,7 +8,7 @@ export async function dragFingers(
 	...ranges: [startX: number, endX: number][]
 ) {
 	const session = await page.context().newCDPSession(page);
-	const stepCount = 10;
+	const stepCount = 6;
 	for (let step = 0; step <= stepCount; step++) {
 		await session.send("Input.dispatchTouchEvent", {
 			type: step === 0 ? "touchStart" : "touchMove",
@@ -27,4 +28,33 @@ export function pressTwice(button: Locator) {
 		element.click();
 		element.click();
 	});
+}
+
+/** Presses `button`, and returns a point that it shares with `nextButton`, which then appears. */
+export async function findOverlap(button: Locator, nextButton: Locator) {
+	await button.hover();
+	const first = await button.evaluate((element) => element.getBoundingClientRect());
+	await button.click();
+	const second = await nextButton.evaluate((element) => element.getBoundingClientRect());
+	const [left, right] = [Math.max(first.left, second.left), Math.min(first.right, second.right)];
+	const [top, bottom] = [Math.max(first.top, second.top), Math.min(first.bottom, second.bottom)];
+	assert(left < right && top < bottom, "The two buttons do not overlap");
+	return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+/**
+ * Taps `button` at `point`, or at its center, and then whatever is there after the interval of a
+ * double tap. The page times the interval, so a loaded machine cannot stretch it past other timers.
+ */
+export async function doubleTapAt(button: Locator, point?: { x: number; y: number }) {
+	await button.click({ trial: true });
+	await button.evaluate(async (element, tapPoint) => {
+		const { left, top, width, height } = element.getBoundingClientRect();
+		const { x: clientX, y: clientY } = tapPoint ?? { x: left + width / 2, y: top + height / 2 };
+		const createTap = () => new MouseEvent("click", { bubbles: true, clientX, clientY });
+		const interval = new Promise((resolve) => setTimeout(resolve, 400));
+		element.dispatchEvent(createTap());
+		await interval;
+		document.elementFromPoint(clientX, clientY).dispatchEvent(createTap());
+	}, point);
 }

@@ -16,7 +16,7 @@ import { OverlayHost } from "@/components/ui/OverlayHost";
 import { ToastHost } from "@/components/ui/ToastHost";
 import type { Device } from "@/device/types";
 import { LockGate } from "@/features/lock/components/LockGate";
-import { invalidateLibraryQueries } from "@/hooks/invalidateLibraryQueries";
+import { invalidateLibraryQueries } from "@/hooks/invalidation";
 import { createQueryClient } from "@/hooks/queryClient";
 import { useApplyLanguage } from "@/hooks/useApplyLanguage";
 import { ServicesContext } from "@/hooks/useServices";
@@ -32,7 +32,7 @@ void SplashScreen.preventAutoHideAsync();
 export function createApp(device: Device): ComponentType {
 	const services = createServices(device);
 	const queryClient = createQueryClient(services);
-	services.library.subscribe(() => invalidateLibraryQueries(queryClient));
+	services.library.subscribe((change) => invalidateLibraryQueries(queryClient, change));
 	// The library opens while the fonts load and the user enters the code.
 	void services.launcher.startApp();
 	return () => <App services={services} queryClient={queryClient} />;

@@ -3,19 +3,25 @@ import {
 	type UseQueryResult,
 	useMutation,
 	useQuery,
+	useQueryClient,
 } from "@tanstack/react-query";
+import { t } from "i18next";
 import type { PredefinedKey } from "@/services/library/predefinedCategories";
-import type { Category, CategorySummary } from "@/services/library/types";
-import { LIBRARY_QUERY_KEY } from "./invalidation";
+import type { Category, CategorySummary, UndoHandle } from "@/services/library/types";
+import { dependOnResources, LIBRARY_QUERY_KEY } from "./invalidation";
+import { useOfferUndo } from "./undo";
 import { useServices } from "./useServices";
+
+const CATEGORIES_QUERY_KEY = [LIBRARY_QUERY_KEY, "categories"];
 
 type CategoryFields = Pick<Category, "name" | "icon">;
 
 export function useCategories(): UseQueryResult<CategorySummary[]> {
 	const { categories } = useServices().library;
 	return useQuery({
-		queryKey: [LIBRARY_QUERY_KEY, "categories"],
+		queryKey: CATEGORIES_QUERY_KEY,
 		queryFn: () => categories.listCategories(),
+		meta: dependOnResources("categories", "folders", "documents"),
 	});
 }
 
@@ -53,7 +59,29 @@ export function useRestorePredefinedCategory(): UseMutationResult<Category, Erro
 	return useMutation({ mutationFn: (key) => categories.restorePredefinedCategory(key) });
 }
 
-export function useReorderCategories(): UseMutationResult<void, Error, string[]> {
+/** Shows the new order at once, and the stored one again after a failure. */
+export function useReorderCategories(): UseMutationResult<void, Error, CategorySummary[]> {
 	const { categories } = useServices().library;
-	return useMutation({ mutationFn: (orderedIds) => categories.reorderCategories(orderedIds) });
+	const queryClient = useQueryClient();
+	return useMutation({
+		mutationFn: (orderedCategories) => {
+			queryClient.setQueryData(CATEGORIES_QUERY_KEY, orderedCategories);
+			return categories.reorderCategories(orderedCategories.map(({ id }) => id));
+		},
+		onSettled: (_result, error) =>
+			error && queryClient.invalidateQueries({ queryKey: CATEGORIES_QUERY_KEY }),
+	});
+}
+
+export function useDeleteCategory({
+	id,
+	name,
+	documentCount: count,
+}: CategorySummary): UseMutationResult<UndoHandle, Error, void> {
+	const { categories } = useServices().library;
+	const offerUndo = useOfferUndo();
+	return useMutation({
+		mutationFn: () => categories.deleteCategory(id),
+		onSuccess: (deletion) => offerUndo(t("library.delete.doneNamed", { name, count }), deletion),
+	});
 }

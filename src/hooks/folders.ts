@@ -1,19 +1,24 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import {
+	keepPreviousData,
 	type UseMutationResult,
 	type UseQueryResult,
 	useMutation,
 	useQuery,
 } from "@tanstack/react-query";
+import { t } from "i18next";
 import { getParentId } from "@/services/library/locations";
 import type {
 	CategorySummary,
 	DocumentLocation,
+	DocumentSort,
 	Folder,
 	FolderSummary,
+	UndoHandle,
 } from "@/services/library/types";
 import { useCategories } from "./categories";
-import { LIBRARY_QUERY_KEY } from "./invalidation";
+import { dependOnResources, LIBRARY_QUERY_KEY } from "./invalidation";
+import { useOfferUndo } from "./undo";
 import { useServices } from "./useServices";
 
 const MAX_RECENT_LOCATION_COUNT = 6;
@@ -25,12 +30,14 @@ interface LocationDescription {
 	path: string;
 }
 
-/** The folders of all categories, in natural name order. */
-export function useFolders(): UseQueryResult<FolderSummary[]> {
+/** The folders of all categories, in natural name order unless `sort` is given. */
+export function useFolders(sort?: DocumentSort): UseQueryResult<FolderSummary[]> {
 	const { folders } = useServices().library;
 	return useQuery({
-		queryKey: [LIBRARY_QUERY_KEY, "folders"],
-		queryFn: () => folders.listFolders(),
+		queryKey: [LIBRARY_QUERY_KEY, "folders", sort],
+		queryFn: () => folders.listFolders(sort),
+		meta: dependOnResources("folders", "documents"),
+		placeholderData: keepPreviousData,
 	});
 }
 
@@ -39,18 +46,25 @@ export function useRecentLocations(): DocumentLocation[] {
 	const { data = [] } = useQuery({
 		queryKey: [LIBRARY_QUERY_KEY, "recentLocations"],
 		queryFn: () => queries.listRecentLocations(MAX_RECENT_LOCATION_COUNT),
+		meta: dependOnResources("documents"),
 	});
 	return data;
+}
+
+export function describeLocation(
+	location: DocumentLocation | null,
+	categories: CategorySummary[] = [],
+	folders: FolderSummary[] = [],
+): LocationDescription {
+	const category = categories.find(({ id }) => id === location?.categoryId);
+	const folder = folders.find(({ id }) => id === location?.folderId);
+	return { category, folder, path: [category?.name, folder?.name].filter(Boolean).join(" / ") };
 }
 
 export function useDescribeLocation(): (location: DocumentLocation | null) => LocationDescription {
 	const categories = useCategories().data;
 	const folders = useFolders().data;
-	return (location) => {
-		const category = categories?.find(({ id }) => id === location?.categoryId);
-		const folder = folders?.find(({ id }) => id === location?.folderId);
-		return { category, folder, path: [category?.name, folder?.name].filter(Boolean).join(" / ") };
-	};
+	return (location) => describeLocation(location, categories, folders);
 }
 
 /**
@@ -105,5 +119,18 @@ export function useRenameFolder(folder: Folder): UseMutationResult<void, Error, 
 	return useMutation({
 		mutationFn: (name) => folders.renameFolder(folder, name),
 		onError: undefined,
+	});
+}
+
+export function useDeleteFolder({
+	id,
+	name,
+	documentCount: count,
+}: FolderSummary): UseMutationResult<UndoHandle, Error, void> {
+	const { folders } = useServices().library;
+	const offerUndo = useOfferUndo();
+	return useMutation({
+		mutationFn: () => folders.deleteFolder(id),
+		onSuccess: (deletion) => offerUndo(t("library.delete.doneNamed", { name, count }), deletion),
 	});
 }

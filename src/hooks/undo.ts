@@ -1,10 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import type { UndoHandle } from "@/services/library/types";
 import { showUndoToast } from "@/utils/toastStore";
-
-interface UndoHandle {
-	undo(): Promise<void>;
-	finalize(): void;
-}
 
 /** Returns a function that reports a committed change in a toast with Undo. */
 export function useOfferUndo(): (message: string, change: UndoHandle) => void {

@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
-import { createPdf } from "../support/generatedFiles";
-import { getButton, openApp, openItems, pressButtons } from "./support/app";
+import { createImage } from "../support/generatedFiles";
+import { getButton, getNameField, openItems, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { createFolder, getDocumentRows, importPdfs } from "./support/library";
+import { getDocumentRows, openLibrary } from "./support/library";
 import { pickFiles, shareFiles } from "./support/media";
 
 async function shareFileNames(page: Page, fileCount: number) {
@@ -10,26 +10,23 @@ async function shareFileNames(page: Page, fileCount: number) {
 	return (await shareFiles(page, fileCount)).map(({ name }) => name).sort();
 }
 
-test.beforeEach(({ page }) => openApp(page));
-
 test("a recently used folder is one tap away on Save Document", async ({ page }) => {
-	await openItems(page, "Education");
-	await createFolder(page, "Algebra");
-	await openItems(page, "Algebra");
-	await importPdfs(page, "Week 1");
-	await pressButtons(page, "Back", "Back");
-
-	await pickFiles(page, [{ name: "Week 2.pdf", buffer: await createPdf() }]);
+	await openLibrary(page, "Education/Algebra/Week 1");
+	await pickFiles(page, [{ name: "Week 2.jpg", buffer: await createImage() }]);
 	await pressButtons(page, "File under Education / Algebra", "Save");
 
 	await expect(getDocumentRows(page)).toContainText(["Week 2", "Week 1"]);
 });
 
 test("a month of a list is shared at once", async ({ page }) => {
-	await page.clock.setSystemTime(new Date(2030, 1, 20));
-	await importPdfs(page, "Taxi");
-	await page.clock.setSystemTime(new Date(2030, 2, 10));
-	await importPdfs(page, "Hotel", "Lunch");
+	await openLibrary(
+		page,
+		{ path: "Other/Taxi", documentDate: "2030-02-20" },
+		{ path: "Other/Hotel", documentDate: "2030-03-10" },
+		{ path: "Other/Lunch", documentDate: "2030-03-11" },
+	);
+	await openItems(page, "Other");
+	await pressButtons(page, "Sort", "Document date, newest first");
 
 	await pressButtons(page, "More actions for Hotel");
 	await getButton(page, "Select the whole month").filter({ hasText: "March 2030" }).click();
@@ -37,12 +34,23 @@ test("a month of a list is shared at once", async ({ page }) => {
 	expect(await shareFileNames(page, 2)).toEqual(["Hotel.pdf", "Lunch.pdf"]);
 });
 
+test("a form scrolls to its error at each Save", async ({ page }) => {
+	await page.setViewportSize({ width: 320, height: 300 });
+	await openLibrary(page);
+	await pickFiles(page, [{ name: "Lease.jpg", buffer: await createImage() }]);
+	await getNameField(page).fill("");
+	for (let attempt = 0; attempt < 2; attempt++) {
+		await getButton(page, "Folder").evaluate((element) => element.scrollIntoView());
+		await expect(getNameField(page)).not.toBeInViewport();
+		await pressButtons(page, "Save");
+		await expect(page.getByText("Enter a name.")).toBeInViewport();
+	}
+});
+
 test.describe("search results from two categories", () => {
 	test.beforeEach(async ({ page }) => {
-		await importPdfs(page, "Taxi receipt", "Lease");
-		await pressButtons(page, "Back", "Travel, 0 documents");
-		await importPdfs(page, "Hotel receipt");
-		await pressButtons(page, "Back", "Search documents");
+		await openLibrary(page, "Other/Taxi receipt", "Other/Lease", "Travel/Hotel receipt");
+		await pressButtons(page, "Search documents");
 		await page.getByRole("textbox").fill("receipt");
 		await pressButtons(page, "Select", "Select all");
 	});

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import type { Page } from "@playwright/test";
+import { createPdfWithPageSizes } from "../support/createPdfWithPageSizes";
 import { createImage, createLockedPdf, createPdf } from "../support/generatedFiles";
 import {
 	deleteStoredFile,
@@ -13,12 +14,19 @@ import {
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { dragFingers } from "./support/gestures";
+import { openLibrary } from "./support/library";
 import { captureViewerPage, getQuarterColors, getViewerPage, importFiles } from "./support/media";
 
 async function openDocument(page: Page, buffer: Buffer) {
 	await openApp(page);
 	await importFiles(page, [{ name: "Lease", buffer }]);
 	await openItems(page, "Lease");
+}
+
+async function openScan(page: Page, pageCount = 1) {
+	await openLibrary(page, { path: "Other/Lease", pageCount });
+	await openItems(page, "Lease");
+	await getViewerPage(page).waitFor();
 }
 
 async function getPageWidth(page: Page) {
@@ -33,16 +41,46 @@ test("a swipe shows the next page", async ({ page }) => {
 	await expect(getViewerPage(page, 2)).toBeInViewport({ ratio: 0.99 });
 });
 
+test("ten quick swipes turn ten pages", async ({ page }) => {
+	await openScan(page, 12);
+	for (let count = 0; count < 10; count++) await dragFingers(page, 380, [300, 120]);
+	await expect(page.getByText("Page 11 of 12")).toBeVisible();
+	await expect(getViewerPage(page, 11)).toBeInViewport({ ratio: 0.99 });
+});
+
+for (const [kind, createFile] of Object.entries({
+	picture: () => createImage("png", { width: 108, height: 2000 }),
+	"PDF page": () => createPdfWithPageSizes([[227, 1700]]),
+})) {
+	test(`a long ${kind} opens at the screen's width and scrolls`, async ({ page }) => {
+		await openDocument(page, await createFile());
+		const getTop = async () => (await getViewerPage(page).boundingBox()).y;
+		expect(await getPageWidth(page)).toBe(390);
+		expect(await getTop()).toBeGreaterThan(0);
+
+		await page.mouse.move(195, 600);
+		await page.mouse.down();
+		await page.mouse.move(195, 200, { steps: 6 });
+		await page.mouse.up();
+		await expect.poll(getTop).toBeLessThan(-200);
+	});
+}
+
+test("All pages opens the chosen page", async ({ page }) => {
+	await openScan(page, 9);
+	await pressButtons(page, "More actions", "All pages");
+	await pressButtons(page.getByRole("dialog", { name: "All pages" }), "Go to page 9");
+	await expect(getViewerPage(page, 9)).toBeInViewport({ ratio: 0.99 });
+});
+
 test("a double tap zooms", async ({ page }) => {
-	await openDocument(page, await createImage());
-	await captureViewerPage(page);
+	await openScan(page);
 	await page.mouse.dblclick(195, 380);
 	await expect.poll(() => getPageWidth(page)).toBeGreaterThan(700);
 });
 
 test("a pinch zooms", async ({ page }) => {
-	await openDocument(page, await createImage());
-	await captureViewerPage(page);
+	await openScan(page);
 	await dragFingers(page, 380, [175, 20], [215, 370]);
 	await expect.poll(() => getPageWidth(page)).toBeGreaterThan(500);
 });
@@ -50,6 +88,7 @@ test("a pinch zooms", async ({ page }) => {
 test("the strip jumps to a page, and a long document draws few pages at once", async ({ page }) => {
 	await openDocument(page, await createPdf(100));
 	await captureViewerPage(page);
+	await expect(getButton(page, "Go to page 1")).toBeInViewport({ ratio: 1 });
 	await pressButtons(page, "Go to page 7");
 	await expect(page.getByText("Page 7 of 100")).toBeVisible();
 	await captureViewerPage(page, 7);
@@ -114,10 +153,13 @@ test("Info reflects a rename and a move", async ({ page }) => {
 });
 
 test("Delete returns to the list and leaves no file", async ({ page }) => {
+	await page.clock.install();
 	await openDocument(page, await createPdf(2));
 	await pressButtons(page, "Delete");
 	await pressButtons(page.getByRole("dialog"), "Delete");
 	await expect(page.getByText("No documents yet")).toBeVisible();
+	await getButton(page, "Undo").waitFor();
+	await page.clock.fastForward(8000);
 	await expect.poll(() => listStoredFiles(page)).toEqual([]);
 	expect(await listStoredFiles(page, "cache")).toEqual([]);
 });
@@ -146,9 +188,3 @@ for (const [extension, message] of [
 		expect(await getQuarterColors(await captureViewerPage(page))).toContain("#f00");
 	});
 }
-
-test("the strip starts with the whole first page in view", async ({ page }) => {
-	await openDocument(page, await createPdf(20));
-	await captureViewerPage(page);
-	await expect(getButton(page, "Go to page 1")).toBeInViewport({ ratio: 1 });
-});

@@ -2,7 +2,7 @@ import type { PDFDocumentProxy } from "pdfjs-dist";
 import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
 import { LoadingState } from "@/components/ui/PendingState";
 import type { PdfPagePreviewProps, PdfPagerProps } from "@/device/media/types";
-import { ZoomPager } from "@/features/viewer/components/ZoomPager";
+import { ZoomPager } from "@/features/viewer/pager/ZoomPager";
 import { RADIUS } from "@/theme/tokens";
 import type { Size } from "@/utils/size";
 import { isPasswordError, renderPdfPage } from "./pdfDocuments";
@@ -49,11 +49,12 @@ export function PdfPager({
 	ref,
 	path,
 	password,
+	initialPageIndex,
 	onLoad,
 	onPageChange,
 	onError,
 }: PdfPagerProps): ReactElement {
-	const { pdf, error } = usePdfDocument(path, password);
+	const { pdf, pageSizes = [], error } = usePdfDocument(path, password);
 	const reportLoad = useEffectEvent(onLoad);
 	const reportError = useEffectEvent(onError);
 	useEffect(() => {
@@ -65,9 +66,16 @@ export function PdfPager({
 	return (
 		<ZoomPager
 			ref={ref}
-			pageCount={pdf.numPages}
-			renderPage={(pageIndex, bounds) => (
-				<PdfCanvas pdf={pdf} pageIndex={pageIndex} borderRadius={RADIUS.page} {...bounds} />
+			pageSizes={pageSizes}
+			initialPageIndex={initialPageIndex}
+			renderPage={(pageIndex, { width, height }) => (
+				<PdfCanvas
+					pdf={pdf}
+					pageIndex={pageIndex}
+					borderRadius={RADIUS.page}
+					width={width}
+					height={height}
+				/>
 			)}
 			onPageChange={onPageChange}
 		/>

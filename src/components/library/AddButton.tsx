@@ -4,8 +4,9 @@ import Images from "lucide-react-native/icons/images";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Plus from "lucide-react-native/icons/plus";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import { useStartImport } from "@/hooks/imports";
@@ -22,8 +23,15 @@ const BUTTON_SIZE = 64;
 /** The bottom padding that lets a list scroll clear of the button. */
 export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + SPACING.lg + SPACING.md;
 
-/** The floating "+" button and its menu. `location` is undefined on Home. */
-export function AddButton({ location }: { location?: DocumentLocation }): ReactElement {
+interface AddButtonProps {
+	/** Undefined on Home. */
+	location?: DocumentLocation;
+	/** A floating button beside "+", which takes over the primary color. */
+	mainAction?: ReactNode;
+}
+
+/** The floating "+" button and its menu. */
+export function AddButton({ location, mainAction }: AddButtonProps): ReactElement {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const [overlay, openOverlay] = useOverlay();
@@ -55,27 +63,30 @@ export function AddButton({ location }: { location?: DocumentLocation }): ReactE
 	}
 
 	return (
-		<>
+		<View style={styles.buttons}>
+			{mainAction}
 			<IconButton
 				label={t("common.add")}
 				Icon={Plus}
 				iconSize={28}
-				tone="onFill"
+				tone={mainAction ? "text" : "onFill"}
 				onPress={openMenu}
-				style={styles.button}
+				style={[styles.button, mainAction ? styles.secondary : styles.primary]}
 			/>
 			{overlay}
-		</>
+		</View>
 	);
 }
 
 const useStyles = createThemedStyles((colors) => ({
-	button: {
+	buttons: {
 		position: "absolute",
 		right: SPACING.lg,
 		bottom: SPACING.lg,
-		width: BUTTON_SIZE,
-		height: BUTTON_SIZE,
-		backgroundColor: colors.primary,
+		flexDirection: "row",
+		gap: 12,
 	},
+	button: { width: BUTTON_SIZE, height: BUTTON_SIZE },
+	primary: { backgroundColor: colors.primary },
+	secondary: { backgroundColor: colors.control },
 }));

@@ -1,30 +1,33 @@
-import { useMutation } from "@tanstack/react-query";
+import type { UseMutationResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
+import type { UndoHandle } from "@/services/library/types";
 
 interface DeleteDialogProps extends OverlayProps {
 	title: string;
-	message: string;
-	onDelete(): Promise<unknown>;
+	/** Says what is deleted with the item. */
+	contentsMessage?: string;
+	deletion: UseMutationResult<UndoHandle, Error, void>;
 }
 
-export function DeleteDialog({ onDelete, ...dialogProps }: DeleteDialogProps): ReactElement {
+export function DeleteDialog({
+	title,
+	contentsMessage,
+	deletion,
+	onClose,
+}: DeleteDialogProps): ReactElement {
 	const { t } = useTranslation();
-	const deletion = useMutation({
-		mutationFn: onDelete,
-		onSuccess: () => {
-			dialogProps.onClose();
-		},
-	});
 	return (
 		<ConfirmDialog
-			{...dialogProps}
+			title={title}
+			message={[contentsMessage, t("library.delete.warning")].filter(Boolean).join(" ")}
 			confirmLabel={t("common.delete")}
 			isDestructive
 			isBusy={deletion.isPending}
-			onConfirm={deletion.mutate}
+			onConfirm={() => deletion.mutate(undefined, { onSuccess: onClose })}
+			onClose={onClose}
 		/>
 	);
 }

@@ -1,4 +1,3 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { useIsContentHidden } from "@/hooks/ui/useIsContentHidden";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
+import { useDevice } from "@/hooks/useDevice";
+import { formatDocumentDate } from "@/services/library/documentDates";
 import { SPACING } from "@/theme/tokens";
 
 export interface DocumentDateProps {
@@ -21,14 +21,14 @@ export function DocumentDateDialog({
 	onClose,
 }: DocumentDateProps & OverlayProps): ReactElement | null {
 	const { t, i18n } = useTranslation();
-	const { DatePicker, isDatePickerModal } = useServices().device;
+	const { DatePicker, isDatePickerModal } = useDevice();
 	const isHidden = useIsContentHidden();
 	const [date, setDate] = useState(() => (value ? parseISO(value) : new Date()));
 	const pickerProps = { value: date, locale: i18n.language, onDismiss: onClose };
 
 	function confirmDate(chosenDate: Date): void {
 		onClose();
-		onChange(lightFormat(chosenDate, "yyyy-MM-dd"));
+		onChange(formatDocumentDate(chosenDate));
 	}
 
 	if (isDatePickerModal) {

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useRenameDocument } from "@/hooks/documents";
+import { useDeleteDocuments, useRenameDocument } from "@/hooks/documents";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
 import type { Document } from "@/services/library/types";
 import { DeleteDialog } from "./DeleteDialog";
 import { NameDialog } from "./NameDialog";
@@ -41,16 +40,9 @@ export function DeleteDocumentsDialog({
 	onClose,
 }: DocumentsActionProps): ReactElement {
 	const { t } = useTranslation();
-	const { documents } = useServices().library;
+	const deletion = useDeleteDocuments(documentIds, onCompleted);
 	const title = name
 		? t("library.delete.titleNamed", { name })
 		: t("library.delete.title", { count: documentIds.length });
-	return (
-		<DeleteDialog
-			title={title}
-			message={t("library.delete.warning")}
-			onDelete={() => documents.deleteDocuments(documentIds).then(onCompleted)}
-			onClose={onClose}
-		/>
-	);
+	return <DeleteDialog title={title} deletion={deletion} onClose={onClose} />;
 }

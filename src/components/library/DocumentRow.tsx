@@ -1,36 +1,49 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { DateField } from "@/services/library/documentFilters";
 import type { Document } from "@/services/library/types";
-import { formatRelativeDate } from "@/utils/format";
 import { DocumentThumbnail } from "./DocumentThumbnail";
-import { ListRow, type RowActions } from "./ListRow";
+import { describeDocument } from "./documentDetails";
+import type { RowActions } from "./itemActions";
+import { ListRow } from "./ListRow";
 
-interface DocumentRowProps {
+export interface DocumentItemProps {
 	document: Document;
 	actions: RowActions<Document>;
+	/** Undefined outside selection mode. */
 	isSelected?: boolean;
-	searchText?: string;
-	/** Shown instead of the page count and the date. */
-	path?: string;
+	/** The date that is shown. */
+	dateField?: DateField;
 }
 
-export const DocumentRow = memo(function DocumentRow({
+interface DocumentRowProps extends DocumentItemProps {
+	searchText?: string;
+	/** Shown instead of the page count. */
+	path?: string;
+	/** Shown below the details. */
+	snippet?: ReactNode;
+	/** Replaces `actions.openItem`. */
+	onOpen?(): void;
+}
+
+export function DocumentRow({
 	document,
+	actions,
+	dateField = "documentDate",
 	path,
+	onOpen,
 	...rowProps
 }: DocumentRowProps): ReactElement {
 	const { t } = useTranslation();
-	const { pageCount, updatedAt, thumbnailPath } = document;
-	const pageCountText =
-		pageCount > 0 ? t("common.pageCount", { count: pageCount }) : t("library.list.uncountedPdf");
-	const allDetails = [pageCountText, path ?? formatRelativeDate(updatedAt)];
+	const { pages, date } = describeDocument(document, dateField, t);
 	return (
 		<ListRow
 			item={document}
-			details={path === undefined ? allDetails : [path]}
-			spokenDetails={allDetails}
-			leading={<DocumentThumbnail path={thumbnailPath} />}
+			actions={onOpen ? { ...actions, openItem: onOpen } : actions}
+			details={[path ?? pages, date]}
+			spokenDetails={path === undefined ? undefined : [pages, path, date]}
+			leading={<DocumentThumbnail path={document.thumbnailPath} />}
 			{...rowProps}
 		/>
 	);
-});
+}

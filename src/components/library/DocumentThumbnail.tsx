@@ -1,18 +1,24 @@
 import FileText from "lucide-react-native/icons/file-text";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useServices } from "@/hooks/useServices";
+import { useDevice } from "@/hooks/useDevice";
 import { createThemedStyles, useColors } from "@/theme/colorScheme";
 import { ICON_SIZE, RADIUS } from "@/theme/tokens";
 
+interface DocumentThumbnailProps {
+	path: string | null;
+	/** Fills the width of the parent. */
+	isLarge?: boolean;
+}
+
 /** Shows an icon when `path` is null or its image does not load. */
-export function DocumentThumbnail({ path }: { path: string | null }): ReactElement {
+export function DocumentThumbnail({ path, isLarge }: DocumentThumbnailProps): ReactElement {
 	const colors = useColors();
 	const styles = useStyles();
-	const { FileImage } = useServices().device;
+	const { FileImage } = useDevice();
 	const [failedPath, setFailedPath] = useState<string | null>(null);
 	return (
-		<View aria-hidden style={styles.frame}>
+		<View aria-hidden style={[styles.frame, isLarge ? styles.large : styles.small]}>
 			{path !== null && path !== failedPath ? (
 				<FileImage
 					path={path}
@@ -28,9 +34,9 @@ export function DocumentThumbnail({ path }: { path: string | null }): ReactEleme
 }
 
 const useStyles = createThemedStyles((colors) => ({
+	small: { width: 44, height: 60 },
+	large: { width: "100%", aspectRatio: 44 / 60 },
 	frame: {
-		width: 44,
-		height: 60,
 		alignItems: "center",
 		justifyContent: "center",
 		overflow: "hidden",

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useCreateFolder, useRenameFolder } from "@/hooks/folders";
+import { useCreateFolder, useDeleteFolder, useRenameFolder } from "@/hooks/folders";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
 import type { DocumentLocation, Folder, FolderSummary } from "@/services/library/types";
 import { DeleteDialog } from "./DeleteDialog";
 import { NameDialog } from "./NameDialog";
@@ -59,12 +58,12 @@ export function RenameFolderDialog({ folder, onClose }: FolderDialogProps): Reac
 
 export function DeleteFolderDialog({ folder, onClose }: FolderDialogProps): ReactElement {
 	const { t } = useTranslation();
-	const { library } = useServices();
+	const deletion = useDeleteFolder(folder);
 	return (
 		<DeleteDialog
 			title={t("library.delete.titleNamed", { name: folder.name })}
-			message={t("library.delete.contents", { count: folder.documentCount })}
-			onDelete={() => library.folders.deleteFolder(folder.id)}
+			contentsMessage={t("library.delete.contents", { count: folder.documentCount })}
+			deletion={deletion}
 			onClose={onClose}
 		/>
 	);

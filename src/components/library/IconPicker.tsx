@@ -57,6 +57,7 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
 						<Touchable
 							key={iconName}
 							role="radio"
+							isRepeatable
 							aria-label={t(`library.icons.${iconName}`)}
 							aria-checked={iconName === value}
 							onPress={() => onChange(iconName)}

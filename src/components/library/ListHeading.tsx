@@ -1,18 +1,19 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { LinkButton } from "@/components/ui/LinkButton";
 import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import type { Selection } from "@/hooks/ui/useSelection";
 import { SPACING, TOUCH_SIZE } from "@/theme/tokens";
 
-interface ListHeadingProps {
+interface ListHeadingProps extends PropsWithChildren {
 	title: string;
 	/** Adds the button that starts this selection. */
 	selection?: Selection;
 }
 
-export function ListHeading({ title, selection }: ListHeadingProps): ReactElement {
+/** A heading, followed by the actions in `children`. */
+export function ListHeading({ title, selection, children }: ListHeadingProps): ReactElement {
 	const { t } = useTranslation();
 	return (
 		<View style={styles.row}>
@@ -26,12 +27,9 @@ export function ListHeading({ title, selection }: ListHeadingProps): ReactElemen
 				{title}
 			</Text>
 			{selection?.selectedIds === null && (
-				<Touchable onPress={() => selection.selectIds([])} style={styles.button}>
-					<Text variant="label" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} tone="link">
-						{t("library.list.select")}
-					</Text>
-				</Touchable>
+				<LinkButton label={t("library.list.select")} onPress={selection.startSelection} />
 			)}
+			{children}
 		</View>
 	);
 }
@@ -45,10 +43,4 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.lg,
 	},
 	title: { flex: 1 },
-	button: {
-		minWidth: TOUCH_SIZE,
-		minHeight: TOUCH_SIZE,
-		alignItems: "flex-end",
-		justifyContent: "center",
-	},
 });

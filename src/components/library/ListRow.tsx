@@ -1,5 +1,3 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,22 +5,14 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { splitByMatches } from "@/services/library/searchTerms";
-import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { createThemedStyles } from "@/theme/colorScheme";
 import { ICON_BUTTON_MARGIN, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { ItemName } from "./ItemName";
+import { getPressProps, type ItemProps } from "./itemActions";
+import { SelectionMark } from "./SelectionMark";
 import { SwipeActions } from "./SwipeActions";
 
-/** What the user can do with a row's item. */
-export interface RowActions<Item> {
-	openItem(item: Item): void;
-	openMenu(item: Item): void;
-	renameItem(item: Item): void;
-	deleteItem(item: Item): void;
-	toggleSelection?(item: Item): void;
-}
-
-interface ListRowProps<Item> {
-	item: Item;
+interface ListRowProps<Item> extends ItemProps<Item> {
 	/** The parts of the second line. */
 	details: string[];
 	/** Follows the name in the accessible name. Defaults to `details`. */
@@ -30,38 +20,24 @@ interface ListRowProps<Item> {
 	leading: ReactNode;
 	/** The parts of the name that match it are highlighted. */
 	searchText?: string;
-	/** Undefined outside selection mode. */
-	isSelected?: boolean;
-	actions: RowActions<Item>;
-}
-
-function highlightMatches(name: string, searchText: string): ReactNode {
-	return splitByMatches(name, searchText).map(({ text, startIndex, isMatch }) =>
-		isMatch ? (
-			<Text key={startIndex} variant="strong" tone="link">
-				{text}
-			</Text>
-		) : (
-			text
-		),
-	);
+	/** Shown below the details. */
+	snippet?: ReactNode;
 }
 
 export function ListRow<Item extends { id: string; name: string }>({
 	item,
 	details,
-	spokenDetails = details,
+	spokenDetails,
 	leading,
 	searchText,
+	snippet,
 	isSelected,
 	actions,
 }: ListRowProps<Item>): ReactElement {
 	const { t } = useTranslation();
-	const colors = useColors();
 	const styles = useStyles();
 	const isSelecting = isSelected !== undefined;
-	const handlePress = isSelecting ? actions.toggleSelection : actions.openItem;
-	const handleLongPress = actions.toggleSelection ?? actions.openMenu;
+	const pressProps = getPressProps({ item, actions, isSelected });
 
 	return (
 		<SwipeActions
@@ -73,24 +49,19 @@ export function ListRow<Item extends { id: string; name: string }>({
 			{(isSwiped) => (
 				<View style={styles.row}>
 					<Touchable
-						role={isSelecting ? "checkbox" : "button"}
-						aria-label={[item.name, ...spokenDetails].join(", ")}
-						aria-checked={isSelected}
-						onPress={() => !isSwiped && handlePress?.(item)}
-						onLongPress={() => !isSwiped && handleLongPress(item)}
+						aria-label={[item.name, ...(spokenDetails ?? details)].join(", ")}
+						{...(!isSwiped && pressProps)}
 						style={styles.summary}
 					>
 						{leading}
 						<View style={styles.text}>
-							<Text numberOfLines={2}>
-								{searchText ? highlightMatches(item.name, searchText) : item.name}
-							</Text>
+							<ItemName name={item.name} searchText={searchText} />
 							<Text variant="caption" tone="muted" numberOfLines={2}>
 								{details.join(" · ")}
 							</Text>
+							{snippet}
 						</View>
-						{isSelected === true && <CircleCheck size={ICON_SIZE.regular} color={colors.link} />}
-						{isSelected === false && <Circle size={ICON_SIZE.regular} color={colors.outline} />}
+						{isSelecting && <SelectionMark isSelected={isSelected} />}
 					</Touchable>
 					{!isSelecting && (
 						<IconButton
@@ -124,5 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
 		paddingVertical: 12,
 	},
 	text: { flex: 1 },
-	menuButton: { marginRight: -ICON_BUTTON_MARGIN },
+	// As wide as the selection mark and its gap, so that selecting wraps no name differently.
+	menuButton: { marginLeft: SPACING.xs, marginRight: -ICON_BUTTON_MARGIN },
 }));

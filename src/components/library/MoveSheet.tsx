@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import FolderIcon from "lucide-react-native/icons/folder";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
 import { Fragment, type ReactElement } from "react";
@@ -9,14 +8,13 @@ import { Row, type RowProps } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useCategories } from "@/hooks/categories";
-import { useDescribeLocation, useFolders } from "@/hooks/folders";
+import { useMoveDocuments } from "@/hooks/documents";
+import { useFolders } from "@/hooks/folders";
 import { useOverlay } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
 import { getParentId } from "@/services/library/locations";
 import type { DocumentLocation } from "@/services/library/types";
 import { useColors } from "@/theme/colorScheme";
 import { ICON_SIZE } from "@/theme/tokens";
-import { showToast } from "@/utils/toastStore";
 import { CategoryPickerSheet } from "./CategoryPickerSheet";
 import { getCategoryAppearance } from "./categoryIcons";
 import type { DocumentsActionProps } from "./DocumentDialogs";
@@ -36,24 +34,17 @@ export function MoveSheet({
 }: MoveSheetProps): ReactElement {
 	const { t } = useTranslation();
 	const colors = useColors();
-	const { library } = useServices();
 	const [overlay, openOverlay] = useOverlay();
 	const { data: categories = [] } = useCategories();
 	const { data: folders = [] } = useFolders();
-	const describeLocation = useDescribeLocation();
-	const move = useMutation({
-		mutationFn: (target: DocumentLocation) => library.documents.moveDocuments(documentIds, target),
-		onSuccess: (_result, target) => {
-			onClose();
-			onCompleted?.();
-			showToast(
-				t("library.move.done", { count: documentIds.length, path: describeLocation(target).path }),
-			);
-		},
-	});
+	const move = useMoveDocuments(documentIds, onCompleted);
+
+	function moveDocuments(target: DocumentLocation): void {
+		if (!move.isPending) move.mutate(target, { onSuccess: onClose });
+	}
 
 	function openNewFolderDialog(categoryId: string): void {
-		openOverlay(NewFolderDialog, { categoryId, onCreated: move.mutate });
+		openOverlay(NewFolderDialog, { categoryId, onCreated: moveDocuments });
 	}
 
 	function openParentPicker(): void {
@@ -69,7 +60,7 @@ export function MoveSheet({
 
 	function getTargetProps(target: DocumentLocation): Partial<RowProps> {
 		if (!currentLocation || getParentId(target) !== getParentId(currentLocation))
-			return { onPress: () => move.mutate(target) };
+			return { onPress: () => moveDocuments(target) };
 		const marker = t("library.move.current");
 		return {
 			accessibilityHint: marker,

@@ -1,26 +1,32 @@
-import { useMutation } from "@tanstack/react-query";
+import { useIsFocused } from "@react-navigation/native";
+import Combine from "lucide-react-native/icons/combine";
+import FileOutput from "lucide-react-native/icons/file-output";
 import FolderInput from "lucide-react-native/icons/folder-input";
-import ListChecks from "lucide-react-native/icons/list-checks";
-import ListX from "lucide-react-native/icons/list-x";
 import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Header } from "@/components/ui/Header";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
+import { LinkButton } from "@/components/ui/LinkButton";
+import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext, Text } from "@/components/ui/Text";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
+import { useTotalSize } from "@/hooks/documents";
+import { useCombine, useShareAs } from "@/hooks/pageTools";
 import { useShareDocuments } from "@/hooks/shares";
+import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import type { Selection } from "@/hooks/ui/useSelection";
 import type { DocumentLocation } from "@/services/library/types";
+import { ICON_BUTTON_MARGIN, SPACING } from "@/theme/tokens";
+import { formatBytes } from "@/utils/format";
 import { DeleteDocumentsDialog } from "./DocumentDialogs";
 import { MoveSheet } from "./MoveSheet";
 
 interface SelectionHeaderProps {
 	selection: Selection;
 	totalCount: number;
-	/** Reads the database, because a list holds only the rows that the user has scrolled to. */
 	listAllIds(): Promise<string[]>;
 }
 
@@ -36,34 +42,35 @@ export function SelectionHeader({
 	listAllIds,
 }: SelectionHeaderProps): ReactElement {
 	const { t } = useTranslation();
-	const count = selection.selectedIds?.size ?? 0;
-	const selectAll = useMutation({ mutationFn: listAllIds, onSuccess: selection.selectIds });
+	const documentIds = [...(selection.selectedIds ?? [])];
+	const sizeBytes = useTotalSize(documentIds);
+	useHardwareBack(selection.endSelection, useIsFocused());
 	return (
-		<Header
-			title={t("library.list.selectedCount", { count })}
-			leading={
-				<IconButton
-					label={t("library.list.cancelSelection")}
-					Icon={X}
-					onPress={selection.endSelection}
+		<View style={styles.header}>
+			<IconButton
+				label={t("library.list.cancelSelection")}
+				Icon={X}
+				onPress={selection.endSelection}
+			/>
+			<View style={styles.summary}>
+				<MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>
+					<Text role="heading" aria-live="polite" variant="strong">
+						{t("library.list.selectedCount", { count: documentIds.length })}
+					</Text>
+					<Text variant="caption" tone="muted">
+						{formatBytes(sizeBytes)}
+					</Text>
+				</MaxFontScaleContext>
+			</View>
+			{documentIds.length < totalCount ? (
+				<LinkButton
+					label={t("library.list.selectAll")}
+					onPress={() => selection.toggleGroup(listAllIds)}
 				/>
-			}
-			trailing={
-				count < totalCount ? (
-					<IconButton
-						label={t("library.list.selectAll")}
-						Icon={ListChecks}
-						onPress={() => selectAll.mutate()}
-					/>
-				) : (
-					<IconButton
-						label={t("library.list.deselectAll")}
-						Icon={ListX}
-						onPress={() => selection.selectIds([])}
-					/>
-				)
-			}
-		/>
+			) : (
+				<LinkButton label={t("library.list.deselectAll")} onPress={selection.startSelection} />
+			)}
+		</View>
 	);
 }
 
@@ -71,9 +78,17 @@ export function SelectionToolbar({ selection, location }: SelectionToolbarProps)
 	const { t } = useTranslation();
 	const [overlay, openOverlay] = useOverlay();
 	const shareDocuments = useShareDocuments();
+	const openShareAs = useShareAs();
+	const openCombine = useCombine();
 	const documentIds = [...(selection.selectedIds ?? [])];
 	const actionProps = { documentIds, onCompleted: selection.endSelection };
 	const isEmpty = documentIds.length === 0;
+
+	function combineSelection(): void {
+		openCombine(documentIds);
+		selection.endSelection();
+	}
+
 	return (
 		<Toolbar>
 			<ToolbarButton
@@ -83,10 +98,23 @@ export function SelectionToolbar({ selection, location }: SelectionToolbarProps)
 				onPress={() => openOverlay(MoveSheet, { ...actionProps, currentLocation: location })}
 			/>
 			<ToolbarButton
+				label={t("library.list.combine")}
+				Icon={Combine}
+				disabled={documentIds.length < 2}
+				onPress={combineSelection}
+			/>
+			<ToolbarButton
 				label={t("common.share")}
 				Icon={Share2}
+				tone="link"
 				disabled={isEmpty}
 				onPress={() => shareDocuments(documentIds)}
+			/>
+			<ToolbarButton
+				label={t("library.list.shareAs")}
+				Icon={FileOutput}
+				disabled={isEmpty}
+				onPress={() => openShareAs(documentIds)}
 			/>
 			<ToolbarButton
 				label={t("common.delete")}
@@ -99,3 +127,15 @@ export function SelectionToolbar({ selection, location }: SelectionToolbarProps)
 		</Toolbar>
 	);
 }
+
+const styles = StyleSheet.create({
+	header: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.xs,
+		paddingLeft: ICON_BUTTON_MARGIN,
+		paddingRight: SPACING.lg,
+		paddingVertical: SPACING.sm,
+	},
+	summary: { flexGrow: 1, flexShrink: 1 },
+});

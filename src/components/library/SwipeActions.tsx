@@ -1,6 +1,6 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import { type ReactElement, type ReactNode, useEffect, useId, useMemo } from "react";
+import { type ReactElement, type ReactNode, useEffect, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
@@ -72,10 +72,7 @@ export function SwipeActions({
 	const isSwiped = useStore(swipeStore, (state) => state.rowId === rowId);
 	const offset = useSharedValue(0);
 	const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-	const gesture = useMemo(
-		() => createSwipeGesture(rowId, offset).enabled(isEnabled),
-		[rowId, offset, isEnabled],
-	);
+	const gesture = createSwipeGesture(rowId, offset).enabled(isEnabled);
 
 	useEffect(() => {
 		if (isSwiped) return () => offset.set(withTiming(0, ANIMATION));

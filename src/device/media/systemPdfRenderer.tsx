@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { PdfUtil, PdfView } from "react-native-pdf-light";
+import type { Size } from "@/utils/size";
 import { getAbsolutePath } from "../core/paths";
 import type { PdfPagePreviewProps } from "./types";
 
@@ -23,6 +24,13 @@ export async function countPdfPages(path: string): Promise<number | null> {
 			return null;
 		},
 	);
+}
+
+/** Null when the system cannot read the file. */
+export async function listPdfPageSizes(path: string): Promise<Size[] | null> {
+	// On iOS, `getPageSizes` crashes for a file in which it finds no page.
+	const pageCount = await countPdfPages(path).catch(() => null);
+	return pageCount ? PdfUtil.getPageSizes(getAbsolutePath(path)).catch(() => null) : null;
 }
 
 export function PdfPagePreview({

@@ -54,7 +54,7 @@ export interface PdfPagerProps {
 	ref: Ref<PagerHandle>;
 	path: string;
 	password?: string;
-	initialPageIndex?: number;
+	initialPageIndex: number;
 	onLoad(pageCount: number): void;
 	onPageChange(pageIndex: number): void;
 	/** A wrong password is also reported as `passwordRequired`. */

@@ -1,38 +1,46 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/library/AddButton";
 import { CategoryPickerSheet } from "@/components/library/CategoryPickerSheet";
+import { ListHeading } from "@/components/library/ListHeading";
 import { NewCategoryDialog } from "@/components/library/NewCategoryDialog";
 import { ScanImportButtons } from "@/components/library/ScanImportButtons";
 import { Button } from "@/components/ui/Button";
+import { LinkButton } from "@/components/ui/LinkButton";
 import { PendingState } from "@/components/ui/PendingState";
 import { PromptCard } from "@/components/ui/PromptCard";
 import { Screen } from "@/components/ui/Screen";
-import { useCategories, useLibraryTotals } from "@/hooks/categories";
+import { useCategories } from "@/hooks/categories";
+import { useRecentDocuments } from "@/hooks/documents";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import type { ScreenProps } from "@/navigation/routes";
-import type { CategorySummary } from "@/services/library/types";
 import { SPACING } from "@/theme/tokens";
 import { CategoryGrid } from "./components/CategoryGrid";
 import { CategoryMenu } from "./components/CategoryMenu";
 import { DraftCards } from "./components/DraftCards";
 import { HomeHeader } from "./components/HomeHeader";
+import { RecentDocuments } from "./components/RecentDocuments";
+import { ScanButton } from "./components/ScanButton";
+
+const RECENT_DOCUMENT_COUNT = 8;
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
 	const { t } = useTranslation();
 	const [overlay, openOverlay] = useOverlay();
+	const scrollRef = useAnimatedRef<Animated.ScrollView>();
 	const categories = useCategories();
-	const isLibraryEmpty = useLibraryTotals()?.documentCount === 0;
-
-	function openCategoryMenu(category: CategorySummary): void {
-		openOverlay(CategoryMenu, { category, openOverlay });
-	}
+	const recentDocuments = useRecentDocuments(RECENT_DOCUMENT_COUNT);
+	const hasDocuments = Boolean(recentDocuments.data?.length);
+	const [menuCategoryId, setMenuCategoryId] = useState<string | null>(null);
+	const menuCategory = categories.data?.find(({ id }) => id === menuCategoryId);
+	const closeMenu = (): void => setMenuCategoryId(null);
 
 	function openCategoryPicker(): void {
 		openOverlay(CategoryPickerSheet, {
 			title: t("library.home.editCategories"),
-			onSelect: openCategoryMenu,
+			onSelect: ({ id }) => setMenuCategoryId(id),
 			onCreate: () => openOverlay(NewCategoryDialog, {}),
 		});
 	}
@@ -40,50 +48,54 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
 	return (
 		<Screen>
 			<HomeHeader />
-			{categories.data ? (
-				<ScrollView contentContainerStyle={styles.content}>
-					<DraftCards />
-					{isLibraryEmpty && (
-						<PromptCard title={t("library.home.hint")} detail={t("library.home.hintDetail")}>
-							<ScanImportButtons />
-							<Button
-								label={t("library.home.restore")}
-								variant="link"
-								onPress={() => navigation.navigate("Restore")}
-								style={styles.restoreLink}
-							/>
-						</PromptCard>
-					)}
+			{categories.data && recentDocuments.data ? (
+				<Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+					<View style={styles.prompts}>
+						<DraftCards />
+						{!hasDocuments && (
+							<PromptCard title={t("library.home.hint")} detail={t("library.home.hintDetail")}>
+								<ScanImportButtons />
+								<Button
+									label={t("library.home.restore")}
+									variant="link"
+									onPress={() => navigation.navigate("Restore")}
+									style={styles.restoreLink}
+								/>
+							</PromptCard>
+						)}
+					</View>
+					{hasDocuments && <RecentDocuments documents={recentDocuments.data} />}
+					<ListHeading title={t("library.home.categories")}>
+						<LinkButton
+							label={t("library.home.edit")}
+							aria-label={t("library.home.editCategories")}
+							onPress={openCategoryPicker}
+						/>
+					</ListHeading>
 					<CategoryGrid
 						categories={categories.data}
-						onPress={({ id }) =>
-							navigation.navigate("Location", { categoryId: id, folderId: null })
+						scrollRef={scrollRef}
+						onPress={(categoryId) =>
+							navigation.navigate("Location", { categoryId, folderId: null })
 						}
-						onLongPress={openCategoryMenu}
+						onOpenMenu={setMenuCategoryId}
+						onCloseMenu={closeMenu}
 					/>
-					<Button
-						label={t("library.home.editCategories")}
-						variant="link"
-						onPress={openCategoryPicker}
-						style={styles.editLink}
-					/>
-				</ScrollView>
+				</Animated.ScrollView>
 			) : (
-				<PendingState query={categories} />
+				<PendingState query={categories.data ? recentDocuments : categories} />
 			)}
-			<AddButton />
+			<AddButton mainAction={hasDocuments && <ScanButton />} />
+			{menuCategory && (
+				<CategoryMenu category={menuCategory} openOverlay={openOverlay} onClose={closeMenu} />
+			)}
 			{overlay}
 		</Screen>
 	);
 }
 
 const styles = StyleSheet.create({
-	content: {
-		gap: SPACING.md,
-		paddingHorizontal: SPACING.lg,
-		paddingTop: SPACING.sm,
-		paddingBottom: ADD_BUTTON_CLEARANCE,
-	},
+	content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+	prompts: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 	restoreLink: { marginVertical: -12 },
-	editLink: { alignSelf: "center" },
 });

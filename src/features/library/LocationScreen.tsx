@@ -1,5 +1,5 @@
 import Files from "lucide-react-native/icons/files";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AddButton } from "@/components/library/AddButton";
 import { getCategoryAppearance } from "@/components/library/categoryIcons";
@@ -13,7 +13,6 @@ import { useLocationDocuments } from "@/hooks/documents";
 import { useDescribeLocation, useFolders } from "@/hooks/folders";
 import { usePreference } from "@/hooks/preferences";
 import { useSelection } from "@/hooks/ui/useSelection";
-import { useServices } from "@/hooks/useServices";
 import type { ScreenProps } from "@/navigation/routes";
 import { LocationList } from "./components/LocationList";
 import { SortButton } from "./components/SortButton";
@@ -21,19 +20,16 @@ import { SortButton } from "./components/SortButton";
 /** Lists a category or a folder. */
 export function LocationScreen({ route }: ScreenProps<"Location">): ReactElement {
 	const { t } = useTranslation();
-	const { queries } = useServices().library;
 	const location = route.params;
 	const { category, folder } = useDescribeLocation()(location);
 	const [sort] = usePreference("documentSort");
-	const { query, loadMore } = useLocationDocuments(location, sort);
-	const allFolders = useFolders();
-	const folders = useMemo(
-		() =>
-			allFolders.data?.filter(
-				({ categoryId }) => !location.folderId && categoryId === location.categoryId,
-			),
-		[allFolders.data, location],
+	// A folder lists no folders, so it needs no read of its own.
+	const allFolders = useFolders(location.folderId ? undefined : sort);
+	const folders = allFolders.data?.filter(
+		({ categoryId }) => !location.folderId && categoryId === location.categoryId,
 	);
+	const { query, loadMore, listAllIds } = useLocationDocuments(location, sort);
+	const name = (folder ?? category)?.name ?? "";
 	const selection = useSelection();
 	const isSelecting = selection.selectedIds !== null;
 
@@ -48,9 +44,10 @@ export function LocationScreen({ route }: ScreenProps<"Location">): ReactElement
 		}
 		return (
 			<LocationList
+				location={location}
+				name={name}
 				folders={folders}
-				documents={query.data.documents}
-				documentCount={query.data.totalCount}
+				documentList={query.data}
 				folderTint={getCategoryAppearance(category?.icon ?? "").tint}
 				selection={selection}
 				onEndReached={loadMore}
@@ -63,11 +60,11 @@ export function LocationScreen({ route }: ScreenProps<"Location">): ReactElement
 			{isSelecting ? (
 				<SelectionHeader
 					selection={selection}
-					listAllIds={() => queries.listDocumentIds(location)}
+					listAllIds={listAllIds}
 					totalCount={query.data?.totalCount ?? 0}
 				/>
 			) : (
-				<Header title={(folder ?? category)?.name ?? ""} trailing={<SortButton />} />
+				<Header title={name} trailing={<SortButton />} />
 			)}
 			{renderContent()}
 			{!isSelecting && <AddButton location={location} />}

@@ -1,23 +1,18 @@
 import FileX from "lucide-react-native/icons/file-x";
-import Layers from "lucide-react-native/icons/layers";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
-import { IconButton } from "@/components/ui/IconButton";
 import { PendingState } from "@/components/ui/PendingState";
 import { Screen } from "@/components/ui/Screen";
 import { useDocument } from "@/hooks/documents";
 import type { ScreenProps } from "@/navigation/routes";
-import { ImagePages } from "./components/ImagePages";
-import { PdfPages } from "./components/PdfPages";
-import { ViewerToolbar } from "./components/ViewerToolbar";
-import { useEditPages } from "./hooks/useEditPages";
+import { DocumentViewer } from "./components/DocumentViewer";
 
 export function ViewerScreen({ route }: ScreenProps<"Viewer">): ReactElement {
 	const { t } = useTranslation();
-	const editPages = useEditPages();
-	const query = useDocument(route.params.documentId);
+	const { documentId, pageIndex = 0, findText } = route.params;
+	const query = useDocument(documentId);
 	const document = query.data;
 
 	if (!document) {
@@ -33,27 +28,12 @@ export function ViewerScreen({ route }: ScreenProps<"Viewer">): ReactElement {
 		);
 	}
 
-	// Editing a document gives all of its pages new files, and the pager then starts again.
-	const pagesKey = document.pages[0].filePath;
 	return (
-		<Screen toolbar={<ViewerToolbar document={document} />}>
-			<Header
-				title={document.name}
-				trailing={
-					document.source === "scan" && (
-						<IconButton
-							label={t("viewer.editPages")}
-							Icon={Layers}
-							onPress={() => editPages(document.id)}
-						/>
-					)
-				}
-			/>
-			{document.kind === "pdf" ? (
-				<PdfPages key={pagesKey} document={document} />
-			) : (
-				<ImagePages key={pagesKey} pages={document.pages} />
-			)}
-		</Screen>
+		<DocumentViewer
+			key={document.pages.map(({ filePath }) => filePath).join()}
+			document={document}
+			initialPageIndex={pageIndex < document.pageCount ? pageIndex : 0}
+			findText={findText}
+		/>
 	);
 }

@@ -1,28 +1,41 @@
-import { useCallback, useState } from "react";
-import { useHardwareBack } from "./useHardwareBack";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
 
 export interface Selection {
-	/** Null outside selection mode. */
+	/** In the order of selection. Null outside selection mode. */
 	selectedIds: ReadonlySet<string> | null;
 	toggleId(id: string): void;
-	selectIds(ids: string[]): void;
+	/**
+	 * Selects the listed ids, or deselects them if all are selected. They come from the database,
+	 * because a list holds only the rows that the user has scrolled to.
+	 */
+	toggleGroup(listIds: () => Promise<string[]>): void;
+	startSelection(): void;
 	endSelection(): void;
 }
 
 export function useSelection(): Selection {
 	const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null);
-	const endSelection = (): void => setSelectedIds(null);
-	useHardwareBack(endSelection, selectedIds !== null);
 
-	const toggleId = useCallback((id: string) => {
+	function toggleIds(ids: string[]): void {
 		setSelectedIds((currentIds) => {
-			const ids = new Set(currentIds);
-			if (!ids.delete(id)) ids.add(id);
-			return ids;
+			const nextIds = new Set(currentIds);
+			const method = ids.every((id) => nextIds.has(id)) ? "delete" : "add";
+			for (const id of ids) nextIds[method](id);
+			return nextIds;
 		});
-	}, []);
+	}
 
-	const selectIds = useCallback((ids: string[]) => setSelectedIds(new Set(ids)), []);
+	const { mutate: toggleGroup } = useMutation({
+		mutationFn: (listIds: () => Promise<string[]>) => listIds(),
+		onSuccess: toggleIds,
+	});
 
-	return { selectedIds, toggleId, selectIds, endSelection };
+	return {
+		selectedIds,
+		toggleId: (id) => toggleIds([id]),
+		toggleGroup,
+		startSelection: () => setSelectedIds(new Set()),
+		endSelection: () => setSelectedIds(null),
+	};
 }

@@ -1,5 +1,12 @@
 export const viewer = {
 	editPages: "Edit pages",
+	menu: {
+		title: "More actions",
+		find: "Find in document",
+		copyText: "Copy text",
+		allPages: "All pages",
+		split: "Split",
+	},
 	page: "Page {{pageNumber, number}}",
 	pagePosition: "Page {{pageNumber, number}} of {{pageCount, number}}",
 	goToPage: "Go to page {{pageNumber, number}}",

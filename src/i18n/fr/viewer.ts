@@ -2,6 +2,13 @@ import type { viewer as english } from "../en/viewer";
 
 export const viewer: typeof english = {
 	editPages: "Modifier les pages",
+	menu: {
+		title: "Plus d’actions",
+		find: "Rechercher dans le document",
+		copyText: "Copier le texte",
+		allPages: "Toutes les pages",
+		split: "Diviser",
+	},
 	page: "Page {{pageNumber, number}}",
 	pagePosition: "Page {{pageNumber, number}} sur {{pageCount, number}}",
 	goToPage: "Aller à la page {{pageNumber, number}}",

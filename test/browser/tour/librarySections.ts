@@ -15,7 +15,7 @@ export async function visitHome(tour: Tour) {
 	await tour.submitName(LONG_NAMES.category);
 	await tour.pressButtons("common.add", "library.add.newCategory");
 	await tour.submitName(LONG_NAMES.unbrokenCategory);
-	await tour.getButton("library.home.editCategories").scrollIntoViewIfNeeded();
+	await getItem(page, LONG_NAMES.unbrokenCategory).scrollIntoViewIfNeeded();
 	await tour.reportState("long category names");
 
 	await tour.pressButtons("library.home.editCategories");
@@ -46,7 +46,7 @@ async function renameDocument(tour: Tour, rowIndex: number, name: string) {
 
 export async function visitLists(tour: Tour) {
 	const { page } = tour;
-	await tour.openApp("seed=30");
+	await tour.openApp('seed=30&documents=[{"path":"Other/Lease","pageCount":8}]');
 	await tour.reportState("home");
 	await openItems(page, tour.t("library.predefined.payments"));
 	for (const name of [LONG_NAMES.folder, LONG_NAMES.unbrokenFolder]) {
@@ -70,7 +70,22 @@ export async function visitLists(tour: Tour) {
 	await tour.pressButtons("library.list.select");
 	await tour.reportState("selection");
 	await tour.visitSheet("common.move", "move selection");
-	await tour.pressButtons("library.list.cancelSelection", "common.back", "common.back");
+	await tour.pressButtons("library.list.showAs.grid");
+	await tour.reportState("grid selection");
+	await tour.pressButtons("library.list.cancelSelection");
+	await tour.reportState("grid");
+	await tour.pressButtons("library.list.showAs.list", "common.back", "common.back");
+
+	await openItems(page, "Lease");
+	await tour.reportState("scan viewer");
+	await tour.pressButtons("viewer.menu.title");
+	await tour.reportState("viewer menu");
+	await tour.pressButtons("viewer.menu.allPages");
+	await tour.reportState("all pages");
+	await tour.pressButtons("common.close", "viewer.info.title");
+	await tour.visitDialog("library.fields.documentDate", "document date");
+	await tour.closeSheet();
+	await tour.pressButtons("common.back");
 
 	await tour.pressButtons("library.search.label");
 	await tour.waitForText("library.search.recent");

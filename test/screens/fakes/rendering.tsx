@@ -2,9 +2,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
-import { PDFDocument } from "pdf-lib/cjs";
+import { PDFDocument } from "@cantoo/pdf-lib";
 import { useEffect, useEffectEvent } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import sharp from "sharp";
 import { createImage } from "../../support/generatedFiles";
 import { DIRECTORIES, defineAsync, IS_IOS, parseFileUri, writeOutputFile } from "./phone";
@@ -56,16 +56,19 @@ export const ExpoImageManipulator = {
 	},
 };
 
-const getPageCount = defineAsync(async (filePath: string) => {
+const getPageSizes = defineAsync(async (filePath: string) => {
 	try {
-		return (await PDFDocument.load(new Uint8Array(readFileSync(filePath)))).getPageCount();
+		const pdf = await PDFDocument.load(new Uint8Array(readFileSync(filePath)));
+		return pdf.getPages().map((page) => page.getSize());
 	} catch {
 		const properties = IS_IOS ? { code: "ENOENT" } : { name: "java.io.IOException" };
 		throw Object.assign(new Error(`Unable to read pdf ${filePath}`), properties);
 	}
 });
 
-export const NativePdfUtil = { getPageCount };
+const getPageCount = async (filePath: string) => (await getPageSizes(filePath)).length;
+
+export const NativePdfUtil = { getPageCount, getPageSizes };
 
 export const RNViewShot = {
 	captureRef: defineAsync(async (_viewTag, { result }) => {
@@ -95,11 +98,60 @@ export function PdfView({ source, onPdfLoadComplete, onPdfError }) {
 	return null;
 }
 
+/** The state of the mounted view of react-native-pdf, and the user's gestures on it. */
+export let pdfView: {
+	pageNumber: number;
+	scale: number;
+	loadCount: number;
+	swipeToPage(pageNumber: number): void;
+	doubleTap(): void;
+	resize(): void;
+};
+
 /** The native view of react-native-pdf. */
-export function RNPDFPdfView({ path, onChange }) {
-	usePageCount(path, (pageCount) => {
-		const message = pageCount ? `loadComplete|${pageCount}|595|842|[]` : "error|Load pdf failed.";
-		onChange({ nativeEvent: { message } });
-	});
+export function RNPDFPdfView({ onChange, ...props }) {
+	const sendMessage = useEffectEvent((message: string) => onChange({ nativeEvent: { message } }));
+	const getProps = useEffectEvent(() => props);
+
+	useEffect(() => {
+		pdfView = {
+			pageNumber: 1,
+			scale: 1,
+			loadCount: 0,
+			swipeToPage(pageNumber) {
+				this.pageNumber = pageNumber;
+				sendMessage(`pageChanged|${pageNumber}`);
+			},
+			doubleTap() {
+				const { enableDoubleTapZoom = !IS_IOS, minScale, maxScale } = getProps();
+				if (enableDoubleTapZoom) this.scale = (minScale + maxScale) / 2;
+			},
+			// A view with its own size is resized only by a change of its props.
+			resize() {
+				const { style, page } = getProps();
+				if (IS_IOS && !StyleSheet.flatten(style).width) this.swipeToPage(page);
+			},
+		};
+	}, []);
+
+	useEffect(() => {
+		pdfView.pageNumber = props.page;
+	}, [props.page]);
+
+	// A change of any prop loads the file again. iOS then also returns to `page`.
+	const serializedProps = JSON.stringify(props);
+	useEffect(() => {
+		const { path, page } = JSON.parse(serializedProps);
+		getPageSizes(path).then(
+			(sizes) => {
+				const { width, height } = sizes.at(IS_IOS ? -1 : 0);
+				pdfView.loadCount++;
+				sendMessage(`loadComplete|${sizes.length}|${width}|${height}|[]`);
+				pdfView.swipeToPage(IS_IOS ? page : pdfView.pageNumber);
+			},
+			() => sendMessage("error|Load pdf failed."),
+		);
+	}, [serializedProps]);
+
 	return <View testID="pdfPager" onChange={onChange} />;
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteDialog } from "@/components/library/DeleteDialog";
@@ -5,9 +6,8 @@ import { IconPicker } from "@/components/library/IconPicker";
 import { NameDialog } from "@/components/library/NameDialog";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
-import { useUpdateCategory } from "@/hooks/categories";
+import { useDeleteCategory, useUpdateCategory } from "@/hooks/categories";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
 import type { CategorySummary } from "@/services/library/types";
 
 interface CategoryDialogProps extends OverlayProps {
@@ -38,10 +38,19 @@ export function EditCategoryDialog({
 	);
 }
 
+function describeContents({ folderCount, documentCount }: CategorySummary, t: TFunction): string {
+	if (folderCount === 0) return t("library.delete.contents", { count: documentCount });
+	if (documentCount === 0) return t("library.delete.emptyFolders", { count: folderCount });
+	return t("library.delete.foldersAndDocuments", {
+		folders: t("library.list.folderCount", { count: folderCount }),
+		documents: t("common.documentCount", { count: documentCount }),
+	});
+}
+
 export function DeleteCategoryDialog({ category, onClose }: CategoryDialogProps): ReactElement {
 	const { t } = useTranslation();
-	const { library } = useServices();
-	const { id, name, predefinedKey, documentCount } = category;
+	const deletion = useDeleteCategory(category);
+	const { name, predefinedKey, documentCount } = category;
 
 	if (predefinedKey && documentCount > 0) {
 		return (
@@ -56,8 +65,8 @@ export function DeleteCategoryDialog({ category, onClose }: CategoryDialogProps)
 	return (
 		<DeleteDialog
 			title={t("library.delete.titleNamed", { name })}
-			message={t("library.delete.contents", { count: documentCount })}
-			onDelete={() => library.categories.deleteCategory(id)}
+			contentsMessage={describeContents(category, t)}
+			deletion={deletion}
 			onClose={onClose}
 		/>
 	);

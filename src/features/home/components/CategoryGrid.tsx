@@ -1,73 +1,118 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import type Animated from "react-native-reanimated";
+import type { AnimatedRef } from "react-native-reanimated";
+import Sortable from "react-native-sortables";
 import { getCategoryAppearance } from "@/components/library/categoryIcons";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { useReorderCategories } from "@/hooks/categories";
+import { useColumnCount } from "@/hooks/ui/useColumnCount";
 import type { CategorySummary } from "@/services/library/types";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
+import { useTileHold } from "../hooks/useTileHold";
 
-const MIN_COLUMN_WIDTH = 140;
-const TILE_MARGIN = 6;
+const MIN_COLUMN_WIDTH = 134;
+const TILE_GAP = 12;
+const LONG_PRESS_MS = 300;
 
 interface CategoryGridProps {
 	categories: CategorySummary[];
-	onPress(category: CategorySummary): void;
-	onLongPress(category: CategorySummary): void;
+	/** Scrolls when a tile is dragged to its edge. */
+	scrollRef: AnimatedRef<Animated.ScrollView>;
+	onPress(categoryId: string): void;
+	onOpenMenu(categoryId: string): void;
+	onCloseMenu(): void;
+}
+
+interface CategoryTileProps {
+	category: CategorySummary;
+	onPress(): void;
+}
+
+function CategoryTile({ category, onPress }: CategoryTileProps): ReactElement {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const { name, icon, documentCount } = category;
+	return (
+		<Touchable
+			aria-label={`${name}, ${t("common.documentCount", { count: documentCount })}`}
+			onPress={onPress}
+			style={styles.tile}
+		>
+			<View style={styles.tileTop}>
+				<IconBadge {...getCategoryAppearance(icon)} />
+				<Text
+					variant="figure"
+					tone="muted"
+					numberOfLines={1}
+					adjustsFontSizeToFit
+					style={styles.count}
+				>
+					{t("library.home.count", { value: documentCount })}
+				</Text>
+			</View>
+			<Text variant="strong" numberOfLines={2}>
+				{name}
+			</Text>
+		</Touchable>
+	);
 }
 
 export function CategoryGrid({
 	categories,
+	scrollRef,
 	onPress,
-	onLongPress,
+	onOpenMenu,
+	onCloseMenu,
 }: CategoryGridProps): ReactElement {
-	const { t } = useTranslation();
 	const styles = useStyles();
 	const { fontScale } = useWindowDimensions();
-	const [{ width }, updateSize] = useLayoutSize();
-	const minColumnWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
-	// Before the first layout, the grid has the two columns of most phones.
-	const columnCount = width === 0 ? 2 : Math.max(1, Math.floor(width / minColumnWidth));
-
+	const [columnCount, updateColumnCount] = useColumnCount(
+		MIN_COLUMN_WIDTH * Math.max(1, fontScale),
+	);
+	const { mutate: reorderCategories } = useReorderCategories();
+	const { startHold, trackHold, endHold, isHolding } = useTileHold(onOpenMenu, onCloseMenu);
 	return (
-		<View onLayout={updateSize} style={styles.grid}>
-			{categories.map((category) => (
-				<View key={category.id} style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}>
-					<Touchable
-						aria-label={`${category.name}, ${t("common.documentCount", { count: category.documentCount })}`}
-						onPress={() => onPress(category)}
-						onLongPress={() => onLongPress(category)}
-						style={styles.tile}
-					>
-						<View style={styles.tileTop}>
-							<IconBadge {...getCategoryAppearance(category.icon)} />
-							<Text variant="figure" tone="muted">
-								{category.documentCount}
-							</Text>
-						</View>
-						<Text variant="strong" numberOfLines={2}>
-							{category.name}
-						</Text>
-					</Touchable>
-				</View>
-			))}
+		<View onLayout={updateColumnCount} style={styles.grid}>
+			<Sortable.Grid
+				data={categories}
+				renderItem={({ item }) => (
+					<CategoryTile category={item} onPress={() => !isHolding() && onPress(item.id)} />
+				)}
+				columns={columnCount}
+				columnGap={TILE_GAP}
+				rowGap={TILE_GAP}
+				scrollableRef={scrollRef}
+				dragActivationDelay={LONG_PRESS_MS}
+				enableActiveItemSnap={false}
+				activeItemScale={1.05}
+				itemEntering={null}
+				itemExiting={null}
+				itemsLayoutTransitionMode="reorder"
+				onDragStart={startHold}
+				onDragMove={trackHold}
+				onDragEnd={({ data, fromIndex, toIndex }) =>
+					toIndex !== fromIndex && reorderCategories(data)
+				}
+				onActiveItemDropped={endHold}
+			/>
 		</View>
 	);
 }
 
 const useStyles = createThemedStyles((colors) => ({
-	grid: { flexDirection: "row", flexWrap: "wrap", margin: -TILE_MARGIN },
+	grid: { paddingHorizontal: SPACING.lg },
 	tile: {
-		flexGrow: 1,
-		gap: SPACING.sm,
-		margin: TILE_MARGIN,
+		gap: SPACING.xs,
 		paddingHorizontal: SPACING.md,
 		paddingVertical: 12,
 		borderRadius: RADIUS.control,
 		backgroundColor: colors.card,
 	},
 	tileTop: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+	count: { flexShrink: 1 },
 }));

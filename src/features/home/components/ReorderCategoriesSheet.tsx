@@ -21,9 +21,9 @@ export function ReorderCategoriesSheet({ onClose }: OverlayProps): ReactElement 
 	const reordering = useReorderCategories();
 
 	function swapWithNext(index: number): void {
-		const ids = categories.map(({ id }) => id);
-		[ids[index], ids[index + 1]] = [ids[index + 1], ids[index]];
-		reordering.mutate(ids);
+		const reordered = [...categories];
+		reordered.splice(index, 2, categories[index + 1], categories[index]);
+		reordering.mutate(reordered);
 	}
 
 	return (

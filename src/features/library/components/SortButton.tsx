@@ -10,6 +10,8 @@ import type { DocumentSort } from "@/services/library/types";
 const SORT_OPTIONS: DocumentSort[] = [
 	{ field: "date", direction: "descending" },
 	{ field: "date", direction: "ascending" },
+	{ field: "documentDate", direction: "descending" },
+	{ field: "documentDate", direction: "ascending" },
 	{ field: "name", direction: "ascending" },
 	{ field: "name", direction: "descending" },
 ];

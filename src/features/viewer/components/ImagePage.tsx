@@ -1,31 +1,38 @@
 import ImageOff from "lucide-react-native/icons/image-off";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { LoadingState } from "@/components/ui/PendingState";
 import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
-import { useServices } from "@/hooks/useServices";
+import { useDevice } from "@/hooks/useDevice";
 import type { Page } from "@/services/library/types";
 import { createThemedStyles, useColors } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 import type { Size } from "@/utils/size";
-import { fitSize } from "@/utils/size";
+import { scaleSize } from "@/utils/size";
 
 // An image is decoded at its layout size. A larger layout that is scaled down stays sharp when
 // zoomed, and still bounds the memory that a very large photo takes.
 const OVERSAMPLING = 2;
+// Android cannot draw a bitmap of over 100 MB, at 4 bytes a pixel.
+const MAX_DECODED_PIXEL_COUNT = 22_000_000;
 
-export function ImagePage({ page, bounds }: { page: Page; bounds: Size }): ReactElement {
+function getOversampling({ width, height }: Size): number {
+	const maxScale = Math.sqrt(MAX_DECODED_PIXEL_COUNT / (width * height));
+	return Math.min(OVERSAMPLING, maxScale / PixelRatio.get());
+}
+
+export function ImagePage({ page, size }: { page: Page; size: Size }): ReactElement {
 	const { t } = useTranslation();
 	const colors = useColors();
 	const styles = useStyles();
-	const { FileImage } = useServices().device;
+	const { FileImage } = useDevice();
 	const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading");
-	const size = page.width > 0 && status !== "failed" ? fitSize(page, bounds) : bounds;
+	const oversampling = getOversampling(size);
 
 	if (status === "failed") {
 		return (
-			<View style={[styles.page, styles.placeholder, size]}>
+			<View style={[styles.page, styles.placeholder, { maxHeight: size.width * Math.SQRT2 }]}>
 				<ImageOff size={40} color={colors.muted} />
 				<Text tone="muted" isCentered maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
 					{t("viewer.cannotShowPage")}
@@ -34,7 +41,7 @@ export function ImagePage({ page, bounds }: { page: Page; bounds: Size }): React
 		);
 	}
 	return (
-		<View style={[styles.page, status === "loaded" && styles.paper, size]}>
+		<View style={[styles.page, status === "loaded" && styles.paper]}>
 			{status === "loading" && <LoadingState />}
 			<FileImage
 				path={page.filePath}
@@ -43,7 +50,8 @@ export function ImagePage({ page, bounds }: { page: Page; bounds: Size }): React
 				onError={() => setStatus("failed")}
 				style={[
 					styles.image,
-					{ width: size.width * OVERSAMPLING, height: size.height * OVERSAMPLING },
+					scaleSize(size, oversampling),
+					{ transform: [{ scale: 1 / oversampling }] },
 				]}
 			/>
 		</View>
@@ -52,6 +60,7 @@ export function ImagePage({ page, bounds }: { page: Page; bounds: Size }): React
 
 const useStyles = createThemedStyles((colors) => ({
 	page: {
+		flex: 1,
 		alignItems: "center",
 		justifyContent: "center",
 		overflow: "hidden",
@@ -65,5 +74,5 @@ const useStyles = createThemedStyles((colors) => ({
 		backgroundColor: colors.paper,
 	},
 	placeholder: { gap: SPACING.md, padding: SPACING.lg },
-	image: { position: "absolute", transform: [{ scale: 1 / OVERSAMPLING }] },
+	image: { position: "absolute" },
 }));

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { DocumentDateField } from "@/components/library/DocumentDateField";
 import { formatFileType } from "@/components/library/formatFileType";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { useSetDocumentDate } from "@/hooks/documents";
 import { useDescribeLocation } from "@/hooks/folders";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import type { DocumentWithPages } from "@/services/library/types";
@@ -25,6 +27,7 @@ export function InfoSheet({
 }: OverlayProps & { document: DocumentWithPages }): ReactElement {
 	const { t } = useTranslation();
 	const { path } = useDescribeLocation()(document);
+	const { mutate: setDocumentDate } = useSetDocumentDate();
 	const { name, source, pageCount, sizeBytes, createdAt, updatedAt } = document;
 	const [{ mimeType, width, height }] = document.pages;
 	const isImported = source === "import";
@@ -41,6 +44,12 @@ export function InfoSheet({
 			<InfoRow label={t("viewer.info.size")} value={formatBytes(sizeBytes)} />
 			<InfoRow label={t("viewer.info.created")} value={formatDateTime(createdAt)} />
 			<InfoRow label={t("viewer.info.modified")} value={formatDateTime(updatedAt)} />
+			<View style={styles.dateField}>
+				<DocumentDateField
+					value={document.documentDate}
+					onChange={(documentDate) => setDocumentDate({ id: document.id, documentDate })}
+				/>
+			</View>
 		</Sheet>
 	);
 }
@@ -53,5 +62,6 @@ const styles = StyleSheet.create({
 		columnGap: SPACING.md,
 		paddingVertical: SPACING.sm,
 	},
+	dateField: { marginTop: SPACING.md },
 	value: { flexShrink: 1 },
 });

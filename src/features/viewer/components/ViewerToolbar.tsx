@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Info from "lucide-react-native/icons/info";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -10,12 +9,13 @@ import { DeleteDocumentsDialog, RenameDocumentDialog } from "@/components/librar
 import { MoveSheet } from "@/components/library/MoveSheet";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
 import { useShareDocuments } from "@/hooks/shares";
+import { useGoBack } from "@/hooks/ui/useGoBack";
 import type { DocumentWithPages } from "@/services/library/types";
 import { InfoSheet } from "./InfoSheet";
 
 export function ViewerToolbar({ document }: { document: DocumentWithPages }): ReactElement {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
+	const goBack = useGoBack();
 	const shareDocuments = useShareDocuments();
 	// `useOverlay` would keep the `document` of the tap, which can predate the last move or rename.
 	const [overlayName, setOverlayName] = useState<"move" | "rename" | "delete" | "info" | null>(
@@ -30,6 +30,7 @@ export function ViewerToolbar({ document }: { document: DocumentWithPages }): Re
 			<ToolbarButton
 				label={t("common.share")}
 				Icon={Share2}
+				tone="link"
 				onPress={() => shareDocuments([document.id])}
 			/>
 			<ToolbarButton
@@ -55,9 +56,7 @@ export function ViewerToolbar({ document }: { document: DocumentWithPages }): Re
 			/>
 			{overlayName === "move" && <MoveSheet {...actionProps} currentLocation={document} />}
 			{overlayName === "rename" && <RenameDocumentDialog document={document} onClose={onClose} />}
-			{overlayName === "delete" && (
-				<DeleteDocumentsDialog {...actionProps} onCompleted={() => navigation.goBack()} />
-			)}
+			{overlayName === "delete" && <DeleteDocumentsDialog {...actionProps} onCompleted={goBack} />}
 			{overlayName === "info" && <InfoSheet document={document} onClose={onClose} />}
 		</Toolbar>
 	);

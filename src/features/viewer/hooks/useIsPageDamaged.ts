@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { dependOnResources, LIBRARY_QUERY_KEY } from "@/hooks/invalidation";
 import { useServices } from "@/hooks/useServices";
 import { isFileIntact } from "@/services/library/isFileIntact";
 import type { Page } from "@/services/library/types";
@@ -7,9 +8,10 @@ import type { Page } from "@/services/library/types";
 export function useIsPageDamaged({ documentId, filePath }: Page): boolean {
 	const { device, library } = useServices();
 	const { data: isIntact } = useQuery({
-		queryKey: ["isFileIntact", filePath],
+		queryKey: [LIBRARY_QUERY_KEY, "isFileIntact", filePath],
 		queryFn: async () =>
 			isFileIntact(device.fileSystem, await library.queries.listStoredFiles(documentId), filePath),
+		meta: dependOnResources("files"),
 		gcTime: 0,
 	});
 	return isIntact === false;

@@ -1,0 +1,60 @@
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { MAX_FONT_SCALE, Text } from "@/components/ui/Text";
+import { splitByMatches } from "@/services/library/searchTerms";
+import { shortenMiddle } from "@/utils/shortenMiddle";
+
+const MAX_LINE_COUNT = 2;
+const LINE_HEIGHTS = { body: 24, caption: 18 };
+// A shorter name is not measured, and shortening stops here.
+const MIN_SHORTENED_LENGTH = 12;
+
+interface ItemNameProps {
+	name: string;
+	variant?: keyof typeof LINE_HEIGHTS;
+	/** The parts of the name that match it are highlighted. */
+	searchText?: string;
+}
+
+function highlightMatches(name: string, searchText: string): ReactNode {
+	return splitByMatches(name, searchText).map(({ text, startIndex, isMatch }) =>
+		isMatch ? (
+			<Text key={startIndex} variant="strong" tone="link">
+				{text}
+			</Text>
+		) : (
+			text
+		),
+	);
+}
+
+/**
+ * A name on at most two lines. A longer one loses its middle, because similar names tend to differ
+ * at the end. Android's own `ellipsizeMode="middle"` works for one line only.
+ */
+export function ItemName({ name, variant = "body", searchText }: ItemNameProps): ReactElement {
+	const viewRef = useRef<View>(null);
+	const { width, fontScale } = useWindowDimensions();
+	const lineHeight = LINE_HEIGHTS[variant] * Math.min(fontScale, MAX_FONT_SCALE);
+	const layoutKey = `${width} ${lineHeight} ${name}`;
+	const [shortening, setShortening] = useState({ layoutKey, keptFraction: 1 });
+	const keptFraction = shortening.layoutKey === layoutKey ? shortening.keptFraction : 1;
+	const text = shortenMiddle(name, keptFraction);
+
+	useLayoutEffect(() => {
+		if (name.length * keptFraction <= MIN_SHORTENED_LENGTH) return;
+		viewRef.current?.measure((_x, _y, _width, height) => {
+			const lineCount = Math.round(height / lineHeight);
+			if (lineCount <= MAX_LINE_COUNT) return;
+			// The last line may be almost empty.
+			const factor = Math.min(0.9, MAX_LINE_COUNT / (lineCount - 1));
+			setShortening({ layoutKey, keptFraction: keptFraction * factor });
+		});
+	}, [name, layoutKey, lineHeight, keptFraction]);
+
+	return (
+		<View ref={viewRef}>
+			<Text variant={variant}>{searchText ? highlightMatches(text, searchText) : text}</Text>
+		</View>
+	);
+}

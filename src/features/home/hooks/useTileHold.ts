@@ -1,0 +1,51 @@
+import { useEffect, useRef } from "react";
+import type { DragMoveParams } from "react-native-sortables";
+
+const MENU_DELAY_MS = 350;
+const MIN_DRAG_DISTANCE = 12;
+
+interface Hold {
+	menuTimer: ReturnType<typeof setTimeout>;
+	origin?: DragMoveParams["touchData"];
+}
+
+interface TileHold {
+	startHold(event: { key: string }): void;
+	trackHold(event: DragMoveParams): void;
+	endHold(): void;
+	/** Lifting the finger after a hold or a drag must not press the tile. */
+	isHolding(): boolean;
+}
+
+/**
+ * A long press lifts a tile. Held still, it then opens its menu; moved, it is dragged, and a menu
+ * that has opened closes again.
+ */
+export function useTileHold(openMenu: (key: string) => void, closeMenu: () => void): TileHold {
+	const isHeld = useRef(false);
+	// Null once the tile has been moved.
+	const stillHold = useRef<Hold | null>(null);
+	useEffect(() => () => clearTimeout(stillHold.current?.menuTimer), []);
+
+	return {
+		startHold: ({ key }) => {
+			isHeld.current = true;
+			stillHold.current = { menuTimer: setTimeout(() => openMenu(key), MENU_DELAY_MS) };
+		},
+		trackHold: ({ touchData }) => {
+			if (!stillHold.current) return;
+			const { menuTimer, origin = touchData } = stillHold.current;
+			stillHold.current = { menuTimer, origin };
+			const distanceX = touchData.absoluteX - origin.absoluteX;
+			const distanceY = touchData.absoluteY - origin.absoluteY;
+			if (Math.hypot(distanceX, distanceY) < MIN_DRAG_DISTANCE) return;
+			stillHold.current = null;
+			clearTimeout(menuTimer);
+			closeMenu();
+		},
+		endHold: () => {
+			isHeld.current = false;
+		},
+		isHolding: () => isHeld.current,
+	};
+}

@@ -1,0 +1,39 @@
+import { getDocumentMonth } from "@/components/library/documentDetails";
+import type { SortedDocumentList } from "@/hooks/documents";
+import type { Document, FolderSummary } from "@/services/library/types";
+
+export type ListItem =
+	| { type: "heading"; id: "folders" | "documents" }
+	/** The id is the month, as yyyy-MM. */
+	| { type: "month"; id: string }
+	| { type: "folder"; id: string; folder: FolderSummary }
+	| { type: "document"; id: string; document: Document }
+	| { type: "tiles"; id: string; documents: Document[] };
+
+function appendTile(items: ListItem[], document: Document, columnCount: number): void {
+	const row = items[items.length - 1];
+	if (row.type === "tiles" && row.documents.length < columnCount) row.documents.push(document);
+	else items.push({ type: "tiles", id: `tiles ${document.id}`, documents: [document] });
+}
+
+/** The folders, then the documents, which in a date order have a heading for each month. */
+export function getListItems(
+	folders: FolderSummary[],
+	{ documents, sort }: SortedDocumentList,
+	gridColumnCount?: number,
+): ListItem[] {
+	const items: ListItem[] = folders.length > 0 ? [{ type: "heading", id: "folders" }] : [];
+	for (const folder of folders) items.push({ type: "folder", id: folder.id, folder });
+	if (documents.length > 0) items.push({ type: "heading", id: "documents" });
+	let previousMonth: string | undefined;
+	for (const document of documents) {
+		if (sort.field !== "name") {
+			const month = getDocumentMonth(document, sort.field);
+			if (month !== previousMonth) items.push({ type: "month", id: month });
+			previousMonth = month;
+		}
+		if (gridColumnCount) appendTile(items, document, gridColumnCount);
+		else items.push({ type: "document", id: document.id, document });
+	}
+	return items;
+}

@@ -1,0 +1,11 @@
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
+/** Replaces the middle of `text` with an ellipsis, and keeps `keptFraction` of its characters. */
+export function shortenMiddle(text: string, keptFraction: number): string {
+	if (keptFraction >= 1) return text;
+	const graphemes = [...splitGraphemes(text)];
+	const sideLength = Math.max(1, Math.floor((graphemes.length * keptFraction) / 2));
+	const start = graphemes.slice(0, sideLength).join("");
+	const end = graphemes.slice(-sideLength).join("");
+	return `${start.trimEnd()}…${end.trimStart()}`;
+}

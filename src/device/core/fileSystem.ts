@@ -1,5 +1,10 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system";
-import { deleteAsync, readDirectoryAsync } from "expo-file-system/legacy";
+import { Directory, File, FileMode } from "expo-file-system";
+import {
+	copyAsync,
+	deleteAsync,
+	getFreeDiskStorageAsync,
+	readDirectoryAsync,
+} from "expo-file-system/legacy";
 import BlobUtil from "react-native-blob-util";
 import { getAbsolutePath, getFileUri } from "./paths";
 import type { FileSystem } from "./types";
@@ -56,9 +61,15 @@ export const fileSystem: FileSystem = {
 	},
 	copyFile: (sourcePath, targetPath) => getFile(sourcePath).copy(getFile(targetPath)),
 	moveFile: (sourcePath, targetPath) => getFile(sourcePath).move(getFile(targetPath)),
-	copyExternalFile: (sourceUri, targetPath) => new File(sourceUri).copy(getFile(targetPath)),
+	async copyExternalFile(sourceUri, targetPath) {
+		// `File.copy` copies the size of the descriptor, which is 0 when a provider streams the file.
+		if (sourceUri.startsWith("content://"))
+			await copyAsync({ from: sourceUri, to: getFileUri(targetPath) });
+		else await new File(sourceUri).copy(getFile(targetPath));
+	},
 	deleteFile: deleteEntry,
 	hashFile: (path, algorithm) => BlobUtil.fs.hash(getAbsolutePath(path), algorithm),
-	// iOS returns null when it cannot read the volume; a write then reports the error itself.
-	getFreeBytes: async () => Paths.availableDiskSpace ?? Number.POSITIVE_INFINITY,
+	// Unlike `Paths.availableDiskSpace`, this includes the space that iOS can purge. It rejects when
+	// iOS cannot read the volume; a write then reports the error itself.
+	getFreeBytes: () => getFreeDiskStorageAsync().catch(() => Number.POSITIVE_INFINITY),
 };

@@ -8,7 +8,8 @@ import { types } from "node:util";
 import { DownloadTask, UploadTask } from "./network";
 import { DIRECTORIES, defineAsync, IS_IOS, parseFileUri } from "./phone";
 
-export const CONTENT_URI_PREFIX = "content://com.android.externalstorage.documents/document/";
+export const CONTENT_URI_PREFIX = "content://com.example.cloud.documents/document/";
+const FREE_BYTES = 10 * 1024 ** 3;
 
 function getStats(uri: string) {
 	return fs.statSync(parseFileUri(uri), { throwIfNoEntry: false });
@@ -42,9 +43,12 @@ class FileHandle {
 }
 
 const readBytes = defineAsync((uri) => new Uint8Array(fs.readFileSync(resolveSourceUri(uri))));
-const copyFile = defineAsync((uri, targetUri) =>
-	fs.copyFileSync(resolveSourceUri(uri), parseFileUri(targetUri), fs.constants.COPYFILE_EXCL),
-);
+const copyFile = defineAsync((uri, targetUri) => {
+	// The provider streams through a pipe, of which the native code copies 0 bytes without an error.
+	if (uri.startsWith(CONTENT_URI_PREFIX))
+		fs.writeFileSync(parseFileUri(targetUri), "", { flag: "wx" });
+	else fs.copyFileSync(parseFileUri(uri), parseFileUri(targetUri), fs.constants.COPYFILE_EXCL);
+});
 
 const moveFile = defineAsync((uri, targetUri) => {
 	assert(!getStats(targetUri), `${targetUri} already exists`);
@@ -133,7 +137,8 @@ class FileSystemDirectory {
 export const FileSystem = {
 	documentDirectory: `${pathToFileURL(DIRECTORIES.document)}/`,
 	cacheDirectory: `${pathToFileURL(DIRECTORIES.cache)}/`,
-	availableDiskSpace: 10 * 1024 ** 3,
+	// On iOS, all free space is purgeable, and this property leaves that out.
+	availableDiskSpace: IS_IOS ? 0 : FREE_BYTES,
 	FileSystemFile,
 	FileSystemDirectory,
 	FileSystemUploadTask: UploadTask,
@@ -152,6 +157,10 @@ function isDeletableByLegacyModule(entryPath: string) {
 }
 
 export const ExponentFileSystem = {
+	copyAsync: defineAsync(({ from, to }) =>
+		fs.copyFileSync(resolveSourceUri(from), parseFileUri(to)),
+	),
+	getFreeDiskStorageAsync: defineAsync(() => FREE_BYTES),
 	readDirectoryAsync: defineAsync((uri) => [...fs.readdirSync(parseFileUri(uri))]),
 	deleteAsync: defineAsync((uri, { idempotent = false }) => {
 		assert(isDeletableByLegacyModule(parseFileUri(uri)), `${uri}/.. is not writable`);

@@ -1,6 +1,13 @@
 import { getButton, openApp, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { CODE, enterCode, enterNewCode, enterWrongCodes, setCode } from "./support/lock";
+import {
+	CODE,
+	enterCode,
+	enterNewCode,
+	enterWrongCodes,
+	openUnlockedApp,
+	setCode,
+} from "./support/lock";
 
 const BLOCK_MESSAGE = /^Too many attempts\. Try again in \d+ s\.$/;
 
@@ -44,8 +51,8 @@ test.describe("setting a code", () => {
 
 test.describe("with a code", () => {
 	test.beforeEach(async ({ page }) => {
-		await openApp(page);
-		await setCode(page);
+		await openUnlockedApp(page);
+		await pressButtons(page, "Settings");
 	});
 
 	test("a changed code opens the app", async ({ page }) => {

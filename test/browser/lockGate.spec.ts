@@ -1,11 +1,11 @@
 import sharp from "sharp";
 import { createPdf } from "../support/generatedFiles";
-import { getButton, getNameField, openApp, pressButtons } from "./support/app";
+import { getButton, getNameField, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import {
 	enterCode,
 	getLockTitle,
-	setCode,
+	openUnlockedApp,
 	setForeground,
 	simulateBackground,
 } from "./support/lock";
@@ -13,9 +13,7 @@ import {
 const HOME_TILE = "Business, 0 documents";
 
 test.beforeEach(async ({ page }) => {
-	await openApp(page);
-	await setCode(page);
-	await pressButtons(page, "Back");
+	await openUnlockedApp(page);
 });
 
 test("a launch renders no content before the code is right", async ({ page }) => {

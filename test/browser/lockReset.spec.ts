@@ -1,12 +1,11 @@
-import { getButton, listStoredFiles, openApp, pressButtons, writeSetting } from "./support/app";
+import { getButton, listStoredFiles, pressButtons, writeSetting } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { confirmReset, enterCode, getLockTitle, SECRET_KEY, setCode } from "./support/lock";
+import { confirmReset, enterCode, getLockTitle, openLockedApp, SECRET_KEY } from "./support/lock";
 
 const FIRST_LAUNCH_HINT = "Scan or import your first document.";
 
 test.beforeEach(async ({ page }) => {
-	await openApp(page, "seed=3");
-	await setCode(page);
+	await openLockedApp(page, "seed=3");
 });
 
 test("the reset says how many documents go and when they were backed up", async ({ page }) => {
@@ -19,14 +18,15 @@ test("the reset says how many documents go and when they were backed up", async 
 });
 
 test("the reset needs the word DELETE", async ({ page }) => {
-	await pressButtons(page, "Lock now", "Forgot your code?");
+	await pressButtons(page, "Forgot your code?");
 	await page.getByText("3 documents will be deleted").waitFor();
 	await page.getByRole("textbox").fill("DELET");
 	await expect(getButton(page, "Delete everything")).toBeDisabled();
 });
 
 test("a reset of a running app ends on an empty Home", async ({ page }) => {
-	await pressButtons(page, "Lock now", "Forgot your code?");
+	await enterCode(page);
+	await pressButtons(page, "Settings", "Lock now", "Forgot your code?");
 	await confirmReset(page);
 	await expect(page.getByText(FIRST_LAUNCH_HINT)).toBeVisible();
 	expect(await listStoredFiles(page, "data")).toEqual([]);
@@ -34,7 +34,7 @@ test("a reset of a running app ends on an empty Home", async ({ page }) => {
 });
 
 test("an interrupted reset finishes at the next launch", async ({ page }) => {
-	await pressButtons(page, "Lock now", "Forgot your code?");
+	await pressButtons(page, "Forgot your code?");
 	await page.evaluate(() => {
 		Storage.prototype.removeItem = (key) => {
 			if (key === "secret.privacyCode") throw new Error("Key store failed");

@@ -15,7 +15,7 @@ import {
 	confirmReset,
 	enterCode,
 	enterNewCode,
-	setCode,
+	openUnlockedApp,
 	simulateBackground,
 } from "./support/lock";
 import { captureViewerPage, importFiles, shareFiles } from "./support/media";
@@ -65,9 +65,7 @@ test("deleted documents leave no file in the drafts or the caches", async ({ pag
 });
 
 test("a scan in progress survives the lock", async ({ page }) => {
-	await openApp(page, "camera=samples");
-	await setCode(page);
-	await pressButtons(page, "Back");
+	await openUnlockedApp(page, "camera=samples");
 	await openScanner(page);
 	await pressButtons(page, "Take photo", "Add page");
 	await simulateBackground(page, 60);

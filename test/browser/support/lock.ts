@@ -1,4 +1,6 @@
+import { randomBytes } from "node:crypto";
 import type { Page } from "@playwright/test";
+import { createCodeHash } from "@/services/lock/codeHash";
 import { pressButtons } from "./app";
 
 export const CODE = "2580";
@@ -24,11 +26,26 @@ export function enterNewCode(page: Page, code: string) {
 	return pressButtons(page, ...code, "Confirm", ...code, "Confirm");
 }
 
-/** From Home, sets the code. Ends in Settings. */
-export async function setCode(page: Page, code = CODE) {
-	await pressButtons(page, "Settings", "Privacy code", "Set code");
-	await enterNewCode(page, code);
-	await page.getByText("Code set").waitFor();
+/** Stores `CODE` before the first launch, loads the app with `query`, and waits for the lock. */
+export async function openLockedApp(page: Page, query = "") {
+	const secret = JSON.stringify(createCodeHash(CODE, randomBytes));
+	await page.addInitScript(
+		([key, value]) => {
+			if (sessionStorage.getItem("isCodeSeeded")) return;
+			sessionStorage.setItem("isCodeSeeded", "true");
+			localStorage.setItem(key, value);
+			localStorage.setItem("settings\\codeEnabled", "true");
+		},
+		[SECRET_KEY, secret],
+	);
+	await page.goto(`/?${query}`);
+	await getLockTitle(page).waitFor();
+}
+
+/** Ends on Home, with `CODE` set. */
+export async function openUnlockedApp(page: Page, query = "") {
+	await openLockedApp(page, query);
+	await enterCode(page);
 }
 
 export function setForeground(page: Page, isInForeground: boolean) {
@@ -59,4 +76,11 @@ export async function simulateBackground(page: Page, durationSeconds: number) {
 export async function confirmReset(page: Page) {
 	await page.getByRole("textbox", { name: "Type DELETE to confirm" }).fill("DELETE");
 	await pressButtons(page, "Delete everything");
+}
+
+/** From Home, sets the code. Ends in Settings. */
+export async function setCode(page: Page) {
+	await pressButtons(page, "Settings", "Privacy code", "Set code");
+	await enterNewCode(page, CODE);
+	await page.getByText("Code set").waitFor();
 }

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { cpSync } from "node:fs";
 import { setImmediate } from "node:timers/promises";
 import type { FileWriter } from "@/device/core/types";
 import { createCoreDevice, type NodeCoreDevice } from "./devices/core";
@@ -103,7 +104,21 @@ class FaultInjector {
 	}
 }
 
+/** Copies the files and settings of `source`, as a kill would leave them, to `target`. */
+export function copyStoredState<Target extends NodeCoreDevice>(
+	source: NodeCoreDevice,
+	target: Target,
+) {
+	cpSync(source.rootDirectory, target.rootDirectory, { recursive: true, preserveTimestamps: true });
+	for (const key of source.keyValueStore.getAllKeys()) {
+		target.keyValueStore.set(key, source.keyValueStore.getString(key) ?? "");
+	}
+	return target;
+}
+
 interface FaultScenario<Fixture> {
+	/** Each run starts from a copy of its state, which is faster than building that again. */
+	template?: NodeCoreDevice;
 	/** Builds the initial state on `device`. No fault is injected yet. */
 	setUp(device: NodeCoreDevice): Promise<Fixture>;
 	runOperation(fixture: Fixture): Promise<unknown>;
@@ -115,6 +130,7 @@ interface FaultScenario<Fixture> {
 export async function runWithEachFault<Fixture>(mode: FaultMode, scenario: FaultScenario<Fixture>) {
 	for (let callIndex = 0; ; callIndex++) {
 		const core = createCoreDevice({ skipFsync: true });
+		if (scenario.template) copyStoredState(scenario.template, core);
 		const injector = new FaultInjector(core, mode);
 		try {
 			const fixture = await scenario.setUp(injector.device);

@@ -1,4 +1,3 @@
-import { lightFormat } from "date-fns/lightFormat";
 import type { SqlConnection, SqlValue } from "@/device/core/types";
 import {
 	type DateField,
@@ -52,11 +51,6 @@ export class DocumentQueries {
 	listMonthIds(location: DocumentLocation, field: DateField, month: string): Promise<string[]> {
 		const order = getDocumentOrder({ field, direction: "ascending" });
 		return this.selectIds(getMonthFilter(location, field, month), order);
-	}
-
-	/** Returns the ids of the documents that have the location and modification month of `document`. */
-	listSameMonthIds(document: Document): Promise<string[]> {
-		return this.listMonthIds(document, "date", lightFormat(document.updatedAt, "yyyy-MM"));
 	}
 
 	/** Returns the `limit` most recently modified documents, the most recent first. */

@@ -1,10 +1,9 @@
 import { crc32 } from "node:zlib";
-import { describe, expect, test } from "vitest";
+import { afterEach, describe, expect, test, vi } from "vitest";
 import { MIN_FREE_BYTES } from "@/utils/limits";
 import {
 	addDocument,
 	assertFilesMatchRows,
-	createContent,
 	createNewDocument,
 	getLocation,
 	readTables,
@@ -54,18 +53,48 @@ describe("addDocument", () => {
 	});
 });
 
-describe("replacePages", () => {
-	test("keeps an existing page and updates the count and size", async () => {
+describe("dates", () => {
+	afterEach(() => vi.useRealTimers());
+
+	async function addDecemberReceipt() {
 		const context = await openTestContext();
-		const { id, pages } = await addDocument(context, "Lease", { pageCount: 3, pageBytes: 100 });
-		const content = await createContent(context, 1, 50);
-		content.pages.push({ ...pages[2], sourcePath: pages[2].filePath });
-		await context.library.writer.replacePages(id, content);
-		expect(await context.library.queries.getDocument(id)).toMatchObject({
-			pageCount: 2,
-			sizeBytes: 150,
+		vi.setSystemTime(new Date("2026-12-31T23:59"));
+		const receipt = await addDocument(context, "Receipt");
+		vi.setSystemTime(new Date("2027-01-05T10:00"));
+		const { id, createdAt, updatedAt, documentDate } = receipt;
+		return { ...context, id, dates: { createdAt, updatedAt, documentDate } };
+	}
+
+	test("the document date defaults to the local day of the save", async () => {
+		expect((await addDecemberReceipt()).dates.documentDate).toBe("2026-12-31");
+	});
+
+	test("renaming changes no date", async () => {
+		const { library, id, dates } = await addDecemberReceipt();
+		await library.documents.renameDocument(id, "Bakery");
+		expect(await library.queries.getDocument(id)).toMatchObject({ ...dates, name: "Bakery" });
+	});
+
+	test("moving changes no date", async () => {
+		const context = await addDecemberReceipt();
+		const { library, id, dates } = context;
+		const target = await getLocation(context, "Travel");
+		await library.documents.moveDocuments([id], target);
+		expect(await library.queries.getDocument(id)).toMatchObject({ ...dates, ...target });
+	});
+
+	test("setDocumentDate changes only the document date", async () => {
+		const { library, id, dates } = await addDecemberReceipt();
+		await library.documents.setDocumentDate(id, "1999-02-28");
+		expect(await library.queries.getDocument(id)).toMatchObject({
+			...dates,
+			documentDate: "1999-02-28",
 		});
-		await assertFilesMatchRows(context);
+	});
+
+	test.each(["2027-02-29", "2027-1-5", ""])("setDocumentDate rejects '%s'", async (date) => {
+		const { library, id } = await addDecemberReceipt();
+		await expect(library.documents.setDocumentDate(id, date)).rejects.toThrow("Invalid date");
 	});
 });
 
@@ -75,9 +104,17 @@ describe("listDocuments", () => {
 		["name", "descending", ["Zoo", "Écran", "bill 010", "Bill 2"]],
 		["date", "ascending", ["Zoo", "bill 010", "Écran", "Bill 2"]],
 		["date", "descending", ["Bill 2", "Écran", "bill 010", "Zoo"]],
+		["documentDate", "ascending", ["Écran", "Zoo", "bill 010", "Bill 2"]],
+		["documentDate", "descending", ["Bill 2", "bill 010", "Zoo", "Écran"]],
 	])("sorts by %s, %s", async (field, direction, expectedNames) => {
 		const context = await openTestContext();
-		for (const name of ["Zoo", "bill 010", "Écran", "Bill 2"]) await addDocument(context, name);
+		for (const name of ["Zoo", "bill 010", "Écran", "Bill 2"]) {
+			const documentDate = name === "Écran" ? "2001-09-30" : undefined;
+			await context.library.writer.addDocument({
+				...(await createNewDocument(context, name)),
+				documentDate,
+			});
+		}
 		expect(await listNames(context, "Business", field, direction)).toEqual(expectedNames);
 	});
 });

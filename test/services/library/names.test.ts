@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { countGraphemes } from "unicode-segmenter/grapheme";
-import { describe, expect, test } from "vitest";
-import { parseName, reserveUniqueName } from "@/services/library/names";
+import { describe, expect, test, vi } from "vitest";
+import { NameRegistry, parseName, reserveUniqueName } from "@/services/library/names";
 import { addDocument } from "../../support/library";
 import { openTestContext } from "../testContext";
 
@@ -28,6 +28,19 @@ describe("parseName", () => {
 		);
 	});
 
+	test.each(["\u200b", "\u2060 \u200d", "\u3164", "\u2800", "\u00ad\ufe0f", "\u{e0041}", "\u202e"])(
+		"rejects the invisible name %j",
+		(name) => {
+			expect(() => parseName(name, "document")).toThrow(
+				expect.objectContaining({ code: "library.errors.nameEmpty" }),
+			);
+		},
+	);
+
+	test("keeps an invisible character inside a visible name", () => {
+		expect(parseName("نامه\u200cها", "folder")).toBe("نامه\u200cها");
+	});
+
 	test("replaces control characters and unpaired surrogates", () => {
 		expect(parseName("a\r\nb\0c\ud800d", "document")).toBe("a b c d");
 	});
@@ -44,12 +57,27 @@ describe("reserveUniqueName", () => {
 		expect(reserveUniqueName("Tax (2023)", new Set(["tax (2023)"]))).toBe("Tax (2023) (2)");
 	});
 
+	test.each([
+		["one name", () => "Receipt"],
+		[
+			"long names with one truncated stem",
+			(index) => "a".repeat(76) + (1000 + Math.floor(index / 2)),
+		],
+	])("a registry makes a constant number of lookups for each copy of %s", (_title, getName) => {
+		const usedKeys = new Set<string>();
+		const lookup = vi.spyOn(usedKeys, "has");
+		const registry = new NameRegistry(usedKeys);
+		for (let index = 0; index < 500; index++) registry.reserveName(getName(index));
+		expect(usedKeys.size).toBe(500);
+		expect(lookup.mock.calls.length).toBeLessThanOrEqual(1000);
+	});
+
 	test("returns distinct names of at most 80 characters for any repeated name", () => {
 		const character = fc.constantFrom("a", "É", "ß", "Σ", "한", "e\u0301", FAMILY_EMOJI);
 		fc.assert(
 			fc.property(fc.string({ unit: character, minLength: 70, maxLength: 80 }), (name) => {
-				const usedKeys = new Set<string>();
-				const names = Array.from({ length: 105 }, () => reserveUniqueName(name, usedKeys));
+				const registry = new NameRegistry();
+				const names = Array.from({ length: 105 }, () => registry.reserveName(name));
 				expect(new Set(names).size).toBe(105);
 				expect(Math.max(...names.map(countGraphemes))).toBeLessThanOrEqual(80);
 			}),

@@ -6,34 +6,27 @@ import {
 	createContext,
 	createNewDocument,
 	openContext,
-	readTables,
 	reopenAndSweep,
 } from "../../support/library";
+import { openTestContext } from "../testContext";
+import { listDocumentPaths } from "./support";
 
 const INITIAL_STATE = ["Business//Lease:2", "Pets/Vet/Bill:1", "Pets/Vet/Lease:1"];
 
-async function setUpLibrary(device) {
-	const context = await openContext(device);
-	return {
-		library: context.library,
+async function createScenario() {
+	const context = await openTestContext();
+	const inputs = {
 		lease: await addDocument(context, "Lease", { pageCount: 2 }),
 		vetLease: await addDocument(context, "Lease", { path: "Pets/Vet" }),
 		bill: await addDocument(context, "Bill", { path: "Pets/Vet" }),
 		newDocument: await createNewDocument(context, "Lease", { pageCount: 2 }),
 		newContent: await createContent(context, 1),
 	};
-}
-
-/** Returns "category/folder/name:pageCount" for each document. */
-async function readState(context) {
-	const { categories, folders, documents, pages } = await readTables(context);
-	const names = new Map([...categories, ...folders].map(({ id, name }) => [id, name]));
-	return documents
-		.map(({ id, categoryId, folderId, name }) => {
-			const pageCount = pages.filter((page) => page.documentId === id).length;
-			return `${names.get(categoryId)}/${names.get(folderId) ?? ""}/${name}:${pageCount}`;
-		})
-		.sort();
+	await context.library.close();
+	return {
+		template: context.device,
+		setUp: async (device) => ({ ...inputs, ...(await openContext(device)) }),
+	};
 }
 
 const OPERATIONS = [
@@ -49,6 +42,27 @@ const OPERATIONS = [
 		finalState: ["Business//Lease:1", "Pets/Vet/Bill:1", "Pets/Vet/Lease:1"],
 	},
 	{
+		name: "applyChanges",
+		runOperation: ({ library, lease, bill, newDocument }) =>
+			library.writer.applyChanges(
+				{
+					additions: [
+						{
+							...newDocument,
+							pages: [newDocument.pages[0], { pageId: lease.pages[1].id }],
+							thumbnailSourcePath: null,
+						},
+					],
+					replacements: [
+						{ id: lease.id, pages: [{ pageId: bill.pages[0].id }], thumbnailSourcePath: null },
+					],
+					deletedIds: [bill.id],
+				},
+				{ adoptSources: true },
+			),
+		finalState: ["Business//Lease (2):2", "Business//Lease:1", "Pets/Vet/Lease:1"],
+	},
+	{
 		name: "renameDocument",
 		runOperation: ({ library, lease }) => library.documents.renameDocument(lease.id, "Deed"),
 		finalState: ["Business//Deed:2", "Pets/Vet/Bill:1", "Pets/Vet/Lease:1"],
@@ -61,8 +75,8 @@ const OPERATIONS = [
 	},
 	{
 		name: "deleteDocuments",
-		runOperation: ({ library, lease, bill }) =>
-			library.documents.deleteDocuments([lease.id, bill.id]),
+		runOperation: async ({ library, lease, bill }) =>
+			(await library.documents.deleteDocuments([lease.id, bill.id])).finalize(),
 		finalState: ["Pets/Vet/Lease:1"],
 	},
 	{
@@ -78,17 +92,19 @@ const OPERATIONS = [
 ];
 
 describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mode) => {
-	test.each(OPERATIONS)("$name is applied entirely or not at all", ({ runOperation, finalState }) =>
-		runWithEachFault(mode, {
-			setUp: setUpLibrary,
-			runOperation: (fixture) =>
-				runOperation(fixture).finally(() => fixture.library.files.waitForDeletions()),
-			async verify(device, _fixture, hasSucceeded) {
-				expect(await readState(await reopenAndSweep(device))).toEqual(
-					hasSucceeded ? finalState : INITIAL_STATE,
-				);
-			},
-		}),
+	test.each(OPERATIONS)(
+		"$name is applied entirely or not at all",
+		async ({ runOperation, finalState }) =>
+			runWithEachFault(mode, {
+				...(await createScenario()),
+				runOperation: (fixture) =>
+					runOperation(fixture).finally(() => fixture.library.files.waitForDeletions()),
+				async verify(device, _fixture, hasSucceeded) {
+					expect(await listDocumentPaths(await reopenAndSweep(device))).toEqual(
+						hasSucceeded ? finalState : INITIAL_STATE,
+					);
+				},
+			}),
 	);
 
 	test("the migration and the seeding of a new database complete at the next launch", () =>

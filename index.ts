@@ -5,6 +5,7 @@ import { coreDevice } from "@/device/core";
 import { mediaDevice } from "@/device/media";
 import { privacyDevice } from "@/device/privacy";
 import { scanDevice } from "@/device/scan";
+import { textDevice } from "@/device/text";
 import { windowDevice } from "@/device/window";
 
 const device = {
@@ -12,6 +13,7 @@ const device = {
 	...windowDevice,
 	...scanDevice,
 	...mediaDevice,
+	...textDevice,
 	...privacyDevice,
 	...backupDevice,
 };

@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
 	"p-map",
 	"react-freeze",
 	"standard-navigation",
+	"unpdf",
 ];
 
 function createProject(platform) {

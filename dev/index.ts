@@ -7,6 +7,7 @@ import { coreDevice } from "./standIns/core";
 import { mediaDevice } from "./standIns/media";
 import { privacyDevice } from "./standIns/privacy";
 import { scanDevice } from "./standIns/scan";
+import { textDevice } from "./standIns/text";
 import { windowDevice } from "./standIns/window";
 
 const device = {
@@ -14,6 +15,7 @@ const device = {
 	...windowDevice,
 	...scanDevice,
 	...mediaDevice,
+	...textDevice,
 	...privacyDevice,
 	...backupDevice,
 };

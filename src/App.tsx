@@ -57,7 +57,9 @@ function App({ services, queryClient }: AppProps): ReactElement | null {
 		<ServicesContext value={services}>
 			<QueryClientProvider client={queryClient}>
 				<ThemeRoot>
-					<GestureHandlerRootView>
+					<GestureHandlerRootView
+						onTouchStart={() => services.text.background.pauseForInteraction()}
+					>
 						<SafeAreaProvider initialMetrics={initialWindowMetrics}>
 							<KeyboardProvider>
 								<LockGate>

@@ -3,6 +3,7 @@ import type { CoreDevice } from "./core/types";
 import type { MediaDevice } from "./media/types";
 import type { PrivacyDevice } from "./privacy/types";
 import type { ScanDevice } from "./scan/types";
+import type { TextDevice } from "./text/types";
 import type { WindowDevice } from "./window/types";
 
 /** Everything the phone provides. An entry point chooses the implementations. */
@@ -10,5 +11,6 @@ export type Device = CoreDevice &
 	WindowDevice &
 	ScanDevice &
 	MediaDevice &
+	TextDevice &
 	PrivacyDevice &
 	BackupDevice;

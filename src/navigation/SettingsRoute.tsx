@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { BackupSettingsSection } from "@/features/backup/components/BackupSettingsSection";
 import { PrivacySettingsSection } from "@/features/lock/components/PrivacySettingsSection";
 import { ScanSettingsSection } from "@/features/scan/components/ScanSettingsSection";
+import { TextSettingsSection } from "@/features/search/components/TextSettingsSection";
 import { StorageSection } from "@/features/settings/components/StorageSection";
 import { SettingsScreen } from "@/features/settings/SettingsScreen";
 
@@ -13,6 +14,7 @@ export function SettingsRoute(): ReactElement {
 			<BackupSettingsSection />
 			<StorageSection />
 			<ScanSettingsSection />
+			<TextSettingsSection />
 		</SettingsScreen>
 	);
 }

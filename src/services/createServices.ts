@@ -11,10 +11,14 @@ import { MonitoringService } from "./monitoring/MonitoringService";
 import { createPreferencesStore } from "./preferencesStore";
 import { ScanService } from "./scan/ScanService";
 import { ShareService } from "./share/ShareService";
+import { SearchService } from "./text/search/SearchService";
+import { TextService } from "./text/TextService";
 import type { LifecycleParticipant, ServiceContext } from "./types";
 
 export interface Services extends ServiceContext {
 	monitoring: MonitoringService;
+	text: TextService;
+	search: SearchService;
 	scan: ScanService;
 	importer: ImportService;
 	sharing: ShareService;
@@ -32,19 +36,22 @@ export function createServices(device: Device): Services {
 		preferences,
 		reportError: (error) => monitoring.reportError(error),
 	};
+	const lock = new LockService(context);
+	const text = new TextService(context, lock);
+	const search = new SearchService(context.library);
 	const scan = new ScanService(context);
 	const importer = new ImportService(context);
 	const sharing = new ShareService(context);
 	const backup = new BackupService(context, sharing);
-	const lock = new LockService(context);
 	const reset = new ResetService(context, lock);
 	const participants: LifecycleParticipant[] = [
 		new LibraryMaintenance(context),
+		text,
 		sharing,
 		scan,
 		importer,
 		backup,
 	];
 	const launcher = new Launcher({ ...context, lock, reset, monitoring }, participants);
-	return { ...context, monitoring, scan, importer, sharing, backup, lock, launcher };
+	return { ...context, monitoring, text, search, scan, importer, sharing, backup, lock, launcher };
 }

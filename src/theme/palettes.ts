@@ -3,6 +3,9 @@ const FIXED_COLORS = {
 	destructive: "#c10007",
 	/** Text and icons on `primary`, `destructive` and `scrim`. */
 	onFill: "#ffffff",
+	/** Found words on a page. */
+	highlight: "rgba(250, 204, 21, 0.45)",
+	currentHighlight: "rgba(249, 115, 22, 0.5)",
 };
 
 const DARK_PALETTE = {

@@ -5,7 +5,7 @@ import { convertImage } from "./convertImage";
 import { DatePicker } from "./DatePicker";
 import { downloadFiles } from "./downloadFiles";
 import { PdfPagePreview, PdfPager } from "./PdfPager";
-import { countPdfPages, writePdfThumbnail } from "./pdfDocuments";
+import { countPdfPages, writePdfPageImage, writePdfThumbnail } from "./pdfDocuments";
 
 preloadAfterLaunch(() => import("@/services/share/writeScanPdf"));
 
@@ -15,6 +15,7 @@ export const mediaDevice: MediaDevice = {
 	isDatePickerModal: false,
 	countPdfPages,
 	writePdfThumbnail,
+	writePdfPageImage,
 	// pdf.js draws on a detached canvas.
 	PdfThumbnailHost: () => null,
 	PdfPager,

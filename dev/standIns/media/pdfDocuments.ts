@@ -1,4 +1,5 @@
 import type { PDFDocumentProxy } from "pdfjs-dist";
+import type { PdfPageImageRequest } from "@/device/media/types";
 import type { Size } from "@/utils/size";
 import { fitSize } from "@/utils/size";
 import { readBlob, writeBlob } from "../core/opfs";
@@ -54,12 +55,17 @@ export async function countPdfPages(path: string): Promise<number | null> {
 	}
 }
 
-export async function writePdfThumbnail(sourcePath: string, targetPath: string): Promise<void> {
+export async function writePdfPageImage(request: PdfPageImageRequest): Promise<void> {
+	const { sourcePath, pageIndex, targetPath, size } = request;
 	const pdf = await openPdf(sourcePath);
-	const canvas = await renderPdfPage(pdf, 0, THUMBNAIL_BOUNDS).finally(() => pdf.destroy());
+	const canvas = await renderPdfPage(pdf, pageIndex, size).finally(() => pdf.destroy());
 	const blob = await new Promise<Blob | null>((resolve) =>
 		canvas.toBlob(resolve, "image/jpeg", 0.8),
 	);
 	if (!blob) throw new Error("The canvas cannot be encoded");
 	await writeBlob(targetPath, blob);
+}
+
+export function writePdfThumbnail(sourcePath: string, targetPath: string): Promise<void> {
+	return writePdfPageImage({ sourcePath, pageIndex: 0, targetPath, size: THUMBNAIL_BOUNDS });
 }

@@ -3,7 +3,7 @@ import { convertImage } from "./convertImage";
 import { DatePicker } from "./DatePicker";
 import { pickDocuments } from "./documentPicker";
 import { PdfPager } from "./PdfPager";
-import { PdfThumbnailHost, writePdfThumbnail } from "./PdfThumbnailHost";
+import { PdfThumbnailHost, writePdfPageImage, writePdfThumbnail } from "./PdfThumbnailHost";
 import { pickPhotos } from "./photoPicker";
 import { openShareSheet } from "./shareSheet";
 import { countPdfPages, PdfPagePreview } from "./systemPdfRenderer";
@@ -17,6 +17,7 @@ export const mediaDevice: MediaDevice = {
 	isDatePickerModal: Platform.OS === "android",
 	countPdfPages,
 	writePdfThumbnail,
+	writePdfPageImage,
 	PdfThumbnailHost,
 	PdfPager,
 	PdfPagePreview,

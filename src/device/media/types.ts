@@ -76,11 +76,21 @@ export interface DatePickerProps {
 	onDismiss(): void;
 }
 
+export interface PdfPageImageRequest {
+	sourcePath: string;
+	pageIndex: number;
+	targetPath: string;
+	/** In pixels, with the upright page's aspect ratio. */
+	size: Size;
+}
+
 interface PdfDevice {
 	/** Rejects for a damaged file. Null when only `PdfPager` can tell, as for a locked file. */
 	countPdfPages(path: string): Promise<number | null>;
 	/** Writes a small JPEG of the first page. Needs a mounted `PdfThumbnailHost`. */
 	writePdfThumbnail(sourcePath: string, targetPath: string): Promise<void>;
+	/** Writes a JPEG of one page of a file that needs no password. Needs the same host. */
+	writePdfPageImage(request: PdfPageImageRequest): Promise<void>;
 	/** Draws in the top left corner of its parent, so an opaque sibling must cover it. */
 	PdfThumbnailHost: ComponentType;
 	/** Fills its parent with swipeable, zoomable pages. */

@@ -22,4 +22,7 @@ export interface TextRun extends TextBox {
 export interface TextDevice {
 	/** Reads an upright JPEG in English and French, offline. Returns the runs of each line. */
 	recognizeText(path: string): Promise<TextRun[][]>;
+	/** The ISO 3166 code of the region in the phone's settings. */
+	getRegionCode(): string | null;
+	copyToClipboard(text: string): Promise<void>;
 }

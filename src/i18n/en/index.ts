@@ -8,6 +8,7 @@ import { pdf } from "./pdf";
 import { scan } from "./scan";
 import { settings } from "./settings";
 import { sharing } from "./sharing";
+import { text } from "./text";
 import { viewer } from "./viewer";
 
 export const en = {
@@ -21,5 +22,6 @@ export const en = {
 	scan,
 	settings,
 	sharing,
+	text,
 	viewer,
 };

@@ -9,6 +9,7 @@ import { pdf } from "./pdf";
 import { scan } from "./scan";
 import { settings } from "./settings";
 import { sharing } from "./sharing";
+import { text } from "./text";
 import { viewer } from "./viewer";
 
 export const fr: typeof en = {
@@ -22,5 +23,6 @@ export const fr: typeof en = {
 	scan,
 	settings,
 	sharing,
+	text,
 	viewer,
 };

@@ -12,9 +12,6 @@ const PAGES_PER_TRANSACTION = 50;
 // About 20 ms of interpreted JavaScript.
 const PAGES_PER_TASK = 8;
 
-/** Joins each page to the hash of its file. */
-export const PAGE_FILES = "pages JOIN files ON files.path = pages.filePath";
-
 /** One page of the file that has the hash `sha256` and `pageCount` pages. */
 export interface FilePage extends PageText {
 	sha256: string;

@@ -40,6 +40,7 @@ export const TEXT_SCHEMA = `
 	);
 	-- A deletion removes the terms instead of adding a tombstone beside them.
 	INSERT INTO textIndex (textIndex, rank) VALUES ('secure-delete', 1);
+	CREATE VIRTUAL TABLE textTerms USING fts5vocab(textIndex, instance);
 
 	CREATE TRIGGER indexText AFTER INSERT ON textContents BEGIN
 		INSERT INTO textIndex (rowid, headingTerms, terms)

@@ -161,6 +161,10 @@ export const ExponentFileSystem = {
 		fs.copyFileSync(resolveSourceUri(from), parseFileUri(to)),
 	),
 	getFreeDiskStorageAsync: defineAsync(() => FREE_BYTES),
+	writeAsStringAsync: defineAsync((uri, text, { encoding }) => {
+		assert.equal(encoding, "base64");
+		fs.writeFileSync(parseFileUri(uri), text, encoding);
+	}),
 	readDirectoryAsync: defineAsync((uri) => [...fs.readdirSync(parseFileUri(uri))]),
 	deleteAsync: defineAsync((uri, { idempotent = false }) => {
 		assert(isDeletableByLegacyModule(parseFileUri(uri)), `${uri}/.. is not writable`);

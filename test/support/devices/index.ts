@@ -3,6 +3,7 @@ import { createCoreDevice } from "./core";
 import { createMediaDevice } from "./media";
 import { createPrivacyDevice } from "./privacy";
 import { createScanDevice } from "./scan";
+import { createTextDevice } from "./text";
 
 /** A whole `Device` under Node. */
 export function createNodeDevice(core = createCoreDevice()) {
@@ -12,6 +13,7 @@ export function createNodeDevice(core = createCoreDevice()) {
 		isScreenReaderEnabled: async () => false,
 		...createScanDevice(core),
 		...createMediaDevice(core),
+		...createTextDevice(),
 		...createPrivacyDevice(core),
 		...createBackupDevice(core),
 	};

@@ -10,6 +10,14 @@ import type { NodeCoreDevice } from "./core";
 
 const PICKER_DIRECTORY = "cache/picker";
 
+/** Under Node, pdf.js draws on an @napi-rs/canvas. */
+interface NodeCanvasFactory {
+	create(
+		width: number,
+		height: number,
+	): { canvas: HTMLCanvasElement & { encode(format: "jpeg"): Promise<Buffer> } };
+}
+
 interface NodeMediaDevice extends MediaDevice {
 	/** Writes a file to the picker's cache and adds it to the next picker call's result. */
 	addPickedFile(name: string, bytes: Uint8Array): Promise<PickedFile>;
@@ -32,6 +40,19 @@ export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaD
 			});
 		},
 		writePdfThumbnail: () => Promise.reject(new Error("The Node device has no PDF renderer")),
+		async writePdfPageImage({ sourcePath, pageIndex, targetPath, size }) {
+			const jpeg = await readPdf(await fs.readFile(resolvePath(sourcePath)), async (document) => {
+				const page = await document.getPage(pageIndex + 1);
+				const { canvas } = (document.canvasFactory as NodeCanvasFactory).create(
+					size.width,
+					size.height,
+				);
+				const scale = size.width / page.getViewport({ scale: 1 }).width;
+				await page.render({ canvas, viewport: page.getViewport({ scale }) }).promise;
+				return canvas.encode("jpeg");
+			});
+			await fs.writeFile(resolvePath(targetPath), jpeg);
+		},
 		PdfThumbnailHost: () => null,
 		DatePicker: () => null,
 		isDatePickerModal: false,

@@ -38,7 +38,7 @@ export function findTokens(foldedText: string): Term[] {
 }
 
 /** Returns "1234.50" for "1,234.50" and for "1 234,50". */
-export function findAmounts(foldedText: string): Term[] {
+function findAmounts(foldedText: string): Term[] {
 	return Array.from(foldedText.matchAll(AMOUNT_PATTERN), (match) =>
 		createTerm(`${match[1].replace(/\D/g, "")}.${match[2]}`, match),
 	);
@@ -79,18 +79,20 @@ function joinDigitGroups(foldedText: string): Term[] {
 	);
 }
 
-/**
- * Returns the tokens in order, followed by one form of each amount, date and reference number
- * that does not depend on how it is printed.
- */
+/** Returns a form of each amount, date and reference that does not depend on how it is printed. */
+export function findAliases(foldedText: string, tokens: Term[]): Term[] {
+	return [
+		...joinWordTokens(foldedText, tokens),
+		...joinDigitGroups(foldedText),
+		...findAmounts(foldedText),
+		...findDates(foldedText),
+	];
+}
+
+/** The tokens come first and in order, so that a phrase can match them. */
 export function extractTerms(foldedText: string): Term[] {
 	const tokens = findTokens(foldedText);
-	return tokens.concat(
-		joinWordTokens(foldedText, tokens),
-		joinDigitGroups(foldedText),
-		findAmounts(foldedText),
-		findDates(foldedText),
-	);
+	return tokens.concat(findAliases(foldedText, tokens));
 }
 
 export function getIndexColumns(text: string): { headingTerms: string; terms: string } {

@@ -1,0 +1,8 @@
+import { patchStructuredClone } from "./patchStructuredClone";
+import { portableAdapters } from "./portableAdapters";
+import { recognizeText } from "./recognizeText";
+import type { TextDevice } from "./types";
+
+patchStructuredClone();
+
+export const textDevice: TextDevice = { ...portableAdapters, recognizeText };

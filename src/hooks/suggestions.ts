@@ -1,0 +1,30 @@
+import { useQueries } from "@tanstack/react-query";
+import type { Suggestion, TextSource } from "@/services/text/types";
+import { useIsReadingEnabled } from "./texts";
+import { useServices } from "./useServices";
+
+export interface SuggestionState {
+	isPending: boolean;
+	/** Null while pending, and when the page is unreadable or gives no clear answer. */
+	suggestion: Suggestion | null;
+}
+
+/** Reads the first page of each file, one at a time and in order. */
+export function useSuggestions(files: (TextSource | null)[]): SuggestionState[] {
+	const { text } = useServices();
+	const isEnabled = useIsReadingEnabled();
+	return useQueries({
+		queries: files.map((file, index) => ({
+			queryKey: ["suggestion", file?.path ?? index],
+			queryFn: ({ signal }: { signal: AbortSignal }) => file && text.suggestDetails(file, signal),
+			enabled: isEnabled && file !== null,
+			gcTime: 0,
+		})),
+		combine: (queries) =>
+			queries.map(({ isLoading, data }) => ({ isPending: isLoading, suggestion: data ?? null })),
+	});
+}
+
+export function useSuggestion(file: TextSource | null): SuggestionState {
+	return useSuggestions([file])[0];
+}

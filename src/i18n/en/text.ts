@@ -1,0 +1,47 @@
+export const text = {
+	suggestion: {
+		use: "Use suggestion: {{suggestion}}",
+		hint: "Use suggestion",
+		reading: "Reading the page…",
+	},
+	search: {
+		showAll: "Show all {{totalCount, number}}",
+		placeholderIn: "Search in {{name}}",
+		locations: "Folders and categories",
+		pageText: "In page text",
+		approximate: "No exact match. These differ by one letter.",
+		unreadPages_one: "{{count, number}} page has not been read yet.",
+		unreadPages_other: "{{count, number}} pages have not been read yet.",
+		page: "p. {{pageNumber, number}}",
+	},
+	find: {
+		label: "Find in document",
+		placeholder: "Find",
+		close: "Done",
+		previous: "Previous match",
+		next: "Next match",
+		position: "{{matchNumber, number}} of {{matchCount, number}} · page {{pageNumber, number}}",
+		noMatch: "No matches",
+	},
+	copy: {
+		label: "Copy text",
+		done: "Text copied",
+		noText: "No text was found in this document.",
+	},
+	reading: "Reading the pages…",
+	switchedOff: "Turn on “Read pages” in Settings first.",
+	settings: {
+		title: "Page text",
+		label: "Read pages",
+		detail: "For search, suggestions and searchable PDFs. Pages are read on this phone.",
+		progress: "{{readCount, number}} of {{totalCount, number}} pages read",
+		done_one: "{{count, number}} page read.",
+		done_other: "{{count, number}} pages read.",
+		failed_one: "{{count, number}} page could not be read.",
+		failed_other: "{{count, number}} pages could not be read.",
+		confirmTitle: "Stop reading pages?",
+		confirmMessage:
+			"The text that was read is deleted from this phone, and search then finds names only. Your documents and existing backups do not change.",
+		confirm: "Turn off",
+	},
+};

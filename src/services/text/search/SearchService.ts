@@ -1,0 +1,128 @@
+import type { TextBox } from "@/device/text/types";
+import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
+import type { Library } from "../../library/Library";
+import type { Document, DocumentList, DocumentLocation } from "../../library/types";
+import { decodePageText } from "../pageText";
+import { correctNameQuery, widenQuery } from "./misspellings";
+import {
+	findBestPages,
+	listDocumentPages,
+	listMatchingDocumentIds,
+	type TextFilter,
+} from "./pageMatches";
+import { parseTextQuery } from "./textQuery";
+import { findWordMatches } from "./wordMatches";
+
+// About 20 ms of interpreted JavaScript.
+const PAGES_PER_TASK = 8;
+
+export interface TextMatch {
+	document: Document;
+	/** The document's best matching page, and its text. */
+	pageIndex: number;
+	text: string;
+}
+
+export interface SearchRequest {
+	searchText: string;
+	scope?: DocumentLocation;
+	/** No name of a document, folder or category matches, so a wrong letter may be tolerated. */
+	canApproximate: boolean;
+}
+
+export interface TextResults {
+	filter: TextFilter;
+	/** The best first. A document whose name matches is not among them. */
+	textMatches: TextMatch[];
+	/** Null when something matches exactly. Otherwise `filter` tolerates a wrong letter. */
+	similarNames: DocumentList | null;
+	/** Exact up to the limit, and above the limit when a higher one gives more results. */
+	totalCount: number;
+}
+
+/** Adjacent matching words of one page. */
+export interface FindMatch {
+	pageIndex: number;
+	boxes: TextBox[];
+}
+
+/** Finds documents by their text, and words within a document. */
+export class SearchService {
+	constructor(private readonly library: Library) {}
+
+	/** Returns the first `limit` documents that are found by their text, and not by their name. */
+	async searchText(request: SearchRequest, limit: number): Promise<TextResults> {
+		const { searchText, scope, canApproximate } = request;
+		const { database, queries } = this.library;
+		const query = parseTextQuery(searchText);
+		const exactResults = await this.findTextMatches({ query, nameQuery: searchText, scope }, limit);
+		if (exactResults.totalCount > 0 || !canApproximate) return exactResults;
+
+		const filter = await database.runQuery(async (connection) => ({
+			query: (await widenQuery(connection, query)) ?? [],
+			nameQuery: await correctNameQuery(connection, searchText),
+			scope,
+		}));
+		const similarNames = await queries.searchDocuments(filter.nameQuery, limit, scope);
+		const results = await this.findTextMatches(filter, limit);
+		return { ...results, similarNames, totalCount: results.totalCount + similarNames.totalCount };
+	}
+
+	/** Returns the ids of all documents that match by name or by text. */
+	async listResultIds(filter: TextFilter): Promise<string[]> {
+		const { queries, database } = this.library;
+		const idLists = await Promise.all([
+			queries.searchDocumentIds(filter.nameQuery, filter.scope),
+			database.runQuery((connection) => listMatchingDocumentIds(connection, filter)),
+		]);
+		return idLists.flat();
+	}
+
+	/** Returns the matches in reading order, by the rules of `searchText`. */
+	async findInDocument(
+		documentId: string,
+		searchText: string,
+		signal?: AbortSignal,
+	): Promise<FindMatch[]> {
+		let query = parseTextQuery(searchText);
+		const pages = await this.library.database.runQuery(async (connection) => {
+			const exactPages = await listDocumentPages(connection, documentId, query);
+			if (exactPages.length > 0) return exactPages;
+			query = (await widenQuery(connection, query)) ?? [];
+			return listDocumentPages(connection, documentId, query);
+		});
+
+		const matches: FindMatch[] = [];
+		for (const [index, page] of pages.entries()) {
+			if ((index + 1) % PAGES_PER_TASK === 0) await yieldToEventLoop();
+			if (signal?.aborted) break;
+			const words = decodePageText(page).flat();
+			for (const { start, end } of findWordMatches(page.text, query)) {
+				matches.push({ pageIndex: page.pageIndex, boxes: words.slice(start, end) });
+			}
+		}
+		return matches;
+	}
+
+	/** Returns the text of the pages that have been read, with an empty line between pages. */
+	async getDocumentText(documentId: string): Promise<string> {
+		const pages = await this.library.database.runQuery((connection) =>
+			listDocumentPages(connection, documentId),
+		);
+		return pages.flatMap(({ text }) => text || []).join("\n\n");
+	}
+
+	private async findTextMatches(filter: TextFilter, limit: number): Promise<TextResults> {
+		const { queries, database } = this.library;
+		const pages = await database.runQuery((connection) =>
+			findBestPages(connection, filter, limit + 1),
+		);
+		const pagesById = new Map(pages.slice(0, limit).map((page) => [page.documentId, page]));
+		const documents = await queries.listDocumentsByIds([...pagesById.keys()]);
+		const textMatches = documents.flatMap((document) => {
+			const page = pagesById.get(document.id);
+			return page ? [{ document, pageIndex: page.pageIndex, text: page.text }] : [];
+		});
+		return { filter, textMatches, similarNames: null, totalCount: pages.length };
+	}
+}

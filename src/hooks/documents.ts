@@ -59,7 +59,7 @@ export function useDocument(id: string): UseQueryResult<DocumentWithPages | null
 }
 
 /** Reads a growing prefix of a list in one query, so that its rows are always consistent. */
-export function useDocumentList<List extends DocumentList>(
+export function useDocumentList<List extends { totalCount: number }>(
 	listKey: string,
 	readList: (limit: number) => Promise<List>,
 	dependency = dependOnResources("documents"),

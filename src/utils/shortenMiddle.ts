@@ -6,6 +6,10 @@ export function shortenMiddle(text: string, keptFraction: number): string {
 	const graphemes = [...splitGraphemes(text)];
 	const sideLength = Math.max(1, Math.floor((graphemes.length * keptFraction) / 2));
 	const start = graphemes.slice(0, sideLength).join("");
-	const end = graphemes.slice(-sideLength).join("");
+	const cutIndex = graphemes.length - sideLength;
+	// The end starts with a whole word, unless that costs over half of it.
+	const spaceIndex = graphemes.indexOf(" ", cutIndex - 1);
+	const isSpaceNear = spaceIndex >= 0 && spaceIndex < cutIndex + sideLength / 2;
+	const end = graphemes.slice(isSpaceNear ? spaceIndex : cutIndex).join("");
 	return `${start.trimEnd()}…${end.trimStart()}`;
 }

@@ -46,10 +46,9 @@ export function PdfPagePreview({
 }
 
 export function PdfPager({
-	ref,
 	path,
 	password,
-	initialPageIndex,
+	pageRequest,
 	onLoad,
 	onPageChange,
 	onError,
@@ -65,9 +64,8 @@ export function PdfPager({
 	if (!pdf) return <LoadingState />;
 	return (
 		<ZoomPager
-			ref={ref}
 			pageSizes={pageSizes}
-			initialPageIndex={initialPageIndex}
+			pageRequest={pageRequest}
 			renderPage={(pageIndex, { width, height }) => (
 				<PdfCanvas
 					pdf={pdf}

@@ -18,10 +18,10 @@ import { SPACING } from "@/theme/tokens";
 import { NewFolderDialog } from "./FolderDialogs";
 import { NewCategoryDialog } from "./NewCategoryDialog";
 
-const BUTTON_SIZE = 64;
+const BUTTON_SIZE = 56;
 
 /** The bottom padding that lets a list scroll clear of the button. */
-export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + SPACING.lg + SPACING.md;
+export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.md;
 
 interface AddButtonProps {
 	/** Undefined on Home. */
@@ -82,7 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
 	buttons: {
 		position: "absolute",
 		right: SPACING.lg,
-		bottom: SPACING.lg,
+		bottom: SPACING.md,
 		flexDirection: "row",
 		gap: 12,
 	},

@@ -22,6 +22,8 @@ interface DocumentRowProps extends DocumentItemProps {
 	path?: string;
 	/** Shown below the details. */
 	snippet?: ReactNode;
+	/** The text of `snippet`, which ends the accessible name. */
+	spokenSnippet?: string;
 	/** Replaces `actions.openItem`. */
 	onOpen?(): void;
 }
@@ -31,6 +33,7 @@ export function DocumentRow({
 	actions,
 	dateField = "documentDate",
 	path,
+	spokenSnippet,
 	onOpen,
 	...rowProps
 }: DocumentRowProps): ReactElement {
@@ -41,7 +44,7 @@ export function DocumentRow({
 			item={document}
 			actions={onOpen ? { ...actions, openItem: onOpen } : actions}
 			details={[path ?? pages, date]}
-			spokenDetails={path === undefined ? undefined : [pages, path, date]}
+			spokenDetails={[pages, path, date, spokenSnippet].filter((part) => part !== undefined)}
 			leading={<DocumentThumbnail path={document.thumbnailPath} />}
 			{...rowProps}
 		/>

@@ -5,7 +5,7 @@ import { splitByMatches } from "@/services/library/searchTerms";
 import { shortenMiddle } from "@/utils/shortenMiddle";
 
 const MAX_LINE_COUNT = 2;
-const LINE_HEIGHTS = { body: 24, caption: 18 };
+const LINE_HEIGHTS = { body: 24, label: 20, caption: 18 };
 // A shorter name is not measured, and shortening stops here.
 const MIN_SHORTENED_LENGTH = 12;
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import Combine from "lucide-react-native/icons/combine";
 import FileOutput from "lucide-react-native/icons/file-output";
 import FolderInput from "lucide-react-native/icons/folder-input";
+import Merge from "lucide-react-native/icons/merge";
 import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
@@ -99,7 +99,7 @@ export function SelectionToolbar({ selection, location }: SelectionToolbarProps)
 			/>
 			<ToolbarButton
 				label={t("library.list.combine")}
-				Icon={Combine}
+				Icon={Merge}
 				disabled={documentIds.length < 2}
 				onPress={combineSelection}
 			/>

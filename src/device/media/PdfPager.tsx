@@ -1,4 +1,4 @@
-import { type ReactElement, useImperativeHandle, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import Pdf, { type PdfRef } from "react-native-pdf";
 import { useColors } from "@/theme/colorScheme";
@@ -13,10 +13,9 @@ const FIT_POLICIES = { width: 0, both: 2 } as const;
 const MAX_MEASURED_PAGE_COUNT = 100;
 
 export function PdfPager({
-	ref,
 	path,
 	password,
-	initialPageIndex,
+	pageRequest,
 	onLoad,
 	onPageChange,
 	onError,
@@ -25,13 +24,15 @@ export function PdfPager({
 	const pdfRef = useRef<PdfRef>(null);
 	const [frame, setFrame] = useState<Size>();
 	const [pageSizes, setPageSizes] = useState<Size[]>([]);
-	const [currentIndex, setCurrentIndex] = useState(initialPageIndex);
+	const [currentIndex, setCurrentIndex] = useState(pageRequest.pageIndex);
+	const [isLoaded, setIsLoaded] = useState(false);
 	const { isContinuous, maxScale } = getPdfLayout(pageSizes);
 	// An explicit size reaches iOS in the same update as the page that it must return to.
 	const size = Platform.OS === "ios" ? frame : styles.fill;
-	useImperativeHandle(ref, () => ({
-		showPage: (pageIndex) => pdfRef.current?.setPage(pageIndex + 1),
-	}));
+
+	useEffect(() => {
+		if (isLoaded) pdfRef.current?.setPage(pageRequest.pageIndex + 1);
+	}, [isLoaded, pageRequest]);
 
 	// A change of any prop loads the file again, so `page` cannot follow each swipe. But iOS returns
 	// to `page` after such a change or a resize, so it is updated together with those.
@@ -46,6 +47,7 @@ export function PdfPager({
 	}
 
 	function handleLoad(pageCount: number, _path: string, pageSize: Size): void {
+		setIsLoaded(true);
 		onLoad(pageCount);
 		if (pageSizes.length === 0) void measurePages(pageCount, pageSize);
 	}

@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from "react";
+import type { ComponentType } from "react";
 import type { Size, SizeLimits } from "@/utils/size";
 
 export interface PickedFile {
@@ -43,18 +43,19 @@ export interface ShareSheetOptions {
 /** `handedOver` means that the user chose a recipient, not that the recipient kept the files. */
 export type ShareOutcome = "handedOver" | "dismissed" | "unknown";
 
-export interface PagerHandle {
-	/** `position` is the part of a long page to show, from 0 at its top to 1 at its bottom. */
-	showPage(pageIndex: number, position?: number): void;
+/** A pager opens at the requested page, and goes to the page of each new request object. */
+export interface PageRequest {
+	pageIndex: number;
+	/** The part of a long page to show, from 0 at its top to 1 at its bottom. */
+	position?: number;
 }
 
 export type PdfError = "passwordRequired" | "unreadable";
 
 export interface PdfPagerProps {
-	ref: Ref<PagerHandle>;
 	path: string;
 	password?: string;
-	initialPageIndex: number;
+	pageRequest: PageRequest;
 	onLoad(pageCount: number): void;
 	onPageChange(pageIndex: number): void;
 	/** A wrong password is also reported as `passwordRequired`. */

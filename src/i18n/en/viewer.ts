@@ -2,8 +2,6 @@ export const viewer = {
 	editPages: "Edit pages",
 	menu: {
 		title: "More actions",
-		find: "Find in document",
-		copyText: "Copy text",
 		allPages: "All pages",
 		split: "Split",
 	},

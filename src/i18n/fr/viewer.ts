@@ -4,8 +4,6 @@ export const viewer: typeof english = {
 	editPages: "Modifier les pages",
 	menu: {
 		title: "Plus d’actions",
-		find: "Rechercher dans le document",
-		copyText: "Copier le texte",
 		allPages: "Toutes les pages",
 		split: "Diviser",
 	},

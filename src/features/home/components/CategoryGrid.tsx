@@ -13,7 +13,7 @@ import { useColumnCount } from "@/hooks/ui/useColumnCount";
 import type { CategorySummary } from "@/services/library/types";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
-import { useTileHold } from "../hooks/useTileHold";
+import { MIN_DRAG_DISTANCE, useTileHold } from "../hooks/useTileHold";
 
 const MIN_COLUMN_WIDTH = 134;
 const TILE_GAP = 12;
@@ -44,7 +44,7 @@ function CategoryTile({ category, onPress }: CategoryTileProps): ReactElement {
 			style={styles.tile}
 		>
 			<View style={styles.tileTop}>
-				<IconBadge {...getCategoryAppearance(icon)} />
+				<IconBadge {...getCategoryAppearance(icon)} size={36} />
 				<Text
 					variant="figure"
 					tone="muted"
@@ -75,7 +75,10 @@ export function CategoryGrid({
 		MIN_COLUMN_WIDTH * Math.max(1, fontScale),
 	);
 	const { mutate: reorderCategories } = useReorderCategories();
-	const { startHold, trackHold, endHold, isHolding } = useTileHold(onOpenMenu, onCloseMenu);
+	const { startHold, trackHold, cancelMenu, endHold, isHolding } = useTileHold(
+		onOpenMenu,
+		onCloseMenu,
+	);
 	return (
 		<View onLayout={updateColumnCount} style={styles.grid}>
 			<Sortable.Grid
@@ -88,6 +91,7 @@ export function CategoryGrid({
 				rowGap={TILE_GAP}
 				scrollableRef={scrollRef}
 				dragActivationDelay={LONG_PRESS_MS}
+				dragActivationFailOffset={MIN_DRAG_DISTANCE}
 				enableActiveItemSnap={false}
 				activeItemScale={1.05}
 				itemEntering={null}
@@ -95,6 +99,7 @@ export function CategoryGrid({
 				itemsLayoutTransitionMode="reorder"
 				onDragStart={startHold}
 				onDragMove={trackHold}
+				onOrderChange={cancelMenu}
 				onDragEnd={({ data, fromIndex, toIndex }) =>
 					toIndex !== fromIndex && reorderCategories(data)
 				}
@@ -109,7 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
 	tile: {
 		gap: SPACING.xs,
 		paddingHorizontal: SPACING.md,
-		paddingVertical: 12,
+		paddingVertical: 10,
 		borderRadius: RADIUS.control,
 		backgroundColor: colors.card,
 	},

@@ -31,7 +31,7 @@ function RecentDocumentCard({ document }: { document: Document }): ReactElement 
 		>
 			<DocumentThumbnail path={document.thumbnailPath} />
 			<View style={styles.text}>
-				<ItemName name={document.name} variant="caption" />
+				<ItemName name={document.name} variant="label" />
 				<Text variant="caption" tone="muted" numberOfLines={1}>
 					{date}
 				</Text>
@@ -67,15 +67,15 @@ export function RecentDocuments({ documents }: { documents: Document[] }): React
 const useStyles = createThemedStyles((colors) => ({
 	cards: { gap: 12, paddingHorizontal: SPACING.lg },
 	card: {
-		width: 200,
+		width: 216,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 12,
 		paddingHorizontal: SPACING.md,
-		paddingVertical: 12,
+		paddingVertical: 10,
 		borderRadius: RADIUS.control,
 		backgroundColor: colors.card,
 	},
-	wideCard: { width: 264 },
+	wideCard: { width: 272 },
 	text: { flex: 1 },
 }));

@@ -2,7 +2,8 @@ import { useEffect, useRef } from "react";
 import type { DragMoveParams } from "react-native-sortables";
 
 const MENU_DELAY_MS = 350;
-const MIN_DRAG_DISTANCE = 12;
+/** A finger that moves less than this is held still. */
+export const MIN_DRAG_DISTANCE = 10;
 
 interface Hold {
 	menuTimer: ReturnType<typeof setTimeout>;
@@ -12,6 +13,7 @@ interface Hold {
 interface TileHold {
 	startHold(event: { key: string }): void;
 	trackHold(event: DragMoveParams): void;
+	cancelMenu(): void;
 	endHold(): void;
 	/** Lifting the finger after a hold or a drag must not press the tile. */
 	isHolding(): boolean;
@@ -27,6 +29,12 @@ export function useTileHold(openMenu: (key: string) => void, closeMenu: () => vo
 	const stillHold = useRef<Hold | null>(null);
 	useEffect(() => () => clearTimeout(stillHold.current?.menuTimer), []);
 
+	function cancelMenu(): void {
+		clearTimeout(stillHold.current?.menuTimer);
+		stillHold.current = null;
+		closeMenu();
+	}
+
 	return {
 		startHold: ({ key }) => {
 			isHeld.current = true;
@@ -38,11 +46,9 @@ export function useTileHold(openMenu: (key: string) => void, closeMenu: () => vo
 			stillHold.current = { menuTimer, origin };
 			const distanceX = touchData.absoluteX - origin.absoluteX;
 			const distanceY = touchData.absoluteY - origin.absoluteY;
-			if (Math.hypot(distanceX, distanceY) < MIN_DRAG_DISTANCE) return;
-			stillHold.current = null;
-			clearTimeout(menuTimer);
-			closeMenu();
+			if (Math.hypot(distanceX, distanceY) >= MIN_DRAG_DISTANCE) cancelMenu();
 		},
+		cancelMenu,
 		endHold: () => {
 			isHeld.current = false;
 		},

@@ -1,12 +1,17 @@
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
-import type { PagerHandle } from "@/device/media/types";
+import type { PageRequest } from "@/device/media/types";
+import { useEditPdfPages } from "@/hooks/pageTools";
 import { useDevice } from "@/hooks/useDevice";
 import type { DocumentWithPages } from "@/services/library/types";
 import type { Size } from "@/utils/size";
+import { FindBar } from "../find/FindBar";
+import { PageHighlights } from "../find/PageHighlights";
+import { useCopyText } from "../hooks/useCopyText";
 import { useEditPages } from "../hooks/useEditPages";
+import { useFind } from "../hooks/useFind";
 import { useIsPageDamaged } from "../hooks/useIsPageDamaged";
 import { usePdfLoading } from "../hooks/usePdfLoading";
 import { ZoomPager } from "../pager/ZoomPager";
@@ -25,21 +30,30 @@ interface DocumentViewerProps {
 	findText?: string;
 }
 
-export function DocumentViewer({ document, initialPageIndex }: DocumentViewerProps): ReactElement {
+export function DocumentViewer({
+	document,
+	initialPageIndex,
+	findText,
+}: DocumentViewerProps): ReactElement {
 	const { t } = useTranslation();
 	const { FileImage, PdfPager, PdfPagePreview } = useDevice();
 	const { pages } = document;
 	const isPdf = document.kind === "pdf";
-	const pagerRef = useRef<PagerHandle>(null);
+	const [pageRequest, setPageRequest] = useState<PageRequest>({ pageIndex: initialPageIndex });
 	const [currentIndex, setCurrentIndex] = useState(initialPageIndex);
 	const [isGridOpen, setIsGridOpen] = useState(false);
 	const pdf = usePdfLoading(document);
 	const isDamaged = useIsPageDamaged(pages[isPdf ? 0 : currentIndex]);
-	const editPages = useEditPages();
+	const editImagePages = useEditPages();
+	const editPdfPages = useEditPdfPages();
+	const editPages = isPdf ? editPdfPages : editImagePages;
 
 	function showPage(pageIndex: number, position?: number): void {
-		pagerRef.current?.showPage(pageIndex, position);
+		setPageRequest({ pageIndex, position });
 	}
+
+	const find = useFind(document, { text: findText, pageIndex: initialPageIndex }, showPage);
+	const copyText = useCopyText();
 
 	function renderPreview(pageIndex: number, size: Size): ReactNode {
 		if (isPdf) {
@@ -60,7 +74,12 @@ export function DocumentViewer({ document, initialPageIndex }: DocumentViewerPro
 	}
 
 	function renderImagePage(pageIndex: number, size: Size): ReactNode {
-		return <ImagePage page={pages[pageIndex]} size={size} />;
+		return (
+			<>
+				<ImagePage page={pages[pageIndex]} size={size} />
+				<PageHighlights find={find} pageIndex={pageIndex} />
+			</>
+		);
 	}
 
 	const pageCount = pdf.pageCount ?? document.pageCount;
@@ -69,31 +88,31 @@ export function DocumentViewer({ document, initialPageIndex }: DocumentViewerPro
 		<ViewerMenu
 			document={document}
 			arePagesShown={!pdf.error}
+			onFind={find.open}
+			onCopyText={() => copyText(document)}
 			onShowAllPages={() => setIsGridOpen(true)}
 		/>
 	);
 	const pager = isPdf ? (
 		<PdfPager
-			ref={pagerRef}
 			path={pages[0].filePath}
 			password={pdf.password}
-			initialPageIndex={initialPageIndex}
+			pageRequest={pageRequest}
 			onLoad={pdf.reportLoad}
 			onPageChange={setCurrentIndex}
 			onError={pdf.reportError}
 		/>
 	) : (
 		<ZoomPager
-			ref={pagerRef}
 			pageSizes={pages}
-			initialPageIndex={initialPageIndex}
+			pageRequest={pageRequest}
 			renderPage={renderImagePage}
 			onPageChange={setCurrentIndex}
 		/>
 	);
 	return (
 		<Screen toolbar={<ViewerToolbar document={document} />}>
-			<Header title={document.name} trailing={menu} />
+			{find.isOpen ? <FindBar find={find} /> : <Header title={document.name} trailing={menu} />}
 			{pdf.error ? (
 				<PdfErrorState pdf={pdf} isDamaged={isDamaged} />
 			) : (

@@ -2,8 +2,8 @@ import {
 	type PropsWithChildren,
 	type ReactElement,
 	type ReactNode,
-	type Ref,
-	useImperativeHandle,
+	useEffect,
+	useEffectEvent,
 	useState,
 } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
-import type { PagerHandle } from "@/device/media/types";
+import type { PageRequest } from "@/device/media/types";
 import { SPACING } from "@/theme/tokens";
 import { getDisplaySize, getMaxScale } from "@/utils/pageZoom";
 import type { Size } from "@/utils/size";
@@ -20,10 +20,9 @@ import { usePagerState } from "./usePagerState";
 import { getPageViewport, type PagerValues } from "./viewport";
 
 interface ZoomPagerProps {
-	ref: Ref<PagerHandle>;
 	/** Only the aspect ratios matter. A size is zero when it is unknown. */
 	pageSizes: Size[];
-	initialPageIndex: number;
+	pageRequest: PageRequest;
 	renderPage(pageIndex: number, size: Size): ReactNode;
 	onPageChange(pageIndex: number): void;
 }
@@ -72,13 +71,13 @@ function PageSlot({
 }
 
 function MeasuredPager({
-	ref,
 	frame,
 	pageSizes,
-	initialPageIndex,
+	pageRequest,
 	renderPage,
 	onPageChange,
 }: ZoomPagerProps & { frame: Size }): ReactElement {
+	const initialPageIndex = pageRequest.pageIndex;
 	const [currentIndex, setCurrentIndex] = useState(initialPageIndex);
 	const pages = pageSizes.map((pageSize) => {
 		const size = getDisplaySize(pageSize, frame, SPACING.lg);
@@ -92,9 +91,10 @@ function MeasuredPager({
 
 	const state = usePagerState({ frame, pages, initialPageIndex, onPageChange: changePage });
 	const gesture = usePagerGesture(state, pages, frame);
-	useImperativeHandle(ref, () => ({
-		showPage: (pageIndex, position = 0) => scheduleOnUI(state.showPage, pageIndex, position),
-	}));
+	const showPage = useEffectEvent(({ pageIndex, position }: PageRequest) =>
+		scheduleOnUI(state.showPage, pageIndex, position ?? 0),
+	);
+	useEffect(() => showPage(pageRequest), [pageRequest]);
 
 	const mountedIndexes = [currentIndex - 1, currentIndex, currentIndex + 1].filter(
 		(index) => index in pages,

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { PickedFile } from "@/device/media/types";
+import type { BackupChoice } from "@/services/backup/restore/types";
 import type { DocumentLocation } from "@/services/library/types";
 
 export type Routes = {
@@ -25,6 +26,8 @@ export type Routes = {
 	PrivacyCode: undefined;
 	EditCode: { action: "set" | "change" | "remove" };
 	Restore: undefined;
+	CompareBackup: { backup: BackupChoice };
+	RecoveryKey: undefined;
 	About: undefined;
 	Licenses: undefined;
 };

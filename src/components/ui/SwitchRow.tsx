@@ -12,17 +12,26 @@ interface SwitchRowProps {
 	detail: string;
 	Icon: LucideIcon;
 	value: boolean;
+	disabled?: boolean;
 	onChange(value: boolean): void;
 }
 
 /** A settings row that is one switch over its whole width. */
-export function SwitchRow({ label, detail, Icon, value, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+	label,
+	detail,
+	Icon,
+	value,
+	disabled,
+	onChange,
+}: SwitchRowProps): ReactElement {
 	const colors = useColors();
 	const hasLargeText = useHasLargeText();
 	return (
 		<Row
 			role="switch"
 			aria-checked={value}
+			disabled={disabled}
 			label={label}
 			detail={detail}
 			leading={!hasLargeText && <Icon size={ICON_SIZE.regular} color={colors.muted} />}

@@ -7,10 +7,10 @@ export const archive = {
 		pickFileDetail: "A zip made by Leafkeep",
 		complete: "Restore complete",
 		failed: "Restore failed",
+		unchanged: "Nothing on this phone was changed.",
 	},
 	compare: {
 		title: "Restore this backup",
-		loading: "Comparing with this phone…",
 		onlyInBackup: "Only in the backup ({{count, number}})",
 		onlyOnPhone: "Only on this phone ({{count, number}})",
 		different: "Different ({{count, number}})",
@@ -105,8 +105,8 @@ export const archive = {
 		keyLost:
 			"This phone no longer has your recovery key. Turn Encrypt backups off and on again to make a new one.",
 		tooNew: "Update the app to restore this backup.",
-		notABackup: "This file isn’t a Leafkeep backup. Nothing on this phone was changed.",
-		damaged: "This backup is damaged or incomplete. Nothing on this phone was changed.",
+		notABackup: "This file isn’t a Leafkeep backup.",
+		damaged: "This backup is damaged or incomplete.",
 		unsupported:
 			"This zip has a password or a compression that Leafkeep can’t open. Unzip it on a computer, then zip it again with the standard settings.",
 		notEnoughStorage:

@@ -10,10 +10,10 @@ export const archive: typeof english = {
 		pickFileDetail: "Un zip créé par Leafkeep",
 		complete: "Restauration terminée",
 		failed: "Échec de la restauration",
+		unchanged: "Rien n’a été modifié sur ce téléphone.",
 	},
 	compare: {
 		title: "Restaurer cette sauvegarde",
-		loading: "Comparaison avec ce téléphone…",
 		onlyInBackup: "Seulement dans la sauvegarde ({{count, number}})",
 		onlyOnPhone: "Seulement sur ce téléphone ({{count, number}})",
 		different: "Différents ({{count, number}})",
@@ -110,10 +110,8 @@ export const archive: typeof english = {
 		keyLost:
 			"Ce téléphone n’a plus votre clé de récupération. Désactivez puis réactivez le chiffrement pour en créer une autre.",
 		tooNew: "Mettez à jour l’application pour restaurer cette sauvegarde.",
-		notABackup:
-			"Ce fichier n’est pas une sauvegarde Leafkeep. Rien n’a été modifié sur ce téléphone.",
-		damaged:
-			"Cette sauvegarde est endommagée ou incomplète. Rien n’a été modifié sur ce téléphone.",
+		notABackup: "Ce fichier n’est pas une sauvegarde Leafkeep.",
+		damaged: "Cette sauvegarde est endommagée ou incomplète.",
 		unsupported:
 			"Ce fichier zip utilise un mot de passe ou une compression que Leafkeep ne prend pas en charge. Décompressez-le sur un ordinateur, puis recompressez-le avec les réglages par défaut.",
 		notEnoughStorage:

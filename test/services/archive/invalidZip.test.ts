@@ -4,8 +4,8 @@ import { TextReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js/lib/zip-
 import fc from "fast-check";
 import JSZip from "jszip";
 import { expect, test } from "vitest";
-import { restoreArchive } from "@/services/backup/archive";
 import { MEGABYTE } from "@/utils/limits";
+import { restoreArchive } from "../../support/archives";
 import { openTestContext } from "../testContext";
 import {
 	ARCHIVE_PATH,

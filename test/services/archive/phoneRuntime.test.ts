@@ -38,24 +38,34 @@ function copyToRealm(bytes: Uint8Array) {
 }
 
 function connectToRealm(context: TestContext) {
-	return overrideFileSystem(context, {
-		readRange: (...range) => context.device.fileSystem.readRange(...range).then(copyToRealm),
-	});
+	async function importAesKey(keyBytes) {
+		const key = await context.device.importAesKey(keyBytes);
+		return {
+			encrypt: (nonce, plaintext) => key.encrypt(nonce, plaintext).then(copyToRealm),
+			decrypt: (nonce, ciphertext) => key.decrypt(nonce, ciphertext).then(copyToRealm),
+		};
+	}
+	return overrideFileSystem(
+		{ ...context, device: { ...context.device, importAesKey } },
+		{
+			readRange: (...range) => context.device.fileSystem.readRange(...range).then(copyToRealm),
+		},
+	);
 }
 
-async function writeInRealm() {
+async function writeInRealm(options = {}) {
 	const source = await openTestContext();
 	await addDocument(source, "Reçu 🧾", { pageCount: 2 });
 	await addDocument(source, "Thesis", { pageBytes: 1.5 * MEGABYTE });
-	await realm.archive.writeArchive(connectToRealm(source), ARCHIVE_PATH);
+	await realm.archive.writeArchive(connectToRealm(source), ARCHIVE_PATH, options);
 	const bytes = await source.device.fileSystem.readFile(ARCHIVE_PATH);
 	return { bytes, tables: await readVerifiedTables(source) };
 }
 
-async function restoreInRealm(bytes: Uint8Array, signal?: AbortSignal) {
+async function restoreInRealm(bytes: Uint8Array, options = {}) {
 	const target = await openTestContext();
 	await storeArchive(target, bytes);
-	await realm.archive.restoreArchive(connectToRealm(target), ARCHIVE_PATH, { signal });
+	await realm.archive.restoreArchive(connectToRealm(target), ARCHIVE_PATH, options);
 	return readVerifiedTables(target);
 }
 
@@ -66,12 +76,23 @@ beforeAll(() => {
 	};
 	runInContext(readFileSync("node_modules/expo/virtual/streams.js", "utf8"), realm);
 	evaluateModule(POLYFILL_SOURCE);
-	evaluateModule('globalThis.archive = require("./src/services/backup/archive");');
+	evaluateModule(`globalThis.archive = {
+		...require("./src/services/backup/archive"),
+		...require("./src/services/backup/encryption/recoveryKey"),
+		...require("./test/support/archives"),
+	};`);
 });
 
 test("writes and restores a stored archive with the globals of a phone", async () => {
 	const { bytes, tables } = await writeInRealm();
 	expect(await restoreInRealm(bytes)).toEqual(tables);
+});
+
+test("writes and restores an encrypted archive with the globals of a phone", async () => {
+	const { text } = realm.archive.createRecoveryKey(copyToRealm(new Uint8Array(16)));
+	const recoveryKey = realm.archive.parseRecoveryKey(text);
+	const { bytes, tables } = await writeInRealm({ recoveryKey });
+	expect(await restoreInRealm(bytes, { recoveryKeys: [recoveryKey] })).toEqual(tables);
 });
 
 test("restores a deflated archive with the globals of a phone", async () => {
@@ -84,7 +105,7 @@ test("stops for the AbortSignal of React Native", async () => {
 	const { bytes } = await writeInRealm();
 	const controller = new realm.AbortController();
 	controller.abort();
-	await expect(restoreInRealm(bytes, controller.signal)).rejects.toMatchObject({
+	await expect(restoreInRealm(bytes, { signal: controller.signal })).rejects.toMatchObject({
 		code: "archive.errors.cancelled",
 	});
 });

@@ -1,10 +1,11 @@
 import { sumSizes } from "@/utils/sumSizes";
 import "@/i18n";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { restoreArchive, writeArchive } from "@/services/backup/archive";
+import { writeArchive } from "@/services/backup/archive";
 import { TaskMonitor } from "@/services/backup/archive/TaskMonitor";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 import { MEGABYTE } from "@/utils/limits";
+import { restoreArchive } from "../../support/archives";
 import { addDocument } from "../../support/library";
 import { openTestContext } from "../testContext";
 import { ARCHIVE_PATH, overrideFileSystem, readVerifiedTables } from "./support";

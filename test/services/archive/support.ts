@@ -1,7 +1,8 @@
 import JSZip from "jszip";
 import { expect } from "vitest";
 import type { FileSystem } from "@/device/core/types";
-import { restoreArchive, writeArchive } from "@/services/backup/archive";
+import { writeArchive } from "@/services/backup/archive";
+import { restoreArchive } from "../../support/archives";
 import { addDocument, assertFilesMatchRows, readTables } from "../../support/library";
 import { openTestContext } from "../testContext";
 

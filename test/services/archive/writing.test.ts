@@ -1,8 +1,9 @@
 import { createHash } from "node:crypto";
 import { expect, test } from "vitest";
 import { uploadHeadersSchema } from "@/services/backup/apiContract";
-import { inspectArchive, writeArchive } from "@/services/backup/archive";
+import { writeArchive } from "@/services/backup/archive";
 import { getArchiveName } from "@/services/backup/archive/format";
+import { compareArchive } from "../../support/archives";
 import { addDocument, createContent } from "../../support/library";
 import { openTestContext } from "../testContext";
 import {
@@ -67,12 +68,12 @@ test("the summary describes the written archive", async () => {
 	});
 });
 
-test("inspectArchive returns the date, document count and size", async () => {
+test("a comparison has the date, document count and size", async () => {
 	const context = await openTestContext();
 	await addSampleDocuments(context);
 	const bytes = await createArchiveBytes(context);
 	const { manifest } = await loadWithJszip(bytes);
-	expect(await inspectArchive(context, ARCHIVE_PATH)).toMatchObject({
+	expect(await compareArchive(context, ARCHIVE_PATH)).toMatchObject({
 		createdAt: Date.parse(manifest.createdAt),
 		documentCount: 2,
 		sizeBytes: bytes.length,

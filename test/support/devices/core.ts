@@ -3,10 +3,10 @@ import { rmSync } from "node:fs";
 import path from "node:path";
 import { setImmediate } from "node:timers/promises";
 import type { CoreDevice } from "@/device/core/types";
-import { importNodeAesKey } from "../../../dev/recover/importNodeAesKey";
+import { createNodeFileSystem } from "../../../dev/node/fileSystem";
+import { importNodeAesKey } from "../../../dev/node/importNodeAesKey";
 import { createTemporaryDirectory } from "../temporaryDirectory";
 import { createNodeDatabaseStorage } from "./databaseStorage";
-import { createNodeFileSystem } from "./fileSystem";
 
 export interface NodeCoreDevice extends CoreDevice {
 	/** The directory that holds `data/` and `cache/`. */

@@ -1,5 +1,6 @@
 // Load this module with `import()`: it evaluates zip.js.
 
 export { compareBackup, readBackupFilePaths, restoreBackup } from "../restore/restoreBackup";
+export { sortSources } from "./openBackup";
 export { inspectArchive, restoreArchive, unpackArchive } from "./restoreArchive";
 export { writeArchive } from "./writeArchive";

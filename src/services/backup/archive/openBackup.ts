@@ -6,8 +6,8 @@ import { type DocumentRecord, groupRows } from "./documentRecords";
 import { assertIntact, isDamageError } from "./errors";
 import { mergeOmissions, omitDamagedFiles } from "./omitDamagedFiles";
 import type { Manifest } from "./parseManifest";
-import type { TaskMonitor } from "./TaskMonitor";
-import type { ArchiveSource, Omission } from "./types";
+import { TaskMonitor } from "./TaskMonitor";
+import type { ArchiveSource, Omission, ReadOptions } from "./types";
 
 /** A library at one time, as far as its archives hold it. */
 export interface Backup extends Pick<LibraryTables, "categories" | "folders"> {
@@ -107,10 +107,12 @@ export async function openBackup(sources: ArchiveSource[], context: ReadContext)
 
 /** Orders files that a user chose from oldest to newest. Those that are damaged come first. */
 export async function sortSources(
+	device: ReadContext["device"],
 	sources: ArchiveSource[],
-	context: ReadContext,
+	{ recoveryKeys = [], ...options }: ReadOptions,
 ): Promise<ArchiveSource[]> {
 	if (sources.length === 1) return sources;
+	const context = { device, recoveryKeys, monitor: new TaskMonitor(options) };
 	const creationTimes = new Map<ArchiveSource, number>();
 	for (const source of sources) {
 		try {

@@ -49,3 +49,9 @@ export function deriveArchiveKey({ bytes }: RecoveryKey, salt: Uint8Array): Byte
 	const info = utf8ToBytes("leafkeep archive key");
 	return new Uint8Array(hkdf(sha256, bytes, salt, info, AES_KEY_BYTES));
 }
+
+/** Returns the id of the key that `error` asks for, or null when it is another error. */
+export function getRequiredKeyId(error: unknown): string | null {
+	const isKeyRequired = error instanceof AppError && error.code === "archive.errors.keyRequired";
+	return isKeyRequired ? String(error.values?.keyId) : null;
+}

@@ -1,11 +1,10 @@
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { getParentId } from "@/services/library/locations";
-import { getNameKey } from "@/services/library/textKeys";
+import { getNameColumns, getNameKey } from "@/services/library/textKeys";
 import { type DocumentRecord, groupRows } from "../archive/documentRecords";
 import type { Backup } from "../archive/openBackup";
 import type { TaskMonitor } from "../archive/TaskMonitor";
 import { matchDocuments } from "./matchDocuments";
-import { sortByName } from "./sortByName";
 import type { ComparedDocument, Comparison, DocumentDifference } from "./types";
 
 type Lists = Pick<Comparison, "onlyInBackup" | "onlyOnPhone" | "different" | "identicalCount">;
@@ -32,8 +31,20 @@ function indexLocations({
 }
 
 function describeDocument({ document }: DocumentRecord, location: Location): ComparedDocument {
-	const { id, name, pageCount, sizeBytes, documentDate } = document;
-	return { id, name, pageCount, sizeBytes, documentDate, locationNames: location.names };
+	const { id, name, pageCount, sizeBytes } = document;
+	const { searchKey, sortKey } = getNameColumns(name);
+	return { id, name, pageCount, sizeBytes, locationNames: location.names, searchKey, sortKey };
+}
+
+async function sortByName<Item>(
+	items: Item[],
+	getDocument: (item: Item) => ComparedDocument,
+	monitor: TaskMonitor,
+): Promise<Item[]> {
+	const keys = items.map((item, index) => `${getDocument(item).sortKey}\0${index}`);
+	await monitor.runCheckpoint();
+	// Without a comparator the sort calls no JavaScript, and is too short to need slicing.
+	return monitor.mapRows(keys.sort(), (key) => items[Number(key.split("\0")[1])]);
 }
 
 export async function compareLibraries(
@@ -61,23 +72,21 @@ export async function compareLibraries(
 	const onlyInBackup: ComparedDocument[] = [];
 	const different: DocumentDifference[] = [];
 	await monitor.forEachRow(matches, ({ backupRecord, equalRecord, editedRecord }) => {
-		const inBackup = describeDocument(backupRecord, locateInBackup(backupRecord));
 		const phoneRecord = equalRecord ?? editedRecord;
-		if (!phoneRecord) {
-			onlyInBackup.push(inBackup);
-			return;
-		}
 		const kind = equalRecord ? findDetailDifference(backupRecord, equalRecord) : "pages";
-		const onPhone = describeDocument(phoneRecord, locateOnPhone(phoneRecord));
-		if (kind) different.push({ kind, inBackup, onPhone });
+		if (!kind) return;
+		const inBackup = describeDocument(backupRecord, locateInBackup(backupRecord));
+		const onPhone = phoneRecord && describeDocument(phoneRecord, locateOnPhone(phoneRecord));
+		if (onPhone) different.push({ kind, inBackup, onPhone });
+		else onlyInBackup.push(inBackup);
 	});
 	const onlyOnPhone = await monitor.mapRows(phoneOnlyRecords, (record) =>
 		describeDocument(record, locateOnPhone(record)),
 	);
 	return {
-		onlyInBackup: await sortByName(onlyInBackup, ({ name }) => name, monitor),
-		onlyOnPhone: await sortByName(onlyOnPhone, ({ name }) => name, monitor),
-		different: await sortByName(different, ({ inBackup }) => inBackup.name, monitor),
+		onlyInBackup: await sortByName(onlyInBackup, (document) => document, monitor),
+		onlyOnPhone: await sortByName(onlyOnPhone, (document) => document, monitor),
+		different: await sortByName(different, ({ inBackup }) => inBackup, monitor),
 		identicalCount: matches.length - onlyInBackup.length - different.length,
 	};
 }

@@ -22,8 +22,8 @@ async function startJob(
 	return { device, library, reportError, backup, monitor };
 }
 
-function describeGaps({ omissions, isEarlierPoint, fullArchive }: Backup): BackupGaps {
-	return { omissions, isEarlierPoint, isFullArchiveMissing: fullArchive === null };
+function describeGaps({ createdAt, omissions, isEarlierPoint, fullArchive }: Backup): BackupGaps {
+	return { createdAt, omissions, isEarlierPoint, isFullArchiveMissing: fullArchive === null };
 }
 
 /** The documents are restored already. Pages that get no text here are read again. */
@@ -52,7 +52,6 @@ export async function compareBackup(
 	return {
 		...(await compareLibraries(backup, tables, monitor)),
 		...describeGaps(backup),
-		createdAt: backup.createdAt,
 		documentCount: backup.records.length,
 		sizeBytes: sumSizes(sources),
 		revision,
@@ -91,7 +90,6 @@ export async function restoreBackup(
 	return {
 		...describeGaps(backup),
 		omissions: omissions.filter(({ documentId }) => !chosenIds || chosenIds.has(documentId)),
-		createdAt: backup.createdAt,
 		restoredCount: records.length,
 		filePaths: files.filter((file) => !damagedFiles.has(file)).map(({ path }) => path),
 		revision: damagedFiles.size > 0 ? null : revision,

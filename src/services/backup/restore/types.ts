@@ -1,10 +1,21 @@
 import type { Document } from "@/services/library/types";
+import type { BackupSummary } from "../apiContract";
 import type { Omission, RestoreReceipt } from "../archive/types";
 
+/** Copies of the archives that the user picked. The paths are `FileSystem` paths. */
+export interface PickedBackup {
+	directory: string;
+	paths: string[];
+}
+
+export type BackupChoice = BackupSummary | PickedBackup;
+
 export interface ComparedDocument
-	extends Pick<Document, "id" | "name" | "pageCount" | "sizeBytes" | "documentDate"> {
+	extends Pick<Document, "id" | "name" | "pageCount" | "sizeBytes"> {
 	/** The names of the category and, if there is one, the folder. */
 	locationNames: string[];
+	searchKey: string;
+	sortKey: string;
 }
 
 export interface DocumentDifference {
@@ -15,6 +26,8 @@ export interface DocumentDifference {
 
 /** What a backup lacks of the library that it was made from. */
 export interface BackupGaps {
+	/** The time of the newest readable archive. */
+	createdAt: number;
 	omissions: Omission[];
 	/** The newest archive of changes is unreadable, so an earlier time is restored. */
 	isEarlierPoint: boolean;
@@ -24,7 +37,6 @@ export interface BackupGaps {
 
 /** Each list is ordered by name. */
 export interface Comparison extends BackupGaps {
-	createdAt: number;
 	documentCount: number;
 	sizeBytes: number;
 	/** The revision of the library that was compared. */
@@ -42,6 +54,5 @@ export type RestoreRequest =
 	| { mode: "replace"; comparedRevision?: number };
 
 export interface RestoreResult extends RestoreReceipt, BackupGaps {
-	createdAt: number;
 	restoredCount: number;
 }

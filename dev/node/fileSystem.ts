@@ -8,21 +8,21 @@ import type { FileSystem } from "@/device/core/types";
 
 const HASH_CHUNK_BYTES = 256 * 1024;
 
-function ignoreMissing(error: NodeJS.ErrnoException) {
+function ignoreMissing(error: NodeJS.ErrnoException): null {
 	if (error.code === "ENOENT") return null;
 	throw error;
 }
 
 /** A `FileSystem` on a real directory. */
 export function createNodeFileSystem(rootDirectory: string): FileSystem {
-	const resolvePath = (relativePath: string) => path.join(rootDirectory, relativePath);
+	const resolvePath = (relativePath: string): string => path.join(rootDirectory, relativePath);
 	// Reused, because hashing on a phone allocates nothing on the JavaScript heap.
 	const hashBuffers: Buffer[] = [];
 
 	async function readFromFile<Result>(
 		filePath: string,
 		read: (handle: fs.FileHandle) => Promise<Result>,
-	) {
+	): Promise<Result> {
 		const handle = await fs.open(resolvePath(filePath));
 		return read(handle).finally(() => handle.close());
 	}

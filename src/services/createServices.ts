@@ -43,6 +43,7 @@ export function createServices(device: Device): Services {
 	const importer = new ImportService(context);
 	const sharing = new ShareService(context);
 	const backup = new BackupService(context, sharing);
+	backup.automatic.startScheduling(lock.state);
 	const reset = new ResetService(context, lock);
 	const participants: LifecycleParticipant[] = [
 		new LibraryMaintenance(context),

@@ -1,6 +1,6 @@
 import pMap from "p-map";
 
-const CONCURRENCY = 8;
+const DEFAULT_CONCURRENCY = 8;
 
 /**
  * Maps `items` with a bounded number of concurrent calls. After a failure it starts no further
@@ -9,6 +9,7 @@ const CONCURRENCY = 8;
 export async function mapConcurrently<Item, Result>(
 	items: readonly Item[],
 	mapItem: (item: Item, index: number) => Promise<Result>,
+	concurrency = DEFAULT_CONCURRENCY,
 ): Promise<Result[]> {
 	const startedCalls: Promise<Result>[] = [];
 	function startCall(item: Item, index: number): Promise<Result> {
@@ -17,7 +18,7 @@ export async function mapConcurrently<Item, Result>(
 		return call;
 	}
 	try {
-		return await pMap(items, startCall, { concurrency: CONCURRENCY });
+		return await pMap(items, startCall, { concurrency });
 	} catch (error) {
 		for (const call of startedCalls) await call.catch(() => undefined);
 		throw error;

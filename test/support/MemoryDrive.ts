@@ -1,29 +1,58 @@
 import { createHash, randomUUID } from "node:crypto";
 import type { FileSystem } from "@/device/core/types";
-import { type BackupSummary, RETAINED_BACKUP_COUNT } from "@/services/backup/apiContract";
-import type { BackupStore } from "@/services/backup/BackupStore";
+import type { BackupSummary } from "@/services/backup/apiContract";
+import type { BackupStore, PruneMode } from "@/services/backup/BackupStore";
 import { AppError } from "@/utils/AppError";
 
 type StoreMethod = keyof BackupStore;
-type StoreFailure = "noConnection" | "driveFull" | "reconnectRequired";
+type StoreFailure =
+	"noConnection" | "driveUnavailable" | "driveFull" | "rateLimited" | "reconnectRequired";
+
+interface StoredArchive {
+	summary: BackupSummary;
+	bytes: Uint8Array;
+}
 
 /** One account's archives, in a map. Several phones can share it through `createStore`. */
 export class MemoryDrive {
-	private readonly archives = new Map<string, { summary: BackupSummary; bytes: Uint8Array }>();
+	private readonly archives = new Map<string, StoredArchive>();
 	private readonly faults = new Map<StoreMethod, (signal: AbortSignal) => Promise<void>>();
 	private lastCreatedAt = Date.now();
 	readonly calledMethods: StoreMethod[] = [];
+	readonly trashedIds: string[] = [];
+	downloadedBytes = 0;
 
 	/** Newest first. */
 	listBackups() {
 		return [...this.archives.values()].map(({ summary }) => summary).reverse();
 	}
 
-	addBackup(documentCount: number, bytes: Uint8Array = new Uint8Array(1)) {
+	/** The stored bytes, which a test may damage. */
+	getBytes(id: string) {
+		return this.getArchive(id).bytes;
+	}
+
+	addBackup(
+		documentCount: number,
+		bytes: Uint8Array = new Uint8Array(1),
+		attributes: Partial<BackupSummary> = {},
+	) {
 		const createdAt = new Date(++this.lastCreatedAt).toISOString();
-		const summary = { id: randomUUID(), createdAt, sizeBytes: bytes.length, documentCount };
+		const summary = {
+			id: randomUUID(),
+			createdAt,
+			sizeBytes: bytes.length,
+			documentCount,
+			...attributes,
+		};
 		this.archives.set(summary.id, { summary, bytes });
 		return summary;
+	}
+
+	/** Removes one file, as the user can in Drive. */
+	removeArchive(id: string, mode: PruneMode = "delete") {
+		this.archives.delete(id);
+		if (mode === "trash") this.trashedIds.push(id);
 	}
 
 	failCalls(method: StoreMethod, failure: StoreFailure) {
@@ -33,7 +62,7 @@ export class MemoryDrive {
 	}
 
 	refuseCalls() {
-		for (const method of ["upload", "list", "download", "prune"] as const) {
+		for (const method of ["upload", "list", "download", "setFlags", "prune"] as const) {
 			this.failCalls(method, "reconnectRequired");
 		}
 	}
@@ -57,33 +86,58 @@ export class MemoryDrive {
 
 	createStore(fileSystem: FileSystem): BackupStore {
 		return {
-			upload: async ({ path, md5, documentCount }, { signal, onProgress }) => {
+			upload: async ({ uploadId, path, declaration }, { signal, onProgress }) => {
 				await this.startCall("upload", signal);
 				const bytes = await fileSystem.readFile(path);
 				onProgress(bytes.length);
+				const { name: _name, md5, ...attributes } = declaration;
 				if (createHash("md5").update(bytes).digest("hex") !== md5) {
 					throw new AppError("backup.errors.uploadDamaged", "The MD5 differs");
 				}
-				const backup = this.addBackup(documentCount, bytes);
-				const retained = this.listBackups().slice(0, RETAINED_BACKUP_COUNT);
-				return { backup, retained, prunable: this.listBackups().slice(RETAINED_BACKUP_COUNT) };
+				return (
+					this.findUpload(uploadId) ??
+					this.addBackup(attributes.documentCount, bytes, { ...attributes, uploadId })
+				);
+			},
+			cancelUpload: async (uploadId, signal) => {
+				await this.startCall("cancelUpload", signal);
+				this.removeArchive(this.findUpload(uploadId)?.id ?? "");
 			},
 			list: async (signal) => {
 				await this.startCall("list", signal);
 				return this.listBackups();
 			},
-			download: async (id, targetPath, { signal, onProgress }) => {
+			download: async ({ id, range, path }, { signal, onProgress }) => {
 				await this.startCall("download", signal);
-				const bytes = this.archives.get(id)?.bytes;
-				if (!bytes) throw new AppError("backup.errors.backupNotFound", `No backup has id ${id}`);
-				await fileSystem.writeFile(targetPath, bytes);
-				onProgress(bytes.length);
+				await fileSystem.writeFile(
+					path,
+					this.getBytes(id).subarray(range.offset, range.offset + range.length),
+				);
+				this.downloadedBytes += range.length;
+				onProgress(range.length);
 			},
-			prune: async (id, signal) => {
+			setFlags: async (id, flags, signal) => {
+				await this.startCall("setFlags", signal);
+				const archive = this.getArchive(id);
+				archive.summary = { ...archive.summary, ...flags };
+			},
+			prune: async (id, mode, signal) => {
 				await this.startCall("prune", signal);
-				this.archives.delete(id);
+				for (const backup of this.listBackups()) {
+					if (backup.id === id || backup.baseId === id) this.removeArchive(backup.id, mode);
+				}
 			},
 		};
+	}
+
+	private findUpload(uploadId: string) {
+		return this.listBackups().find((backup) => backup.uploadId === uploadId);
+	}
+
+	private getArchive(id: string) {
+		const archive = this.archives.get(id);
+		if (!archive) throw new AppError("backup.errors.backupNotFound", `No backup has id ${id}`);
+		return archive;
 	}
 
 	private async startCall(method: StoreMethod, signal: AbortSignal) {

@@ -1,4 +1,4 @@
-import { isOnline } from "@/device/backup/isOnline";
+import { isOnline, subscribeToConnection } from "@/device/backup/network";
 import { sendRequest } from "@/device/backup/sendRequest";
 import { setKeepAwake } from "@/device/backup/setKeepAwake";
 import type { BackupDevice } from "@/device/backup/types";
@@ -14,8 +14,10 @@ preloadAfterLaunch(() => import("@/services/backup/archive"));
 export const backupDevice: BackupDevice = {
 	backupServerUrl: backupPort ? `http://127.0.0.1:${backupPort}` : null,
 	authReturnUrl: `${window.location.origin}/drive-connected.html`,
+	deviceName: "Browser",
 	httpClient: { sendRequest, uploadFile, downloadFile },
 	openAuthSession,
 	isOnline,
+	subscribeToConnection,
 	setKeepAwake,
 };

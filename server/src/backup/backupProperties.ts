@@ -15,6 +15,7 @@ const propertiesSchema = z
 		md5: z.string(),
 		documentCount: z.coerce.number(),
 		incompleteDocumentCount: z.coerce.number().optional(),
+		sourceCount: z.coerce.number().optional(),
 		isEncrypted: flagSchema,
 		isKept: flagSchema,
 		isDamaged: flagSchema,

@@ -9,6 +9,7 @@ export interface BackupDescription {
 	createdAt: string | number;
 	documentCount: number;
 	sizeBytes: number;
+	deviceName?: string;
 }
 
 /** Always includes the time of day, which tells the backups of one day apart. */

@@ -5,7 +5,7 @@ interface RequestOptions {
 }
 
 export interface HttpRequest extends RequestOptions {
-	method: "GET" | "POST" | "DELETE";
+	method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 	body?: string;
 }
 
@@ -32,11 +32,15 @@ export interface HttpClient {
 	downloadFile(transfer: FileTransfer): Promise<Pick<HttpResponse, "status">>;
 }
 
+export type ConnectionType = "none" | "metered" | "unmetered";
+
 export interface BackupDevice {
 	/** The address of the backup server. Null in a build without Drive backup. */
 	backupServerUrl: string | null;
 	/** The URL that ends an auth session and reopens the app. */
 	authReturnUrl: string;
+	/** The phone's model, such as "Pixel 8". The name that its owner gave it is personal data. */
+	deviceName: string | null;
 	httpClient: HttpClient;
 	/**
 	 * Opens `url` in the system browser. Returns `authReturnUrl` with its query, or null when the
@@ -45,5 +49,7 @@ export interface BackupDevice {
 	openAuthSession(url: string): Promise<string | null>;
 	/** Reads the state of the network interfaces. Sends no request. */
 	isOnline(): Promise<boolean>;
+	/** Calls `listener` with the current type, and then with each change. Values may repeat. */
+	subscribeToConnection(listener: (connectionType: ConnectionType) => void): void;
 	setKeepAwake(isEnabled: boolean): Promise<void>;
 }

@@ -9,15 +9,61 @@ export const backup = {
 		reconnect: "Reconnect Google Drive",
 		continue: "Continue",
 		explanation: {
-			storage: "Backups go to a Leafkeep folder in your own Drive. The latest three are kept.",
+			storage:
+				"Backups go to a Leafkeep folder in your own Drive. Each phone keeps its latest three.",
 			transit:
-				"A backup is a plain zip, not encrypted. It passes through our server, unsaved, to your Drive.",
-			access: "Leafkeep can’t see your other Drive files, and backs up only when you ask.",
+				"They pass through our server, unsaved. Unless you encrypt them, they are plain zips.",
+			access: "Leafkeep can’t see your other Drive files.",
 		},
 		connectedAs: "Connected as {{email}}",
 		disconnect: "Disconnect",
 		disconnectDetail: "Your backups stay in your Drive",
 		disconnected: "Google Drive disconnected",
+	},
+	automatic: {
+		label: "Back up automatically",
+		detail: "After each change, while the app is open",
+		wifiDetail: "After each change, on Wi-Fi, while the app is open",
+		mobileData: "Use mobile data",
+		mobileDataDetail: "For automatic backups without Wi-Fi",
+		running: "Backing up",
+		waitingForWifi: "The automatic backup is waiting for Wi-Fi.",
+		question: "Back up automatically?",
+		questionDetail:
+			"So far Leafkeep has backed up only when you asked. It can now send each change to your Drive, on Wi-Fi, while it is open.",
+		accept: "Turn on",
+		decline: "No thanks",
+	},
+	reminder: {
+		setUp: "Set up backup",
+		offer: "Your Drive has a backup.",
+		dismiss: "Dismiss",
+	},
+	list: {
+		thisPhone: "{{phoneName}} (this phone)",
+		unnamedPhone: "Unnamed phone",
+		encrypted: "Encrypted",
+		kept: "Kept",
+		lacksPages_one: "Lacks pages of {{count, number}} document",
+		lacksPages_other: "Lacks pages of {{count, number}} documents",
+		lostSource: "May lack pages: a part is missing or damaged",
+		showEarlier_one: "Show {{count, number}} earlier version",
+		showEarlier_other: "Show {{count, number}} earlier versions",
+		hideEarlier_one: "Hide the earlier version",
+		hideEarlier_other: "Hide the earlier versions",
+		moreActions: "More actions for {{time}}",
+		keepDetail: "Leafkeep never removes a kept backup by itself",
+		stopKeeping: "Stop keeping",
+		stopKeepingDetail: "Newer backups from its phone may replace it",
+		nowKept: "Backup kept",
+		noLongerKept: "Backup no longer kept",
+		deleteTitle: "Delete this backup?",
+		deleteMessage_zero: "It goes to Drive’s bin, and is deleted for good after 30 days.",
+		deleteMessage_one:
+			"It goes to Drive’s bin with its earlier version, and is deleted for good after 30 days.",
+		deleteMessage_other:
+			"It goes to Drive’s bin with its {{count, number}} earlier versions, and is deleted for good after 30 days.",
+		trashed: "Backup moved to Drive’s bin",
 	},
 	status: {
 		complete: { backup: "Backup complete", restore: "Restore complete" },
@@ -28,13 +74,22 @@ export const backup = {
 		fileOnlyDetail: "Apart from backup files you saved, your documents exist only on this phone.",
 		changed: "Changes since the last backup",
 		changedDetail: "Your latest changes exist only on this phone.",
+		changedSinceFile: "Changes since the last backup file",
+		unchangedSinceFile: "Nothing has changed since your last backup file.",
+		unchanged: "Nothing has changed. Your last backup is still in Drive.",
+		partMissing: "Part of the backup is missing from Drive",
+		unprotected_one: "{{count, number}} document is in no backup.",
+		unprotected_other: "{{count, number}} documents are in no backup.",
+		onlyInFile_one: "{{count, number}} document is in a backup file, but not in Drive.",
+		onlyInFile_other: "{{count, number}} documents are in a backup file, but not in Drive.",
+		unverified: "Leafkeep can’t check right now that it is still in Drive.",
+		libraryUnchanged: "Nothing on this phone was changed.",
 		incomplete_one: "Backed up, but {{count, number}} document is incomplete",
 		incomplete_other: "Backed up, but {{count, number}} documents are incomplete",
 		lastBackup: "Last backup: {{time}}",
 	},
 	progress: {
 		preparing: "Preparing…",
-		checking: "Checking {{processed}} of {{total}}",
 		packing: "Packing {{processed}} of {{total}}",
 		uploading: "Uploading {{processed}} of {{total}}",
 		pruning: "Finishing…",
@@ -75,8 +130,31 @@ export const backup = {
 			"Leafkeep normally keeps the latest three, but this one may hold the pages that were just left out.",
 		omissions_other:
 			"Leafkeep normally keeps the latest three, but these may hold the pages that were just left out.",
-		consequence: "A backup you keep stays until you remove it in Drive. Deleting can’t be undone.",
+		otherLibrary_one:
+			"Leafkeep normally keeps the latest three, but this one may hold documents that this phone no longer has.",
+		otherLibrary_other:
+			"Leafkeep normally keeps the latest three, but these may hold documents that this phone no longer has.",
+		consequence:
+			"A backup you keep stays until you delete it. A deleted one stays in Drive’s bin for 30 days.",
 		keep: "Keep",
+		trashed_one: "An older backup with pages found in no other is in Drive’s bin for 30 days.",
+		trashed_other:
+			"{{count, number}} older backups with pages found in no other are in Drive’s bin for 30 days.",
+	},
+	plain: {
+		title_one: "Delete the unencrypted backup?",
+		title_other: "Delete the unencrypted backups?",
+		message_one:
+			"Your new backup is encrypted. This earlier one from this phone can still be read without the key.",
+		message_other:
+			"Your new backup is encrypted. These earlier ones from this phone can still be read without the key.",
+		consequence:
+			"One that holds pages found in no encrypted backup goes to Drive’s bin for 30 days. Any other is deleted for good.",
+		deleted: "Deleted from Drive",
+		trashed_one:
+			"{{count, number}} unencrypted backup is in Drive’s bin. Empty the bin to remove it now.",
+		trashed_other:
+			"{{count, number}} unencrypted backups are in Drive’s bin. Empty the bin to remove them now.",
 	},
 	restore: {
 		intro: "Choose the backup to bring back. Nothing changes until you confirm.",

@@ -12,15 +12,61 @@ export const backup: typeof english = {
 		continue: "Continuer",
 		explanation: {
 			storage:
-				"Les sauvegardes vont dans un dossier Leafkeep de votre Drive. Les trois dernières sont conservées.",
+				"Les sauvegardes vont dans un dossier Leafkeep de votre Drive. Chaque téléphone garde ses trois dernières.",
 			transit:
-				"Une sauvegarde est un simple zip, non chiffré. Elle transite par notre serveur, sans y être enregistrée, jusqu’à votre Drive.",
-			access: "Leafkeep ne voit pas vos autres fichiers Drive et ne sauvegarde qu’à votre demande.",
+				"Elles transitent par notre serveur sans y être enregistrées. Sans chiffrement, ce sont de simples zips.",
+			access: "Leafkeep ne voit pas vos autres fichiers Drive.",
 		},
 		connectedAs: "Compte : {{email}}",
 		disconnect: "Déconnecter",
 		disconnectDetail: "Vos sauvegardes restent dans votre Drive",
 		disconnected: "Google Drive déconnecté",
+	},
+	automatic: {
+		label: "Sauvegarde automatique",
+		detail: "Après chaque modification, quand l’app est ouverte",
+		wifiDetail: "Après chaque modification, en Wi-Fi, quand l’app est ouverte",
+		mobileData: "Utiliser les données mobiles",
+		mobileDataDetail: "Pour les sauvegardes automatiques sans Wi-Fi",
+		running: "Sauvegarde en cours",
+		waitingForWifi: "La sauvegarde automatique attend le Wi-Fi.",
+		question: "Activer la sauvegarde automatique ?",
+		questionDetail:
+			"Jusqu’ici, Leafkeep ne sauvegardait qu’à votre demande. Il peut désormais envoyer chaque modification à votre Drive, en Wi-Fi, quand il est ouvert.",
+		accept: "Activer",
+		decline: "Non merci",
+	},
+	reminder: {
+		setUp: "Configurer la sauvegarde",
+		offer: "Votre Drive contient une sauvegarde.",
+		dismiss: "Ignorer",
+	},
+	list: {
+		thisPhone: "{{phoneName}} (ce téléphone)",
+		unnamedPhone: "Téléphone sans nom",
+		encrypted: "Chiffrée",
+		kept: "Gardée",
+		lacksPages_one: "Il manque des pages de {{count, number}} document",
+		lacksPages_other: "Il manque des pages de {{count, number}} documents",
+		lostSource: "Des pages peuvent manquer : une partie est absente ou endommagée",
+		showEarlier_one: "Afficher {{count, number}} version antérieure",
+		showEarlier_other: "Afficher {{count, number}} versions antérieures",
+		hideEarlier_one: "Masquer la version antérieure",
+		hideEarlier_other: "Masquer les versions antérieures",
+		moreActions: "Plus d’actions pour {{time}}",
+		keepDetail: "Leafkeep ne retire jamais de lui-même une sauvegarde gardée",
+		stopKeeping: "Ne plus garder",
+		stopKeepingDetail: "Les prochaines sauvegardes de son téléphone pourront la remplacer",
+		nowKept: "Sauvegarde gardée",
+		noLongerKept: "La sauvegarde n’est plus gardée",
+		deleteTitle: "Supprimer cette sauvegarde ?",
+		deleteMessage_zero:
+			"Elle va dans la corbeille de Drive, puis est supprimée définitivement après 30 jours.",
+		deleteMessage_one:
+			"Elle va dans la corbeille de Drive avec sa version antérieure, puis est supprimée définitivement après 30 jours.",
+		deleteMessage_other:
+			"Elle va dans la corbeille de Drive avec ses {{count, number}} versions antérieures, puis est supprimée définitivement après 30 jours.",
+		trashed: "Sauvegarde placée dans la corbeille de Drive",
 	},
 	status: {
 		complete: { backup: "Sauvegarde terminée", restore: "Restauration terminée" },
@@ -33,13 +79,24 @@ export const backup: typeof english = {
 			"En dehors de vos fichiers de sauvegarde, vos documents n’existent que sur ce téléphone.",
 		changed: "Modifications depuis la dernière sauvegarde",
 		changedDetail: "Vos dernières modifications n’existent que sur ce téléphone.",
+		changedSinceFile: "Modifications depuis le dernier fichier de sauvegarde",
+		unchangedSinceFile: "Rien n’a changé depuis votre dernier fichier de sauvegarde.",
+		unchanged: "Rien n’a changé. Votre dernière sauvegarde est toujours dans Drive.",
+		partMissing: "Une partie de la sauvegarde manque dans Drive",
+		unprotected_one: "{{count, number}} document n’est dans aucune sauvegarde.",
+		unprotected_other: "{{count, number}} documents ne sont dans aucune sauvegarde.",
+		onlyInFile_one:
+			"{{count, number}} document est dans un fichier de sauvegarde, mais pas dans Drive.",
+		onlyInFile_other:
+			"{{count, number}} documents sont dans un fichier de sauvegarde, mais pas dans Drive.",
+		unverified: "Leafkeep ne peut pas vérifier pour l’instant qu’elle est toujours dans Drive.",
+		libraryUnchanged: "Rien n’a été modifié sur ce téléphone.",
 		incomplete_one: "Sauvegarde terminée, mais {{count, number}} document est incomplet",
 		incomplete_other: "Sauvegarde terminée, mais {{count, number}} documents sont incomplets",
 		lastBackup: "Dernière sauvegarde : {{time}}",
 	},
 	progress: {
 		preparing: "Préparation…",
-		checking: "Vérification : {{processed}} sur {{total}}",
 		packing: "Archivage : {{processed}} sur {{total}}",
 		uploading: "Envoi : {{processed}} sur {{total}}",
 		pruning: "Finalisation…",
@@ -80,9 +137,32 @@ export const backup: typeof english = {
 			"Leafkeep garde normalement les trois dernières, mais celle-ci contient peut-être les pages manquantes.",
 		omissions_other:
 			"Leafkeep garde normalement les trois dernières, mais celles-ci contiennent peut-être les pages manquantes.",
+		otherLibrary_one:
+			"Leafkeep garde normalement les trois dernières, mais celle-ci contient peut-être des documents que ce téléphone n’a plus.",
+		otherLibrary_other:
+			"Leafkeep garde normalement les trois dernières, mais celles-ci contiennent peut-être des documents que ce téléphone n’a plus.",
 		consequence:
-			"Une sauvegarde gardée reste dans Drive jusqu’à ce que vous l’en retiriez. La suppression est définitive.",
+			"Une sauvegarde gardée reste jusqu’à ce que vous la supprimiez. Supprimée, elle reste 30 jours dans la corbeille de Drive.",
 		keep: "Garder",
+		trashed_one:
+			"Une ancienne sauvegarde, seule à contenir certaines pages, est dans la corbeille de Drive pour 30 jours.",
+		trashed_other:
+			"{{count, number}} anciennes sauvegardes, seules à contenir certaines pages, sont dans la corbeille de Drive pour 30 jours.",
+	},
+	plain: {
+		title_one: "Supprimer la sauvegarde non chiffrée ?",
+		title_other: "Supprimer les sauvegardes non chiffrées ?",
+		message_one:
+			"Votre nouvelle sauvegarde est chiffrée. Cette sauvegarde antérieure de ce téléphone reste lisible sans la clé.",
+		message_other:
+			"Votre nouvelle sauvegarde est chiffrée. Ces sauvegardes antérieures de ce téléphone restent lisibles sans la clé.",
+		consequence:
+			"Celle qui contient des pages absentes des sauvegardes chiffrées va dans la corbeille de Drive pour 30 jours. Les autres sont supprimées définitivement.",
+		deleted: "Suppression effectuée dans Drive",
+		trashed_one:
+			"{{count, number}} sauvegarde non chiffrée est dans la corbeille de Drive. Videz-la pour la retirer dès maintenant.",
+		trashed_other:
+			"{{count, number}} sauvegardes non chiffrées sont dans la corbeille de Drive. Videz-la pour les retirer dès maintenant.",
 	},
 	restore: {
 		intro: "Choisissez la sauvegarde à restaurer. Rien ne change sans votre accord.",

@@ -20,8 +20,8 @@ import {
 	type SessionResponse,
 	sessionResponseSchema,
 } from "./apiContract";
-import { type BackupStatusStore, clearFailure, EMPTY_DRIVE_HISTORY } from "./backupStatusStore";
-import { createCancelledError, runWithStallTimeout } from "./cancellation";
+import { type BackupStatusStore, clearFailure } from "./backupStatusStore";
+import { createCancelledError, NEVER_ABORTED, runWithStallTimeout } from "./cancellation";
 
 const HEALTH_PATH = "/health";
 
@@ -73,16 +73,15 @@ export class DriveAccount {
 
 	/** Cancels a pending `connectAccount` and deletes the token. It does not wait for the network. */
 	disconnectAccount(): Promise<void> {
-		const { secretStore } = this.device;
 		this.cancelConnect();
 		return this.sessionMutex.runExclusive(async () => {
-			// An unreadable token must still be deleted.
-			const token = await secretStore.getSecret("backupToken").catch(() => null);
-			await secretStore.deleteSecret("backupToken");
-			this.status.setState({ backupAccountEmail: null, isReconnectRequired: false });
+			await this.replaceToken(null);
+			this.status.setState({
+				backupAccountEmail: null,
+				isReconnectRequired: false,
+				restoreOffer: null,
+			});
 			clearFailure(this.status);
-			// When this request fails, the session stays on the server, but nobody has its token.
-			if (token) this.deleteSession(token).catch(() => undefined);
 		});
 	}
 
@@ -113,20 +112,30 @@ export class DriveAccount {
 	}
 
 	private async saveSession({ token, email }: SessionResponse): Promise<void> {
-		await this.device.secretStore.setSecret("backupToken", token);
-		const { historyAccountEmail } = this.status.getState();
+		await this.replaceToken(token);
 		clearFailure(this.status);
 		this.status.setState({
 			backupAccountEmail: email,
 			historyAccountEmail: email,
 			isReconnectRequired: false,
-			...(email !== historyAccountEmail && EMPTY_DRIVE_HISTORY),
+			...(email !== this.status.getState().backupAccountEmail && { restoreOffer: "unlisted" }),
 		});
+	}
+
+	/** Also ends the session of the previous token. */
+	private async replaceToken(token: string | null): Promise<void> {
+		const { secretStore } = this.device;
+		// An unreadable token must still be replaced.
+		const previousToken = await secretStore.getSecret("backupToken").catch(() => null);
+		if (token) await secretStore.setSecret("backupToken", token);
+		else await secretStore.deleteSecret("backupToken");
+		// When this request fails, the session stays on the server, but nobody has its token.
+		if (previousToken) this.deleteSession(previousToken).catch(() => undefined);
 	}
 
 	private deleteSession(token: string): Promise<HttpResponse> {
 		const headers = getAuthorizationHeader(token);
-		return runWithStallTimeout(new AbortController().signal, (signal) =>
+		return runWithStallTimeout(NEVER_ABORTED, (signal) =>
 			this.sendRequest(API_ROUTES.session, { method: "DELETE", headers, signal }),
 		);
 	}

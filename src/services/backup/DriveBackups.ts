@@ -1,135 +1,116 @@
-import { assertFreeSpace } from "@/services/library/freeSpace";
-import { assertOnline } from "./apiClient";
-import type { BackupSummary, UploadResponse } from "./apiContract";
-import { getArchiveName } from "./archive/format";
-import { assertArchiveSpace } from "./archive/space";
-import type { ArchiveSummary } from "./archive/types";
+import type { BackupSummary } from "./apiContract";
+import { BackupRun } from "./BackupRun";
 import type { BackupStore } from "./BackupStore";
-import { rejectOnAbort } from "./cancellation";
+import { listOwnChains } from "./chains";
+import { DriveCatalog } from "./DriveCatalog";
+import { DrivePruner } from "./DrivePruner";
 import { DriveRequests } from "./DriveRequests";
-import type { JobControls } from "./JobRunner";
-import { packLibrary } from "./packLibrary";
-import { planPruning } from "./pruning";
-import { trackStatus } from "./trackStatus";
+import { DriveRestores } from "./DriveRestores";
+import { DriveUploader } from "./DriveUploader";
+import type { Job, JobControls } from "./JobRunner";
+import { trackOutcome, trackStatus } from "./trackStatus";
 import type { BackupDependencies } from "./types";
 
-/** Backs up to, and restores from, the connected Drive account. */
+export interface BackupOptions {
+	/** False before a restore, which may need the backup that would be pruned. */
+	shouldPrune?: boolean;
+}
+
+export interface BackupResult {
+	/** Null when Drive already held the library as it is. */
+	backup: BackupSummary | null;
+	/** The number of older backups that went to Drive's bin. */
+	trashedCount: number;
+}
+
+/** The backups in the connected Drive account. */
 export class DriveBackups {
-	private readonly requests: DriveRequests;
+	readonly catalog: DriveCatalog;
+	readonly restores: DriveRestores;
+	readonly uploader: DriveUploader;
+	readonly pruner: DrivePruner;
 
 	constructor(
 		private readonly dependencies: BackupDependencies,
 		store: BackupStore,
 	) {
-		this.requests = new DriveRequests(store, dependencies.status);
+		const requests = new DriveRequests(dependencies, store);
+		this.catalog = new DriveCatalog(dependencies, requests);
+		this.restores = new DriveRestores(dependencies, requests, this.catalog);
+		this.uploader = new DriveUploader(dependencies, requests);
+		this.pruner = new DrivePruner(dependencies, this.catalog);
 	}
 
-	/** Returns all backups, newest first, including those that were spared from pruning. */
-	async listBackups(signal = new AbortController().signal): Promise<BackupSummary[]> {
-		await assertOnline(this.dependencies.device);
-		return this.requests.listBackups(signal);
-	}
-
-	backUpLibrary(): Promise<ArchiveSummary> {
-		const { jobs, status, staging } = this.dependencies;
+	/** Makes a full archive, unless Drive holds one of the library as it is. */
+	backUpLibrary({ shouldPrune = true }: BackupOptions = {}): Promise<BackupResult> {
+		const { jobs, status } = this.dependencies;
 		return jobs.runJob("backup", async (controls) => {
-			const { summary, upload } = await trackStatus(status, "backup", controls.signal, async () => {
-				// An unreachable server or a refused token must show before minutes of packing.
-				await this.listBackups(controls.signal);
-				return staging.runWithPath((archivePath) => this.uploadLibrary(archivePath, controls));
-			});
-			await this.pruneAfterUpload(upload, summary, controls);
-			return summary;
+			const uploadedBackups = await trackStatus(status, "backup", controls.signal, () =>
+				this.updateDrive(controls, { isAutomatic: false }),
+			);
+			return this.finishBackup(uploadedBackups, controls, shouldPrune);
 		});
 	}
 
-	/** Replaces the library with `backup`. Other changes are rejected from the download on. */
-	restoreBackup(backup: BackupSummary): Promise<void> {
-		const { jobs, status, staging } = this.dependencies;
-		return jobs.runJob("restore", (controls) =>
-			trackStatus(status, "restore", controls.signal, () =>
-				staging.runWithPath((archivePath) => this.downloadLibrary(backup, archivePath, controls)),
-			),
+	/** Sends what Drive lacks, as a job that gives way to any other. A kill is not its failure. */
+	backUpChanges(): Promise<BackupResult> {
+		const { jobs, status } = this.dependencies;
+		return jobs.runAutomaticBackup(async (controls) => {
+			const uploadedBackups = await trackOutcome(status, "backup", controls.signal, () =>
+				this.updateDrive(controls, { isAutomatic: true }),
+			);
+			return this.finishBackup(uploadedBackups, controls, true);
+		});
+	}
+
+	async restoreBackup(backup: BackupSummary): Promise<void> {
+		const { restoreBackup } = await import("./archive");
+		await this.restores.runRestore(backup, (sources, controls) =>
+			restoreBackup(this.dependencies, sources, { mode: "replace" }, controls),
 		);
 	}
 
-	/** Deletes the backups of a `PruningQuestion`. */
-	async pruneBackups(backups: BackupSummary[]): Promise<void> {
-		const { signal } = new AbortController();
-		for (const backup of backups) await this.requests.pruneBackup(backup, signal);
-		this.dependencies.review.setState({ pruningQuestion: null });
-	}
-
-	/** Excludes `backups` from this and all later pruning. */
-	excludeFromPruning(backups: BackupSummary[]): void {
-		this.dependencies.status.setState(({ sparedBackupIds }) => ({
-			sparedBackupIds: [...sparedBackupIds, ...backups.map(({ id }) => id)],
-		}));
-		this.dependencies.review.setState({ pruningQuestion: null });
-	}
-
-	private async uploadLibrary(
-		path: string,
+	private async updateDrive(
 		controls: JobControls,
-	): Promise<{ summary: ArchiveSummary; upload: UploadResponse }> {
-		const { fileSystem } = this.dependencies.device;
-		const summary = await packLibrary(this.dependencies, path, controls);
-		const { sizeBytes, documentCount, revision, omissions } = summary;
-		controls.onProgress({ phase: "preparing", processedBytes: 0, totalBytes: 0 });
-		const md5 = await rejectOnAbort(controls.signal, fileSystem.hashFile(path, "md5"));
-		const archive = { path, name: getArchiveName(new Date()), sizeBytes, md5, documentCount };
-		const upload = await this.requests.uploadArchive(archive, controls);
-		this.recordBackup(upload.backup, revision, omissions.length);
-		return { summary, upload };
-	}
-
-	private async downloadLibrary(
-		backup: BackupSummary,
-		archivePath: string,
-		controls: JobControls,
-	): Promise<void> {
-		const { device, library } = this.dependencies;
-		const revision = await library.snapshots.replaceLibrary(async (directory) => {
-			await assertOnline(device);
-			// The archive and its unpacked files exist side by side.
-			await assertArchiveSpace(device.fileSystem, 2 * backup.sizeBytes);
-			await this.requests.downloadArchive(backup, archivePath, controls).catch(async (error) => {
-				// The platforms report a full disk like a broken connection.
-				await assertFreeSpace(device.fileSystem);
-				throw error;
-			});
-			const { unpackArchive } = await import("./archive");
-			return unpackArchive(this.dependencies, archivePath, directory, controls);
-		});
-		this.recordBackup(backup, revision, 0);
-	}
-
-	private recordBackup(
-		{ id, createdAt }: BackupSummary,
-		revision: number,
-		incompleteDocumentCount: number,
-	): void {
-		this.dependencies.status.setState({
-			lastBackupAt: Date.parse(createdAt),
-			lastBackupFileId: id,
-			lastBackupRevision: revision,
-			incompleteDocumentCount,
-		});
-	}
-
-	private async pruneAfterUpload(
-		upload: UploadResponse,
-		{ omissions }: ArchiveSummary,
-		{ signal, onProgress }: JobControls,
-	): Promise<void> {
-		const { sparedBackupIds } = this.dependencies.status.getState();
-		const plan = planPruning(upload, { hasOmissions: omissions.length > 0, sparedBackupIds });
-		const { sizeBytes } = upload.backup;
-		onProgress({ phase: "pruning", processedBytes: sizeBytes, totalBytes: sizeBytes });
-		for (const backup of plan.backupsToPrune) {
-			// The new backup is complete, and the next one repeats a deletion that fails.
-			await this.requests.pruneBackup(backup, signal).catch(() => undefined);
+		{ isAutomatic }: Pick<Job, "isAutomatic">,
+	): Promise<BackupSummary[]> {
+		const { dependencies, catalog, uploader } = this;
+		const run = new BackupRun({ ...dependencies, catalog, uploader }, controls);
+		try {
+			await run.updateDrive({ needsFullArchive: !isAutomatic });
+			dependencies.settings.setState({ dismissedReminders: [] });
+			if (run.uploadedBackups.some((backup) => this.isFirstEncryptedBackup(backup))) {
+				dependencies.status.setState({ hasPlainBackupOffer: true });
+			}
+			return run.uploadedBackups;
+		} catch (error) {
+			const isSuspended = isAutomatic && dependencies.jobs.isSuspended;
+			if (controls.signal.aborted && !isSuspended) await uploader.discardPendingUpload();
+			throw error;
 		}
-		this.dependencies.review.setState({ omissions, pruningQuestion: plan.pruningQuestion });
+	}
+
+	private async finishBackup(
+		uploadedBackups: BackupSummary[],
+		{ signal, onProgress }: JobControls,
+		shouldPrune: boolean,
+	): Promise<BackupResult> {
+		const backup = uploadedBackups[uploadedBackups.length - 1] ?? null;
+		const full = uploadedBackups.find(({ baseId }) => !baseId);
+		if (!full || !shouldPrune) return { backup, trashedCount: 0 };
+
+		onProgress({ phase: "pruning", processedBytes: full.sizeBytes, totalBytes: full.sizeBytes });
+		// The new backup is complete, and the next one repeats a deletion that fails.
+		return { backup, trashedCount: await this.pruner.pruneExpiredChains(signal).catch(() => 0) };
+	}
+
+	private isFirstEncryptedBackup({ baseId, isEncrypted }: BackupSummary): boolean {
+		if (baseId || !isEncrypted) return false;
+		const { installationId } = this.dependencies.settings.getState();
+		const [, previousChain] = listOwnChains(
+			this.catalog.state.getState().backups ?? [],
+			installationId,
+		);
+		return previousChain !== undefined && !previousChain.full.isEncrypted;
 	}
 }

@@ -1,65 +1,119 @@
-import { AppError, hasErrorCode } from "@/utils/AppError";
-import type { BackupSummary, UploadResponse } from "./apiContract";
-import type { ArchiveUpload, BackupStore, TransferOptions } from "./BackupStore";
-import type { BackupStatusStore } from "./backupStatusStore";
-import { runWithStallTimeout } from "./cancellation";
-import type { JobControls, JobProgress } from "./JobRunner";
+import { AppError, type ErrorCode, hasErrorCode } from "@/utils/AppError";
+import { assertOnline } from "./apiClient";
+import type { BackupFlags, BackupSummary } from "./apiContract";
+import type {
+	ArchiveDownload,
+	ArchiveUpload,
+	BackupStore,
+	PruneMode,
+	TransferOptions,
+} from "./BackupStore";
+import { NEVER_ABORTED, rejectOnAbort, runWithStallTimeout } from "./cancellation";
+import { ForegroundGate } from "./ForegroundGate";
+import type { BackupDependencies } from "./types";
 
-/** Calls a `BackupStore` under the stall timeout, and only for a connected account. */
+/** A cut connection or a server instance that has ended causes these. */
+const RETRYABLE_CODES: ErrorCode[] = [
+	"backup.errors.noConnection",
+	"backup.errors.serverError",
+	"backup.errors.driveUnavailable",
+];
+/** The delays before the retries of a transfer that makes no progress. */
+const RETRY_DELAYS_MS = [200, 2000];
+
+/** Calls a `BackupStore` for a connected account, in the foreground and under the stall timeout. */
 export class DriveRequests {
+	private readonly foreground: ForegroundGate;
+
 	constructor(
+		private readonly dependencies: Pick<BackupDependencies, "device" | "status">,
 		private readonly store: BackupStore,
-		private readonly status: BackupStatusStore,
-	) {}
+	) {
+		this.foreground = new ForegroundGate(dependencies.device);
+	}
 
 	listBackups(cancelSignal: AbortSignal): Promise<BackupSummary[]> {
 		return this.runRequest(cancelSignal, (signal) => this.store.list(signal));
 	}
 
-	pruneBackup({ id }: BackupSummary, cancelSignal: AbortSignal): Promise<void> {
-		return this.runRequest(cancelSignal, (signal) => this.store.prune(id, signal));
+	pruneBackup(id: string, mode: PruneMode, cancelSignal = NEVER_ABORTED): Promise<void> {
+		return this.runRequest(cancelSignal, (signal) => this.store.prune(id, mode, signal));
 	}
 
-	uploadArchive(archive: ArchiveUpload, controls: JobControls): Promise<UploadResponse> {
-		return this.runTransfer("uploading", archive.sizeBytes, controls, (options) =>
-			this.store.upload(archive, options),
+	setFlags(id: string, flags: BackupFlags, cancelSignal = NEVER_ABORTED): Promise<void> {
+		return this.runRequest(cancelSignal, (signal) => this.store.setFlags(id, flags, signal));
+	}
+
+	cancelUpload(uploadId: string): Promise<void> {
+		return this.runRequest(NEVER_ABORTED, (signal) => this.store.cancelUpload(uploadId, signal));
+	}
+
+	uploadArchive(archive: ArchiveUpload, options: TransferOptions): Promise<BackupSummary> {
+		return this.runTransfer(options, (attemptOptions) =>
+			this.store.upload(archive, attemptOptions),
 		);
 	}
 
-	downloadArchive(backup: BackupSummary, targetPath: string, controls: JobControls): Promise<void> {
-		return this.runTransfer("downloading", backup.sizeBytes, controls, (options) =>
-			this.store.download(backup.id, targetPath, options),
+	downloadRange(download: ArchiveDownload, options: TransferOptions): Promise<void> {
+		return this.runTransfer(options, (attemptOptions) =>
+			this.store.download(download, attemptOptions),
 		);
 	}
 
-	private runTransfer<Result>(
-		phase: JobProgress["phase"],
-		totalBytes: number,
-		controls: JobControls,
+	/** A retry also reveals why a response was cut, because it receives an error status. */
+	private async runTransfer<Result>(
+		options: TransferOptions,
 		transfer: (options: TransferOptions) => Promise<Result>,
 	): Promise<Result> {
-		return this.runRequest(controls.signal, (signal, restartTimeout) => {
-			function onProgress(processedBytes: number): void {
-				restartTimeout();
-				controls.onProgress({ phase, processedBytes, totalBytes });
+		let furthestBytes = 0;
+		let retryCount = 0;
+		function recordProgress(transferredBytes: number): void {
+			if (transferredBytes <= furthestBytes) return;
+			furthestBytes = transferredBytes;
+			retryCount = 0;
+			options.onProgress(transferredBytes);
+		}
+
+		while (true) {
+			try {
+				return await this.runRequest(options.signal, (signal, restartTimeout) =>
+					transfer({
+						signal,
+						onProgress(transferredBytes) {
+							restartTimeout();
+							recordProgress(transferredBytes);
+						},
+					}),
+				);
+			} catch (error) {
+				const delayMs = RETRY_DELAYS_MS[retryCount++];
+				if (!delayMs || !(await this.isRetryable(error))) throw error;
+				await rejectOnAbort(options.signal, new Promise((resume) => setTimeout(resume, delayMs)));
 			}
-			onProgress(0);
-			return transfer({ signal, onProgress });
-		});
+		}
+	}
+
+	private async isRetryable(error: unknown): Promise<boolean> {
+		const hasRetryableCode = RETRYABLE_CODES.some((code) => hasErrorCode(error, code));
+		return hasRetryableCode && this.dependencies.device.isOnline();
 	}
 
 	private async runRequest<Result>(
 		cancelSignal: AbortSignal,
 		request: (signal: AbortSignal, restartTimeout: () => void) => Promise<Result>,
 	): Promise<Result> {
-		if (this.status.getState().backupAccountEmail === null) {
+		const { device, status } = this.dependencies;
+		await assertOnline(device);
+		if (status.getState().backupAccountEmail === null) {
 			throw new AppError("backup.errors.notConnected", "backupAccountEmail is null");
 		}
 		try {
-			return await runWithStallTimeout(cancelSignal, request);
+			return await this.foreground.runInForeground(cancelSignal, (signal) =>
+				runWithStallTimeout(signal, request),
+			);
 		} catch (error) {
 			if (hasErrorCode(error, "backup.errors.reconnectRequired")) {
-				this.status.setState({ isReconnectRequired: true });
+				status.setState({ isReconnectRequired: true });
 			}
 			throw error;
 		}

@@ -1,72 +1,118 @@
-import type { BackupDevice } from "@/device/backup/types";
+import type { BackupDevice, HttpRequest, HttpResponse } from "@/device/backup/types";
 import type { CoreDevice } from "@/device/core/types";
 import { AppError, hasErrorCode } from "@/utils/AppError";
 import { getApiUrl, getAuthorizationHeader, parseResponse, requireSuccess } from "./apiClient";
 import {
 	API_ROUTES,
 	ARCHIVE_CONTENT_TYPE,
+	type BackupFlags,
 	type BackupSummary,
 	getBackupPath,
+	getUploadPath,
 	listResponseSchema,
-	MAX_ARCHIVE_BYTES,
-	type UploadHeaders,
-	type UploadResponse,
-	uploadResponseSchema,
+	UPLOAD_CHUNK_BYTES,
+	type UploadProgress,
+	uploadProgressSchema,
 } from "./apiContract";
-import type { ArchiveUpload, BackupStore, TransferOptions } from "./BackupStore";
+import type {
+	ArchiveDownload,
+	ArchiveUpload,
+	BackupStore,
+	PruneMode,
+	TransferOptions,
+} from "./BackupStore";
 
 /** Stores archives in the user's Drive, through the backup server. */
 export class HttpBackupStore implements BackupStore {
-	constructor(private readonly device: BackupDevice & Pick<CoreDevice, "secretStore">) {}
+	constructor(
+		private readonly device: BackupDevice & Pick<CoreDevice, "secretStore" | "fileSystem">,
+	) {}
 
-	async upload(archive: ArchiveUpload, options: TransferOptions): Promise<UploadResponse> {
-		// A native client would read the server's refusal only after sending the whole archive.
-		if (archive.sizeBytes > MAX_ARCHIVE_BYTES) {
-			const message = `sizeBytes ${archive.sizeBytes} is over MAX_ARCHIVE_BYTES`;
-			throw new AppError("backup.errors.tooLarge", message);
+	async upload(archive: ArchiveUpload, options: TransferOptions): Promise<BackupSummary> {
+		const path = getUploadPath(archive.uploadId);
+		const response = this.sendRequest("PUT", path, options.signal, archive.declaration);
+		let progress = await parseResponse(uploadProgressSchema, response);
+		while (!progress.backup) {
+			options.onProgress(progress.storedBytes);
+			progress = await this.sendChunk(archive, progress.storedBytes, options);
 		}
-		const { url, headers } = await this.createRequest(API_ROUTES.upload);
-		const archiveHeaders: UploadHeaders = {
-			"x-backup-name": archive.name,
-			"x-backup-size": String(archive.sizeBytes),
-			"x-backup-md5": archive.md5,
-			"x-backup-document-count": String(archive.documentCount),
-		};
-		const response = this.device.httpClient.uploadFile({
-			...options,
-			url,
-			path: archive.path,
-			headers: { ...headers, ...archiveHeaders, "content-type": ARCHIVE_CONTENT_TYPE },
-		});
-		return parseResponse(uploadResponseSchema, response);
+		return progress.backup;
+	}
+
+	async cancelUpload(uploadId: string, signal: AbortSignal): Promise<void> {
+		await requireSuccess(this.sendRequest("DELETE", getUploadPath(uploadId), signal));
 	}
 
 	async list(signal: AbortSignal): Promise<BackupSummary[]> {
-		const request = await this.createRequest(`${API_ROUTES.list}?all=true`);
-		const response = this.device.httpClient.sendRequest({ ...request, method: "GET", signal });
+		const response = this.sendRequest("GET", `${API_ROUTES.list}?all=true&changes=true`, signal);
 		return (await parseResponse(listResponseSchema, response)).backups;
 	}
 
-	async download(id: string, targetPath: string, options: TransferOptions): Promise<void> {
-		const request = await this.createRequest(getBackupPath(id));
-		await requireSuccess(
-			this.device.httpClient.downloadFile({ ...request, ...options, path: targetPath }),
-		);
+	async download({ id, range, path }: ArchiveDownload, options: TransferOptions): Promise<void> {
+		const request = await this.createRequest(getBackupPath(id), {
+			range: `bytes=${range.offset}-${range.offset + range.length - 1}`,
+		});
+		await requireSuccess(this.device.httpClient.downloadFile({ ...request, ...options, path }));
 	}
 
-	async prune(id: string, signal: AbortSignal): Promise<void> {
-		const request = await this.createRequest(getBackupPath(id));
-		const response = this.device.httpClient.sendRequest({ ...request, method: "DELETE", signal });
-		await requireSuccess(response).catch((error) => {
+	async setFlags(id: string, flags: BackupFlags, signal: AbortSignal): Promise<void> {
+		await requireSuccess(this.sendRequest("PATCH", getBackupPath(id), signal, flags));
+	}
+
+	async prune(id: string, mode: PruneMode, signal: AbortSignal): Promise<void> {
+		const path = `${getBackupPath(id)}?trash=${mode === "trash"}`;
+		await requireSuccess(this.sendRequest("DELETE", path, signal)).catch((error) => {
 			if (!hasErrorCode(error, "backup.errors.backupNotFound")) throw error;
 		});
 	}
 
+	/** The chunk is copied to a file, because only the upload of a whole file reports progress. */
+	private async sendChunk(
+		archive: ArchiveUpload,
+		offset: number,
+		{ signal, onProgress }: TransferOptions,
+	): Promise<UploadProgress> {
+		const { fileSystem, httpClient } = this.device;
+		const path = `${archive.path}.chunk`;
+		await fileSystem.writeFile(
+			path,
+			await fileSystem.readRange(archive.path, offset, UPLOAD_CHUNK_BYTES),
+		);
+		const request = await this.createRequest(
+			`${getUploadPath(archive.uploadId)}?offset=${offset}`,
+			{
+				"content-type": ARCHIVE_CONTENT_TYPE,
+			},
+		);
+		const response = httpClient.uploadFile({
+			...request,
+			path,
+			signal,
+			onProgress: (sentBytes) => onProgress(offset + sentBytes),
+		});
+		return parseResponse(uploadProgressSchema, response);
+	}
+
+	private async sendRequest(
+		method: HttpRequest["method"],
+		path: string,
+		signal: AbortSignal,
+		json?: object,
+	): Promise<HttpResponse> {
+		const request = await this.createRequest(path, json && { "content-type": "application/json" });
+		const body = json && JSON.stringify(json);
+		return this.device.httpClient.sendRequest({ ...request, method, body, signal });
+	}
+
 	private async createRequest(
 		path: string,
-	): Promise<{ url: string; headers: Record<string, string> }> {
+		headers?: HttpRequest["headers"],
+	): Promise<Pick<HttpRequest, "url" | "headers">> {
 		const token = await this.device.secretStore.getSecret("backupToken");
 		if (!token) throw new AppError("backup.errors.reconnectRequired", "backupToken is missing");
-		return { url: getApiUrl(this.device, path), headers: getAuthorizationHeader(token) };
+		return {
+			url: getApiUrl(this.device, path),
+			headers: { ...headers, ...getAuthorizationHeader(token) },
+		};
 	}
 }

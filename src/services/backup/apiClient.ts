@@ -3,9 +3,8 @@ import type { BackupDevice, HttpResponse } from "@/device/backup/types";
 import { AppError, type ErrorCode } from "@/utils/AppError";
 import { API_ERROR_STATUS } from "./apiContract";
 
-// A reverse proxy in front of the server can send these two.
+// A reverse proxy in front of the server can send it.
 const FORBIDDEN_STATUS = 403;
-const GATEWAY_TIMEOUT_STATUS = 504;
 
 const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
 	[API_ERROR_STATUS.reconnect_required]: "backup.errors.reconnectRequired",
@@ -14,9 +13,9 @@ const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
 	[API_ERROR_STATUS.invalid_connect_code]: "backup.errors.connectFailed",
 	[API_ERROR_STATUS.archive_too_large]: "backup.errors.tooLarge",
 	[API_ERROR_STATUS.archive_mismatch]: "backup.errors.uploadDamaged",
-	[API_ERROR_STATUS.drive_unavailable]: "backup.errors.noConnection",
-	[API_ERROR_STATUS.service_unavailable]: "backup.errors.noConnection",
-	[GATEWAY_TIMEOUT_STATUS]: "backup.errors.noConnection",
+	[API_ERROR_STATUS.blocked_by_admin]: "backup.errors.blockedByAdmin",
+	[API_ERROR_STATUS.rate_limited]: "backup.errors.rateLimited",
+	[API_ERROR_STATUS.drive_unavailable]: "backup.errors.driveUnavailable",
 	[API_ERROR_STATUS.drive_full]: "backup.errors.driveFull",
 };
 
@@ -35,14 +34,20 @@ export async function assertOnline(device: BackupDevice): Promise<void> {
 }
 
 /** Converts a connection failure or an error status to an `AppError`. */
-export async function requireSuccess<Response extends { status: number }>(
+export async function requireSuccess<Response extends { status: number; body?: string }>(
 	request: Promise<Response>,
 ): Promise<Response> {
 	const response = await request.catch((cause) => {
+		if (cause instanceof AppError) throw cause;
 		throw new AppError("backup.errors.noConnection", "The connection failed", { cause });
 	});
 	if (response.status < 300) return response;
-	const code = ERROR_CODES_BY_STATUS[response.status] ?? "backup.errors.serverError";
+	// A reverse proxy also answers 502, with a page of its own, when the server is down.
+	const isProxyFailure =
+		response.status === API_ERROR_STATUS.drive_unavailable &&
+		response.body?.includes("drive_unavailable") === false;
+	const code =
+		(!isProxyFailure && ERROR_CODES_BY_STATUS[response.status]) || "backup.errors.serverError";
 	throw new AppError(code, `The server responded with status ${response.status}`);
 }
 

@@ -174,6 +174,8 @@ const backupAttributesSchema = backupFlagsSchema.extend({
 		.optional(),
 	/** For a change archive, the id of its full archive. */
 	baseId: driveIdSchema.optional(),
+	/** For a change archive, the number of archives that its restore reads, itself included. */
+	sourceCount: countSchema.optional(),
 	isEncrypted: z.boolean().optional(),
 });
 

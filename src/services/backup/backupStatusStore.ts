@@ -2,47 +2,40 @@ import type { StoreApi } from "zustand/vanilla";
 import type { KeyValueStore } from "@/device/core/types";
 import { createPersistedStore } from "@/services/createPersistedStore";
 import type { AppError } from "@/utils/AppError";
+import type { BackupSummary } from "./apiContract";
 
-/** What this phone knows about the backups of one Drive account. */
-interface DriveHistory {
-	/** Time of the last Drive backup made or restored, in milliseconds since the Unix epoch. */
+export interface BackupStatus {
+	/** Null while Google Drive is not connected. */
+	backupAccountEmail: string | null;
+	/** The account that the `lastBackup` fields describe. It stays after disconnecting. */
+	historyAccountEmail: string | null;
+	/** The server has refused the token. */
+	isReconnectRequired: boolean;
+	/** When Drive was last listed. Times are in milliseconds since the Unix epoch. */
+	lastListedAt: number | null;
+	/** Of the backups in that list, the last one that this phone made or restored. */
 	lastBackupAt: number | null;
 	lastBackupFileId: string | null;
-	/** The library revision that the last backup holds. */
-	lastBackupRevision: number | null;
-	/** The number of documents of which the last backup lacks pages. */
+	/** The number of documents of which that backup lacks pages. */
 	incompleteDocumentCount: number;
 	/** State of the last attempt at `lastOperation`. */
 	lastBackupStatus: "none" | "running" | "ok" | "failed";
 	lastOperation: "backup" | "restore";
 	/** Not null while `lastBackupStatus` is "failed". */
 	lastError: Pick<AppError, "code" | "values"> | null;
-}
-
-export interface BackupStatus extends DriveHistory {
-	/** Null while Google Drive is not connected. */
-	backupAccountEmail: string | null;
-	/** The account that `DriveHistory` describes. It stays after disconnecting. */
-	historyAccountEmail: string | null;
-	/** The server has refused the token. */
-	isReconnectRequired: boolean;
-	/** Backups that the user chose to keep. This phone never prunes them. */
+	/** After connecting, another phone's backup until the user answers. "unlisted" precedes the list. */
+	restoreOffer: BackupSummary | "unlisted" | null;
+	/** The user has yet to say whether this phone's unencrypted backups should be deleted. */
+	hasPlainBackupOffer: boolean;
+	/** Backups that the user chose to keep, and that Drive does not mark as kept yet. */
 	sparedBackupIds: string[];
+	/** A last backup whose files the index lacks, with the library revision that it holds. */
+	unindexedBackup: { id: string; revision: number | null } | null;
 	/** Time of the last backup file that was made or restored. */
 	lastBackupFileAt: number | null;
 }
 
 export type BackupStatusStore = StoreApi<BackupStatus>;
-
-export const EMPTY_DRIVE_HISTORY: DriveHistory = {
-	lastBackupAt: null,
-	lastBackupFileId: null,
-	lastBackupRevision: null,
-	incompleteDocumentCount: 0,
-	lastBackupStatus: "none",
-	lastOperation: "backup",
-	lastError: null,
-};
 
 /** Returns the status to that of the last backup, when a failed attempt no longer applies. */
 export function clearFailure(status: BackupStatusStore): void {
@@ -53,15 +46,53 @@ export function clearFailure(status: BackupStatusStore): void {
 	}));
 }
 
+/** Pass undefined when Drive holds no backup that this phone made or restored. */
+export function setLastBackup(status: BackupStatusStore, backup: BackupSummary | undefined): void {
+	const settledStatus = backup ? "ok" : "none";
+	status.setState(({ lastBackupStatus, lastBackupFileId, incompleteDocumentCount }) => ({
+		lastBackupAt: backup ? Date.parse(backup.createdAt) : null,
+		lastBackupFileId: backup?.id ?? null,
+		incompleteDocumentCount:
+			backup?.incompleteDocumentCount ??
+			(backup?.id === lastBackupFileId ? incompleteDocumentCount : 0),
+		lastBackupStatus: ["running", "failed"].includes(lastBackupStatus)
+			? lastBackupStatus
+			: settledStatus,
+	}));
+}
+
+/** Version 1 knew of its last backup only the library revision. */
+function addUnindexedBackup({
+	lastBackupRevision,
+	...status
+}: Pick<BackupStatus, "lastBackupFileId"> & {
+	lastBackupRevision: number | null;
+}): Partial<BackupStatus> {
+	const id = status.lastBackupFileId;
+	return { ...status, unindexedBackup: id === null ? null : { id, revision: lastBackupRevision } };
+}
+
 export function createBackupStatusStore(keyValueStore: KeyValueStore): BackupStatusStore {
-	const store = createPersistedStore<BackupStatus>(keyValueStore, "backupStatus", {
-		...EMPTY_DRIVE_HISTORY,
+	const initialState: BackupStatus = {
 		backupAccountEmail: null,
 		historyAccountEmail: null,
 		isReconnectRequired: false,
+		lastListedAt: null,
+		lastBackupAt: null,
+		lastBackupFileId: null,
+		incompleteDocumentCount: 0,
+		lastBackupStatus: "none",
+		lastOperation: "backup",
+		lastError: null,
+		restoreOffer: null,
+		hasPlainBackupOffer: false,
 		sparedBackupIds: [],
+		unindexedBackup: null,
 		lastBackupFileAt: null,
-	});
+	};
+	const store = createPersistedStore(keyValueStore, "backupStatus", initialState, [
+		addUnindexedBackup,
+	]);
 	// No job outlives its process, so a stored "running" means that the app was killed.
 	if (store.getState().lastBackupStatus === "running") {
 		store.setState({

@@ -1,9 +1,15 @@
-import { AppError } from "@/utils/AppError";
+import { AppError, hasErrorCode } from "@/utils/AppError";
 
 const STALL_TIMEOUT_MS = 60_000;
 
+export const NEVER_ABORTED = new AbortController().signal;
+
 export function createCancelledError(): AppError {
 	return new AppError("backup.errors.cancelled", "The operation was cancelled");
+}
+
+export function isCancellation(error: unknown): boolean {
+	return hasErrorCode(error, "backup.errors.cancelled");
 }
 
 /** Rejects as soon as `signal` aborts, also when `operation` continues or never settles. */
@@ -20,6 +26,25 @@ export function rejectOnAbort<Result>(
 }
 
 /**
+ * Runs `request` with a signal that aborts when one of `signals` does. Expo's `AbortSignal.any`
+ * would leave a listener on a long-lived signal for each request.
+ */
+export async function runWithSignals<Result>(
+	signals: AbortSignal[],
+	request: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+	if (signals.some(({ aborted }) => aborted)) throw createCancelledError();
+	const controller = new AbortController();
+	const abortRequest = (): void => controller.abort();
+	for (const signal of signals) signal.addEventListener("abort", abortRequest);
+	try {
+		return await rejectOnAbort(controller.signal, request(controller.signal));
+	} finally {
+		for (const signal of signals) signal.removeEventListener("abort", abortRequest);
+	}
+}
+
+/**
  * Runs `request` with a signal that aborts when `cancelSignal` does, or when `STALL_TIMEOUT_MS`
  * pass without a call of `restartTimeout`.
  */
@@ -28,7 +53,6 @@ export async function runWithStallTimeout<Result>(
 	request: (signal: AbortSignal, restartTimeout: () => void) => Promise<Result>,
 ): Promise<Result> {
 	const timeout = new AbortController();
-	const signal = AbortSignal.any([cancelSignal, timeout.signal]);
 	let timer: ReturnType<typeof setTimeout> | undefined;
 	function restartTimeout(): void {
 		clearTimeout(timer);
@@ -37,7 +61,9 @@ export async function runWithStallTimeout<Result>(
 
 	restartTimeout();
 	try {
-		return await rejectOnAbort(signal, request(signal, restartTimeout));
+		return await runWithSignals([cancelSignal, timeout.signal], (signal) =>
+			request(signal, restartTimeout),
+		);
 	} catch (error) {
 		if (!timeout.signal.aborted) throw error;
 		throw new AppError("backup.errors.timeout", `No progress for ${STALL_TIMEOUT_MS} ms`);

@@ -9,7 +9,26 @@ export function isPreconditionError(error: unknown): boolean {
 	);
 }
 
-/** Runs `task` with the status "running", then sets "ok" or "failed". A cancel restores it. */
+/** Runs `task`, then sets the status to "ok" or "failed". A cancel leaves it as it is. */
+export async function trackOutcome<Result>(
+	status: BackupStatusStore,
+	lastOperation: BackupStatus["lastOperation"],
+	cancelSignal: AbortSignal,
+	task: () => Promise<Result>,
+): Promise<Result> {
+	try {
+		const result = await task();
+		status.setState({ lastBackupStatus: "ok", lastOperation, lastError: null });
+		return result;
+	} catch (error) {
+		if (cancelSignal.aborted || isPreconditionError(error)) throw error;
+		const { code = "common.errors.unexpected", values } = error instanceof AppError ? error : {};
+		status.setState({ lastBackupStatus: "failed", lastOperation, lastError: { code, values } });
+		throw error;
+	}
+}
+
+/** Like `trackOutcome`, with the status "running" meanwhile, which exposes a kill. */
 export async function trackStatus<Result>(
 	status: BackupStatusStore,
 	operation: BackupStatus["lastOperation"],
@@ -18,17 +37,13 @@ export async function trackStatus<Result>(
 ): Promise<Result> {
 	const { lastBackupStatus, lastOperation, lastError } = status.getState();
 	try {
-		status.setState({ lastBackupStatus: "running", lastOperation: operation, lastError: null });
-		const result = await task();
-		status.setState({ lastBackupStatus: "ok", isReconnectRequired: false });
-		return result;
-	} catch (error) {
-		const { code = "common.errors.unexpected", values } = error instanceof AppError ? error : {};
-		status.setState(
-			cancelSignal.aborted || isPreconditionError(error)
-				? { lastBackupStatus, lastOperation, lastError }
-				: { lastBackupStatus: "failed", lastError: { code, values } },
-		);
-		throw error;
+		return await trackOutcome(status, operation, cancelSignal, () => {
+			status.setState({ lastBackupStatus: "running", lastOperation: operation, lastError: null });
+			return task();
+		});
+	} finally {
+		if (status.getState().lastBackupStatus === "running") {
+			status.setState({ lastBackupStatus, lastOperation, lastError });
+		}
 	}
 }

@@ -7,7 +7,7 @@ import { ExpoCryptoAES } from "./aes";
 import { CameraView, DocumentScanner, ExpoCamera } from "./capture";
 import { DATE_PICKER_MODULES } from "./datePicker";
 import { ExponentFileSystem, FileSystem, ReactNativeBlobUtil } from "./fileSystem";
-import { ExpoWebBrowser, fetch, RNCNetInfo, SERVER_URL } from "./network";
+import { ExpoDevice, ExpoWebBrowser, fetch, RNCNetInfo, SERVER_URL } from "./network";
 import { defineAsync, IS_IOS } from "./phone";
 import { ExpoDocumentPicker, ExponentImagePicker } from "./pickers";
 import { ExpoImageManipulator, NativePdfUtil, RNViewShot } from "./rendering";
@@ -70,6 +70,7 @@ const EXPO_MODULES = {
 	ExpoSecureStore,
 	ExpoSharing,
 	ExpoSQLite,
+	ExpoDevice,
 	ExpoWebBrowser,
 	FileSystem,
 };

@@ -7,41 +7,75 @@ import {
 	API_ERROR_STATUS,
 	API_ROUTES,
 	ARCHIVE_CONTENT_TYPE,
+	type ArchiveDeclaration,
+	archiveDeclarationSchema,
 	type BackupSummary,
 	connectQuerySchema,
 	getBackupPath,
+	getUploadPath,
 	sessionRequestSchema,
-	uploadHeadersSchema,
 } from "@/services/backup/apiContract";
 import { expo as appConfig } from "../../../app.json";
 import { createPhoneState, defineAsync, defineSystemScreen, IS_IOS, parseFileUri } from "./phone";
 
 export const SERVER_URL = "https://backup.invalid";
 const TOKEN = "session-token";
-const BACKUP_ID = "backup-1";
 
 export const server = createPhoneState(() => ({
 	isTokenValid: true,
-	archive: Buffer.alloc(0),
+	uploads: new Map<string, { declaration: ArchiveDeclaration; content: Buffer }>(),
 	backups: [] as BackupSummary[],
+	/** While true, transfers stay pending until they are cancelled. */
+	isStalled: false,
+	pendingTransferCount: 0,
 }));
 
-function storeBackup(headers: Record<string, string>, archive: Buffer) {
-	const declared = uploadHeadersSchema.parse(headers);
-	assert.equal(headers["content-type"], ARCHIVE_CONTENT_TYPE);
-	assert.equal(declared["x-backup-md5"], createHash("md5").update(archive).digest("hex"));
-	const backup = {
-		id: BACKUP_ID,
-		createdAt: new Date().toISOString(),
-		sizeBytes: archive.length,
-		documentCount: declared["x-backup-document-count"],
+function getProgress(uploadId: string) {
+	const backup = server.backups.find(({ id }) => id === uploadId);
+	return {
+		status: 200,
+		json: { storedBytes: server.uploads.get(uploadId).content.length, backup },
 	};
-	Object.assign(server, { archive, backups: [backup] });
-	return { backup, retained: [backup], prunable: [] };
+}
+
+function startUpload(uploadId: string, body: string) {
+	const declaration = archiveDeclarationSchema.parse(JSON.parse(body));
+	if (!server.uploads.has(uploadId))
+		server.uploads.set(uploadId, { declaration, content: Buffer.alloc(0) });
+	return getProgress(uploadId);
+}
+
+function storeChunk(
+	uploadId: string,
+	offset: number,
+	headers: Record<string, string>,
+	chunk: Buffer,
+) {
+	const upload = server.uploads.get(uploadId);
+	assert.equal(headers["content-type"], ARCHIVE_CONTENT_TYPE);
+	assert.equal(offset, upload.content.length);
+	upload.content = Buffer.concat([upload.content, chunk]);
+	const { declaration, content } = upload;
+	if (content.length === declaration.sizeBytes) {
+		assert.equal(declaration.md5, createHash("md5").update(content).digest("hex"));
+		server.backups.unshift({
+			...declaration,
+			id: uploadId,
+			uploadId,
+			createdAt: new Date().toISOString(),
+		});
+	}
+	return getProgress(uploadId);
+}
+
+function readRange(id: string, range: string) {
+	const [first, last] = /^bytes=(\d+)-(\d+)$/.exec(range).slice(1).map(Number);
+	return { status: 206, content: server.uploads.get(id).content.subarray(first, last + 1) };
 }
 
 function handleRequest(url: string, { method, headers, body }) {
-	const route = `${method} ${url.replace(SERVER_URL, "").split("?")[0]}`;
+	const { pathname, searchParams } = new URL(url);
+	const route = `${method} ${pathname}`;
 	if (route === "GET /health") return { status: 200 };
 	if (route === `POST ${API_ROUTES.session}`) {
 		sessionRequestSchema.parse(JSON.parse(body));
@@ -50,13 +84,16 @@ function handleRequest(url: string, { method, headers, body }) {
 	if (!server.isTokenValid || headers.authorization !== `Bearer ${TOKEN}`) {
 		return { status: API_ERROR_STATUS.reconnect_required };
 	}
+	const id = pathname.split("/").pop();
 	switch (route) {
-		case `POST ${API_ROUTES.upload}`:
-			return { status: 201, json: storeBackup(headers, body) };
+		case `PUT ${getUploadPath(id)}`:
+			return startUpload(id, body);
+		case `POST ${getUploadPath(id)}`:
+			return storeChunk(id, Number(searchParams.get("offset")), headers, body);
 		case `GET ${API_ROUTES.list}`:
 			return { status: 200, json: { backups: server.backups } };
-		case `GET ${getBackupPath(BACKUP_ID)}`:
-			return { status: 200 };
+		case `GET ${getBackupPath(id)}`:
+			return readRange(id, headers.range);
 		default:
 			return { status: API_ERROR_STATUS.not_found };
 	}
@@ -67,19 +104,37 @@ export const fetch = defineAsync((url, request) => {
 	return { status, text: async () => JSON.stringify(json) };
 });
 
-export class UploadTask extends globalThis.expo.SharedObject {
-	start = defineAsync((url, file, { httpMethod, headers }) => {
+class TransferTask extends globalThis.expo.SharedObject {
+	private rejectPending: (() => void) | undefined;
+
+	cancel() {
+		this.rejectPending?.();
+	}
+
+	protected async waitForServer() {
+		if (!server.isStalled) return;
+		server.pendingTransferCount++;
+		await new Promise((_resolve, reject) => {
+			this.rejectPending = () => reject(new Error("Canceled"));
+		}).finally(() => server.pendingTransferCount--);
+	}
+}
+
+export class UploadTask extends TransferTask {
+	start = defineAsync(async (url, file, { httpMethod, headers }) => {
 		const body = readFileSync(parseFileUri(file.uri));
+		await this.waitForServer();
 		const { status, json = {} } = handleRequest(url, { method: httpMethod, headers, body });
 		return { status, body: JSON.stringify(json) };
 	});
 }
 
-export class DownloadTask extends globalThis.expo.SharedObject {
-	start = defineAsync((url, file, { headers }) => {
-		const { status } = handleRequest(url, { method: "GET", headers, body: null });
-		if (status !== 200) throw new Error(`${IS_IOS ? "server returned " : ""}HTTP ${status}`);
-		writeFileSync(parseFileUri(file.uri), server.archive);
+export class DownloadTask extends TransferTask {
+	start = defineAsync(async (url, file, { headers }) => {
+		await this.waitForServer();
+		const { status, content } = handleRequest(url, { method: "GET", headers, body: null });
+		if (status >= 300) throw new Error(`${IS_IOS ? "server returned " : ""}HTTP ${status}`);
+		writeFileSync(parseFileUri(file.uri), content);
 		return file.uri;
 	});
 }
@@ -105,6 +160,8 @@ export const ExpoWebBrowser = IS_IOS
 				return { type: "opened" };
 			}),
 		};
+
+export const ExpoDevice = { modelName: IS_IOS ? "iPhone 16" : "Pixel 8" };
 
 export const RNCNetInfo = {
 	// Without `isInternetReachable`, as on iOS, the library's default is to poll a Google address.

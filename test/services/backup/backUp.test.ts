@@ -1,4 +1,5 @@
-import { expect, test, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
+import { MAX_ARCHIVE_BYTES } from "@/services/backup/apiContract";
 import { MIN_FREE_BYTES } from "@/utils/limits";
 import { launchPhone } from "../../support/backupPhone";
 import { addDocument } from "../../support/library";
@@ -13,28 +14,21 @@ async function startBlockedBackup() {
 }
 
 test("records the backup in the status", async () => {
-	const { backup, drive, library } = await createPhone();
+	const { backup, drive } = await createPhone();
 	await backup.drive.backUpLibrary();
 	const [{ id, createdAt }] = drive.listBackups();
 	expect(backup.status.getState()).toMatchObject({
 		lastBackupStatus: "ok",
 		lastBackupAt: Date.parse(createdAt),
 		lastBackupFileId: id,
-		lastBackupRevision: await library.snapshots.getRevision(),
 	});
 });
 
 test("publishes each phase with its bytes", async () => {
 	const phone = await createPhone();
 	const progress = recordProgress(phone);
-	const { sizeBytes } = await phone.backup.drive.backUpLibrary();
-	expect([...progress.keys()]).toEqual([
-		"preparing",
-		"checking",
-		"packing",
-		"uploading",
-		"pruning",
-	]);
+	const { sizeBytes } = (await phone.backup.drive.backUpLibrary()).backup;
+	expect([...progress.keys()]).toEqual(["preparing", "packing", "uploading", "pruning"]);
 	expect(progress.get("uploading")).toMatchObject({
 		processedBytes: sizeBytes,
 		totalBytes: sizeBytes,
@@ -65,8 +59,10 @@ test("a save during the upload counts as a change since the backup", async () =>
 	await addDocument(phone, "Receipt");
 	phone.resumeUpload();
 	await phone.outcome;
-	const revision = await phone.library.snapshots.getRevision();
-	expect(phone.backup.status.getState().lastBackupRevision).toBe(revision - 1);
+	expect(await phone.backup.coverage.getCoverage()).toMatchObject({
+		hasChangesSinceDrive: true,
+		notInDriveCount: 1,
+	});
 });
 
 test("uploads no empty library", async () => {
@@ -112,11 +108,13 @@ test("fails without a request while offline", async () => {
 	expect(drive.calledMethods).toEqual([]);
 });
 
-test.each(["noConnection", "driveFull", "reconnectRequired"] as const)(
+test.each(["rateLimited", "driveFull", "reconnectRequired"] as const)(
 	"%s sets the status to failed and keeps the last backup's time",
 	async (failure) => {
-		const { backup, drive } = await createPhone();
+		const phone = await createPhone();
+		const { backup, drive } = phone;
 		await backup.drive.backUpLibrary();
+		await addDocument(phone, "Receipt");
 		const { lastBackupAt } = backup.status.getState();
 		drive.failCalls("upload", failure);
 		await expect(backup.drive.backUpLibrary()).rejects.toThrow();
@@ -130,7 +128,7 @@ test.each(["noConnection", "driveFull", "reconnectRequired"] as const)(
 
 test("a retry clears the failure", async () => {
 	const { backup, drive } = await createPhone();
-	drive.failCalls("upload", "noConnection");
+	drive.failCalls("upload", "driveFull");
 	await expect(backup.drive.backUpLibrary()).rejects.toThrow();
 	drive.clearFaults();
 	await backup.drive.backUpLibrary();
@@ -199,9 +197,72 @@ test("a reset ends the running backup before it resolves", async () => {
 });
 
 test("a recreated database never counts as backed up", async () => {
-	const { backup, library } = await createPhone();
-	await backup.drive.backUpLibrary();
-	await library.openNewGeneration();
-	await backup.cleanUpAfterLaunch();
-	expect(backup.status.getState().lastBackupRevision).toBeNull();
+	const phone = await createPhone();
+	await phone.backup.drive.backUpLibrary();
+	await phone.library.openNewGeneration();
+	await addDocument(phone, "Receipt");
+	expect(await phone.backup.coverage.getCoverage()).toMatchObject({
+		hasChangesSinceDrive: true,
+		notInDriveCount: 1,
+	});
+});
+
+test("refuses a library over the size limit before it writes the archive", async () => {
+	const { backup, device, library } = await createPhone();
+	await library.database.runQuery((connection) =>
+		connection.execute("UPDATE files SET sizeBytes = ?", [MAX_ARCHIVE_BYTES]),
+	);
+	const openWriter = vi.spyOn(device.fileSystem, "openWriter");
+	await expect(backup.drive.backUpLibrary()).rejects.toHaveProperty(
+		"code",
+		"backup.errors.tooLarge",
+	);
+	expect(openWriter).not.toHaveBeenCalled();
+});
+
+test("a cancel after the last byte was sent leaves no backup", async () => {
+	const { backup, drive } = await createPhone();
+	backup.jobs.state.subscribe(({ job }) => {
+		if (job?.phase === "uploading" && job.processedBytes === job.totalBytes)
+			void backup.jobs.cancelJob();
+	});
+	await expect(backup.drive.backUpLibrary()).rejects.toHaveProperty(
+		"code",
+		"backup.errors.cancelled",
+	);
+	await expect.poll(() => drive.calledMethods).toContain("cancelUpload");
+	expect(drive.listBackups()).toEqual([]);
+});
+
+describe("an unchanged library", () => {
+	test("makes no new backup", async () => {
+		const { backup, drive } = await createPhone();
+		const first = await backup.drive.backUpLibrary();
+		expect(await backup.drive.backUpLibrary()).toMatchObject({ backup: null });
+		expect(drive.listBackups()).toEqual([first.backup]);
+	});
+
+	test("makes a new backup when the last one has left Drive", async () => {
+		const { backup, drive } = await createPhone();
+		drive.removeArchive((await backup.drive.backUpLibrary()).backup.id);
+		await backup.drive.backUpLibrary();
+		expect(drive.listBackups()).toHaveLength(1);
+	});
+
+	test("makes no new backup while the same page is missing", async () => {
+		const phone = await createPhone();
+		await addDamagedDocument(phone, "Passport");
+		await phone.backup.drive.backUpLibrary();
+		expect(await phone.backup.drive.backUpLibrary()).toMatchObject({ backup: null });
+	});
+
+	test("makes a new backup once a missing page is readable again", async () => {
+		const phone = await createPhone();
+		const { fileSystem } = phone.device;
+		const [{ filePath }] = (await addDocument(phone, "Passport")).pages;
+		await fileSystem.moveFile(filePath, "cache/page");
+		await phone.backup.drive.backUpLibrary();
+		await fileSystem.moveFile("cache/page", filePath);
+		expect((await phone.backup.drive.backUpLibrary()).backup).toMatchObject({ documentCount: 2 });
+	});
 });

@@ -2,7 +2,7 @@ import { expect, test, vi } from "vitest";
 import { API_ROUTES } from "@/services/backup/apiContract";
 import { completeBrowserFlow, obtainConnectCode } from "../../support/backendConnect";
 import { addDocument, assertFilesMatchRows, readTables } from "../../support/library";
-import { setUpBackend } from "./fixtures";
+import { restoreFromDrive, setUpBackend } from "./fixtures";
 
 const { createAccount, createHttpPhone } = setUpBackend();
 
@@ -18,8 +18,8 @@ test("a new phone restores every row and file through the server", async () => {
 	const oldPhone = await createBackedUpPhone();
 	const newPhone = await createHttpPhone(oldPhone.account);
 	await newPhone.backup.connectDrive();
-	const [latest] = await newPhone.backup.drive.listBackups();
-	await newPhone.backup.drive.restoreBackup(latest);
+	const [latest] = await newPhone.backup.drive.catalog.listBackups();
+	await restoreFromDrive(newPhone, latest);
 	expect(await readTables(newPhone)).toEqual(await readTables(oldPhone));
 	await assertFilesMatchRows(newPhone);
 });
@@ -108,7 +108,7 @@ test("reconnecting clears a refusal", async () => {
 	await expect(backup.drive.backUpLibrary()).rejects.toThrow();
 	expect(backup.status.getState().isReconnectRequired).toBe(true);
 	await backup.connectDrive();
-	expect(backup.status.getState()).toEqual(statusBefore);
+	expect(backup.status.getState()).toEqual({ ...statusBefore, lastListedAt: expect.any(Number) });
 });
 
 test("connecting another account clears the last backup", async () => {
@@ -116,6 +116,53 @@ test("connecting another account clears the last backup", async () => {
 	device.openAuthSession = (url) => completeBrowserFlow(url, { account: createAccount() });
 	await backup.connectDrive();
 	expect(backup.status.getState()).toMatchObject({ lastBackupStatus: "none", lastBackupAt: null });
+});
+
+test("switching to another account and back finds the last backup again", async () => {
+	const { backup, device, account } = await createBackedUpPhone();
+	const { lastBackupAt } = backup.status.getState();
+	for (const nextAccount of [createAccount(), account]) {
+		device.openAuthSession = (url) => completeBrowserFlow(url, { account: nextAccount });
+		await backup.connectDrive();
+	}
+	expect(backup.status.getState()).toMatchObject({ lastBackupStatus: "ok", lastBackupAt });
+	expect(await backup.coverage.getCoverage()).toMatchObject({
+		hasChangesSinceDrive: false,
+		notInDriveCount: 0,
+	});
+});
+
+test("connecting another account deletes the first one's grant from the server", async () => {
+	const { backup, device, backend, account } = await createBackedUpPhone();
+	device.openAuthSession = (url) => completeBrowserFlow(url, { account: createAccount() });
+	await backup.connectDrive();
+	const sql = `SELECT sub FROM accounts WHERE sub = '${account.sub}'`;
+	await expect.poll(() => backend.queryDatabase(sql), { timeout: 20_000 }).toEqual([]);
+});
+
+test("connecting succeeds when the list fails after consent", async () => {
+	const { backup, backend, account } = await createHttpPhone();
+	backend.google.faults.injectFault({ operation: "list", error: "unavailable" });
+	expect(await backup.connectDrive()).toBeNull();
+	expect(backup.status.getState().backupAccountEmail).toBe(account.email);
+});
+
+test("another account that cannot be listed does not inherit the last backup", async () => {
+	const { backup, device, backend } = await createBackedUpPhone();
+	backend.google.faults.injectFault({ operation: "list", error: "unavailable" });
+	device.openAuthSession = (url) => completeBrowserFlow(url, { account: createAccount() });
+	await backup.connectDrive();
+	expect(backup.status.getState().lastBackupAt).toBeNull();
+	expect(await backup.coverage.getCoverage()).toMatchObject({ notInDriveCount: 1 });
+});
+
+test("names an administrator's policy that blocks connecting", async () => {
+	const { backup, backend } = await createHttpPhone();
+	backend.google.faults.injectFault({ operation: "token", error: "adminPolicy" });
+	await expect(backup.connectDrive()).rejects.toHaveProperty(
+		"code",
+		"backup.errors.blockedByAdmin",
+	);
 });
 
 test("disconnecting ends the session on the server", async () => {

@@ -1,7 +1,12 @@
 import "@/i18n";
 import { randomUUID } from "node:crypto";
 import { afterAll, afterEach, beforeAll } from "vitest";
+import type { BackupSummary } from "@/services/backup/apiContract";
+import { restoreBackup } from "@/services/backup/archive";
+import { DOWNLOAD_DIRECTORY } from "@/services/backup/DriveSource";
+import { UPLOAD_DIRECTORY } from "@/services/backup/DriveUploader";
 import type { Job } from "@/services/backup/JobRunner";
+import type { RestoreRequest } from "@/services/backup/restore/types";
 import { STAGING_DIRECTORY } from "@/services/backup/StagingArea";
 import { startTestBackend, type TestBackend } from "../../support/backend";
 import { completeBrowserFlow } from "../../support/backendConnect";
@@ -59,8 +64,37 @@ export async function listDocumentNames({ library }: Pick<Phone, "library">) {
 	return documents.map(({ name }) => name).sort();
 }
 
-export function listStagedFiles({ device }: Phone) {
-	return device.fileSystem.listDirectory(STAGING_DIRECTORY);
+/** The temporary files of backups and restores. */
+export async function listStagedFiles({ device }: Phone) {
+	const directories = [STAGING_DIRECTORY, UPLOAD_DIRECTORY, DOWNLOAD_DIRECTORY];
+	return (
+		await Promise.all(directories.map((path) => device.fileSystem.listDirectory(path)))
+	).flat();
+}
+
+export function restoreFromDrive(
+	phone: Phone,
+	backup: BackupSummary,
+	request: RestoreRequest = { mode: "replace" },
+) {
+	const { drive, encryption } = phone.backup;
+	return drive.restores.runRestore(backup, async (sources, controls) =>
+		restoreBackup(phone, sources, request, {
+			...controls,
+			recoveryKeys: await encryption.listKeys(),
+		}),
+	);
+}
+
+/** Restores `backup` on a new phone, and returns the names of its documents. */
+export async function listRestoredNames(drive: MemoryDrive, backup = drive.listBackups()[0]) {
+	const phone = await createPhone([], { drive });
+	await restoreFromDrive(phone, backup);
+	return listDocumentNames(phone);
+}
+
+export function enableEncryption({ backup: { encryption } }: Phone) {
+	return encryption.enableEncryption(encryption.generateKey());
 }
 
 /** Adds a two-page document whose first page file is missing. */

@@ -4,7 +4,7 @@ import { launchPhone } from "../../support/backupPhone";
 import { addDocument } from "../../support/library";
 import { MemoryDrive } from "../../support/MemoryDrive";
 import { createTestDevice } from "../testContext";
-import { createPhone } from "./fixtures";
+import { createPhone, restoreFromDrive } from "./fixtures";
 
 // Packing yields through `setTimeout`, so the fake clock must also advance by itself.
 beforeEach(
@@ -55,9 +55,10 @@ test("progress that arrives after a cancel publishes no job", async () => {
 });
 
 test("a download fails after 60 s without progress", async () => {
-	const { backup, drive } = await createPhone();
+	const phone = await createPhone();
+	const { drive } = phone;
 	void drive.delayNextCall("download").then(() => vi.advanceTimersByTime(60_000));
-	await expect(backup.drive.restoreBackup(drive.addBackup(1))).rejects.toHaveProperty(
+	await expect(restoreFromDrive(phone, drive.addBackup(1))).rejects.toHaveProperty(
 		"code",
 		"backup.errors.timeout",
 	);
@@ -66,5 +67,8 @@ test("a download fails after 60 s without progress", async () => {
 test("a list fails after 60 s without a response", async () => {
 	const { backup, drive } = await createPhone();
 	void drive.delayNextCall("list").then(() => vi.advanceTimersByTime(60_000));
-	await expect(backup.drive.listBackups()).rejects.toHaveProperty("code", "backup.errors.timeout");
+	await expect(backup.drive.catalog.listBackups()).rejects.toHaveProperty(
+		"code",
+		"backup.errors.timeout",
+	);
 });

@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { describe, expect, test, vi } from "vitest";
 import type { FileSystem } from "@/device/core/types";
 import { MAX_ARCHIVE_BYTES } from "@/services/backup/apiContract";
@@ -30,7 +30,7 @@ async function createMemoryFixture(): Promise<StoreFixture> {
 		fileSystem,
 		store: drive.createStore(fileSystem),
 		fillDrive: () => drive.failCalls("upload", "driveFull"),
-		failList: () => drive.failCalls("list", "noConnection"),
+		failList: () => drive.failCalls("list", "driveUnavailable"),
 		revokeAccess: () => drive.refuseCalls(),
 		blockUpload: () => drive.delayNextCall("upload"),
 	};
@@ -62,7 +62,12 @@ async function createArchive({ fileSystem }: StoreFixture, bytes = randomBytes(1
 	await fileSystem.createDirectory("cache");
 	await fileSystem.writeFile(path, bytes);
 	const md5 = await fileSystem.hashFile(path, "md5");
-	return { path, name: "docs-backup-1.zip", sizeBytes: bytes.length, md5, documentCount: 7 };
+	const declaration = { name: "docs-backup-1.zip", sizeBytes: bytes.length, md5, documentCount: 7 };
+	return { uploadId: randomUUID(), path, declaration };
+}
+
+function createDownload(id: string, offset = 0, length = 1000) {
+	return { id, range: { offset, length }, path: TARGET_PATH };
 }
 
 async function uploadArchive(fixture: StoreFixture, bytes?: Buffer<ArrayBuffer>) {
@@ -72,7 +77,7 @@ async function uploadArchive(fixture: StoreFixture, bytes?: Buffer<ArrayBuffer>)
 /** Returns the backups, newest first. */
 async function uploadArchives(fixture: StoreFixture, archiveCount: number) {
 	const backups = [];
-	while (backups.length < archiveCount) backups.unshift((await uploadArchive(fixture)).backup);
+	while (backups.length < archiveCount) backups.unshift(await uploadArchive(fixture));
 	return backups;
 }
 
@@ -87,18 +92,20 @@ describe.each([
 
 	test("lists an upload with its size and document count", async () => {
 		const fixture = await createFixture();
-		const { backup } = await uploadArchive(fixture);
+		const backup = await uploadArchive(fixture);
 		expect(await fixture.store.list(signal)).toEqual([
 			{ ...backup, sizeBytes: 1000, documentCount: 7 },
 		]);
 	});
 
-	test("downloads the uploaded bytes", async () => {
+	test("downloads a range of the uploaded bytes", async () => {
 		const fixture = await createFixture();
 		const bytes = randomBytes(5_000_000);
-		const { backup } = await uploadArchive(fixture, bytes);
-		await fixture.store.download(backup.id, TARGET_PATH, OPTIONS);
-		expect(bytes.equals(await fixture.fileSystem.readFile(TARGET_PATH))).toBe(true);
+		const backup = await uploadArchive(fixture, bytes);
+		await fixture.store.download(createDownload(backup.id, 100, 4_999_800), OPTIONS);
+		expect(bytes.subarray(100, -100).equals(await fixture.fileSystem.readFile(TARGET_PATH))).toBe(
+			true,
+		);
 	});
 
 	test("reports upload progress up to the size", async () => {
@@ -110,18 +117,31 @@ describe.each([
 
 	test("reports download progress up to the size", async () => {
 		const fixture = await createFixture();
-		const { backup } = await uploadArchive(fixture);
+		const backup = await uploadArchive(fixture);
 		const onProgress = vi.fn();
-		await fixture.store.download(backup.id, TARGET_PATH, { signal, onProgress });
+		await fixture.store.download(createDownload(backup.id), { signal, onProgress });
 		expect(onProgress).toHaveBeenLastCalledWith(1000);
 	});
 
-	test("names the backups beyond the latest three as prunable", async () => {
+	test("stores one backup for a repeated upload", async () => {
 		const fixture = await createFixture();
-		const [third, second, first] = await uploadArchives(fixture, 3);
-		const { backup, retained, prunable } = await uploadArchive(fixture);
-		expect(retained).toEqual([backup, third, second]);
-		expect(prunable).toEqual([first]);
+		const archive = await createArchive(fixture);
+		await fixture.store.upload(archive, OPTIONS);
+		const backup = await fixture.store.upload(archive, OPTIONS);
+		expect(await fixture.store.list(signal)).toEqual([backup]);
+	});
+
+	test("deletes the backup of a cancelled upload", async () => {
+		const fixture = await createFixture();
+		await fixture.store.cancelUpload((await uploadArchive(fixture)).uploadId, signal);
+		expect(await fixture.store.list(signal)).toEqual([]);
+	});
+
+	test("lists the flags that were set", async () => {
+		const fixture = await createFixture();
+		const backup = await uploadArchive(fixture);
+		await fixture.store.setFlags(backup.id, { isKept: true }, signal);
+		expect(await fixture.store.list(signal)).toEqual([{ ...backup, isKept: true }]);
 	});
 
 	test("lists all backups, newest first, until they are pruned", async () => {
@@ -130,27 +150,28 @@ describe.each([
 		expect(await fixture.store.list(signal)).toEqual(backups);
 	});
 
-	test("prunes only the named backup", async () => {
+	test.each(["delete", "trash"] as const)("prunes only the named backup with %s", async (mode) => {
 		const fixture = await createFixture();
 		const [second, first] = await uploadArchives(fixture, 2);
-		await fixture.store.prune(first.id, signal);
+		await fixture.store.prune(first.id, mode, signal);
 		expect(await fixture.store.list(signal)).toEqual([second]);
 	});
 
 	test("accepts pruning a backup that does not exist", async () => {
 		const { store } = await createFixture();
-		await expect(store.prune("unknown", signal)).resolves.toBeUndefined();
+		await expect(store.prune("unknown", "delete", signal)).resolves.toBeUndefined();
 	});
 
 	test("rejects downloading a backup that does not exist", async () => {
 		const { store } = await createFixture();
-		const download = store.download("unknown", TARGET_PATH, OPTIONS);
+		const download = store.download(createDownload("unknown"), OPTIONS);
 		await expect(download).rejects.toHaveProperty("code", "backup.errors.backupNotFound");
 	});
 
 	test("stores no upload whose MD5 differs", async () => {
 		const fixture = await createFixture();
-		const archive = { ...(await createArchive(fixture)), md5: "0".repeat(32) };
+		const archive = await createArchive(fixture);
+		archive.declaration.md5 = "0".repeat(32);
 		const upload = fixture.store.upload(archive, OPTIONS);
 		await expect(upload).rejects.toHaveProperty("code", "backup.errors.uploadDamaged");
 		expect(await fixture.store.list(signal)).toEqual([]);
@@ -173,18 +194,23 @@ describe.each([
 	test("reports an unreachable Drive", async () => {
 		const { store, failList } = await createFixture();
 		failList();
-		await expect(store.list(signal)).rejects.toHaveProperty("code", "backup.errors.noConnection");
+		await expect(store.list(signal)).rejects.toHaveProperty(
+			"code",
+			"backup.errors.driveUnavailable",
+		);
 	});
 
 	test("refuses each method after access is revoked", async () => {
 		const fixture = await createFixture();
-		const { id } = (await uploadArchive(fixture)).backup;
+		const { id } = await uploadArchive(fixture);
 		fixture.revokeAccess();
 		const refusal = { code: "backup.errors.reconnectRequired" };
 		await expect(uploadArchive(fixture)).rejects.toMatchObject(refusal);
 		await expect(fixture.store.list(signal)).rejects.toMatchObject(refusal);
-		await expect(fixture.store.download(id, TARGET_PATH, OPTIONS)).rejects.toMatchObject(refusal);
-		await expect(fixture.store.prune(id, signal)).rejects.toMatchObject(refusal);
+		await expect(fixture.store.download(createDownload(id), OPTIONS)).rejects.toMatchObject(
+			refusal,
+		);
+		await expect(fixture.store.prune(id, "delete", signal)).rejects.toMatchObject(refusal);
 	});
 });
 
@@ -192,7 +218,8 @@ describe("HTTP store only", () => {
 	test("refuses an archive over the limit without sending it", async () => {
 		const fixture = await createHttpFixture();
 		const uploadFile = vi.spyOn(fixture.device.httpClient, "uploadFile");
-		const archive = { ...(await createArchive(fixture)), sizeBytes: MAX_ARCHIVE_BYTES + 1 };
+		const archive = await createArchive(fixture);
+		archive.declaration.sizeBytes = MAX_ARCHIVE_BYTES + 1;
 		const upload = fixture.store.upload(archive, OPTIONS);
 		await expect(upload).rejects.toHaveProperty("code", "backup.errors.tooLarge");
 		expect(uploadFile).not.toHaveBeenCalled();
@@ -201,8 +228,9 @@ describe("HTTP store only", () => {
 	test.each([
 		[200, "serverError"],
 		[403, "reconnectRequired"],
-		[429, "serverError"],
-		[504, "noConnection"],
+		[429, "rateLimited"],
+		[502, "serverError"],
+		[504, "serverError"],
 	])("reads a proxy's HTML page with status %i as %s", async (status, errorName) => {
 		const { store, device } = await createHttpFixture();
 		device.httpClient.sendRequest = async () => ({ status, body: "<html></html>" });

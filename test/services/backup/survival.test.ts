@@ -2,12 +2,21 @@ import { describe, expect, test } from "vitest";
 import { launchPhone } from "../../support/backupPhone";
 import type { NodeCoreDevice } from "../../support/devices/core";
 import { FAULT_MODES, runWithEachFault } from "../../support/faults";
-import { assertFilesMatchRows } from "../../support/library";
-import { createPhone, listDocumentNames, listStagedFiles, shareArchive } from "./fixtures";
+import { addDocument, assertFilesMatchRows } from "../../support/library";
+import {
+	createPhone,
+	listDocumentNames,
+	listRestoredNames,
+	listStagedFiles,
+	restoreFromDrive,
+	shareArchive,
+} from "./fixtures";
 
 /** Relaunches, and asserts that the library is whole and that nothing else remains. */
 async function relaunchAndVerify(core: NodeCoreDevice) {
 	const phone = await launchPhone(core);
+	// An interrupted transfer keeps its files until it expires.
+	phone.backup.transfers.setState(phone.backup.transfers.getInitialState());
 	await phone.backup.cleanUpAfterLaunch();
 	phone.library.files.scheduleSweep();
 	await assertFilesMatchRows(phone);
@@ -33,15 +42,12 @@ describe.each(FAULT_MODES)("%s at each storage call", (mode) => {
 			async verify(core, { drive, earlierBackups }, hasSucceeded) {
 				const phone = await relaunchAndVerify(core);
 				expect(await listDocumentNames(phone)).toEqual(["Lease"]);
-				const [latest] = drive.listBackups();
 				if (!hasSucceeded) {
 					expect(drive.listBackups()).toEqual(expect.arrayContaining(earlierBackups));
 					expect(phone.backup.status.getState().lastBackupStatus).not.toBe("ok");
 					return;
 				}
-				const newPhone = await createPhone([], { drive });
-				await newPhone.backup.drive.restoreBackup(latest);
-				expect(await listDocumentNames(newPhone)).toEqual(["Lease"]);
+				expect(await listRestoredNames(drive)).toEqual(["Lease"]);
 			},
 		}));
 
@@ -50,7 +56,7 @@ describe.each(FAULT_MODES)("%s at each storage call", (mode) => {
 		await backup.drive.backUpLibrary();
 		await runWithEachFault(mode, {
 			setUp: (core) => createPhone(["Old"], { core, drive }),
-			runOperation: (phone) => phone.backup.drive.restoreBackup(drive.listBackups()[0]),
+			runOperation: (phone) => restoreFromDrive(phone, drive.listBackups()[0]),
 			verify: verifyOldOrNewLibrary,
 		});
 	});
@@ -68,3 +74,20 @@ describe.each(FAULT_MODES)("%s at each storage call", (mode) => {
 		});
 	});
 });
+
+test("after a kill at any step of a change archive, the next attempt completes it", () =>
+	runWithEachFault("kill", {
+		async setUp(core) {
+			const phone = await createPhone(["Lease"], { core });
+			await phone.backup.drive.backUpLibrary();
+			await addDocument(phone, "Receipt");
+			return phone;
+		},
+		runOperation: ({ backup }) => backup.drive.backUpChanges(),
+		async verify(core, { drive }) {
+			const { backup } = await createPhone([], { core, drive });
+			await backup.drive.backUpChanges();
+			expect(drive.listBackups()).toHaveLength(2);
+			expect(await listRestoredNames(drive)).toEqual(["Lease", "Receipt"]);
+		},
+	}));

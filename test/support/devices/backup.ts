@@ -3,7 +3,7 @@ import http from "node:http";
 import path from "node:path";
 import { text } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
-import type { BackupDevice, HttpClient, HttpRequest } from "@/device/backup/types";
+import type { BackupDevice, ConnectionType, HttpClient, HttpRequest } from "@/device/backup/types";
 import { APP_RETURN_URL } from "@/utils/urls";
 import { completeBrowserFlow } from "../backendConnect";
 import type { NodeCoreDevice } from "./core";
@@ -43,7 +43,7 @@ function createHttpClient(rootDirectory: string): HttpClient {
 		},
 		async downloadFile(transfer) {
 			const response = await getResponse({ ...transfer, method: "GET" });
-			if (response.statusCode !== 200) return readResponse(response);
+			if (Number(response.statusCode) >= 300) return readResponse(response);
 			const file = createWriteStream(path.join(rootDirectory, transfer.path));
 			await pipeline(countBytes(response, transfer.onProgress), file);
 			return { status: 200 };
@@ -51,14 +51,29 @@ function createHttpClient(rootDirectory: string): HttpClient {
 	};
 }
 
+interface NodeBackupDevice extends BackupDevice {
+	setConnectionType(connectionType: ConnectionType): void;
+}
+
 /** To use Drive, set `backupServerUrl` to the address of a test backend. */
-export function createBackupDevice(core: NodeCoreDevice): BackupDevice {
+export function createBackupDevice(core: NodeCoreDevice): NodeBackupDevice {
+	let currentType: ConnectionType = "unmetered";
+	const listeners = new Set<(connectionType: ConnectionType) => void>();
 	return {
 		backupServerUrl: null,
 		authReturnUrl: APP_RETURN_URL,
+		deviceName: "Pixel 8",
 		httpClient: createHttpClient(core.rootDirectory),
 		openAuthSession: (url) => completeBrowserFlow(url),
-		isOnline: async () => true,
+		isOnline: async () => currentType !== "none",
+		subscribeToConnection(listener) {
+			listeners.add(listener);
+			listener(currentType);
+		},
+		setConnectionType(connectionType) {
+			currentType = connectionType;
+			for (const listener of listeners) listener(connectionType);
+		},
 		setKeepAwake: async () => {},
 	};
 }

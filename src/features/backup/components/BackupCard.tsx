@@ -18,7 +18,7 @@ export function BackupCard({ backups }: { backups: BackupDescription[] }): React
 					Icon={Archive}
 					tone="link"
 					title={formatBackupTime(backup.createdAt)}
-					details={[formatBackupContent(backup)]}
+					details={[formatBackupContent(backup), ...(backup.deviceName ? [backup.deviceName] : [])]}
 				/>
 			))}
 		</Section>

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import Cloud from "lucide-react-native/icons/cloud";
 import FileArchive from "lucide-react-native/icons/file-archive";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatBackupTime } from "@/components/backup/formatBackup";
@@ -10,30 +10,45 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import { useBackupStatus, useRunningJobKind } from "@/hooks/backups";
+import {
+	useBackUpToDrive,
+	useBackupStatus,
+	useDriveBackups,
+	useIsAutomaticBackupRunning,
+	useRunningJobKind,
+} from "@/hooks/backups";
 import { useOverlay } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
+import { useDevice } from "@/hooks/useDevice";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { SPACING } from "@/theme/tokens";
 import { hasErrorCode } from "@/utils/AppError";
-import { useBackUpToDrive, useShareBackupFile } from "../hooks/useBackupMutations";
+import { useShareBackupFile } from "../hooks/useBackupMutations";
 import { AccountSheet } from "./AccountSheet";
+import { AutomaticBackupSettings } from "./AutomaticBackupSettings";
 import { BackupReviewDialogs } from "./BackupReviewDialogs";
 import { BackupStatusLine } from "./BackupStatusLine";
 import { CancelJobButton } from "./CancelJobButton";
 import { ConnectDialog } from "./ConnectDialog";
 import { DriveConnection } from "./DriveConnection";
 import { JobProgressBar } from "./JobProgressBar";
-import { RestoreOfferDialog } from "./RestoreOfferDialog";
 
 export function BackupSettingsSection(): ReactElement {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const navigation = useNavigation();
 	const isFocused = useIsFocused();
-	const { backupServerUrl } = useServices().device;
-	const { backupAccountEmail: email, lastBackupAt, lastBackupFileAt } = useBackupStatus();
+	const { backupServerUrl } = useDevice();
+	const {
+		backupAccountEmail: email,
+		isReconnectRequired,
+		lastBackupAt,
+		lastBackupFileAt,
+	} = useBackupStatus();
 	const isRunning = useRunningJobKind() !== undefined;
+	const isAutomaticBackupRunning = useIsAutomaticBackupRunning();
+	const driveList = useDriveBackups();
+	// Set while "Back up now" waits for the answer to a restore offer.
+	const [isBackupDeferred, setIsBackupDeferred] = useState(false);
 	const [overlay, openOverlay] = useOverlay();
 	const driveBackup = useBackUpToDrive();
 	const fileBackup = useShareBackupFile();
@@ -41,10 +56,15 @@ export function BackupSettingsSection(): ReactElement {
 	function openConnectDialog({ shouldBackUp }: { shouldBackUp: boolean }): void {
 		openOverlay(ConnectDialog, {
 			onConnect(backupToOffer) {
-				if (backupToOffer) openOverlay(RestoreOfferDialog, { backup: backupToOffer });
-				else if (shouldBackUp) driveBackup.mutate();
+				setIsBackupDeferred(shouldBackUp && backupToOffer !== null);
+				if (shouldBackUp && !backupToOffer) driveBackup.mutate({});
 			},
 		});
+	}
+
+	function startDeferredBackup(): void {
+		if (isBackupDeferred) driveBackup.mutate({});
+		setIsBackupDeferred(false);
 	}
 
 	function connectIfRequired(error: Error): void {
@@ -73,7 +93,7 @@ export function BackupSettingsSection(): ReactElement {
 				)}
 			</DriveConnection>
 			<View style={styles.controls}>
-				{isRunning ? (
+				{isRunning || isAutomaticBackupRunning ? (
 					<View style={styles.progress}>
 						<JobProgressBar />
 						<Text variant="caption" tone="muted">
@@ -83,14 +103,16 @@ export function BackupSettingsSection(): ReactElement {
 						</Text>
 					</View>
 				) : (
-					<BackupStatusLine />
+					<BackupStatusLine
+						isUnverified={!email || isReconnectRequired || driveList.error !== null}
+					/>
 				)}
 				<ButtonRow>
 					{isRunning && <CancelJobButton />}
 					{!isRunning && backupServerUrl !== null && (
 						<Button
 							label={t("backup.backUpNow")}
-							onPress={() => driveBackup.mutate(undefined, { onError: connectIfRequired })}
+							onPress={() => driveBackup.mutate({}, { onError: connectIfRequired })}
 						/>
 					)}
 					<Button
@@ -101,6 +123,7 @@ export function BackupSettingsSection(): ReactElement {
 					/>
 				</ButtonRow>
 			</View>
+			{email && <AutomaticBackupSettings />}
 			<Row
 				label={t("backup.file.save")}
 				detail={
@@ -114,7 +137,7 @@ export function BackupSettingsSection(): ReactElement {
 				onPress={() => fileBackup.mutate()}
 			/>
 			{overlay}
-			{isFocused && <BackupReviewDialogs />}
+			{isFocused && <BackupReviewDialogs onDeclineRestore={startDeferredBackup} />}
 		</Section>
 	);
 }

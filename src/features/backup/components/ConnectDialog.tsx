@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Text } from "@/components/ui/Text";
+import { useBackupStatus, useCancelConnect, useConnectDrive } from "@/hooks/backups";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
 import type { BackupSummary } from "@/services/backup/apiContract";
 import { useColors } from "@/theme/colorScheme";
 import { ICON_SIZE, SPACING } from "@/theme/tokens";
-import { useConnectDrive } from "../hooks/useBackupMutations";
+import { AutomaticBackupSwitch } from "./AutomaticBackupSwitch";
 
 const TOPICS = [
 	{ key: "storage", Icon: Folder },
@@ -27,9 +27,10 @@ interface ConnectDialogProps extends OverlayProps {
 export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): ReactElement {
 	const { t } = useTranslation();
 	const colors = useColors();
-	const { account, status } = useServices().backup;
+	const cancelConnect = useCancelConnect();
 	// Read once, because the flag is cleared shortly before the dialog closes.
-	const [{ isReconnectRequired }] = useState(status.getState);
+	const [{ isReconnectRequired }] = useState(useBackupStatus());
+	const [isAutomatic, setIsAutomatic] = useState(true);
 	const connection = useConnectDrive();
 
 	function handleSuccess(backupToOffer: BackupSummary | null): void {
@@ -38,7 +39,7 @@ export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): React
 	}
 
 	function handleCancel(): void {
-		account.cancelConnect();
+		cancelConnect();
 		onClose();
 	}
 
@@ -48,7 +49,9 @@ export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): React
 			message={isReconnectRequired ? t("backup.errors.reconnectRequired") : undefined}
 			confirmLabel={t("backup.drive.continue")}
 			isBusy={connection.isPending}
-			onConfirm={() => connection.mutate(undefined, { onSuccess: handleSuccess })}
+			onConfirm={() =>
+				connection.mutate(isReconnectRequired ? {} : { isAutomatic }, { onSuccess: handleSuccess })
+			}
 			onClose={handleCancel}
 		>
 			{!isReconnectRequired &&
@@ -60,6 +63,11 @@ export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): React
 						</Text>
 					</View>
 				))}
+			{!isReconnectRequired && (
+				<View>
+					<AutomaticBackupSwitch value={isAutomatic} onChange={setIsAutomatic} />
+				</View>
+			)}
 		</ConfirmDialog>
 	);
 }

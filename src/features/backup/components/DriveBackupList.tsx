@@ -1,18 +1,19 @@
-import Archive from "lucide-react-native/icons/archive";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Cloud from "lucide-react-native/icons/cloud";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { formatBackupContent, formatBackupTime } from "@/components/backup/formatBackup";
 import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useDriveBackups } from "@/hooks/backups";
+import { useOverlay } from "@/hooks/ui/useOverlay";
 import type { BackupSummary } from "@/services/backup/apiContract";
+import { groupIntoChains } from "@/services/backup/chains";
 import { useColors } from "@/theme/colorScheme";
 import { SPACING } from "@/theme/tokens";
 import { getErrorMessage } from "@/utils/getErrorMessage";
+import { BackupChainRows } from "./BackupChainRows";
+import { BackupMenu } from "./BackupMenu";
 import { Notice } from "./Notice";
 
 interface DriveBackupListProps {
@@ -35,7 +36,8 @@ function LoadingRow(): ReactElement {
 
 export function DriveBackupList({ onSelect, onSwitchAccount }: DriveBackupListProps): ReactNode {
 	const { t } = useTranslation();
-	const { data: backups, error, refetch } = useDriveBackups();
+	const { backups, error, refetch } = useDriveBackups();
+	const [overlay, openOverlay] = useOverlay();
 
 	if (error) {
 		return (
@@ -62,18 +64,19 @@ export function DriveBackupList({ onSelect, onSwitchAccount }: DriveBackupListPr
 			</View>
 		);
 	}
-	return backups.map((backup) => (
-		<Row
-			key={backup.id}
-			aria-label={`${formatBackupTime(backup.createdAt)}, ${formatBackupContent(backup)}`}
-			accessibilityHint={undefined}
-			label={formatBackupTime(backup.createdAt)}
-			detail={formatBackupContent(backup)}
-			Icon={Archive}
-			hasChevron
-			onPress={() => onSelect(backup)}
-		/>
-	));
+	return (
+		<>
+			{groupIntoChains(backups).map((chain) => (
+				<BackupChainRows
+					key={chain.id}
+					chain={chain}
+					onSelect={onSelect}
+					onOpenMenu={() => openOverlay(BackupMenu, { chain, openOverlay })}
+				/>
+			))}
+			{overlay}
+		</>
+	);
 }
 
 const styles = StyleSheet.create({

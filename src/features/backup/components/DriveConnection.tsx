@@ -5,7 +5,8 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Row } from "@/components/ui/Row";
 import { useBackupStatus } from "@/hooks/backups";
-import { useServices } from "@/hooks/useServices";
+import { useDevice } from "@/hooks/useDevice";
+import { DisconnectRow } from "./AccountSheet";
 import { Notice } from "./Notice";
 
 interface DriveConnectionProps extends PropsWithChildren {
@@ -20,18 +21,21 @@ export function DriveConnection({
 	children,
 }: DriveConnectionProps): ReactNode {
 	const { t } = useTranslation();
-	const { backupServerUrl } = useServices().device;
+	const { backupServerUrl } = useDevice();
 	const { backupAccountEmail, isReconnectRequired } = useBackupStatus();
 
 	if (!backupServerUrl) return <Notice Icon={CloudOff} title={t("backup.errors.notSetUp")} />;
 	if (backupAccountEmail && !isReconnectRequired) return children;
 	return (
-		<Row
-			label={t(isReconnectRequired ? "backup.drive.reconnect" : "backup.drive.connect")}
-			detail={backupAccountEmail ?? connectDetail}
-			Icon={isReconnectRequired ? CloudAlert : Cloud}
-			hasChevron
-			onPress={() => onConnect()}
-		/>
+		<>
+			<Row
+				label={t(isReconnectRequired ? "backup.drive.reconnect" : "backup.drive.connect")}
+				detail={backupAccountEmail ?? connectDetail}
+				Icon={isReconnectRequired ? CloudAlert : Cloud}
+				hasChevron
+				onPress={() => onConnect()}
+			/>
+			{isReconnectRequired && <DisconnectRow />}
+		</>
 	);
 }

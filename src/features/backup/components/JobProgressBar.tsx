@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import { useServices } from "@/hooks/useServices";
+import { useRunningJob } from "@/hooks/backups";
 import { formatBytes } from "@/utils/format";
 
 /** The phase and bytes of the running job. Only this component renders on each progress event. */
 export function JobProgressBar(): ReactElement | null {
 	const { t } = useTranslation();
-	const { job } = useStore(useServices().backup.jobs.state);
+	const job = useRunningJob();
 	if (!job) return null;
 
 	const { phase, processedBytes, totalBytes } = job;

@@ -10,9 +10,14 @@ import { BackupCard } from "./BackupCard";
 
 interface RestoreOfferDialogProps extends OverlayProps {
 	backup: BackupSummary;
+	onDecline(): void;
 }
 
-export function RestoreOfferDialog({ backup, onClose }: RestoreOfferDialogProps): ReactElement {
+export function RestoreOfferDialog({
+	backup,
+	onDecline,
+	onClose,
+}: RestoreOfferDialogProps): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 
@@ -21,17 +26,22 @@ export function RestoreOfferDialog({ backup, onClose }: RestoreOfferDialogProps)
 		navigation.navigate("Restore");
 	}
 
+	function declineOffer(): void {
+		onClose();
+		onDecline();
+	}
+
 	return (
 		<Dialog
 			title={t("backup.offer.title")}
 			message={t("backup.offer.message")}
 			buttons={
 				<ButtonRow isMainActionLast>
-					<Button label={t("backup.offer.decline")} variant="secondary" onPress={() => onClose()} />
+					<Button label={t("backup.offer.decline")} variant="secondary" onPress={declineOffer} />
 					<Button label={t("common.restore")} onPress={openRestoreScreen} />
 				</ButtonRow>
 			}
-			onClose={onClose}
+			onClose={declineOffer}
 		>
 			<BackupCard backups={[backup]} />
 		</Dialog>

@@ -1,4 +1,5 @@
 import type { SqlConnection } from "@/device/core/types";
+import { BACKUP_INDEX_SCHEMA } from "@/services/backup/backupIndexSchema";
 import { TEXT_SCHEMA } from "@/services/text/textSchema";
 import { ADD_DOCUMENT_DATES } from "./addDocumentDates";
 import { CREATE_TABLES } from "./createTables";
@@ -15,5 +16,5 @@ export type Migration = readonly MigrationStep[];
  */
 export const MIGRATIONS: readonly Migration[] = [
 	[CREATE_TABLES],
-	[ADD_DOCUMENT_DATES, TRACK_FILES, TEXT_SCHEMA],
+	[ADD_DOCUMENT_DATES, TRACK_FILES, TEXT_SCHEMA, BACKUP_INDEX_SCHEMA],
 ];

@@ -1,0 +1,117 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { PromptCard } from "@/components/ui/PromptCard";
+import {
+	useBackUpToDrive,
+	useBackupCoverage,
+	useBackupSettings,
+	useBackupStatus,
+	useConnectDrive,
+	useDismissRestoreOffer,
+	useRunningJobKind,
+} from "@/hooks/backups";
+import type { DismissibleReminder } from "@/services/backup/backupSettingsStore";
+import { type ReminderAction, ReminderLine } from "./ReminderLine";
+
+function AutomaticBackupQuestion(): ReactElement {
+	const { t } = useTranslation();
+	const [, updateSettings] = useBackupSettings();
+	return (
+		<PromptCard
+			title={t("backup.automatic.question")}
+			detail={t("backup.automatic.questionDetail")}
+		>
+			<ButtonRow isMainActionLast>
+				<Button
+					label={t("backup.automatic.decline")}
+					variant="secondary"
+					onPress={() => updateSettings({ isAutomatic: false })}
+				/>
+				<Button
+					label={t("backup.automatic.accept")}
+					onPress={() => updateSettings({ isAutomatic: true })}
+				/>
+			</ButtonRow>
+		</PromptCard>
+	);
+}
+
+/** The step that is missing for a backup. */
+function useBackupAction(): ReminderAction {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const { backupAccountEmail, isReconnectRequired } = useBackupStatus();
+	const connection = useConnectDrive();
+	const backup = useBackUpToDrive({ showsStatus: false });
+	const isRunning = useRunningJobKind() !== undefined;
+	const startBackup = (): void => backup.mutate({});
+	if (!backupAccountEmail) {
+		return { label: t("backup.reminder.setUp"), onPress: () => navigation.navigate("Settings") };
+	}
+	if (!isReconnectRequired)
+		return { label: t("backup.backUpNow"), isBusy: isRunning, onPress: startBackup };
+	return {
+		label: t("backup.drive.reconnect"),
+		isBusy: connection.isPending,
+		onPress: () => connection.mutate({}, { onSuccess: (offer) => !offer && startBackup() }),
+	};
+}
+
+/** A component of its own, so that Home reads the coverage only when it may show. */
+function OverdueLine(props: { action: ReminderAction; onDismiss(): void }): ReactElement | null {
+	const { t } = useTranslation();
+	const coverage = useBackupCoverage();
+	if (!coverage?.isOverdue) return null;
+	const count = coverage.unprotectedCount;
+	const message = count
+		? t("backup.status.unprotected", { count })
+		: t("backup.status.changedDetail");
+	return <ReminderLine message={message} {...props} />;
+}
+
+/** Home's one line about backups. It shows only what needs the user. */
+export function BackupReminder(): ReactElement | null {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const isFocused = useIsFocused();
+	const { backupAccountEmail, lastError, lastOperation, restoreOffer } = useBackupStatus();
+	const [{ isAutomatic, dismissedReminders }, updateSettings] = useBackupSettings();
+	const dismissRestoreOffer = useDismissRestoreOffer();
+	const action = useBackupAction();
+
+	function dismissReminder(reminder: DismissibleReminder): void {
+		updateSettings({ dismissedReminders: [...dismissedReminders, reminder] });
+	}
+
+	if (backupAccountEmail && isAutomatic === null) return <AutomaticBackupQuestion />;
+	if (!isFocused) return null;
+	if (restoreOffer && restoreOffer !== "unlisted") {
+		const restoreAction = {
+			label: t("common.restore"),
+			onPress: () => navigation.navigate("Restore"),
+		};
+		return (
+			<ReminderLine
+				message={t("backup.reminder.offer")}
+				action={restoreAction}
+				onDismiss={dismissRestoreOffer}
+			/>
+		);
+	}
+	const hasFailed = backupAccountEmail && lastError && lastOperation === "backup";
+	if (hasFailed && !dismissedReminders.includes("failure")) {
+		const message = `${t("backup.status.failed.backup")}. ${t(lastError.code, { ...lastError.values })}`;
+		return (
+			<ReminderLine
+				message={message}
+				action={action}
+				onDismiss={() => dismissReminder("failure")}
+			/>
+		);
+	}
+	if (dismissedReminders.includes("unprotected")) return null;
+	return <OverdueLine action={action} onDismiss={() => dismissReminder("unprotected")} />;
+}

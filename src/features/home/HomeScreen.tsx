@@ -2,6 +2,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { AutomaticBackupProgress } from "@/components/backup/AutomaticBackupProgress";
+import { BackupReminder } from "@/components/backup/BackupReminder";
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/library/AddButton";
 import { CategoryPickerSheet } from "@/components/library/CategoryPickerSheet";
 import { ListHeading } from "@/components/library/ListHeading";
@@ -48,10 +50,12 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
 	return (
 		<Screen>
 			<HomeHeader />
+			<AutomaticBackupProgress />
 			{categories.data && recentDocuments.data ? (
 				<Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
 					<View style={styles.prompts}>
 						<DraftCards />
+						<BackupReminder />
 						{!hasDocuments && (
 							<PromptCard title={t("library.home.hint")} detail={t("library.home.hintDetail")}>
 								<ScanImportButtons />
@@ -96,6 +100,6 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: ADD_BUTTON_CLEARANCE },
-	prompts: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+	prompts: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 	restoreLink: { marginVertical: -12 },
 });

@@ -194,6 +194,8 @@ export const backup = {
 		tooLarge: "A Drive backup can be 15 GB at most. Save a backup file instead.",
 		uploadDamaged: "The backup was damaged on its way to Drive. Try again.",
 		backupNotFound: "This backup is no longer in your Drive.",
+		encryptedBackupMissing:
+			"The encrypted backup is no longer in your Drive, so nothing was deleted.",
 		serverError: "The backup service isn’t working right now. Try again later.",
 		interrupted: "Leafkeep was closed before it finished.",
 		notSetUp: "Drive backup is not set up in this version of the app.",

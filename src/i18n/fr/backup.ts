@@ -203,6 +203,8 @@ export const backup: typeof english = {
 		tooLarge: "Une sauvegarde Drive est limitée à 15 Go. Enregistrez plutôt un fichier.",
 		uploadDamaged: "La sauvegarde a été endommagée pendant l’envoi. Réessayez.",
 		backupNotFound: "Cette sauvegarde n’est plus dans votre Drive.",
+		encryptedBackupMissing:
+			"La sauvegarde chiffrée n’est plus dans votre Drive. Rien n’a été supprimé.",
 		serverError: "Le service de sauvegarde ne fonctionne pas pour le moment. Réessayez plus tard.",
 		interrupted: "Leafkeep a été fermé avant la fin.",
 		notSetUp: "La sauvegarde Drive n’est pas configurée dans cette version de l’application.",

@@ -1,3 +1,4 @@
+import { AppError } from "@/utils/AppError";
 import type { BackupSummary } from "./apiContract";
 import type { UniqueFiles } from "./BackupIndex";
 import { getArchiveKey, listIntactBackups, listOwnChains, type OwnChain } from "./chains";
@@ -61,7 +62,12 @@ export class DrivePruner {
 	/** Returns the number of backups that went to Drive's bin. */
 	async prunePlainChains(): Promise<number> {
 		const backups = await this.catalog.listBackups();
-		const encryptedChains = this.listOwnChains(backups).filter(({ full }) => full.isEncrypted);
+		const encryptedChains = this.listOwnChains(backups).filter(
+			({ full }) => full.isEncrypted && !full.isDamaged,
+		);
+		if (encryptedChains.length === 0) {
+			throw new AppError("backup.errors.encryptedBackupMissing", "Drive lists no encrypted chain");
+		}
 		let trashedCount = 0;
 		for (const chain of this.listReplacedPlainChains(backups)) {
 			const mode = choosePruneMode(await this.findUniqueFiles(chain, encryptedChains));

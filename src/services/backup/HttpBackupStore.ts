@@ -66,25 +66,34 @@ export class HttpBackupStore implements BackupStore {
 		});
 	}
 
-	/** The chunk is copied to a file, because only the upload of a whole file reports progress. */
+	/** Only the upload of a whole file reports progress. Returns a file that holds just the chunk. */
+	private async prepareChunkFile(
+		{ path, declaration }: ArchiveUpload,
+		offset: number,
+	): Promise<string> {
+		if (offset === 0 && declaration.sizeBytes <= UPLOAD_CHUNK_BYTES) return path;
+		const { fileSystem } = this.device;
+		const chunkPath = `${path}.chunk`;
+		await fileSystem.writeFile(
+			chunkPath,
+			await fileSystem.readRange(path, offset, UPLOAD_CHUNK_BYTES),
+		);
+		return chunkPath;
+	}
+
 	private async sendChunk(
 		archive: ArchiveUpload,
 		offset: number,
 		{ signal, onProgress }: TransferOptions,
 	): Promise<UploadProgress> {
-		const { fileSystem, httpClient } = this.device;
-		const path = `${archive.path}.chunk`;
-		await fileSystem.writeFile(
-			path,
-			await fileSystem.readRange(archive.path, offset, UPLOAD_CHUNK_BYTES),
-		);
+		const path = await this.prepareChunkFile(archive, offset);
 		const request = await this.createRequest(
 			`${getUploadPath(archive.uploadId)}?offset=${offset}`,
 			{
 				"content-type": ARCHIVE_CONTENT_TYPE,
 			},
 		);
-		const response = httpClient.uploadFile({
+		const response = this.device.httpClient.uploadFile({
 			...request,
 			path,
 			signal,

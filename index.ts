@@ -4,6 +4,7 @@ import { backupDevice } from "@/device/backup";
 import { coreDevice } from "@/device/core";
 import { mediaDevice } from "@/device/media";
 import { privacyDevice } from "@/device/privacy";
+import { receiveDevice } from "@/device/receive";
 import { scanDevice } from "@/device/scan";
 import { textDevice } from "@/device/text";
 import { windowDevice } from "@/device/window";
@@ -13,6 +14,7 @@ const device = {
 	...windowDevice,
 	...scanDevice,
 	...mediaDevice,
+	...receiveDevice,
 	...textDevice,
 	...privacyDevice,
 	...backupDevice,

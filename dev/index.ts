@@ -6,6 +6,7 @@ import { backupDevice } from "./standIns/backup";
 import { coreDevice } from "./standIns/core";
 import { mediaDevice } from "./standIns/media";
 import { privacyDevice } from "./standIns/privacy";
+import { receiveDevice } from "./standIns/receive";
 import { scanDevice } from "./standIns/scan";
 import { textDevice } from "./standIns/text";
 import { windowDevice } from "./standIns/window";
@@ -15,6 +16,7 @@ const device = {
 	...windowDevice,
 	...scanDevice,
 	...mediaDevice,
+	...receiveDevice,
 	...textDevice,
 	...privacyDevice,
 	...backupDevice,

@@ -1,5 +1,4 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { PickedFile } from "@/device/media/types";
 import type { BackupChoice } from "@/services/backup/restore/types";
 import type { DocumentLocation } from "@/services/library/types";
 
@@ -16,8 +15,7 @@ export type Routes = {
 	/** `isResumed` is set when Edit pages reopens unsaved changes. */
 	SaveScan: { draftId: string; isResumed?: boolean };
 	EditPage: { draftId: string; pageId: string };
-	/** `origin` is the list where the user started, or null for Home. */
-	Import: { files: PickedFile[]; origin: DocumentLocation | null };
+	Import: { batchId: string };
 	ShareAs: { documentIds: string[] };
 	Combine: { documentIds: string[] };
 	Split: { documentId: string };

@@ -101,7 +101,7 @@ test("names each rejected file with its cause, and imports the rest", async ({ p
 	]);
 	const alert = page.getByRole("alert");
 	await expect(alert).toContainText("empty.pdfThis file is empty.");
-	await expect(alert).toContainText("notes.txtThis isn’t a PDF, JPEG, PNG or HEIC file.");
+	await expect(alert).toContainText("notes.txtThis isn’t a PDF, JPEG, PNG, HEIC or WebP file.");
 	await expect(alert.getByText("This file is damaged and can’t be opened.")).toHaveCount(3);
 	await pressButtons(page, "Save");
 	await expect(getItem(page, "Lease")).toBeVisible();
@@ -134,8 +134,8 @@ test("leaving asks first, then deletes the copies", async ({ page }) => {
 	await pickFiles(page, await createBatch());
 	await getButton(page, "Save").waitFor();
 	await pressButtons(page, "Back", "Cancel");
-	expect(await listStoredFiles(page, "cache")).not.toEqual([]);
+	expect(await listStoredFiles(page, "data/inbox")).not.toEqual([]);
 	await pressButtons(page, "Back", "Leave");
 	await expect(getButton(page, "Other, 0 documents")).toBeVisible();
-	await expect.poll(() => listStoredFiles(page, "cache")).toEqual([]);
+	await expect.poll(() => listStoredFiles(page, "data/inbox")).toEqual([]);
 });

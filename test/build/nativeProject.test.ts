@@ -87,6 +87,13 @@ describe("the Android project", () => {
 		);
 	});
 
+	test.each(["SEND", "SEND_MULTIPLE", "VIEW"])("accepts PDFs and pictures for %s", (action) => {
+		const filter = readAppManifest()
+			.match(/<intent-filter.*?<\/intent-filter>/gs)
+			.find((element) => element.includes(`action.${action}"`) && element.includes("mimeType"));
+		expect(filter).toMatch(/mimeType="application\/pdf".*mimeType="image\//s);
+	});
+
 	test("disables Auto Backup", () => {
 		expect(readAppManifest()).toContain('android:allowBackup="false"');
 	});
@@ -113,6 +120,28 @@ describe("the iOS project", () => {
 	test("describes each permission in French", () => {
 		const strings = readProjectFile("ios/Leafkeep/Supporting/fr.lproj/InfoPlist.strings");
 		expect(strings.match(/\w+UsageDescription/g).sort()).toEqual(ALLOWED_IOS_PERMISSIONS);
+	});
+
+	test("uses the scene life cycle, without which iOS 27 ends the app at launch", () => {
+		expect(readProjectFile("ios/Leafkeep/Info.plist")).toContain("UISceneDelegateClassName");
+	});
+
+	test("follows the phone's light or dark appearance", () => {
+		expect(readProjectFile("ios/Leafkeep/Info.plist")).toMatch(
+			/UIUserInterfaceStyle<\/key>\s*<string>Automatic/,
+		);
+	});
+
+	test("opens copies of PDFs and pictures", () => {
+		const plist = readProjectFile("ios/Leafkeep/Info.plist");
+		expect(plist).toMatch(/LSItemContentTypes.*com\.adobe\.pdf.*public\.jpeg/s);
+		expect(plist).toMatch(/LSSupportsOpeningDocumentsInPlace<\/key>\s*<false/);
+	});
+
+	test("has a share extension for PDFs and pictures", () => {
+		expect(readProjectFile("ios/expo-sharing-extension/Info.plist")).toMatch(
+			/NSExtensionActivationRule.*com\.adobe\.pdf.*public\.image/s,
+		);
 	});
 
 	test("does not expose the Documents directory to the Files app", () => {

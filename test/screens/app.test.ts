@@ -4,6 +4,7 @@ import "@testing-library/react-native/dont-cleanup-after-each";
 import "./fakes/install";
 import "./flows/scan";
 import "./flows/import";
+import "./flows/receive";
 import "./flows/viewer";
 import "./flows/share";
 import "./flows/lock";

@@ -2,10 +2,15 @@ import { ImportService } from "@/services/import/ImportService";
 import { ShareService } from "@/services/share/ShareService";
 import type { NodeCoreDevice } from "./devices/core";
 import { createMediaDevice } from "./devices/media";
+import { createReceiveDevice } from "./devices/receive";
 import { createNewDocument, getLocation, openContext } from "./library";
 
 export async function openMediaContext(core: NodeCoreDevice) {
-	const context = await openContext({ ...core, ...createMediaDevice(core) });
+	const context = await openContext({
+		...core,
+		...createMediaDevice(core),
+		...createReceiveDevice(),
+	});
 	return { ...context, importer: new ImportService(context), sharing: new ShareService(context) };
 }
 
@@ -30,7 +35,10 @@ async function readDocument({ library }: MediaContext, id: string) {
 export async function importDocument(context: MediaContext, fileName: string, bytes: Uint8Array) {
 	const { batch, entries, rejectedFiles } = await prepareImport(context, { [fileName]: bytes });
 	if (rejectedFiles.length > 0) throw rejectedFiles[0].error;
-	await batch.saveEntry(entries[0], entries[0].defaultName, await getLocation(context, "Business"));
+	await batch.saveEntry(entries[0], {
+		name: entries[0].defaultName,
+		location: await getLocation(context, "Business"),
+	});
 	await batch.discardFiles();
 	return readDocument(context, entries[0].id);
 }

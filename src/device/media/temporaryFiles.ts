@@ -1,8 +1,19 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { deleteAsync } from "expo-file-system/legacy";
 import { Platform } from "react-native";
+import { EXTENSION_PATTERN } from "@/utils/importableExtensions";
 import { fileSystem } from "../core/fileSystem";
 import type { PickedFile } from "./types";
+
+/** Returns the copies that iOS has made for "Open with" and for the document picker. */
+export function listSystemInboxFiles(): File[] {
+	if (Platform.OS !== "ios") return [];
+	const temporaryEntries = new Directory(Paths.document.parentDirectory, "tmp").list();
+	return [new Directory(Paths.document, "Inbox"), ...temporaryEntries]
+		.filter((entry) => entry instanceof Directory)
+		.filter((directory) => directory.name.endsWith("Inbox") && directory.exists)
+		.flatMap((directory) => directory.list())
+		.filter((entry) => entry instanceof File);
+}
 
 export async function releasePickedFiles(files: PickedFile[]): Promise<void> {
 	// A `content://` URI is the user's original. A `file://` URI is a copy in the app's sandbox.
@@ -11,7 +22,7 @@ export async function releasePickedFiles(files: PickedFile[]): Promise<void> {
 			// On iOS, `deleteAsync` fails its permission check for a file in tmp.
 			new File(uri).delete();
 		} catch {
-			// `clearMediaCaches` repeats the deletion at the next launch.
+			// The next launch finds the file again.
 		}
 	}
 }
@@ -19,9 +30,8 @@ export async function releasePickedFiles(files: PickedFile[]): Promise<void> {
 export async function clearMediaCaches(): Promise<void> {
 	await fileSystem.deleteDirectory("cache/ImagePicker");
 	await fileSystem.deleteDirectory("cache/ImageManipulator");
-	if (Platform.OS !== "ios") return;
-	// The iOS document picker copies each selection to tmp/<bundle identifier>-Inbox.
-	for (const entry of new Directory(Paths.document.parentDirectory, "tmp").list()) {
-		if (entry.name.endsWith("-Inbox")) await deleteAsync(entry.uri, { idempotent: true });
+	for (const file of listSystemInboxFiles()) {
+		// A document stays until the importer has copied it.
+		if (!EXTENSION_PATTERN.test(file.name)) file.delete();
 	}
 }

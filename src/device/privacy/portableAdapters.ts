@@ -1,4 +1,3 @@
-import { getRandomValues } from "expo-crypto";
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { AppState } from "react-native";
 import type { PrivacyDevice } from "./types";
@@ -12,7 +11,6 @@ export const portableAdapters: Omit<
 	subscribeToForeground(listener) {
 		AppState.addEventListener("change", (state) => listener(state === "active"));
 	},
-	getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
 	playErrorHaptic: () => notificationAsync(NotificationFeedbackType.Error),
 	// Expo inlines the variable, so a release build without a DSN does not contain the SDK.
 	startMonitoringClient: process.env.EXPO_PUBLIC_SENTRY_DSN

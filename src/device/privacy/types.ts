@@ -23,8 +23,6 @@ export interface PrivacyDevice {
 	clock: Clock;
 	/** `listener` may receive the same value twice in a row. */
 	subscribeToForeground(listener: (isInForeground: boolean) => void): void;
-	/** Cryptographically secure. */
-	getRandomBytes(byteCount: number): Uint8Array;
 	playErrorHaptic(): Promise<void>;
 	/** Keeps the window's content out of the app switcher while it is mounted. */
 	AppSwitcherProtection: ComponentType;

@@ -2,8 +2,10 @@ export const importing = {
 	title: "Import",
 	saveTitle_one: "Save document",
 	saveTitle_other: "Save {{count, number}} files",
+	copying: "Copying file {{position, number}} of {{total, number}}",
 	reading: "Reading file {{position, number}} of {{total, number}}",
 	saving: "Saving {{position, number}} of {{total, number}}",
+	savedTo: "Saved to {{path}}",
 	nameOf: "Name of {{fileName}}",
 	remove: "Remove {{fileName}}",
 	destinationOf: "Where to save {{fileName}}",
@@ -11,6 +13,14 @@ export const importing = {
 	checkNames: "Check the names marked in red.",
 	rejected_one: "{{count, number}} file can’t be imported",
 	rejected_other: "{{count, number}} files can’t be imported",
+	inbox: {
+		title: "Unsaved import",
+		files_one: "{{fileName}}",
+		files_other: "{{count, number}} files, including {{fileName}}",
+		resume: "Resume",
+		discard: "Discard",
+		discardTitle: "Discard this import?",
+	},
 	leave: {
 		title: "Leave without saving?",
 		message: "These files won’t be added to Leafkeep. The originals stay where they are.",
@@ -19,8 +29,10 @@ export const importing = {
 	errors: {
 		tooLarge: "File too large (max 50 MB).",
 		empty: "This file is empty.",
-		unsupported: "This isn’t a PDF, JPEG, PNG or HEIC file.",
+		unsupported: "This isn’t a PDF, JPEG, PNG, HEIC or WebP file.",
 		damaged: "This file is damaged and can’t be opened.",
+		interrupted: "Leafkeep was closed before this file arrived. Add it again.",
+		ownFile: "The other app didn’t send a file that Leafkeep may open. Use Import instead.",
 		unreadable: "This file couldn’t be read. If it’s stored online, download it first.",
 	},
 };

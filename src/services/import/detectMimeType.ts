@@ -12,6 +12,7 @@ const SUPPORTED_TYPES: Record<string, MimeType | undefined> = {
 	"image/jpeg": "image/jpeg",
 	"image/png": "image/png",
 	"image/heif": "image/heic",
+	"image/webp": "image/webp",
 };
 
 // The library lacks the brands of 10-bit, multi-layer and burst HEIC files.

@@ -62,6 +62,8 @@ export async function inspectFile(
 		throw new AppError("importing.errors.unsupported", "The header has no supported signature");
 	}
 	const targetPath = `${sourcePath}-thumbnail.jpg`;
+	// A resumed import inspects its files again.
+	await device.fileSystem.deleteFile(targetPath);
 	try {
 		const { size, ...content } =
 			mimeType === "application/pdf"

@@ -1,9 +1,9 @@
-import type { NewPage } from "@/services/library/types";
+import type { NewDocument, NewPage } from "@/services/library/types";
 import type { AppError } from "@/utils/AppError";
 
 export type ImportSource = "files" | "photos";
 
-/** A picked file that has been copied to the cache and can be saved. */
+/** A file that has been copied to the inbox and can be saved. */
 export interface ImportEntry {
 	/** Becomes the id of the document. */
 	id: string;
@@ -15,6 +15,8 @@ export interface ImportEntry {
 	page: NewPage;
 	thumbnailPath: string | null;
 }
+
+export type ImportDetails = Pick<NewDocument, "name" | "location" | "documentDate">;
 
 export interface RejectedFile {
 	id: string;

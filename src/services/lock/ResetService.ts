@@ -74,8 +74,9 @@ export class ResetService {
 	}
 
 	private async deleteSecrets(): Promise<void> {
-		// The token goes first: without the code, it would let anyone restore the documents.
+		// The code goes last: without it, the other secrets would let anyone restore the documents.
 		await this.context.device.secretStore.deleteSecret("backupToken");
+		await this.context.device.secretStore.deleteSecret("recoveryKeys");
 		await this.lock.removeCodeForReset();
 	}
 }

@@ -2,7 +2,7 @@ import { pbkdf2 } from "@noble/hashes/pbkdf2.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
 import { z } from "zod/v3";
-import type { PrivacyDevice } from "@/device/privacy/types";
+import type { CoreDevice } from "@/device/core/types";
 
 export const MIN_CODE_LENGTH = 4;
 export const MAX_CODE_LENGTH = 6;
@@ -32,7 +32,7 @@ function deriveDigest(code: string, salt: string, iterationCount: number): strin
 /** Throws when `code` is not 4 to 6 ASCII digits. */
 export function createCodeHash(
 	code: string,
-	getRandomBytes: PrivacyDevice["getRandomBytes"],
+	getRandomBytes: CoreDevice["getRandomBytes"],
 ): CodeHash {
 	const salt = bytesToHex(getRandomBytes(SALT_BYTE_COUNT));
 	return {

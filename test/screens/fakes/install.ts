@@ -10,6 +10,7 @@ import { ExponentFileSystem, FileSystem, ReactNativeBlobUtil } from "./fileSyste
 import { ExpoDevice, ExpoWebBrowser, fetch, RNCNetInfo, SERVER_URL } from "./network";
 import { defineAsync, IS_IOS } from "./phone";
 import { ExpoDocumentPicker, ExponentImagePicker } from "./pickers";
+import { ExpoLinking, IncomingShares } from "./receiving";
 import { ExpoImageManipulator, NativePdfUtil, RNViewShot } from "./rendering";
 import { deleteMissingFeatures } from "./runtime";
 import { ExpoSharing, RNShare } from "./sharing";
@@ -38,6 +39,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 		measureItemLayout: () => ({ ...measureLayout(), height: 80 }),
 	};
 });
+jest.mock("expo-constants", () => ({
+	__esModule: true,
+	...jest.requireActual("expo-constants"),
+	default: { expoConfig: require("../../../app.json").expo },
+}));
 jest.mock("expo/devtools", () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
 jest.mock("@gorhom/bottom-sheet", () => ({
 	__esModule: true,
@@ -68,7 +74,8 @@ const EXPO_MODULES = {
 	ExponentImagePicker,
 	ExpoScreenCapture,
 	ExpoSecureStore,
-	ExpoSharing,
+	ExpoLinking,
+	ExpoSharing: { ...ExpoSharing, ...IncomingShares },
 	ExpoSQLite,
 	ExpoDevice,
 	ExpoWebBrowser,

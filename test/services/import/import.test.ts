@@ -1,25 +1,16 @@
-import { readdirSync, rmSync, truncateSync } from "node:fs";
-import path from "node:path";
+import { rmSync, truncateSync } from "node:fs";
 import JSZip from "jszip";
 import { describe, expect, test, vi } from "vitest";
 import { MAX_IMPORT_BYTES } from "@/utils/limits";
-import type { NodeCoreDevice } from "../../support/devices/core";
 import { runWithEachFault } from "../../support/faults";
 import { createImage, createLockedPdf, createPdf } from "../../support/generatedFiles";
 import { getLocation, readTables, reopenAndSweep } from "../../support/library";
 import { importDocument, openMediaContext, prepareImport } from "../../support/mediaContext";
 import { createTestDevice } from "../testContext";
+import { listTemporaryCopies } from "./listTemporaryCopies";
 
 const openTestContext = () => openMediaContext(createTestDevice());
 const createHeicHeader = (brand: string) => Buffer.from(`\0\0\0\x18ftyp${brand}\0\0\0\0mif1heic`);
-
-function listCachedFiles({ rootDirectory }: NodeCoreDevice) {
-	const entries = readdirSync(path.join(rootDirectory, "cache"), {
-		recursive: true,
-		withFileTypes: true,
-	});
-	return entries.filter((entry) => entry.isFile());
-}
 
 describe("accepted files", () => {
 	test("stores the original bytes and the page count of a PDF", async () => {
@@ -37,6 +28,7 @@ describe("accepted files", () => {
 		["PHOTO.PDF", () => createImage("jpeg"), "image/jpeg"],
 		["no extension", () => createImage("png"), "image/png"],
 		["../../data/[x]|%2F.png", () => createImage("png"), "image/png"],
+		["ticket.webp", () => createImage("webp"), "image/webp"],
 		["10-bit.HIF", () => createHeicHeader("heix"), "image/heic"],
 		["android.heif", () => createHeicHeader("mif1"), "image/heic"],
 	])("takes the type of %s from its bytes", async (fileName, createFile, expectedType) => {
@@ -114,7 +106,7 @@ describe("rejected files", () => {
 		file.sizeBytes = null;
 		const { rejectedFiles } = await prepareImport(context);
 		expect(rejectedFiles[0].error.code).toBe("importing.errors.tooLarge");
-		expect(listCachedFiles(context.device)).toEqual([]);
+		expect(listTemporaryCopies(context.device)).toEqual([]);
 	});
 
 	test("rejects a file that cannot be read", async () => {
@@ -136,7 +128,7 @@ describe("temporary copies", () => {
 	test("none remain after a save", async () => {
 		const context = await openTestContext();
 		await importDocument(context, "a.jpg", await createImage());
-		expect(listCachedFiles(context.device)).toEqual([]);
+		expect(listTemporaryCopies(context.device)).toEqual([]);
 	});
 
 	test("none remain when the batch is discarded during its preparation", async () => {
@@ -146,14 +138,17 @@ describe("temporary copies", () => {
 		const { entries } = await batch.prepareFiles(() => void batch.discardFiles());
 		await batch.discardFiles();
 		expect(entries).toHaveLength(1);
-		expect(listCachedFiles(device)).toEqual([]);
+		expect(listTemporaryCopies(device)).toEqual([]);
 	});
 
 	test("the launch clean-up leaves an open batch saveable", async () => {
 		const context = await openTestContext();
 		const { batch, entries } = await prepareImport(context, { "a.jpg": await createImage() });
 		await context.importer.cleanUpAfterLaunch();
-		await batch.saveEntry(entries[0], "Photo", await getLocation(context, "Other"));
+		await batch.saveEntry(entries[0], {
+			name: "Photo",
+			location: await getLocation(context, "Other"),
+		});
 		expect((await readTables(context)).documents).toHaveLength(1);
 	});
 });
@@ -162,7 +157,7 @@ test("saving an entry twice creates one document", async () => {
 	const context = await openTestContext();
 	const { batch, entries } = await prepareImport(context, { "a.jpg": await createImage() });
 	const location = await getLocation(context, "Other");
-	await Promise.all([1, 2].map(() => batch.saveEntry(entries[0], "Photo", location)));
+	await Promise.all([1, 2].map(() => batch.saveEntry(entries[0], { name: "Photo", location })));
 	expect((await readTables(context)).documents).toHaveLength(1);
 });
 
@@ -182,7 +177,9 @@ test.each(["error", "kill", "diskFull"] as const)(
 				const { documents } = await library.queries.searchDocuments("", 10);
 				const sizes = documents.map((document) => document.sizeBytes);
 				expect(hasSucceeded ? [[image.length]] : [[], [image.length]]).toContainEqual(sizes);
-				expect(listCachedFiles(device)).toEqual([]);
+				for (const { id } of importer.inbox.listBatches())
+					await importer.getBatch(id).discardFiles();
+				expect(listTemporaryCopies(device)).toEqual([]);
 			},
 		});
 	},

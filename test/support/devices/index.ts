@@ -2,6 +2,7 @@ import { createBackupDevice } from "./backup";
 import { createCoreDevice } from "./core";
 import { createMediaDevice } from "./media";
 import { createPrivacyDevice } from "./privacy";
+import { createReceiveDevice } from "./receive";
 import { createScanDevice } from "./scan";
 import { createTextDevice } from "./text";
 
@@ -9,6 +10,7 @@ import { createTextDevice } from "./text";
 export function createNodeDevice(core = createCoreDevice()) {
 	return {
 		...core,
+		...createReceiveDevice(),
 		applyNativeTheme() {},
 		isScreenReaderEnabled: async () => false,
 		...createScanDevice(core),

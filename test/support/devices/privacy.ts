@@ -1,4 +1,3 @@
-import { randomBytes } from "node:crypto";
 import type { Clock, PrivacyDevice } from "@/device/privacy/types";
 import type { NodeCoreDevice } from "./core";
 
@@ -31,7 +30,6 @@ export function createPrivacyDevice(_core: NodeCoreDevice): NodePrivacyDevice {
 		setForeground(isInForeground) {
 			for (const listener of listeners) listener(isInForeground);
 		},
-		getRandomBytes: (byteCount) => randomBytes(byteCount),
 		playErrorHaptic: async () => {},
 		AppSwitcherProtection: () => null,
 		excludeFromSystemBackup: async () => {},

@@ -2,25 +2,25 @@ import FolderIcon from "lucide-react-native/icons/folder";
 import X from "lucide-react-native/icons/x";
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { DestinationFields } from "@/components/library/DestinationFields";
+import { DocumentDateField } from "@/components/library/DocumentDateField";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
-import { useDescribeLocation } from "@/hooks/useDescribeLocation";
-import type { ImportEntry } from "@/services/import/types";
+import { useDescribeLocation } from "@/hooks/folders";
 import type { DocumentLocation } from "@/services/library/types";
-import { ICON_BUTTON_MARGIN } from "@/theme/tokens";
+import { ICON_BUTTON_MARGIN, SPACING } from "@/theme/tokens";
+import { formatDay } from "@/utils/format";
+import type { EntryChoices, UnsavedEntry } from "../hooks/useImportEntries";
 import { EntrySummary } from "./EntrySummary";
 
 interface EntryCardProps extends PropsWithChildren {
-	entry: ImportEntry;
+	entry: UnsavedEntry;
 	commonDestination: DocumentLocation | null;
-	/** Overrides `commonDestination`. */
-	ownDestination?: DocumentLocation;
-	onDestinationChange(ownDestination?: DocumentLocation): void;
+	onChange(choices: EntryChoices): void;
 	onRemove(): void;
 }
 
@@ -28,19 +28,18 @@ interface EntryCardProps extends PropsWithChildren {
 export function EntryCard({
 	entry,
 	commonDestination,
-	ownDestination,
-	onDestinationChange,
+	onChange,
 	onRemove,
 	children,
 }: EntryCardProps): ReactElement {
 	const { t } = useTranslation();
 	const [isDialogOpen, setIsDialogOpen] = useState(false);
+	const { fileName, ownDestination, documentDate } = entry;
 	const destination = ownDestination ?? commonDestination;
 	const path = useDescribeLocation()(destination).path || t("library.fields.chooseCategory");
-	const { fileName } = entry;
 
 	function resetDestination(): void {
-		onDestinationChange(undefined);
+		onChange({ ownDestination: undefined });
 		setIsDialogOpen(false);
 	}
 
@@ -55,9 +54,10 @@ export function EntryCard({
 					style={styles.removeButton}
 				/>
 			</EntrySummary>
-			{children}
+			<View style={styles.fields}>{children}</View>
 			<Row
 				label={path}
+				detail={documentDate && formatDay(documentDate)}
 				aria-label={t("importing.destinationOf", { fileName })}
 				accessibilityHint={path}
 				Icon={FolderIcon}
@@ -70,7 +70,10 @@ export function EntryCard({
 					buttons={<Button label={t("common.done")} onPress={() => setIsDialogOpen(false)} />}
 					onClose={() => setIsDialogOpen(false)}
 				>
-					<DestinationFields value={destination} onChange={onDestinationChange} />
+					<DestinationFields
+						value={destination}
+						onChange={(location) => onChange({ ownDestination: location })}
+					/>
 					{ownDestination && (
 						<Button
 							label={t("importing.useCommonDestination")}
@@ -78,6 +81,10 @@ export function EntryCard({
 							onPress={resetDestination}
 						/>
 					)}
+					<DocumentDateField
+						value={documentDate}
+						onChange={(date) => onChange({ documentDate: date })}
+					/>
 				</Dialog>
 			)}
 		</Section>
@@ -85,5 +92,6 @@ export function EntryCard({
 }
 
 const styles = StyleSheet.create({
+	fields: { gap: SPACING.sm },
 	removeButton: { marginRight: -ICON_BUTTON_MARGIN },
 });

@@ -2,48 +2,54 @@ import { useForm } from "@tanstack/react-form";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DestinationFields } from "@/components/library/DestinationFields";
+import { DocumentDateField } from "@/components/library/DocumentDateField";
 import { NameField } from "@/components/library/NameField";
+import { SuggestionButton } from "@/components/text/SuggestionButton";
 import { Button } from "@/components/ui/Button";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Header } from "@/components/ui/Header";
 import { LoadingState } from "@/components/ui/PendingState";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
+import { useDefaultDestination } from "@/hooks/folders";
+import { useSuggestions } from "@/hooks/suggestions";
 import { useLeaveConfirmation } from "@/hooks/ui/useLeaveConfirmation";
-import { useDefaultDestination } from "@/hooks/useDefaultDestination";
-import { useShowLocation } from "@/hooks/useShowLocation";
-import type { ImportBatch } from "@/services/import/ImportBatch";
 import type { PreparedImport } from "@/services/import/types";
 import { NAME_SCHEMAS } from "@/services/library/names";
 import type { DocumentLocation } from "@/services/library/types";
+import type { Suggestion } from "@/services/text/types";
 import { showToast } from "@/utils/toastStore";
+import { useCloseImport } from "../hooks/useCloseImport";
 import { useImportEntries } from "../hooks/useImportEntries";
 import { EntryCard } from "./EntryCard";
 import { EntrySummary } from "./EntrySummary";
+import { LeaveImportDialog } from "./LeaveImportDialog";
 import { RejectedFileList } from "./RejectedFileList";
 
 interface ImportFormProps extends PreparedImport {
-	batch: ImportBatch;
+	batchId: string;
 	origin: DocumentLocation | null;
 }
 
 /** Names and files at least one entry. */
 export function ImportForm({
-	batch,
+	batchId,
 	entries: initialEntries,
 	rejectedFiles,
 	origin,
 }: ImportFormProps): ReactElement {
 	const { t } = useTranslation();
-	const showLocation = useShowLocation();
+	const closeImport = useCloseImport();
 	const { prompt, allowLeaving } = useLeaveConfirmation(true);
-	const { entries, isSaving, savingIndex, removeEntry, setOwnDestination, saveEntries } =
-		useImportEntries(batch, initialEntries);
+	const { entries, isSaving, savingIndex, removeEntry, updateEntry, saveEntries } =
+		useImportEntries(batchId, initialEntries);
 	const defaultDestination = useDefaultDestination(origin);
 	const [chosenDestination, setChosenDestination] = useState<DocumentLocation>();
 	const [wasSubmitted, setWasSubmitted] = useState(false);
 	const commonDestination = chosenDestination ?? defaultDestination;
+	const suggestions = useSuggestions(
+		entries.map(({ page }) => ({ path: page.sourcePath, mimeType: page.mimeType })),
+	);
 	const [firstEntry] = entries;
 
 	function submitNames(names: Record<string, string>): void {
@@ -57,8 +63,7 @@ export function ImportForm({
 			{
 				onSuccess() {
 					allowLeaving();
-					showLocation(destination);
-					showToast(t("common.saved"));
+					closeImport(destination);
 				},
 			},
 		);
@@ -73,11 +78,24 @@ export function ImportForm({
 		onSubmitInvalid: () => entries.length > 1 && showToast(t("importing.checkNames"), "error"),
 	});
 
-	function renderNameField(id: string, accessibleName: string): ReactElement {
+	function applySuggestion(id: string, { name, documentDate, location }: Suggestion): void {
+		if (name) form.setFieldValue(`names.${id}`, name);
+		if (documentDate) updateEntry(id, { documentDate });
+		if (location) updateEntry(id, { ownDestination: location });
+	}
+
+	function renderNameField(index: number, accessibleName: string): ReactElement {
+		const { id } = entries[index];
 		return (
-			<form.Field name={`names.${id}`} validators={{ onSubmit: NAME_SCHEMAS.document }}>
-				{(field) => <NameField kind="document" field={field} aria-label={accessibleName} />}
-			</form.Field>
+			<>
+				<form.Field name={`names.${id}`} validators={{ onSubmit: NAME_SCHEMAS.document }}>
+					{(field) => <NameField kind="document" field={field} aria-label={accessibleName} />}
+				</form.Field>
+				<SuggestionButton
+					state={suggestions[index]}
+					onApply={(suggestion) => applySuggestion(id, suggestion)}
+				/>
+			</>
 		);
 	}
 
@@ -88,11 +106,15 @@ export function ImportForm({
 				<Section>
 					<EntrySummary entry={firstEntry} />
 				</Section>
-				{renderNameField(firstEntry.id, t("library.fields.name"))}
+				{renderNameField(0, t("library.fields.name"))}
 				<DestinationFields
 					value={destination}
 					hasError={wasSubmitted && !destination}
-					onChange={(location) => setOwnDestination(firstEntry.id, location)}
+					onChange={(location) => updateEntry(firstEntry.id, { ownDestination: location })}
+				/>
+				<DocumentDateField
+					value={firstEntry.documentDate}
+					onChange={(documentDate) => updateEntry(firstEntry.id, { documentDate })}
 				/>
 			</>
 		);
@@ -108,19 +130,18 @@ export function ImportForm({
 					hasError={wasSubmitted && !commonDestination}
 					onChange={setChosenDestination}
 				/>
-				{entries.map((entry) => (
+				{entries.map((entry, index) => (
 					<EntryCard
 						key={entry.id}
 						entry={entry}
 						commonDestination={commonDestination}
-						ownDestination={entry.ownDestination}
-						onDestinationChange={(location) => setOwnDestination(entry.id, location)}
+						onChange={(choices) => updateEntry(entry.id, choices)}
 						onRemove={() => {
 							form.resetField(`names.${entry.id}`);
 							removeEntry(entry.id);
 						}}
 					>
-						{renderNameField(entry.id, t("importing.nameOf", { fileName: entry.fileName }))}
+						{renderNameField(index, t("importing.nameOf", { fileName: entry.fileName }))}
 					</EntryCard>
 				))}
 			</>
@@ -143,14 +164,7 @@ export function ImportForm({
 
 				{entries.length === 1 ? renderSingleEntry() : renderEntryCards()}
 			</ScrollContent>
-			{prompt && !isSaving && (
-				<ConfirmDialog
-					{...prompt}
-					title={t("importing.leave.title")}
-					message={t("importing.leave.message")}
-					confirmLabel={t("importing.leave.confirm")}
-				/>
-			)}
+			{prompt && !isSaving && <LeaveImportDialog batchId={batchId} {...prompt} />}
 		</>
 	);
 }

@@ -1,26 +1,33 @@
 import { useEffect, useState } from "react";
-import type { PickedFile } from "@/device/media/types";
+import { useInboxBatches } from "@/hooks/imports";
 import { useServices } from "@/hooks/useServices";
-import type { ImportBatch } from "@/services/import/ImportBatch";
 import type { PreparedImport } from "@/services/import/types";
+import type { DocumentLocation } from "@/services/library/types";
 
-interface ImportBatchState {
+export interface ImportProgress {
+	fileCount: number;
+	copiedCount: number;
 	preparedCount: number;
-	/** Undefined until all files are prepared. */
-	result?: PreparedImport & { batch: ImportBatch };
 }
 
-/** Prepares `files` for saving, and deletes their unsaved copies when the caller unmounts. */
-export function useImportBatch(files: PickedFile[]): ImportBatchState {
+interface ImportBatchState {
+	origin: DocumentLocation | null;
+	progress: ImportProgress;
+	/** Undefined until all files are prepared. */
+	result?: PreparedImport;
+}
+
+/** Prepares the files of a batch for saving. */
+export function useImportBatch(batchId: string): ImportBatchState {
 	const { importer } = useServices();
+	const { files = [], origin = null } = useInboxBatches().find(({ id }) => id === batchId) ?? {};
 	const [preparedCount, setPreparedCount] = useState(0);
-	const [result, setResult] = useState<ImportBatchState["result"]>();
+	const [result, setResult] = useState<PreparedImport>();
 
 	useEffect(() => {
-		const batch = importer.createBatch(files);
-		void batch.prepareFiles(setPreparedCount).then((prepared) => setResult({ ...prepared, batch }));
-		return () => void batch.discardFiles();
-	}, [importer, files]);
+		void importer.getBatch(batchId).prepareFiles(setPreparedCount).then(setResult);
+	}, [importer, batchId]);
 
-	return { preparedCount, result };
+	const copiedCount = files.filter(({ isCopied }) => isCopied).length;
+	return { origin, progress: { fileCount: files.length, copiedCount, preparedCount }, result };
 }

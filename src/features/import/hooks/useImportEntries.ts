@@ -1,13 +1,16 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import type { ImportBatch } from "@/services/import/ImportBatch";
+import { useServices } from "@/hooks/useServices";
 import type { ImportEntry } from "@/services/import/types";
 import type { DocumentLocation } from "@/services/library/types";
 
-interface UnsavedEntry extends ImportEntry {
+export interface EntryChoices {
 	/** Overrides the common destination. */
 	ownDestination?: DocumentLocation;
+	documentDate?: string;
 }
+
+export type UnsavedEntry = ImportEntry & EntryChoices;
 
 interface SaveRequest {
 	/** By entry id. */
@@ -21,12 +24,14 @@ interface ImportEntries {
 	/** The index of the entry being saved. */
 	savingIndex: number;
 	removeEntry(id: string): void;
-	setOwnDestination(id: string, ownDestination?: DocumentLocation): void;
+	updateEntry(id: string, choices: EntryChoices): void;
 	/** After a failure, `entries` holds the entries that were not saved. */
 	saveEntries(request: SaveRequest, callbacks: { onSuccess(): void }): void;
 }
 
-export function useImportEntries(batch: ImportBatch, initialEntries: ImportEntry[]): ImportEntries {
+export function useImportEntries(batchId: string, initialEntries: ImportEntry[]): ImportEntries {
+	const { importer, reportError } = useServices();
+	const batch = importer.getBatch(batchId);
 	const [entries, setEntries] = useState<UnsavedEntry[]>(initialEntries);
 	const [savingIndex, setSavingIndex] = useState(0);
 
@@ -36,10 +41,15 @@ export function useImportEntries(batch: ImportBatch, initialEntries: ImportEntry
 			for (const [index, entry] of entries.entries()) {
 				setSavingIndex(index);
 				await batch
-					.saveEntry(entry, names[entry.id], entry.ownDestination ?? commonDestination)
+					.saveEntry(entry, {
+						name: names[entry.id],
+						location: entry.ownDestination ?? commonDestination,
+						documentDate: entry.documentDate,
+					})
 					.catch((error) => failures.push({ entry, error }));
 			}
-			if (failures.length === 0) return;
+			// The rejected files are all that is left.
+			if (failures.length === 0) return batch.discardFiles();
 			setEntries(failures.map(({ entry }) => entry));
 			throw failures[0].error;
 		},
@@ -49,10 +59,13 @@ export function useImportEntries(batch: ImportBatch, initialEntries: ImportEntry
 		entries,
 		isSaving: save.isPending,
 		savingIndex,
-		removeEntry: (id) => setEntries((current) => current.filter((entry) => entry.id !== id)),
-		setOwnDestination: (id, ownDestination) =>
+		removeEntry(id) {
+			setEntries((current) => current.filter((entry) => entry.id !== id));
+			batch.removeEntry(id).catch(reportError);
+		},
+		updateEntry: (id, choices) =>
 			setEntries((current) =>
-				current.map((entry) => (entry.id === id ? { ...entry, ownDestination } : entry)),
+				current.map((entry) => (entry.id === id ? { ...entry, ...choices } : entry)),
 			),
 		saveEntries: save.mutate,
 	};

@@ -1,0 +1,58 @@
+import { pathToFileURL } from "node:url";
+import { createImage, createPdf } from "../../support/generatedFiles";
+import { findFiles, IS_IOS } from "../fakes/phone";
+import { openUrl, openWithApp, shareToApp } from "../fakes/receiving";
+import { importLease, readLibraryFiles } from "../support/actions";
+import { killApp, launchApp, relaunchApp } from "../support/app";
+import { findButton, findText, pressButtons } from "../support/queries";
+
+async function saveFiles() {
+	await pressButtons("Save");
+	await findButton("Sort");
+}
+
+describe("receiving", () => {
+	test("saves the files of a share unchanged", async () => {
+		const [pdf, png] = [await createPdf(2), await createImage("png")];
+		await findButton("Add");
+		shareToApp([
+			{ name: "Lease 2027.pdf", bytes: pdf },
+			{ name: "Plan.png", bytes: png },
+		]);
+		await saveFiles();
+		expect([...readLibraryFiles("pdf"), ...readLibraryFiles("png")]).toEqual([pdf, png]);
+	});
+
+	test.each([
+		["a share", (file) => shareToApp([file])],
+		["Open with", openWithApp],
+	])("keeps the name of a file when %s starts the app", async (_name, sendFile) => {
+		killApp();
+		sendFile({ name: "Lease 2027.pdf", bytes: await createPdf(2) });
+		launchApp();
+		await saveFiles();
+		expect(await findButton(/^Lease 2027, 2 pages/)).toBeOnTheScreen();
+	});
+
+	test("offers an unsaved file once after a kill", async () => {
+		await findButton("Add");
+		openWithApp({ name: "Lease.pdf", bytes: await createPdf() });
+		await findButton("Save");
+		relaunchApp();
+		await pressButtons("Resume");
+		await saveFiles();
+		expect(readLibraryFiles("pdf")).toHaveLength(1);
+		expect(findFiles(/inbox\//i)).toEqual([]);
+	});
+
+	if (IS_IOS) return;
+
+	test.each([
+		["a file URI", () => pathToFileURL(findFiles(/libraries.*\.pdf$/)[0]).href],
+		["the app's provider", () => "content://0@app.leafkeep.FileSystemFileProvider/files/a.pdf"],
+	])("refuses a path into its own storage through %s", async (_name, getUri) => {
+		await importLease();
+		openUrl(getUri());
+		expect(await findText(/^The other app didn’t send a file/)).toBeOnTheScreen();
+	});
+});

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Fragment, type PropsWithChildren, type ReactElement, use } from "react";
 import { useTranslation } from "react-i18next";
+import { CompareBackupScreen } from "@/features/backup/CompareBackupScreen";
 import { RecoveryKeyScreen } from "@/features/backup/RecoveryKeyScreen";
 import { RestoreScreen } from "@/features/backup/RestoreScreen";
 import { HomeScreen } from "@/features/home/HomeScreen";
@@ -71,6 +72,7 @@ export function AppNavigator({
 				<Stack.Screen name="PrivacyCode" component={PrivacyCodeScreen} />
 				<Stack.Screen name="EditCode" component={EditCodeScreen} />
 				<Stack.Screen name="Restore" component={RestoreScreen} />
+				<Stack.Screen name="CompareBackup" component={CompareBackupScreen} />
 				<Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
 				<Stack.Screen name="About" component={AboutScreen} />
 				<Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -1,4 +1,4 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import FileArchive from "lucide-react-native/icons/file-archive";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,69 +11,40 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useBackupStatus, useRunningJobKind } from "@/hooks/backups";
 import { useOverlay } from "@/hooks/ui/useOverlay";
-import { useServices } from "@/hooks/useServices";
-import type { BackupSummary } from "@/services/backup/apiContract";
-import type { BackupFile } from "@/services/backup/BackupFiles";
 import { SPACING } from "@/theme/tokens";
-import { getErrorMessage } from "@/utils/getErrorMessage";
 import { ConnectDialog } from "./components/ConnectDialog";
 import { DriveBackupList } from "./components/DriveBackupList";
 import { DriveConnection } from "./components/DriveConnection";
-import { Notice } from "./components/Notice";
-import { RestoreConfirmDialog } from "./components/RestoreConfirmDialog";
 import { RunningJobState } from "./components/RunningJobState";
-import { isCancellation, usePickBackupFile, useRestoreBackup } from "./hooks/useBackupMutations";
+import { usePickBackup } from "./hooks/restores";
 
 export function RestoreScreen(): ReactElement {
 	const { t } = useTranslation();
-	const { files } = useServices().backup;
+	const navigation = useNavigation();
 	const { backupAccountEmail: email, isReconnectRequired } = useBackupStatus();
 	const runningJobKind = useRunningJobKind();
 	const [overlay, openOverlay] = useOverlay();
-	const filePick = usePickBackupFile();
-	const restore = useRestoreBackup();
-	const openConnectDialog = (): void => openOverlay(ConnectDialog, { onConnect: restore.reset });
-
-	function confirmRestore(backup: BackupSummary | BackupFile, onCancel?: () => void): void {
-		openOverlay(RestoreConfirmDialog, {
-			backup,
-			onConfirm: () => restore.mutate(backup),
-			onCancel,
-		});
-	}
-
-	function pickFile(): void {
-		restore.reset();
-		filePick.mutate(undefined, {
-			onSuccess: (file) => confirmRestore(file, () => files.discardBackupFile()),
-		});
-	}
+	const isFocused = useIsFocused();
+	const filePick = usePickBackup();
+	const openConnectDialog = (): void => openOverlay(ConnectDialog, {});
 
 	return (
 		<Screen>
 			<Header title={t("common.restore")} />
-			{runningJobKind ? (
+			{runningJobKind && isFocused ? (
 				<RunningJobState kind={runningJobKind} />
 			) : (
 				<ScrollContent>
-					{restore.error && !isCancellation(restore.error) ? (
-						<Section>
-							<Notice
-								Icon={CircleAlert}
-								tone="error"
-								title={t("backup.status.failed.restore")}
-								message={getErrorMessage(restore.error)}
-							/>
-						</Section>
-					) : (
-						<Text tone="muted">{t("backup.restore.intro")}</Text>
-					)}
+					<Text tone="muted">{t("archive.restore.intro")}</Text>
 					<Section title={t("backup.drive.title")}>
 						<DriveConnection
-							connectDetail={t("backup.restore.connectDetail")}
+							connectDetail={t("archive.restore.connectDetail")}
 							onConnect={openConnectDialog}
 						>
-							<DriveBackupList onSelect={confirmRestore} onSwitchAccount={openConnectDialog} />
+							<DriveBackupList
+								onSelect={(backup) => navigation.navigate("CompareBackup", { backup })}
+								onSwitchAccount={openConnectDialog}
+							/>
 						</DriveConnection>
 					</Section>
 					{email && !isReconnectRequired && (
@@ -81,13 +52,13 @@ export function RestoreScreen(): ReactElement {
 							{t("backup.drive.connectedAs", { email })}
 						</Text>
 					)}
-					<Section title={t("backup.file.title")}>
+					<Section title={t("archive.restore.fileTitle")}>
 						<Row
-							label={t("backup.file.pick")}
-							detail={t("backup.file.pickDetail")}
+							label={t("archive.restore.pickFile")}
+							detail={t("archive.restore.pickFileDetail")}
 							Icon={FileArchive}
 							hasChevron
-							onPress={pickFile}
+							onPress={() => filePick.mutate()}
 						/>
 					</Section>
 				</ScrollContent>

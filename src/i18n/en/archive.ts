@@ -5,9 +5,14 @@ export const archive = {
 		fileTitle: "Backup file",
 		pickFile: "Choose a backup file",
 		pickFileDetail: "A zip made by Leafkeep",
-		complete: "Restore complete",
-		failed: "Restore failed",
-		unchanged: "Nothing on this phone was changed.",
+		waitForBackup: "You can restore when it has finished.",
+		running: {
+			backup: "A backup is running",
+			restore: "Restoring your documents",
+			fileInspection: "Opening the backup file",
+		},
+		runningDetail:
+			"Keep Leafkeep open. Nothing on this phone is replaced until every file has been checked.",
 	},
 	compare: {
 		title: "Restore this backup",
@@ -69,8 +74,6 @@ export const archive = {
 		pages_one: "{{count, number}} page missing",
 		pages_other: "{{count, number}} pages missing",
 	},
-	moreDocuments_one: "and {{count, number}} more document",
-	moreDocuments_other: "and {{count, number}} more documents",
 	encryption: {
 		switch: "Encrypt backups",
 		onDetail: "In Drive and in files, only your recovery key opens them",

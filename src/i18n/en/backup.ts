@@ -99,12 +99,9 @@ export const backup = {
 		keepOpen: "Keep Leafkeep open. You can go on using it.",
 	},
 	file: {
-		title: "Backup file",
 		save: "Save a backup file",
 		saveDetail: "One zip to keep wherever you like",
 		lastFile: "Last file: {{time}}",
-		pick: "Choose a backup file",
-		pickDetail: "A zip made by Leafkeep",
 	},
 	offer: {
 		title: "This Drive has a backup",
@@ -157,30 +154,10 @@ export const backup = {
 			"{{count, number}} unencrypted backups are in Drive’s bin. Empty the bin to remove them now.",
 	},
 	restore: {
-		intro: "Choose the backup to bring back. Nothing changes until you confirm.",
-		connectDetail: "See the backups in your account",
 		loading: "Looking for backups…",
 		empty: "No backups in this Drive",
 		emptyDetail: "They may be in another Google account.",
 		switchAccount: "Use another account",
-		waitForBackup: "You can restore when it has finished.",
-		confirmTitle: "Restore this backup?",
-		replaces_zero: "It replaces the categories and folders on this phone, which hold no documents.",
-		replaces_one:
-			"It replaces the {{count, number}} document and all categories and folders on this phone. This can’t be undone.",
-		replaces_other:
-			"It replaces the {{count, number}} documents and all categories and folders on this phone. This can’t be undone.",
-		keeps: "Your privacy code, settings and unsaved scans stay.",
-		keepsWithoutCode:
-			"Your settings and unsaved scans stay. A backup holds no privacy code, so set one in Settings if you want it.",
-		confirm: "Replace all data",
-		running: {
-			backup: "A backup is running",
-			restore: "Restoring your documents",
-			fileInspection: "Opening the backup file",
-		},
-		runningDetail:
-			"Keep Leafkeep open. Nothing on this phone is replaced until every file has been checked.",
 	},
 	errors: {
 		noConnection: "No connection, try again later",

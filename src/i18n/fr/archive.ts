@@ -8,9 +8,14 @@ export const archive: typeof english = {
 		fileTitle: "Fichier de sauvegarde",
 		pickFile: "Choisir un fichier",
 		pickFileDetail: "Un zip créé par Leafkeep",
-		complete: "Restauration terminée",
-		failed: "Échec de la restauration",
-		unchanged: "Rien n’a été modifié sur ce téléphone.",
+		waitForBackup: "Vous pourrez restaurer quand elle sera terminée.",
+		running: {
+			backup: "Une sauvegarde est en cours",
+			restore: "Restauration de vos documents",
+			fileInspection: "Ouverture du fichier",
+		},
+		runningDetail:
+			"Laissez Leafkeep ouvert. Rien n’est remplacé sur ce téléphone avant la vérification de chaque fichier.",
 	},
 	compare: {
 		title: "Restaurer cette sauvegarde",
@@ -74,8 +79,6 @@ export const archive: typeof english = {
 		pages_one: "{{count, number}} page manquante",
 		pages_other: "{{count, number}} pages manquantes",
 	},
-	moreDocuments_one: "et {{count, number}} autre document",
-	moreDocuments_other: "et {{count, number}} autres documents",
 	encryption: {
 		switch: "Chiffrer les sauvegardes",
 		onDetail: "Dans Drive comme en fichier, seule votre clé de récupération les ouvre",

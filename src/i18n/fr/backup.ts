@@ -106,12 +106,9 @@ export const backup: typeof english = {
 		keepOpen: "Laissez Leafkeep ouvert. Vous pouvez continuer à l’utiliser.",
 	},
 	file: {
-		title: "Fichier de sauvegarde",
 		save: "Enregistrer un fichier de sauvegarde",
 		saveDetail: "Un zip à garder où vous voulez",
 		lastFile: "Dernier fichier : {{time}}",
-		pick: "Choisir un fichier",
-		pickDetail: "Un zip créé par Leafkeep",
 	},
 	offer: {
 		title: "Ce Drive contient une sauvegarde",
@@ -165,31 +162,10 @@ export const backup: typeof english = {
 			"{{count, number}} sauvegardes non chiffrées sont dans la corbeille de Drive. Videz-la pour les retirer dès maintenant.",
 	},
 	restore: {
-		intro: "Choisissez la sauvegarde à restaurer. Rien ne change sans votre accord.",
-		connectDetail: "Voir les sauvegardes de votre compte",
 		loading: "Recherche des sauvegardes…",
 		empty: "Aucune sauvegarde dans ce Drive",
 		emptyDetail: "Elles sont peut-être dans un autre compte Google.",
 		switchAccount: "Changer de compte",
-		waitForBackup: "Vous pourrez restaurer quand elle sera terminée.",
-		confirmTitle: "Restaurer cette sauvegarde ?",
-		replaces_zero:
-			"Elle remplace les catégories et les dossiers de ce téléphone, qui ne contiennent aucun document.",
-		replaces_one:
-			"Elle remplace {{count, number}} document ainsi que les catégories et les dossiers de ce téléphone. Cette action est irréversible.",
-		replaces_other:
-			"Elle remplace les {{count, number}} documents, les catégories et les dossiers de ce téléphone. Cette action est irréversible.",
-		keeps: "Votre code, vos réglages et vos numérisations non enregistrées sont conservés.",
-		keepsWithoutCode:
-			"Vos réglages et vos numérisations non enregistrées sont conservés. Une sauvegarde ne contient pas de code secret : vous pouvez en définir un dans les réglages.",
-		confirm: "Tout remplacer",
-		running: {
-			backup: "Une sauvegarde est en cours",
-			restore: "Restauration de vos documents",
-			fileInspection: "Ouverture du fichier",
-		},
-		runningDetail:
-			"Laissez Leafkeep ouvert. Rien n’est remplacé sur ce téléphone avant la vérification de chaque fichier.",
 	},
 	errors: {
 		noConnection: "Pas de connexion, réessayez plus tard",

@@ -12,8 +12,8 @@ import { DriveBackups } from "./DriveBackups";
 import { BackupEncryption } from "./encryption/BackupEncryption";
 import { HttpBackupStore } from "./HttpBackupStore";
 import { JobRunner } from "./JobRunner";
+import { RestoreService } from "./restore/RestoreService";
 import { createBackupReviewStore } from "./reviewStore";
-import { StagingArea } from "./StagingArea";
 import { createTransferStore, type TransferStore } from "./transferStore";
 import type { BackupContext } from "./types";
 
@@ -35,7 +35,7 @@ export class BackupService {
 	readonly automatic: AutomaticBackups;
 	readonly files: BackupFiles;
 	readonly account: DriveAccount;
-	private readonly staging: StagingArea;
+	readonly restores: RestoreService;
 
 	constructor(
 		private readonly context: BackupContext,
@@ -46,17 +46,17 @@ export class BackupService {
 		this.settings = createBackupSettingsStore(context.device.keyValueStore);
 		this.transfers = createTransferStore(context.device.keyValueStore);
 		this.jobs = new JobRunner(context.device);
-		this.staging = new StagingArea(context.device);
 		this.encryption = new BackupEncryption(context.device);
 		const index = new BackupIndex(context.library.database);
 		this.coverage = new BackupCoverage(context.library.database, index, this.status);
-		const { status, settings, transfers, review, jobs, staging, encryption, coverage } = this;
+		const { status, settings, transfers, review, jobs, encryption, coverage } = this;
 		const stores = { status, settings, transfers, review };
-		const dependencies = { ...context, ...stores, jobs, staging, encryption, index, coverage };
+		const dependencies = { ...context, ...stores, jobs, encryption, index, coverage };
 		this.account = new DriveAccount(context.device, status);
 		this.drive = new DriveBackups(dependencies, store);
 		this.automatic = new AutomaticBackups(dependencies, this.drive);
 		this.files = new BackupFiles(dependencies, sharing);
+		this.restores = new RestoreService(dependencies, this.drive.restores);
 	}
 
 	/** Returns the backup to offer for restore: the latest, unless this phone made or restored it. */
@@ -96,13 +96,12 @@ export class BackupService {
 		}
 		await this.drive.uploader.cleanUpAfterLaunch();
 		await this.drive.restores.cleanUpAfterLaunch();
-		await this.staging.deleteUnreservedFiles();
+		await this.restores.picker.deleteReleasedCopies();
 		await this.encryption.loadState();
 	}
 
 	async stopForReset(): Promise<void> {
 		await this.disconnectDrive();
-		await this.staging.releasePath();
 		await this.encryption.stopForReset();
 		this.settings.setState(this.settings.getInitialState());
 		this.status.setState(this.status.getInitialState());

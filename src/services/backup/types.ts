@@ -10,7 +10,6 @@ import type { BackupStatusStore } from "./backupStatusStore";
 import type { BackupEncryption } from "./encryption/BackupEncryption";
 import type { JobRunner } from "./JobRunner";
 import type { BackupReviewStore } from "./reviewStore";
-import type { StagingArea } from "./StagingArea";
 import type { TransferStore } from "./transferStore";
 
 export type BackupContext = ServiceContext<
@@ -27,5 +26,4 @@ export interface BackupDependencies extends BackupContext {
 	review: BackupReviewStore;
 	jobs: JobRunner;
 	encryption: BackupEncryption;
-	staging: StagingArea;
 }

@@ -3,7 +3,14 @@ import { MIN_FREE_BYTES } from "@/utils/limits";
 import { launchPhone } from "../../support/backupPhone";
 import { addDocument, assertFilesMatchRows, readTables } from "../../support/library";
 import { createTestDevice } from "../testContext";
-import { addDamagedDocument, listDocumentNames, listStagedFiles, shareArchive } from "./fixtures";
+import {
+	addDamagedDocument,
+	enableEncryption,
+	listDocumentNames,
+	listStagedFiles,
+	restoreFromFiles,
+	shareArchive,
+} from "./fixtures";
 
 /** An offline phone of a build without a server address. */
 async function createOfflinePhone(documentName: string) {
@@ -53,15 +60,18 @@ test("opens no share sheet when the wait for the unlock fails", async () => {
 });
 
 test("a restored file clears the status of a failed Drive attempt", async () => {
-	const { backup } = await createPhoneWithPickedArchive();
-	await expect(backup.drive.backUpLibrary()).rejects.toThrow();
-	await backup.files.restoreBackupFile(await backup.files.pickBackupFile());
-	expect(backup.status.getState()).toMatchObject({ lastBackupStatus: "none", lastError: null });
+	const phone = await createPhoneWithPickedArchive();
+	await expect(phone.backup.drive.backUpLibrary()).rejects.toThrow();
+	await restoreFromFiles(phone);
+	expect(phone.backup.status.getState()).toMatchObject({
+		lastBackupStatus: "none",
+		lastError: null,
+	});
 });
 
 test("restores a picked file without a server or a connection", async () => {
 	const phone = await createPhoneWithPickedArchive();
-	await phone.backup.files.restoreBackupFile(await phone.backup.files.pickBackupFile());
+	await restoreFromFiles(phone);
 	expect(await readTables(phone)).toEqual(await readTables(phone.oldPhone));
 	expect(await listStagedFiles(phone)).toEqual([]);
 	await assertFilesMatchRows(phone);
@@ -69,14 +79,17 @@ test("restores a picked file without a server or a connection", async () => {
 
 test("describes a picked file before anything is replaced", async () => {
 	const phone = await createPhoneWithPickedArchive();
-	expect(await phone.backup.files.pickBackupFile()).toMatchObject({ documentCount: 1 });
+	const { restores } = phone.backup;
+	expect(await restores.compareBackup(await restores.picker.pickBackup())).toMatchObject({
+		documentCount: 1,
+	});
 	expect(await listDocumentNames(phone)).toEqual(["Receipt"]);
 });
 
 test("leaves no copy of a discarded file", async () => {
 	const phone = await createPhoneWithPickedArchive();
-	await phone.backup.files.pickBackupFile();
-	await phone.backup.files.discardBackupFile();
+	const { restores } = phone.backup;
+	await restores.releaseBackup(await restores.picker.pickBackup());
 	expect(await listStagedFiles(phone)).toEqual([]);
 	expect(await phone.device.fileSystem.listDirectory("cache/picker")).toEqual([]);
 });
@@ -84,17 +97,81 @@ test("leaves no copy of a discarded file", async () => {
 test("refuses a foreign file before the confirmation", async () => {
 	const phone = await createOfflinePhone("Receipt");
 	await phone.device.addPickedFile("notes.zip", new Uint8Array(5000));
-	await expect(phone.backup.files.pickBackupFile()).rejects.toHaveProperty(
-		"code",
-		"archive.errors.notABackup",
-	);
+	const { restores } = phone.backup;
+	const comparison = restores.compareBackup(await restores.picker.pickBackup());
+	await expect(comparison).rejects.toHaveProperty("code", "archive.errors.notABackup");
+});
+
+test("leaving the screen does not delete the file under a running restore", async () => {
+	const phone = await createPhoneWithPickedArchive();
+	const { restores } = phone.backup;
+	const files = await restores.picker.pickBackup();
+	await Promise.all([
+		restores.restoreBackup(files, { mode: "add" }),
+		restores.releaseBackup(files),
+	]);
+	expect(await listDocumentNames(phone)).toEqual(["Lease", "Receipt"]);
 	expect(await listStagedFiles(phone)).toEqual([]);
+});
+
+test("a restore that was killed leaves a message for the next launch", async () => {
+	const phone = await createPhoneWithPickedArchive();
+	await new Promise((resolve) => {
+		phone.device.fileSystem.openWriter = () => new Promise(() => resolve(undefined));
+		void restoreFromFiles(phone);
+	});
+	const { backup } = await launchPhone(phone.device);
+	expect(backup.status.getState()).toMatchObject({
+		lastBackupStatus: "failed",
+		lastOperation: "restore",
+		lastError: { code: "backup.errors.interrupted" },
+	});
+});
+
+test("a dismissed share sheet records no backup file", async () => {
+	const { backup, device } = await createOfflinePhone("Lease");
+	device.openShareSheet = async () => "dismissed";
+	await backup.files.shareBackupFile();
+	expect(backup.status.getState().lastBackupFileAt).toBeNull();
+	expect(await backup.coverage.getCoverage()).toMatchObject({ unprotectedCount: 1 });
+});
+
+test("a document added after the last file is in no backup", async () => {
+	const phone = await createOfflinePhone("Lease");
+	await phone.backup.files.shareBackupFile();
+	await addDocument(phone, "Will");
+	expect(await phone.backup.coverage.getCoverage()).toMatchObject({
+		unprotectedCount: 1,
+		hasChangesSinceFile: true,
+	});
+});
+
+test("adding from an older file leaves the newer one the last file", async () => {
+	const phone = await createPhoneWithPickedArchive();
+	await phone.backup.files.shareBackupFile();
+	const { lastBackupFileAt } = phone.backup.status.getState();
+	await restoreFromFiles(phone, { mode: "add" });
+	expect(phone.backup.status.getState()).toMatchObject({ lastBackupFileAt });
+});
+
+test("an encrypted file restores on a new phone after its key is entered", async () => {
+	const oldPhone = await createOfflinePhone("Lease");
+	await enableEncryption(oldPhone);
+	const { id, text } = await oldPhone.backup.encryption.getCurrentKey();
+	const phone = await createOfflinePhone("Receipt");
+	await phone.device.addPickedFile("backup.zip", await shareArchive(oldPhone));
+	const { restores, encryption } = phone.backup;
+	const files = await restores.picker.pickBackup();
+	await expect(restores.compareBackup(files)).rejects.toMatchObject({ values: { keyId: id } });
+	await encryption.acceptKey(text, id);
+	await restores.restoreBackup(files, { mode: "add" });
+	expect(await listDocumentNames(phone)).toEqual(["Lease", "Receipt"]);
 });
 
 test("refuses a file that the phone has no space for", async () => {
 	const { backup, device } = await createPhoneWithPickedArchive();
 	device.fileSystem.getFreeBytes = async () => MIN_FREE_BYTES;
-	await expect(backup.files.pickBackupFile()).rejects.toHaveProperty(
+	await expect(backup.restores.picker.pickBackup()).rejects.toHaveProperty(
 		"code",
 		"archive.errors.notEnoughStorage",
 	);
@@ -103,7 +180,7 @@ test("refuses a file that the phone has no space for", async () => {
 test("reports a file that its provider cannot deliver", async () => {
 	const { backup, device } = await createPhoneWithPickedArchive();
 	device.fileSystem.copyExternalFile = () => Promise.reject(new Error("FileNotFoundException"));
-	await expect(backup.files.pickBackupFile()).rejects.toHaveProperty(
+	await expect(backup.restores.picker.pickBackup()).rejects.toHaveProperty(
 		"code",
 		"backup.errors.fileUnreadable",
 	);
@@ -113,7 +190,7 @@ test("a cancel does not wait for a slow copy", async () => {
 	const { backup, device } = await createPhoneWithPickedArchive();
 	device.fileSystem.copyExternalFile = () => new Promise(() => {});
 	backup.jobs.state.subscribe(({ job }) => job?.phase === "copying" && backup.jobs.cancelJob());
-	await expect(backup.files.pickBackupFile()).rejects.toHaveProperty(
+	await expect(backup.restores.picker.pickBackup()).rejects.toHaveProperty(
 		"code",
 		"backup.errors.cancelled",
 	);

@@ -2,12 +2,11 @@ import "@/i18n";
 import { randomUUID } from "node:crypto";
 import { afterAll, afterEach, beforeAll } from "vitest";
 import type { BackupSummary } from "@/services/backup/apiContract";
-import { restoreBackup } from "@/services/backup/archive";
 import { DOWNLOAD_DIRECTORY } from "@/services/backup/DriveSource";
 import { UPLOAD_DIRECTORY } from "@/services/backup/DriveUploader";
 import type { Job } from "@/services/backup/JobRunner";
+import { STAGING_DIRECTORY } from "@/services/backup/restore/BackupPicker";
 import type { RestoreRequest } from "@/services/backup/restore/types";
-import { STAGING_DIRECTORY } from "@/services/backup/StagingArea";
 import { startTestBackend, type TestBackend } from "../../support/backend";
 import { completeBrowserFlow } from "../../support/backendConnect";
 import { launchPhone, type Phone } from "../../support/backupPhone";
@@ -77,13 +76,16 @@ export function restoreFromDrive(
 	backup: BackupSummary,
 	request: RestoreRequest = { mode: "replace" },
 ) {
-	const { drive, encryption } = phone.backup;
-	return drive.restores.runRestore(backup, async (sources, controls) =>
-		restoreBackup(phone, sources, request, {
-			...controls,
-			recoveryKeys: await encryption.listKeys(),
-		}),
-	);
+	return phone.backup.restores.restoreBackup(backup, request);
+}
+
+/** Restores what the picker returns, then releases it as the screen does. */
+export async function restoreFromFiles(
+	{ backup: { restores } }: Phone,
+	request: RestoreRequest = { mode: "replace" },
+) {
+	const files = await restores.picker.pickBackup();
+	return restores.restoreBackup(files, request).finally(() => restores.releaseBackup(files));
 }
 
 /** Restores `backup` on a new phone, and returns the names of its documents. */

@@ -1,7 +1,13 @@
 import { expect, test } from "vitest";
 import { MIN_FREE_BYTES } from "@/utils/limits";
 import { addDocument, assertFilesMatchRows } from "../../support/library";
-import { createPhone, listDocumentNames, listStagedFiles, recordProgress } from "./fixtures";
+import {
+	createPhone,
+	listDocumentNames,
+	listStagedFiles,
+	recordProgress,
+	restoreFromDrive,
+} from "./fixtures";
 
 // Larger than what is downloaded with the manifest.
 const LARGE_PAGE_BYTES = 500_000;
@@ -14,7 +20,7 @@ async function createPhoneWithBackup() {
 	await backup.drive.backUpLibrary();
 	const phone = await createPhone(["Receipt"], { drive });
 	const [latest] = drive.listBackups();
-	return { ...phone, latest, restoreLatest: () => phone.backup.drive.restoreBackup(latest) };
+	return { ...phone, latest, restoreLatest: () => restoreFromDrive(phone, latest) };
 }
 
 test("replaces the library and leaves no other file", async () => {
@@ -105,7 +111,7 @@ test("a failed download sets the status to failed", async () => {
 test("a download that is not an archive keeps the library", async () => {
 	const phone = await createPhone(["Receipt"]);
 	const foreignBackup = phone.drive.addBackup(1, new Uint8Array(5000));
-	await expect(phone.backup.drive.restoreBackup(foreignBackup)).rejects.toHaveProperty(
+	await expect(restoreFromDrive(phone, foreignBackup)).rejects.toHaveProperty(
 		"code",
 		"archive.errors.notABackup",
 	);

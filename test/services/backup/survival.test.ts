@@ -9,6 +9,7 @@ import {
 	listRestoredNames,
 	listStagedFiles,
 	restoreFromDrive,
+	restoreFromFiles,
 	shareArchive,
 } from "./fixtures";
 
@@ -50,11 +51,14 @@ describe.each(FAULT_MODES)("%s at each storage call", (mode) => {
 				expect(await listRestoredNames(drive)).toEqual(["Lease"]);
 			},
 		}));
+});
 
+// `archive/faults.test.ts` stops the restores themselves in each mode.
+describe("a kill at each storage call", () => {
 	test("a restore from Drive leaves the old library or the new one", async () => {
 		const { backup, drive } = await createPhone(["New"]);
 		await backup.drive.backUpLibrary();
-		await runWithEachFault(mode, {
+		await runWithEachFault("kill", {
 			setUp: (core) => createPhone(["Old"], { core, drive }),
 			runOperation: (phone) => restoreFromDrive(phone, drive.listBackups()[0]),
 			verify: verifyOldOrNewLibrary,
@@ -63,13 +67,13 @@ describe.each(FAULT_MODES)("%s at each storage call", (mode) => {
 
 	test("a restore from a file leaves the old library or the new one", async () => {
 		const archiveBytes = await shareArchive(await createPhone(["New"]));
-		await runWithEachFault(mode, {
+		await runWithEachFault("kill", {
 			async setUp(core) {
-				const { backup, device } = await createPhone(["Old"], { core });
-				await device.addPickedFile("backup.zip", archiveBytes);
-				return backup.files;
+				const phone = await createPhone(["Old"], { core });
+				await phone.device.addPickedFile("backup.zip", archiveBytes);
+				return phone;
 			},
-			runOperation: async (files) => files.restoreBackupFile(await files.pickBackupFile()),
+			runOperation: (phone) => restoreFromFiles(phone),
 			verify: verifyOldOrNewLibrary,
 		});
 	});

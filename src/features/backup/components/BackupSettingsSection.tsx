@@ -17,12 +17,13 @@ import {
 	useIsAutomaticBackupRunning,
 	useRunningJobKind,
 } from "@/hooks/backups";
+import { useLibraryTotals } from "@/hooks/categories";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import { useDevice } from "@/hooks/useDevice";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { SPACING } from "@/theme/tokens";
 import { hasErrorCode } from "@/utils/AppError";
-import { useShareBackupFile } from "../hooks/useBackupMutations";
+import { useShareBackupFile } from "../hooks/useShareBackupFile";
 import { AccountSheet } from "./AccountSheet";
 import { AutomaticBackupSettings } from "./AutomaticBackupSettings";
 import { BackupReviewDialogs } from "./BackupReviewDialogs";
@@ -30,7 +31,9 @@ import { BackupStatusLine } from "./BackupStatusLine";
 import { CancelJobButton } from "./CancelJobButton";
 import { ConnectDialog } from "./ConnectDialog";
 import { DriveConnection } from "./DriveConnection";
+import { EncryptionSwitch } from "./EncryptionSwitch";
 import { JobProgressBar } from "./JobProgressBar";
+import { RecoveryKeyRow } from "./RecoveryKeyRow";
 
 export function BackupSettingsSection(): ReactElement {
 	const { t } = useTranslation();
@@ -46,6 +49,7 @@ export function BackupSettingsSection(): ReactElement {
 	} = useBackupStatus();
 	const isRunning = useRunningJobKind() !== undefined;
 	const isAutomaticBackupRunning = useIsAutomaticBackupRunning();
+	const hasDocuments = useLibraryTotals()?.documentCount !== 0;
 	const driveList = useDriveBackups();
 	// Set while "Back up now" waits for the answer to a restore offer.
 	const [isBackupDeferred, setIsBackupDeferred] = useState(false);
@@ -124,6 +128,11 @@ export function BackupSettingsSection(): ReactElement {
 				</ButtonRow>
 			</View>
 			{email && <AutomaticBackupSettings />}
+			<EncryptionSwitch
+				disabled={isRunning}
+				onEnable={() => email && hasDocuments && driveBackup.mutate({})}
+			/>
+			<RecoveryKeyRow />
 			<Row
 				label={t("backup.file.save")}
 				detail={

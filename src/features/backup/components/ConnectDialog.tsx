@@ -12,6 +12,7 @@ import type { BackupSummary } from "@/services/backup/apiContract";
 import { useColors } from "@/theme/colorScheme";
 import { ICON_SIZE, SPACING } from "@/theme/tokens";
 import { AutomaticBackupSwitch } from "./AutomaticBackupSwitch";
+import { EncryptionSwitch } from "./EncryptionSwitch";
 
 const TOPICS = [
 	{ key: "storage", Icon: Folder },
@@ -66,6 +67,7 @@ export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): React
 			{!isReconnectRequired && (
 				<View>
 					<AutomaticBackupSwitch value={isAutomatic} onChange={setIsAutomatic} />
+					<EncryptionSwitch disabled={connection.isPending} />
 				</View>
 			)}
 		</ConfirmDialog>

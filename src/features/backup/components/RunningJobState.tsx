@@ -16,8 +16,8 @@ export function RunningJobState({ kind }: Pick<Job, "kind">): ReactElement {
 	return (
 		<EmptyState
 			Icon={isBackup ? CloudUpload : ArchiveRestore}
-			title={t(`backup.restore.running.${kind}`)}
-			message={t(isBackup ? "backup.restore.waitForBackup" : "backup.restore.runningDetail")}
+			title={t(`archive.restore.running.${kind}`)}
+			message={t(isBackup ? "archive.restore.waitForBackup" : "archive.restore.runningDetail")}
 		>
 			<View style={styles.controls}>
 				<JobProgressBar />

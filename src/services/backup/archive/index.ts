@@ -2,5 +2,5 @@
 
 export { compareBackup, readBackupFilePaths, restoreBackup } from "../restore/restoreBackup";
 export { sortSources } from "./openBackup";
-export { inspectArchive, restoreArchive, unpackArchive } from "./restoreArchive";
+export { restoreArchive } from "./restoreArchive";
 export { writeArchive } from "./writeArchive";

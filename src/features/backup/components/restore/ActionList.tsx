@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/theme/tokens";
+
+interface ActionListProps<Item>
+	extends Pick<FlashListProps<Item>, "data" | "renderItem" | "keyExtractor" | "getItemType"> {
+	/** Scrolls with the rows. */
+	header: ReactNode;
+	/** Stays below the list. */
+	actions: ReactNode;
+}
+
+export function ActionList<Item>({
+	header,
+	actions,
+	...listProps
+}: ActionListProps<Item>): ReactElement {
+	return (
+		<>
+			<FlashList
+				{...listProps}
+				keyboardDismissMode="on-drag"
+				keyboardShouldPersistTaps="handled"
+				maintainVisibleContentPosition={{ disabled: true }}
+				ListHeaderComponent={<View style={styles.header}>{header}</View>}
+			/>
+			<View style={styles.actions}>{actions}</View>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+	actions: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -9,6 +9,7 @@ import "./flows/viewer";
 import "./flows/share";
 import "./flows/lock";
 import "./flows/backup";
+import "./flows/restore";
 import "./flows/hardwareBack";
 import "./flows/recovery";
 import { rmSync } from "node:fs";

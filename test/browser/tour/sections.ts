@@ -1,6 +1,7 @@
 import { visitBackup } from "./backupSection";
 import { visitImportAndViewer } from "./importSection";
 import { visitHome, visitLists } from "./librarySections";
+import { visitRestore } from "./restoreSection";
 import { visitScanModes, visitScanner } from "./scanSection";
 import { visitLock, visitSettings } from "./settingsSections";
 
@@ -14,4 +15,5 @@ export const TOUR_SECTIONS = {
 	settings: visitSettings,
 	lock: visitLock,
 	backup: visitBackup,
+	restore: visitRestore,
 };

@@ -16,6 +16,10 @@ import { ScannerScreen } from "@/features/scan/ScannerScreen";
 import { SearchScreen } from "@/features/search/SearchScreen";
 import { AboutScreen } from "@/features/settings/AboutScreen";
 import { LicensesScreen } from "@/features/settings/LicensesScreen";
+import { CombineScreen } from "@/features/share/CombineScreen";
+import { EditPdfScreen } from "@/features/share/EditPdfScreen";
+import { ShareAsScreen } from "@/features/share/ShareAsScreen";
+import { SplitScreen } from "@/features/share/SplitScreen";
 import { ViewerScreen } from "@/features/viewer/ViewerScreen";
 import { ColorSchemeContext } from "@/theme/colorScheme";
 import { type ColorScheme, PALETTES } from "@/theme/palettes";
@@ -68,6 +72,10 @@ export function AppNavigator({
 				<Stack.Screen name="SaveScan" component={SaveScanScreen} />
 				<Stack.Screen name="EditPage" component={EditPageScreen} />
 				<Stack.Screen name="Import" component={ImportScreen} />
+				<Stack.Screen name="ShareAs" component={ShareAsScreen} />
+				<Stack.Screen name="Combine" component={CombineScreen} />
+				<Stack.Screen name="Split" component={SplitScreen} />
+				<Stack.Screen name="EditPdf" component={EditPdfScreen} />
 				<Stack.Screen name="Settings" component={SettingsRoute} />
 				<Stack.Screen name="PrivacyCode" component={PrivacyCodeScreen} />
 				<Stack.Screen name="EditCode" component={EditCodeScreen} />

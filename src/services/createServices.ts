@@ -8,8 +8,10 @@ import { LibraryMaintenance } from "./library/LibraryMaintenance";
 import { LockService } from "./lock/LockService";
 import { ResetService } from "./lock/ResetService";
 import { MonitoringService } from "./monitoring/MonitoringService";
+import { PdfService } from "./pdf/PdfService";
 import { createPreferencesStore } from "./preferencesStore";
 import { ScanService } from "./scan/ScanService";
+import { DocumentSharing } from "./share/DocumentSharing";
 import { ShareService } from "./share/ShareService";
 import { SearchService } from "./text/search/SearchService";
 import { TextService } from "./text/TextService";
@@ -21,7 +23,9 @@ export interface Services extends ServiceContext {
 	search: SearchService;
 	scan: ScanService;
 	importer: ImportService;
+	pdf: PdfService;
 	sharing: ShareService;
+	documentSharing: DocumentSharing;
 	backup: BackupService;
 	lock: LockService;
 	launcher: Launcher;
@@ -41,18 +45,35 @@ export function createServices(device: Device): Services {
 	const search = new SearchService(context.library);
 	const scan = new ScanService(context);
 	const importer = new ImportService(context);
+	const pdf = new PdfService({ ...context, text });
 	const sharing = new ShareService(context);
+	const documentSharing = new DocumentSharing(sharing, pdf);
 	const backup = new BackupService(context, sharing);
 	backup.automatic.startScheduling(lock.state);
 	const reset = new ResetService(context, lock);
 	const participants: LifecycleParticipant[] = [
 		new LibraryMaintenance(context),
 		text,
+		pdf,
 		sharing,
+		documentSharing,
 		scan,
 		importer,
 		backup,
 	];
 	const launcher = new Launcher({ ...context, lock, reset, monitoring }, participants);
-	return { ...context, monitoring, text, search, scan, importer, sharing, backup, lock, launcher };
+	return {
+		...context,
+		monitoring,
+		text,
+		search,
+		scan,
+		importer,
+		pdf,
+		sharing,
+		documentSharing,
+		backup,
+		lock,
+		launcher,
+	};
 }

@@ -1,9 +1,8 @@
 import { ImportService } from "@/services/import/ImportService";
-import { ShareService } from "@/services/share/ShareService";
 import type { NodeCoreDevice } from "./devices/core";
 import { createMediaDevice } from "./devices/media";
 import { createReceiveDevice } from "./devices/receive";
-import { createNewDocument, getLocation, openContext } from "./library";
+import { getLocation, openContext } from "./library";
 
 export async function openMediaContext(core: NodeCoreDevice) {
 	const context = await openContext({
@@ -11,7 +10,7 @@ export async function openMediaContext(core: NodeCoreDevice) {
 		...createMediaDevice(core),
 		...createReceiveDevice(),
 	});
-	return { ...context, importer: new ImportService(context), sharing: new ShareService(context) };
+	return { ...context, importer: new ImportService(context) };
 }
 
 export type MediaContext = Awaited<ReturnType<typeof openMediaContext>>;
@@ -41,14 +40,4 @@ export async function importDocument(context: MediaContext, fileName: string, by
 	});
 	await batch.discardFiles();
 	return readDocument(context, entries[0].id);
-}
-
-/** Saves a scan whose pages are `jpegs`. */
-export async function addScan(context: MediaContext, name: string, jpegs: Uint8Array[]) {
-	const document = await createNewDocument(context, name, { pageCount: jpegs.length });
-	for (const [index, { sourcePath }] of document.pages.entries()) {
-		await context.device.fileSystem.writeFile(sourcePath, jpegs[index]);
-	}
-	await context.library.writer.addDocument(document);
-	return readDocument(context, document.id);
 }

@@ -7,7 +7,7 @@ import { downloadFiles } from "./downloadFiles";
 import { PdfPagePreview, PdfPager } from "./PdfPager";
 import { countPdfPages, writePdfPageImage, writePdfThumbnail } from "./pdfDocuments";
 
-preloadAfterLaunch(() => import("@/services/share/writeScanPdf"));
+preloadAfterLaunch(() => import("@/services/pdf/engine"));
 
 export const mediaDevice: MediaDevice = {
 	hasFullHeicSupport: true,

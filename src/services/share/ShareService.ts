@@ -1,4 +1,3 @@
-import { Mutex } from "async-mutex";
 import type { CoreDevice } from "@/device/core/types";
 import type {
 	MediaDevice,
@@ -9,18 +8,8 @@ import type {
 import { detectFullDisk } from "@/services/library/freeSpace";
 import type { ServiceContext } from "@/services/types";
 import { AppError } from "@/utils/AppError";
-import { DocumentStager } from "./DocumentStager";
-import { ShareCache } from "./ShareCache";
-
-// Android passes the URIs of a share in one transaction, whose size is limited to about 1 MB.
-export const MAX_SHARED_DOCUMENT_COUNT = 500;
-
-interface ShareCallbacks {
-	/** Called before each document is prepared. */
-	onProgress?(preparedCount: number): void;
-	/** The share sheet opens when this has resolved. */
-	onPrepared?(): Promise<void>;
-}
+import { hasPagesOf, ShareCache } from "./ShareCache";
+import type { StagedFile } from "./types";
 
 interface GeneratedFile {
 	/** The name that the recipient sees. It must be a valid file name. */
@@ -30,95 +19,68 @@ interface GeneratedFile {
 	writeFile(path: string): Promise<unknown>;
 }
 
-function assertNotReset(resetSignal: AbortSignal): void {
-	if (resetSignal.aborted) throw new Error("A reset started during the share");
-}
+type StageFiles = (directory: string) => Promise<StagedFile[]>;
 
-/** Hands files to other apps through the share sheet. */
+/** Hands files to other apps through the share sheet, and deletes them afterwards. */
 export class ShareService {
 	private readonly cache: ShareCache;
-	private readonly stagingMutex = new Mutex();
-	private resetController = new AbortController();
 
 	constructor(private readonly context: ServiceContext<CoreDevice & MediaDevice>) {
-		this.cache = new ShareCache(context.device);
-	}
-
-	/**
-	 * Opens one share sheet with a file for each intact document. Afterwards, rejects with an
-	 * `AppError` when a document was left out because it is damaged.
-	 */
-	async shareDocuments(documentIds: string[], callbacks: ShareCallbacks = {}): Promise<void> {
-		if (documentIds.length > MAX_SHARED_DOCUMENT_COUNT) {
-			throw new AppError(
-				"sharing.errors.tooMany",
-				`${documentIds.length} documentIds exceed MAX_SHARED_DOCUMENT_COUNT`,
-				{ values: { maxCount: MAX_SHARED_DOCUMENT_COUNT } },
-			);
-		}
-		const stager = new DocumentStager(this.context);
-		const { files } = this.context.library;
-		const resetSignal = this.resetController.signal;
-
-		async function stageDocuments(directory: string): Promise<void> {
-			for (const [index, documentId] of documentIds.entries()) {
-				callbacks.onProgress?.(index);
-				await stager.stageDocument(documentId, directory);
-				assertNotReset(resetSignal);
-			}
-		}
-
-		await this.shareStagedFiles(async (directory) => {
-			await this.stagingMutex.runExclusive(() =>
-				files.runWithLease(() => stageDocuments(directory)),
-			);
-			if (stager.files.length === 0) {
-				stager.assertNoneDamaged();
-				throw new AppError("library.errors.documentNotFound", "None of documentIds exists");
-			}
-			await callbacks.onPrepared?.();
-			return stager.files;
+		this.cache = new ShareCache(context);
+		context.library.subscribe(({ purgedDocumentIds }) => {
+			this.cache.deleteCopies(new Set(purgedDocumentIds)).catch(context.reportError);
 		});
-		// The error names a document, which must not show after a reset.
-		if (!resetSignal.aborted) stager.assertNoneDamaged();
 	}
 
 	shareFile({ fileName, mimeType, writeFile }: GeneratedFile): Promise<ShareOutcome> {
-		return this.shareStagedFiles(
-			async (directory) => {
-				const path = `${directory}/${fileName}`;
-				await writeFile(path);
-				return [{ path, mimeType }];
-			},
-			{ needsOutcome: true },
-		);
+		async function stageFile(directory: string): Promise<StagedFile[]> {
+			const path = `${directory}/${fileName}`;
+			await writeFile(path);
+			return [{ path, mimeType, documentIds: [] }];
+		}
+		return this.shareStagedFiles(stageFile, { needsOutcome: true });
+	}
+
+	/** Opens one share sheet with the files that `stageFiles` writes into a new directory. */
+	async shareStagedFiles(
+		stageFiles: StageFiles,
+		options?: ShareSheetOptions,
+	): Promise<ShareOutcome> {
+		const { device } = this.context;
+		const directory = await detectFullDisk(device.fileSystem, () => this.cache.createDirectory());
+		try {
+			const files = await detectFullDisk(device.fileSystem, () =>
+				this.fillDirectory(directory, stageFiles),
+			);
+			const outcome = await device.openShareSheet(files, options);
+			// Android also reports a dismissal for some targets that go on to read the files.
+			this.cache.scheduleDeletion(directory);
+			return outcome;
+		} catch (error) {
+			await this.cache.deleteDirectory(directory);
+			throw error;
+		}
 	}
 
 	cleanUpAfterLaunch(): Promise<void> {
 		return this.cache.sweepStaleDirectories();
 	}
 
-	/** Resolves when no share reads a document or writes a file any more. */
-	stopForReset(): Promise<void> {
-		this.resetController.abort();
-		this.resetController = new AbortController();
-		return this.stagingMutex.waitForUnlock();
-	}
-
-	private async shareStagedFiles(
-		writeFiles: (directory: string) => Promise<SharedFile[]>,
-		options?: ShareSheetOptions,
-	): Promise<ShareOutcome> {
-		const { device } = this.context;
-		const directory = await detectFullDisk(device.fileSystem, () => this.cache.createDirectory());
+	/** Leaves out the documents that are deleted for good while their files are written. */
+	private async fillDirectory(directory: string, stageFiles: StageFiles): Promise<SharedFile[]> {
+		const purgedIds = new Set<string>();
+		const unsubscribe = this.context.library.subscribe(({ purgedDocumentIds }) => {
+			for (const id of purgedDocumentIds) purgedIds.add(id);
+		});
 		try {
-			const files = await detectFullDisk(device.fileSystem, () => writeFiles(directory));
-			const outcome = await device.openShareSheet(files, options);
-			this.cache.scheduleDeletion(directory);
-			return outcome;
-		} catch (error) {
-			await this.cache.deleteDirectory(directory);
-			throw error;
+			const stagedFiles = await stageFiles(directory);
+			await this.cache.writeIndex(directory, stagedFiles);
+			await this.cache.deleteCopies(purgedIds);
+			const files = stagedFiles.filter((file) => !hasPagesOf(file, purgedIds));
+			if (files.length > 0) return files.map(({ path, mimeType }) => ({ path, mimeType }));
+			throw new AppError("library.errors.documentNotFound", "All documents were deleted");
+		} finally {
+			unsubscribe();
 		}
 	}
 }

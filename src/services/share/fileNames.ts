@@ -1,7 +1,7 @@
 import sanitizeFilename from "sanitize-filename";
 import truncateUtf8 from "truncate-utf8-bytes";
 import { FILE_EXTENSIONS, type MimeType } from "@/services/library/mimeTypes";
-import { reserveUniqueName } from "@/services/library/names";
+import type { NameRegistry } from "@/services/library/names";
 
 // File systems allow 255 bytes, which must also hold a copy number and the extension.
 const MAX_STEM_BYTES = 240;
@@ -13,13 +13,13 @@ function sanitizeStem(stem: string): string {
 	return sanitizeFilename(paddedStem, { replacement: "-" }).slice(1, -1);
 }
 
-/** Returns a valid file name for a document that no earlier call with `usedKeys` has returned. */
+/** Returns a valid file name for a document that no earlier call with `registry` has returned. */
 export function reserveFileName(
 	documentName: string,
 	mimeType: MimeType,
-	usedKeys: Set<string>,
+	registry: NameRegistry,
 ): string {
 	const extension = FILE_EXTENSIONS[mimeType];
 	const stem = documentName.replace(new RegExp(`(.)\\.${extension}$`, "i"), "$1");
-	return `${reserveUniqueName(sanitizeStem(stem), usedKeys)}.${extension}`;
+	return `${registry.reserveName(sanitizeStem(stem))}.${extension}`;
 }

@@ -1,32 +1,36 @@
 import path from "node:path";
 import { afterEach, describe, expect, test, vi } from "vitest";
+import { MAX_SHARED_FILE_COUNT } from "@/services/share/prepareShare";
 import { SHARE_RETENTION_MS } from "@/services/share/ShareCache";
-import { MAX_SHARED_DOCUMENT_COUNT, ShareService } from "@/services/share/ShareService";
+import { ShareService } from "@/services/share/ShareService";
 import { createImage, createPdf } from "../../support/generatedFiles";
 import { assertFilesMatchRows, createContent } from "../../support/library";
 import {
+	addPdf,
+	addPicture,
 	addScan,
-	importDocument,
-	type MediaContext,
-	openMediaContext,
-} from "../../support/mediaContext";
+	openPdfContext,
+	type PdfTestContext,
+	shareAs,
+} from "../../support/pdfContext";
 import { readScanPdf } from "../../support/readPdf";
-import { createTestDevice } from "../testContext";
+import { openTestContext } from "../pdf/support";
 
-const openTestContext = () => openMediaContext(createTestDevice());
-const listShares = ({ device }: MediaContext) => device.fileSystem.listDirectory("cache/share");
+const POLL_OPTIONS = { timeout: 30_000, interval: 10 };
+
+const listShares = ({ device }: PdfTestContext) => device.fileSystem.listDirectory("cache/share");
 
 function createPages(widths: number[]) {
 	return Promise.all(widths.map((width) => createImage("jpeg", { width })));
 }
 
-async function readSharedFile({ device }: MediaContext, index = 0) {
+async function readSharedFile({ device }: PdfTestContext, index = 0) {
 	return Buffer.from(await device.fileSystem.readFile(device.shareSheets[0][index].path));
 }
 
 async function shareScan(jpegs: Buffer[], name = "Lease") {
 	const context = await openTestContext();
-	await context.sharing.shareDocuments([(await addScan(context, name, jpegs)).id]);
+	await context.documentSharing.shareDocuments([(await addScan(context, name, jpegs)).id]);
 	return readSharedFile(context);
 }
 
@@ -86,7 +90,7 @@ describe("the PDF of a scan", () => {
 test("shares an import byte for byte, as its own type", async () => {
 	const context = await openTestContext();
 	const png = await createImage("png");
-	await context.sharing.shareDocuments([(await importDocument(context, "Map.jpg", png)).id]);
+	await context.documentSharing.shareDocuments([(await addPicture(context, "Map", png)).id]);
 	expect(context.device.shareSheets).toEqual([
 		[{ path: expect.stringMatching(/\/Map\.png$/), mimeType: "image/png" }],
 	]);
@@ -96,8 +100,8 @@ test("shares an import byte for byte, as its own type", async () => {
 test("shares several documents in one share sheet", async () => {
 	const context = await openTestContext();
 	const scan = await addScan(context, "Lease", await createPages([200]));
-	const pdf = await importDocument(context, "Bill.pdf", await createPdf());
-	await context.sharing.shareDocuments([scan.id, pdf.id]);
+	const pdf = await addPdf(context, "Bill", await createPdf());
+	await context.documentSharing.shareDocuments([scan.id, pdf.id]);
 	const names = context.device.shareSheets.map((files) =>
 		files.map((file) => path.basename(file.path)),
 	);
@@ -105,9 +109,9 @@ test("shares several documents in one share sheet", async () => {
 });
 
 test("refuses more documents than one share sheet takes", async () => {
-	const { sharing } = await openTestContext();
-	const documentIds = Array(MAX_SHARED_DOCUMENT_COUNT + 1).fill("id");
-	await expect(sharing.shareDocuments(documentIds)).rejects.toMatchObject({
+	const { documentSharing } = await openTestContext();
+	const documentIds = Array(MAX_SHARED_FILE_COUNT + 1).fill("id");
+	await expect(documentSharing.shareDocuments(documentIds)).rejects.toMatchObject({
 		code: "sharing.errors.tooMany",
 	});
 });
@@ -121,24 +125,73 @@ test("an edit that commits as the share starts does not count as damage", async 
 		await writer.replacePages(id, await createContent(context));
 		return document;
 	});
-	await context.sharing.shareDocuments([id]);
+	await context.documentSharing.shareDocuments([id]);
 	expect((await readScanPdf(await readSharedFile(context))).pages).toHaveLength(2);
 });
 
 describe("a deleted document", () => {
-	test("is shared whole when the deletion comes while its PDF is written", async () => {
+	async function shareTwoScans() {
+		const context = await openTestContext();
+		const lease = await addScan(context, "Lease", await createPages([200]));
+		const bill = await addScan(context, "Bill", await createPages([300]));
+		await context.documentSharing.shareDocuments([lease.id, bill.id]);
+		return { context, lease, bill };
+	}
+
+	async function listRemainingCopies({ device }: PdfTestContext) {
+		const files = device.shareSheets[device.shareSheets.length - 1];
+		const sizes = await Promise.all(files.map((file) => device.fileSystem.getFileSize(file.path)));
+		return files
+			.filter((_, index) => sizes[index] !== null)
+			.map((file) => path.basename(file.path));
+	}
+
+	test("takes its shared copy with it, and no other", async () => {
+		const { context, lease } = await shareTwoScans();
+		(await context.library.documents.deleteDocuments([lease.id])).finalize();
+		await expect.poll(() => listRemainingCopies(context), POLL_OPTIONS).toEqual(["Bill.pdf"]);
+	});
+
+	test("takes with it a shared PDF that has some of its pages", async () => {
+		const { context, lease, bill } = await shareTwoScans();
+		await shareAs(context, [bill, lease]);
+		(await context.library.documents.deleteDocuments([lease.id])).finalize();
+		await expect.poll(() => listRemainingCopies(context), POLL_OPTIONS).toEqual([]);
+	});
+
+	test("loses its shared copy at the next launch when the app was killed during Undo", async () => {
+		const { context, lease } = await shareTwoScans();
+		await context.library.documents.deleteDocuments([lease.id]);
+		await context.library.close();
+		(await openPdfContext(context.device)).library.files.scheduleSweep();
+		await expect.poll(() => listRemainingCopies(context), POLL_OPTIONS).toEqual(["Bill.pdf"]);
+	});
+
+	async function deleteWhileSharing({ endsOffer }) {
 		const context = await openTestContext();
 		const { library, device } = context;
 		const { id } = await addScan(context, "Lease", await createPages([200, 300]));
 		const { openWriter } = device.fileSystem;
 		vi.spyOn(device.fileSystem, "openWriter").mockImplementation(async (targetPath) => {
-			await library.documents.deleteDocuments([id]);
+			const deletion = await library.documents.deleteDocuments([id]);
+			if (endsOffer) deletion.finalize();
 			await library.files.waitForDeletions();
 			return openWriter(targetPath);
 		});
-		await context.sharing.shareDocuments([id]);
+		return { context, sharing: context.documentSharing.shareDocuments([id]) };
+	}
+
+	test("is shared whole when the deletion comes while its PDF is written", async () => {
+		const { context, sharing } = await deleteWhileSharing({ endsOffer: false });
+		await sharing;
 		expect((await readScanPdf(await readSharedFile(context))).pages).toHaveLength(2);
 		await assertFilesMatchRows(context);
+	});
+
+	test("leaves no copy when its Undo offer ends while its PDF is written", async () => {
+		const { context, sharing } = await deleteWhileSharing({ endsOffer: true });
+		await expect(sharing).rejects.toMatchObject({ code: "library.errors.documentNotFound" });
+		expect(await listShares(context)).toEqual([]);
 	});
 
 	test("is reported as deleted, not as damaged, when the deletion comes as the share starts", async () => {
@@ -149,7 +202,7 @@ describe("a deleted document", () => {
 			await documents.deleteDocuments([id]);
 			return queries.listStoredFiles(id);
 		});
-		await expect(context.sharing.shareDocuments([id])).rejects.toMatchObject({
+		await expect(context.documentSharing.shareDocuments([id])).rejects.toMatchObject({
 			code: "library.errors.documentNotFound",
 		});
 	});
@@ -160,7 +213,7 @@ describe("a damaged document", () => {
 		const context = await openTestContext();
 		const { id, pages } = await addScan(context, "Lease", await createPages([200, 300]));
 		await context.device.fileSystem.deleteFile(pages[1].filePath);
-		await expect(context.sharing.shareDocuments([id])).rejects.toMatchObject({
+		await expect(context.documentSharing.shareDocuments([id])).rejects.toMatchObject({
 			code: "sharing.errors.damaged",
 			values: { name: "Lease" },
 		});
@@ -170,10 +223,12 @@ describe("a damaged document", () => {
 	test("with one changed byte is left out, and the others are shared", async () => {
 		const context = await openTestContext();
 		const pdf = await createPdf();
-		const damaged = await importDocument(context, "Damaged.pdf", pdf);
-		const intact = await importDocument(context, "Intact.pdf", pdf);
+		const damaged = await addPdf(context, "Damaged", pdf);
+		const intact = await addPdf(context, "Intact", pdf);
 		await context.device.fileSystem.writeFile(damaged.pages[0].filePath, pdf.with(100, ~pdf[100]));
-		await expect(context.sharing.shareDocuments([damaged.id, intact.id])).rejects.toMatchObject({
+		await expect(
+			context.documentSharing.shareDocuments([damaged.id, intact.id]),
+		).rejects.toMatchObject({
 			values: { name: "Damaged" },
 		});
 		expect(context.device.shareSheets[0].map((file) => path.basename(file.path))).toEqual([
@@ -183,7 +238,7 @@ describe("a damaged document", () => {
 });
 
 describe("the shared copy", () => {
-	function shareNote({ sharing, device }: MediaContext) {
+	function shareNote({ sharing, device }: PdfTestContext) {
 		const writeFile = (filePath: string) =>
 			device.fileSystem.writeFile(filePath, Buffer.from("note"));
 		return sharing.shareFile({ fileName: "note.txt", mimeType: "text/plain", writeFile });
@@ -196,7 +251,7 @@ describe("the shared copy", () => {
 		await vi.advanceTimersByTimeAsync(SHARE_RETENTION_MS - 1);
 		expect(String(await readSharedFile(context))).toBe("note");
 		await vi.advanceTimersByTimeAsync(1);
-		await expect.poll(() => listShares(context)).toEqual([]);
+		await expect.poll(() => listShares(context), POLL_OPTIONS).toEqual([]);
 	});
 
 	test.each([

@@ -1,24 +1,18 @@
-import { cpSync, readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { createBackupStatusStore } from "@/services/backup/backupStatusStore";
 import { LockService } from "@/services/lock/LockService";
 import { ScanService } from "@/services/scan/ScanService";
 import { createNodeDevice } from "../support/devices";
 import { addDocument, getLocation, reopenAndSweep } from "../support/library";
+import { loadPhoneFixture } from "../support/releasedData";
 import { createTestDevice } from "./testContext";
 
-// Release 1.0.0 wrote these files. Never regenerate them: each later release must open them.
+// Its draft files have names from before release 1.0.0. Never regenerate it.
 const FIXTURE_DIRECTORY = "test/fixtures/library-v1";
 
 async function openFixture() {
 	const device = createNodeDevice(createTestDevice());
-	cpSync(FIXTURE_DIRECTORY, device.rootDirectory, { recursive: true });
-	const { keyValues, secrets } = JSON.parse(
-		readFileSync(`${FIXTURE_DIRECTORY}/stores.json`, "utf8"),
-	);
-	for (const [key, value] of Object.entries(keyValues)) device.keyValueStore.set(key, value);
-	await device.secretStore.setSecret("privacyCode", secrets.privacyCode);
-	return reopenAndSweep(device);
+	return reopenAndSweep(await loadPhoneFixture(device, FIXTURE_DIRECTORY));
 }
 
 describe("the version 1 library", () => {

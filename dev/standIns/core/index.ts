@@ -3,6 +3,7 @@ import { createMMKV } from "react-native-mmkv";
 import { getRandomBytes, importAesKey } from "@/device/core/cryptography";
 import type { CoreDevice, SecretStore } from "@/device/core/types";
 import { waitForIdle } from "@/device/core/waitForIdle";
+import { preloadAfterLaunch } from "../../preloadAfterLaunch";
 import { databaseStorage } from "./databaseStorage";
 import { FileImage } from "./FileImage";
 import { fileSystem } from "./fileSystem";
@@ -12,6 +13,8 @@ const secretStore: SecretStore = {
 	setSecret: async (key, value) => localStorage.setItem(`secret.${key}`, value),
 	deleteSecret: async (key) => localStorage.removeItem(`secret.${key}`),
 };
+
+preloadAfterLaunch(() => import("@/services/library/recovery/salvageDocuments"));
 
 export const coreDevice: CoreDevice = {
 	fileSystem,

@@ -55,6 +55,11 @@ export class LibraryFiles {
 		};
 	}
 
+	/** Whether an undo offer still keeps deleted files of the document. */
+	hasRetainedFiles(documentId: string): boolean {
+		return [...this.retainedIdLists].some((ids) => ids.includes(documentId));
+	}
+
 	/** Runs `writePendingFiles` with `directoryMutex` held. */
 	runWithPendingFiles<Result>(paths: string[], write: FileWrite<Result>): Promise<Result> {
 		return this.directoryMutex.runExclusive(() => this.writePendingFiles(paths, write));

@@ -43,4 +43,18 @@ describe("when the database does not open", () => {
 		await findButton("Choose a backup file");
 		expect(readLibraryFiles("pdf")).toEqual([leaseBytes]);
 	});
+
+	test("Back from Restore opens the library once it is readable", async () => {
+		await pressButtons("Restore", "Continue");
+		await findButton("Choose a backup file");
+		repairDatabase();
+		await pressButtons("Back");
+		expect(await findButton("Other, 1 document")).toBeOnTheScreen();
+	});
+
+	test("Recover my documents puts the file in the folder Recovered", async () => {
+		await pressButtons("Recover my documents", "Other, 1 document", "Recovered, 1 document");
+		expect(await findButton(/^Recovered \d{4}-/)).toBeOnTheScreen();
+		expect(readLibraryFiles("pdf")).toEqual([leaseBytes]);
+	});
 });

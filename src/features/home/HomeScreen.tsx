@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { AutomaticBackupProgress } from "@/components/backup/AutomaticBackupProgress";
 import { BackupReminder } from "@/components/backup/BackupReminder";
+import { InboxCards } from "@/components/import/InboxCards";
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/library/AddButton";
 import { CategoryPickerSheet } from "@/components/library/CategoryPickerSheet";
 import { ListHeading } from "@/components/library/ListHeading";
@@ -16,6 +17,7 @@ import { PromptCard } from "@/components/ui/PromptCard";
 import { Screen } from "@/components/ui/Screen";
 import { useCategories } from "@/hooks/categories";
 import { useRecentDocuments } from "@/hooks/documents";
+import { useOpenReceivedFiles } from "@/hooks/imports";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import type { ScreenProps } from "@/navigation/routes";
 import { SPACING } from "@/theme/tokens";
@@ -38,6 +40,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
 	const [menuCategoryId, setMenuCategoryId] = useState<string | null>(null);
 	const menuCategory = categories.data?.find(({ id }) => id === menuCategoryId);
 	const closeMenu = (): void => setMenuCategoryId(null);
+	useOpenReceivedFiles();
 
 	function openCategoryPicker(): void {
 		openOverlay(CategoryPickerSheet, {
@@ -55,6 +58,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
 				<Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
 					<View style={styles.prompts}>
 						<DraftCards />
+						<InboxCards />
 						<BackupReminder />
 						{!hasDocuments && (
 							<PromptCard title={t("library.home.hint")} detail={t("library.home.hintDetail")}>

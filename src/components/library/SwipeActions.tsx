@@ -55,6 +55,38 @@ interface SwipeActionsProps {
 	children(isSwiped: boolean): ReactNode;
 }
 
+function ActionButtons({
+	rowId,
+	onRename,
+	onDelete,
+}: Pick<SwipeActionsProps, "onRename" | "onDelete"> & { rowId: string }): ReactElement {
+	const { t } = useTranslation();
+	const styles = useStyles();
+
+	function runAction(action: () => void): void {
+		setRowSwiped(rowId, false);
+		action();
+	}
+
+	return (
+		<View style={styles.actions}>
+			<ToolbarButton
+				label={t("common.rename")}
+				Icon={Pencil}
+				onPress={() => runAction(onRename)}
+				style={styles.rename}
+			/>
+			<ToolbarButton
+				label={t("common.delete")}
+				Icon={Trash}
+				tone="onFill"
+				onPress={() => runAction(onDelete)}
+				style={styles.delete}
+			/>
+		</View>
+	);
+}
+
 /**
  * Reveals Rename and Delete on a left swipe. It needs one gesture and one animated style for each
  * row; ReanimatedSwipeable needs several of each, which slows down opening a list.
@@ -66,7 +98,6 @@ export function SwipeActions({
 	onDelete,
 	children,
 }: SwipeActionsProps): ReactElement {
-	const { t } = useTranslation();
 	const styles = useStyles();
 	const rowId = useId();
 	const isSwiped = useStore(swipeStore, (state) => state.rowId === rowId);
@@ -81,30 +112,9 @@ export function SwipeActions({
 	// biome-ignore lint/correctness/useExhaustiveDependencies: A change of either prop closes the row.
 	useEffect(() => () => setRowSwiped(rowId, false), [rowId, itemId, isEnabled]);
 
-	function runAction(action: () => void): void {
-		setRowSwiped(rowId, false);
-		action();
-	}
-
 	return (
 		<View>
-			{isSwiped && (
-				<View style={styles.actions}>
-					<ToolbarButton
-						label={t("common.rename")}
-						Icon={Pencil}
-						onPress={() => runAction(onRename)}
-						style={styles.rename}
-					/>
-					<ToolbarButton
-						label={t("common.delete")}
-						Icon={Trash}
-						tone="onFill"
-						onPress={() => runAction(onDelete)}
-						style={styles.delete}
-					/>
-				</View>
-			)}
+			{isSwiped && <ActionButtons rowId={rowId} onRename={onRename} onDelete={onDelete} />}
 			<GestureDetector gesture={gesture} touchAction="pan-y">
 				<Animated.View style={[styles.content, offsetStyle]}>{children(isSwiped)}</Animated.View>
 			</GestureDetector>

@@ -10,15 +10,20 @@ export function getDocumentMonth(document: Document, dateField: DateField): stri
 	return day.slice(0, "yyyy-MM".length);
 }
 
-/** A component passes its own `t`, so that its memoized result follows the language. */
+// A component passes its own `t` to these, so that its memoized result follows the language.
+
+export function formatPageCount({ pageCount: count }: Document, t: TFunction): string {
+	return count > 0 ? t("common.pageCount", { count }) : t("library.list.uncountedPdf");
+}
+
 export function describeDocument(
-	{ pageCount, updatedAt, documentDate }: Document,
+	document: Document,
 	dateField: DateField,
 	t: TFunction,
 ): { pages: string; date: string } {
+	const { updatedAt, documentDate } = document;
 	return {
-		pages:
-			pageCount > 0 ? t("common.pageCount", { count: pageCount }) : t("library.list.uncountedPdf"),
+		pages: formatPageCount(document, t),
 		date: dateField === "date" ? formatRelativeDate(updatedAt) : formatDay(documentDate),
 	};
 }

@@ -3,12 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { DocumentThumbnail } from "@/components/library/DocumentThumbnail";
-import { describeDocument } from "@/components/library/documentDetails";
+import { formatPageCount } from "@/components/library/documentDetails";
 import { ItemName } from "@/components/library/ItemName";
 import { ListHeading } from "@/components/library/ListHeading";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useCategories } from "@/hooks/categories";
 import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import type { Document } from "@/services/library/types";
 import { createThemedStyles } from "@/theme/colorScheme";
@@ -22,10 +23,11 @@ function RecentDocumentCard({ document }: { document: Document }): ReactElement 
 	const styles = useStyles();
 	const navigation = useNavigation();
 	const hasLargeText = useHasLargeText();
-	const { pages, date } = describeDocument(document, "date", t);
+	const category = useCategories().data?.find(({ id }) => id === document.categoryId);
+	const details = [formatPageCount(document, t), category?.name];
 	return (
 		<Touchable
-			aria-label={[document.name, pages, date].join(", ")}
+			aria-label={[document.name, ...details].join(", ")}
 			onPress={() => navigation.navigate("Viewer", { documentId: document.id })}
 			style={[styles.card, hasLargeText && styles.wideCard]}
 		>
@@ -33,7 +35,7 @@ function RecentDocumentCard({ document }: { document: Document }): ReactElement 
 			<View style={styles.text}>
 				<ItemName name={document.name} variant="label" />
 				<Text variant="caption" tone="muted" numberOfLines={1}>
-					{date}
+					{details.join(" · ")}
 				</Text>
 			</View>
 		</Touchable>

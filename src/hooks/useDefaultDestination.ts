@@ -1,1 +1,0 @@
-export { useDefaultDestination } from "./folders";

@@ -1,1 +1,0 @@
-export { useShowLocation } from "./folders";

@@ -1,6 +1,8 @@
 export const settings = {
 	title: "Settings",
 	storageUsed: "Storage used",
+	unsavedStorage: "Unsaved scans and imports",
+	otherStorage: "Thumbnails, index and temporary copies",
 	general: "General",
 	theme: "Theme",
 	themes: { system: "Same as phone", light: "Light", dark: "Dark" },

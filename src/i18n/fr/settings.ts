@@ -3,6 +3,8 @@ import type { settings as english } from "../en/settings";
 export const settings: typeof english = {
 	title: "Réglages",
 	storageUsed: "Espace utilisé",
+	unsavedStorage: "Numérisations et imports non enregistrés",
+	otherStorage: "Miniatures, index et copies temporaires",
 	general: "Général",
 	theme: "Thème",
 	themes: { system: "Celui du téléphone", light: "Clair", dark: "Sombre" },

@@ -126,8 +126,9 @@ export class ImportBatch {
 			await fileSystem.copyExternalFile(uri, path);
 		});
 		// The provider's size may be absent or wrong.
-		assertWithinSizeLimit((await fileSystem.getFileSize(path)) ?? 0);
-		this.inbox.markCopied(this.id, id);
+		const copiedBytes = (await fileSystem.getFileSize(path)) ?? 0;
+		assertWithinSizeLimit(copiedBytes);
+		this.inbox.markCopied(this.id, id, copiedBytes);
 	}
 
 	private async prepareEntry({ id, name }: InboxFile): Promise<ImportEntry> {

@@ -47,9 +47,9 @@ export class Inbox {
 		this.updateBatch(batchId, { wasOpened: true });
 	}
 
-	markCopied(batchId: string, fileId: string): void {
+	markCopied(batchId: string, fileId: string, sizeBytes: number): void {
 		const files = this.listFiles(batchId).map((file) =>
-			file.id === fileId ? { ...file, isCopied: true } : file,
+			file.id === fileId ? { ...file, isCopied: true, sizeBytes } : file,
 		);
 		this.updateBatch(batchId, { files });
 	}

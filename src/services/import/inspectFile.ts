@@ -3,10 +3,10 @@ import type { MediaDevice } from "@/device/media/types";
 import { assertFreeSpace } from "@/services/library/freeSpace";
 import type { MimeType } from "@/services/library/mimeTypes";
 import { AppError } from "@/utils/AppError";
+import { THUMBNAIL_OPTIONS } from "@/utils/limits";
 import type { Size } from "@/utils/size";
 import type { ImportEntry } from "./types";
 
-const THUMBNAIL_OPTIONS = { maxSide: 320, quality: 0.8 };
 const UNKNOWN_SIZE = { width: 0, height: 0 };
 
 interface FileContent extends Pick<ImportEntry, "pageCount" | "thumbnailPath"> {

@@ -4,43 +4,59 @@ import { StyleSheet, View } from "react-native";
 import { getCategoryAppearance } from "@/components/library/categoryIcons";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import { useCategories, useLibraryTotals } from "@/hooks/documents";
+import { useCategories, useLibraryTotals } from "@/hooks/categories";
 import { useColors } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 import { formatBytes } from "@/utils/format";
+import { useStorageUsage } from "../hooks/useStorageUsage";
 
 export function StorageSection(): ReactElement | null {
 	const { t } = useTranslation();
 	const colors = useColors();
 	const totals = useLibraryTotals();
 	const { data: categories = [] } = useCategories();
-	if (!totals) return null;
+	const usage = useStorageUsage();
+	if (!totals || !usage) return null;
 
-	const usedCategories = categories
-		.filter(({ documentCount }) => documentCount > 0)
-		.map((category) => ({ ...category, tint: colors[getCategoryAppearance(category.icon).tint] }));
+	const parts = [
+		...categories.map((category) => ({
+			...category,
+			tint: colors[getCategoryAppearance(category.icon).tint],
+		})),
+		{
+			id: "unsaved",
+			name: t("settings.unsavedStorage"),
+			sizeBytes: usage.unsavedBytes,
+			tint: colors.primary,
+		},
+		{
+			id: "overhead",
+			name: t("settings.otherStorage"),
+			sizeBytes: usage.libraryBytes - totals.sizeBytes,
+			tint: colors.outline,
+		},
+	].filter(({ sizeBytes }) => sizeBytes > 0);
 	return (
 		<Section title={t("settings.storageUsed")}>
 			<View role="group" aria-label={t("settings.storageUsed")} style={styles.content}>
 				<View style={styles.line}>
 					<Text variant="strong" style={styles.name}>
-						{formatBytes(totals.sizeBytes)}
+						{formatBytes(usage.libraryBytes + usage.unsavedBytes)}
 					</Text>
 					<Text variant="caption" tone="muted">
 						{t("common.documentCount", { count: totals.documentCount })}
 					</Text>
 				</View>
-				{usedCategories.length > 0 && (
-					<View style={styles.bar}>
-						{usedCategories.map(({ id, sizeBytes, tint }) => (
-							<View
-								key={id}
-								style={[styles.segment, { flexGrow: sizeBytes, backgroundColor: tint }]}
-							/>
-						))}
-					</View>
-				)}
-				{usedCategories.map(({ id, name, sizeBytes, tint }) => (
+
+				<View style={styles.bar}>
+					{parts.map(({ id, sizeBytes, tint }) => (
+						<View
+							key={id}
+							style={[styles.segment, { flexGrow: sizeBytes, backgroundColor: tint }]}
+						/>
+					))}
+				</View>
+				{parts.map(({ id, name, sizeBytes, tint }) => (
 					<View key={id} accessible style={styles.line}>
 						<View style={[styles.dot, { backgroundColor: tint }]} />
 						<Text variant="caption" style={styles.name}>

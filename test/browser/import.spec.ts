@@ -12,6 +12,7 @@ import {
 	submitName,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { doubleTapAt } from "./support/gestures";
 import { captureViewerPage, getQuarterColors, importFiles, pickFiles } from "./support/media";
 
 async function createBatch() {
@@ -138,4 +139,12 @@ test("leaving asks first, then deletes the copies", async ({ page }) => {
 	await pressButtons(page, "Back", "Leave");
 	await expect(getButton(page, "Other, 0 documents")).toBeVisible();
 	await expect.poll(() => listStoredFiles(page, "data/inbox")).toEqual([]);
+});
+
+test("a double tap removes one entry", async ({ page }) => {
+	await page.setViewportSize({ width: 390, height: 1600 });
+	await openApp(page);
+	await pickFiles(page, await createBatch());
+	await doubleTapAt(getButton(page, "Remove Lease.pdf"));
+	await expect(page.getByRole("textbox")).toHaveCount(2);
 });

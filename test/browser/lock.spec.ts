@@ -1,12 +1,15 @@
 import { getButton, openApp, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { doubleTapAt } from "./support/gestures";
 import {
 	CODE,
 	enterCode,
 	enterNewCode,
 	enterWrongCodes,
+	openLockedApp,
 	openUnlockedApp,
 	setCode,
+	simulateBackground,
 } from "./support/lock";
 
 const BLOCK_MESSAGE = /^Too many attempts\. Try again in \d+ s\.$/;
@@ -80,4 +83,24 @@ test.describe("with a code", () => {
 		await enterWrongCodes(page, 1);
 		await expect(page.getByRole("alert")).toHaveText("Wrong code. 2 tries left.");
 	});
+});
+
+test("a double tap on the last digit does not press the dialog under the lock", async ({
+	page,
+}) => {
+	await openUnlockedApp(page);
+	await pressButtons(page, "Edit categories", "Travel", "Delete");
+	const dialog = page.getByRole("dialog", { name: "Delete “Travel”?" });
+	const { x, y } = await getButton(dialog, "Delete").boundingBox();
+	await simulateBackground(page, 60);
+	await enterCode(page, CODE.slice(0, -1));
+	await doubleTapAt(getButton(page, CODE.slice(-1)), { x: x + 24, y: y + 24 });
+	await pressButtons(dialog, "Cancel");
+	await expect(getButton(page, "Travel, 0 documents")).toBeVisible();
+});
+
+test("quick taps on one key all count", async ({ page }) => {
+	await openLockedApp(page);
+	await getButton(page, "5").click({ clickCount: 3 });
+	await expect(page.getByRole("img", { name: "3 digits entered" })).toBeVisible();
 });

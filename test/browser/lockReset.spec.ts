@@ -17,6 +17,29 @@ test("the reset says how many documents go and when they were backed up", async 
 	await expect(page.getByText(/^Last backup: .*14.* 2026/)).toBeVisible();
 });
 
+test("the reset counts the documents that are in no backup", async ({ page }) => {
+	await pressButtons(page, "Forgot your code?");
+	await expect(page.getByText("3 documents are in no backup")).toBeVisible();
+});
+
+test("the reset mentions missing pages and a backup file", async ({ page }) => {
+	const state = { lastBackupAt: 1, incompleteDocumentCount: 2, lastBackupFileAt: 1 };
+	await writeSetting(page, "backupStatus", JSON.stringify({ state, version: 1 }));
+	await page.goto("/");
+	await pressButtons(page, "Forgot your code?");
+	await expect(page.getByText("It lacks pages of 2 documents.")).toBeVisible();
+	await expect(page.getByText(/^Last backup file: /)).toBeVisible();
+});
+
+test("a small phone shows the field and a hint for lower case", async ({ page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await pressButtons(page, "Forgot your code?");
+	await page.getByText("3 documents are in no backup").waitFor();
+	await expect(page.getByRole("textbox")).toBeInViewport({ ratio: 1 });
+	await page.getByRole("textbox").fill("delete");
+	await expect(page.getByText("Use capital letters: DELETE")).toBeInViewport();
+});
+
 test("the reset needs the word DELETE", async ({ page }) => {
 	await pressButtons(page, "Forgot your code?");
 	await page.getByText("3 documents will be deleted").waitFor();

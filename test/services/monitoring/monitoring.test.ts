@@ -1,5 +1,8 @@
 import { setImmediate } from "node:timers/promises";
+import { MutationObserver } from "@tanstack/react-query";
 import { expect, test, vi } from "vitest";
+import { createQueryClient } from "@/hooks/queryClient";
+import { AppError } from "@/utils/AppError";
 import { launchApp } from "../lock/launchApp";
 
 async function startMonitoredApp({ isMonitoringEnabled }) {
@@ -29,4 +32,17 @@ test("the client starts once when reports are turned on", async () => {
 	preferences.setState({ isMonitoringEnabled: true });
 	preferences.setState({ language: "fr" });
 	expect(startClient).toHaveBeenCalledOnce();
+});
+
+test.each([
+	["an unexpected error", new Error("Write failed"), 1],
+	["a refusal by a rule", new AppError("library.errors.nameEmpty", "Empty name"), 0],
+])("a mutation that fails with %s", async (_name, error, expectedReportCount) => {
+	const app = await startMonitoredApp({ isMonitoringEnabled: true });
+	const observer = new MutationObserver(createQueryClient(app), {
+		mutationFn: () => Promise.reject(error),
+	});
+	await expect(observer.mutate()).rejects.toBe(error);
+	await setImmediate();
+	expect(app.client.captureException).toHaveBeenCalledTimes(expectedReportCount);
 });

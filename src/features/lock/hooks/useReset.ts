@@ -1,4 +1,5 @@
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { useStore } from "zustand";
 import { useServices } from "@/hooks/useServices";
 
 /** The number of documents that a reset deletes. Fails when the library does not open. */
@@ -18,4 +19,8 @@ export function useResetDocumentCount(): UseQueryResult<number> {
 export function useResetApp(): () => void {
 	const { launcher, reportError } = useServices();
 	return () => launcher.resetApp().catch(reportError);
+}
+
+export function useHasRecoveryKey(): boolean {
+	return useStore(useServices().backup.encryption.state, (state) => state.isEnabled);
 }

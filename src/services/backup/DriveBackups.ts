@@ -63,13 +63,6 @@ export class DriveBackups {
 		});
 	}
 
-	async restoreBackup(backup: BackupSummary): Promise<void> {
-		const { restoreBackup } = await import("./archive");
-		await this.restores.runRestore(backup, (sources, controls) =>
-			restoreBackup(this.dependencies, sources, { mode: "replace" }, controls),
-		);
-	}
-
 	private async updateDrive(
 		controls: JobControls,
 		{ isAutomatic }: Pick<Job, "isAutomatic">,

@@ -74,20 +74,6 @@ export function useBackupCoverage(): Coverage | undefined {
 	}).data;
 }
 
-/** The names of the first `limit` documents that are in no backup. */
-export function useUnprotectedNames(limit: number): string[] | undefined {
-	const { coverage } = useServices().backup;
-	const { version } = useStore(coverage.state);
-	return useQuery({
-		queryKey: [LIBRARY_QUERY_KEY, "unprotectedNames", version, limit],
-		queryFn: () => coverage.listUnprotectedNames(limit),
-	}).data;
-}
-
-export function useHasChangesSinceBackup(): boolean | undefined {
-	return useBackupCoverage()?.hasChangesSinceDrive;
-}
-
 /** Lists the connected Drive on each mount, which also reconciles the status with it. */
 export function useDriveBackups(): DriveList {
 	const { catalog } = useServices().backup.drive;
@@ -192,4 +178,8 @@ export function useTrashBackup(): Mutation<void, BackupChain> {
 		mutationFn: (chain) => catalog.removeChain(chain, "trash"),
 		onSuccess: () => showToast(t("backup.list.trashed")),
 	});
+}
+
+export function useHasChangesSinceBackup(): boolean | undefined {
+	return useBackupCoverage()?.hasChangesSinceDrive;
 }

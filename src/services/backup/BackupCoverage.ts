@@ -92,14 +92,6 @@ export class BackupCoverage {
 		};
 	}
 
-	/** The names of the documents that `unprotectedCount` counts, the most recently changed first. */
-	listUnprotectedNames(limit: number): Promise<string[]> {
-		const source = `${getUncoveredSource(IN_ANY_BACKUP)} ORDER BY updatedAt DESC LIMIT ?`;
-		return this.database.runQuery((connection) =>
-			selectValues(connection, "name", source, [limit]),
-		);
-	}
-
 	/** Records a backup file that the user saved or restored. */
 	async recordFileBackup({ createdAt, revision, filePaths }: FileBackup): Promise<void> {
 		await this.index.addRecord({ origin: "file", archiveKey: "", revision, filePaths });

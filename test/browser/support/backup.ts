@@ -1,17 +1,49 @@
 import type { Page } from "@playwright/test";
+import type { BackupSettings } from "@/services/backup/backupSettingsStore";
 import { startTestBackend, type TestBackend } from "../../support/backend";
+import { connectAccount } from "../../support/backendConnect";
 import { getButton, listStoredFiles, openApp, pressButtons } from "./app";
 import { test as base, expect } from "./fixtures";
+
+export const CHUNK_URL_PATTERN = /\/backup\/uploads\/.+\?offset=/;
 
 interface BackupFixtures {
 	/** The real server, with an empty database and an empty Drive. */
 	backend: TestBackend;
 	/** The `openApp` query that selects `backend`. */
 	backendQuery: string;
-	/** `page` on Settings, with three documents and a connected account. */
+	/** `page` on Settings, with three documents, a connected account and automatic backups off. */
 	connectedPage: Page;
 	/** A page in a second browser profile. */
 	freshPage: Page;
+}
+
+function getBackendQuery({ serverUrl }: TestBackend) {
+	return `backupPort=${new URL(serverUrl).port}`;
+}
+
+/** Opens Home with three documents and a session of alice@example.com. */
+export async function openConnectedApp(
+	page: Page,
+	backend: TestBackend,
+	settings: Partial<BackupSettings>,
+) {
+	const { token, email } = await connectAccount(backend.serverUrl);
+	const backupStatus = { backupAccountEmail: email, historyAccountEmail: email };
+	await page.addInitScript(
+		({ token, stores }) => {
+			// Without this key, the launch takes the token for that of an earlier installation.
+			const codeFlagKey = "settings\\codeEnabled";
+			if (localStorage.getItem(codeFlagKey) !== null) return;
+			localStorage.setItem(codeFlagKey, "false");
+			localStorage.setItem("secret.backupToken", token);
+			for (const [name, state] of Object.entries(stores)) {
+				localStorage.setItem(`settings\\${name}`, JSON.stringify({ state }));
+			}
+		},
+		{ token, stores: { backupStatus, backupSettings: settings } },
+	);
+	await openApp(page, `seed=3&${getBackendQuery(backend)}`);
 }
 
 export const test = base.extend<BackupFixtures>({
@@ -20,11 +52,10 @@ export const test = base.extend<BackupFixtures>({
 		await use(backend);
 		await backend.close();
 	},
-	backendQuery: ({ backend }, use) => use(`backupPort=${new URL(backend.serverUrl).port}`),
-	connectedPage: async ({ page, backendQuery }, use) => {
-		await openApp(page, `seed=3&${backendQuery}`);
+	backendQuery: ({ backend }, use) => use(getBackendQuery(backend)),
+	connectedPage: async ({ page, backend }, use) => {
+		await openConnectedApp(page, backend, { isAutomatic: false });
 		await pressButtons(page, "Settings");
-		await connectDrive(page);
 		await use(page);
 	},
 	freshPage: async ({ browser }, use) => {
@@ -51,10 +82,9 @@ export async function connectDrive(page: Page) {
 
 /** From Settings, backs up and waits until the job has ended. */
 export async function backUpNow(page: Page) {
-	const upload = page.waitForResponse((response) => response.url().endsWith("/backup/upload"));
 	await pressButtons(page, "Back up now");
-	await upload;
-	await page.locator('[role="progressbar"]').waitFor({ state: "detached" });
+	await page.getByText(/^Last backup: /).waitFor();
+	await page.locator('[role="progressbar"]').first().waitFor({ state: "detached" });
 }
 
 /** The rows of the Restore screen, newest first. */

@@ -9,6 +9,8 @@ function getNumber(name: string): number | null {
 export const URL_OPTIONS = {
 	/** `?seed=N` fills an empty library with N generated documents. */
 	seedDocumentCount: getNumber("seed"),
+	/** `?seedPages=N` gives each of them N distinct pages with generated text. */
+	seedPageCount: getNumber("seedPages") ?? undefined,
 	/** `?randomSeed=N` varies the generated documents. */
 	randomSeed: getNumber("randomSeed") ?? 1,
 	/** `?documents=[{"path":"Business/Lease"}]` adds those scans to an empty library. */

@@ -1,3 +1,5 @@
+import type { TextRun } from "@/device/text/types";
+
 export const PAPER_WIDTH_MM = 210;
 export const LEFT_MARGIN = 22;
 export const RIGHT_MARGIN = PAPER_WIDTH_MM - LEFT_MARGIN;
@@ -17,6 +19,8 @@ interface TextStyle {
 /** An A4 sheet on which all coordinates are millimetres. Blocks flow downwards from `y`. */
 export class PaperCanvas {
 	readonly canvas: OffscreenCanvas;
+	/** The level text that has been drawn, in pixels. */
+	readonly runs: TextRun[] = [];
 	y = 30;
 	private readonly context: OffscreenCanvasRenderingContext2D;
 
@@ -47,6 +51,16 @@ export class PaperCanvas {
 	drawText(text: string, x: number, style: TextStyle = {}): void {
 		this.applyStyle(style);
 		this.context.fillText(text, x, this.y);
+		const { a: scale, b: skew } = this.context.getTransform();
+		if (skew !== 0) return;
+		const metrics = this.context.measureText(text);
+		this.runs.push({
+			text,
+			x: scale * (x - metrics.actualBoundingBoxLeft),
+			y: scale * (this.y - metrics.actualBoundingBoxAscent),
+			width: scale * metrics.width,
+			height: scale * (metrics.actualBoundingBoxAscent + metrics.actualBoundingBoxDescent),
+		});
 	}
 
 	drawParagraph(text: string, style: TextStyle = {}, lineHeight = 5.6): void {

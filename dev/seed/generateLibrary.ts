@@ -1,5 +1,5 @@
 import { sha256 } from "@noble/hashes/sha2.js";
-import { bytesToHex } from "@noble/hashes/utils.js";
+import { bytesToHex, concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import { buf as computeCrc32 } from "crc-32";
 import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
@@ -9,6 +9,7 @@ import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import type { DocumentLocation } from "@/services/library/types";
 import type { ServiceContext } from "@/services/types";
 import { mapConcurrently } from "@/utils/mapConcurrently";
+import { sumSizes } from "@/utils/sumSizes";
 
 const SUBJECTS = [
 	"Électricité",
@@ -56,6 +57,8 @@ interface GenerateOptions {
 	seed: number;
 	/** JPEG pages that the documents repeat. */
 	samplePages: SamplePage[];
+	/** Gives each document this many small pages, no two of which have the same hash. */
+	distinctPageCount?: number;
 }
 
 function describeFile(bytes: Uint8Array): {
@@ -72,10 +75,10 @@ function describeFile(bytes: Uint8Array): {
 	};
 }
 
-/** Replaces the folders and documents of an open library with generated one-page documents. */
+/** Replaces the folders and documents of an open library with generated documents. */
 export async function generateLibrary(
 	{ library, device }: Pick<ServiceContext<CoreDevice>, "device" | "library">,
-	{ documentCount, seed, samplePages }: GenerateOptions,
+	{ documentCount, seed, samplePages, distinctPageCount }: GenerateOptions,
 ): Promise<void> {
 	const generator = xoroshiro128plus(seed);
 	const pickItem = <Item>(items: Item[]): Item => items[uniformInt(generator, 0, items.length - 1)];
@@ -118,27 +121,35 @@ export async function generateLibrary(
 		const id = device.createUuid();
 		const sample = pickItem(samples);
 		const createdAt = Date.now() - uniformInt(generator, 0, TWO_YEARS_MINUTES) * 60_000;
+		// A decoder ignores the bytes that follow a JPEG.
+		const createDistinctPage = (): ReturnType<typeof describeFile> =>
+			describeFile(concatBytes(sample.thumbnail.bytes, utf8ToBytes(device.createUuid())));
+		const pages = distinctPageCount
+			? Array.from({ length: distinctPageCount }, createDistinctPage)
+			: [sample.page];
 		tables.documents.push({
 			id,
 			...pickLocation(index),
 			name: `${pickItem(SUBJECTS)} ${pickItem(DOCUMENT_TYPES)} ${index + 1}`,
 			source: "scan",
 			kind: "images",
-			pageCount: 1,
-			sizeBytes: sample.page.sizeBytes,
+			pageCount: pages.length,
+			sizeBytes: sumSizes(pages),
 			thumbnailPath: addFile(id, sample.thumbnail),
 			documentDate: formatDocumentDate(createdAt),
 			createdAt,
 			updatedAt: createdAt,
 		});
-		tables.pages.push({
-			id: device.createUuid(),
-			documentId: id,
-			index: 0,
-			filePath: addFile(id, sample.page),
-			mimeType: "image/jpeg",
-			...sample.size,
-		});
+		for (const [pageIndex, page] of pages.entries()) {
+			tables.pages.push({
+				id: device.createUuid(),
+				documentId: id,
+				index: pageIndex,
+				filePath: addFile(id, page),
+				mimeType: "image/jpeg",
+				...sample.size,
+			});
+		}
 	}
 
 	await library.snapshots.replaceLibrary(async (directory) => {

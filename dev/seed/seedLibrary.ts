@@ -1,10 +1,15 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
 import type { Device } from "@/device/types";
 import { library as english } from "@/i18n/en/library";
 import { Library } from "@/services/library/Library";
-import { drawPaper, PAPER_COUNT } from "../papers/drawPaper";
+import { encodePageText } from "@/services/text/pageText";
+import { createTextSettingsStore } from "@/services/text/textSettingsStore";
+import { drawPaper, getPaperLines, PAPER_COUNT } from "../papers/drawPaper";
 import { URL_OPTIONS } from "../urlOptions";
 import { addNamedDocuments } from "./addNamedDocuments";
 import { generateLibrary, type SamplePage } from "./generateLibrary";
+import { generatePageTexts } from "./generateText";
 
 // Small pages keep 10,000 documents within the storage quota of a browser.
 const PAGE_WIDTH = 420;
@@ -25,21 +30,34 @@ async function createSamplePage(paperIndex: number): Promise<SamplePage> {
 	};
 }
 
+async function fillLibrary(library: Library, device: Device): Promise<void> {
+	const { seedDocumentCount: documentCount, seedPageCount, randomSeed: seed } = URL_OPTIONS;
+	const samplePages = await Promise.all(
+		Array.from({ length: documentCount ? PAPER_COUNT : 1 }, (_, index) => createSamplePage(index)),
+	);
+	if (documentCount) {
+		const options = { documentCount, seed, samplePages, distinctPageCount: seedPageCount };
+		await generateLibrary({ library, device }, options);
+	}
+	await addNamedDocuments({ library, device }, URL_OPTIONS.namedDocuments, samplePages[0]);
+
+	// With their text in place, the recognizer has nothing to read.
+	if (!createTextSettingsStore(device.keyValueStore).getState().isEnabled) return;
+	await library.texts.importTexts(
+		samplePages.map(({ bytes }, index) => ({
+			sha256: bytesToHex(sha256(bytes)),
+			pages: [encodePageText(getPaperLines(index))],
+		})),
+	);
+	if (seedPageCount) await generatePageTexts(library, seed);
+}
+
 /** Fills the library as the URL options ask, unless it has documents. */
 export async function seedLibrary(device: Device): Promise<void> {
-	const { seedDocumentCount: documentCount, randomSeed: seed, namedDocuments } = URL_OPTIONS;
-	if (!documentCount && namedDocuments.length === 0) return;
+	if (!URL_OPTIONS.seedDocumentCount && URL_OPTIONS.namedDocuments.length === 0) return;
 	const library = new Library(device, (key) => english.predefined[key]);
 	await library.open();
 	const { totalCount } = await library.queries.searchDocuments("", 1);
-	if (totalCount === 0 && documentCount) {
-		const samplePages = await Promise.all(
-			Array.from({ length: PAPER_COUNT }, (_, index) => createSamplePage(index)),
-		);
-		await generateLibrary({ library, device }, { documentCount, seed, samplePages });
-	}
-	if (totalCount === 0) {
-		await addNamedDocuments({ library, device }, namedDocuments, await createSamplePage(0));
-	}
+	if (totalCount === 0) await fillLibrary(library, device);
 	await library.close();
 }

@@ -7,6 +7,9 @@ export async function readPdf<Result>(
 	password?: string,
 ) {
 	const { getDocument } = await import("pdfjs-dist/legacy/build/pdf.mjs");
+	// Registers this copy's worker in the global where the app's copy of pdf.js may have put its own.
+	// @ts-expect-error The worker has no type declarations.
+	await import("pdfjs-dist/legacy/build/pdf.worker.mjs");
 	const task = getDocument({
 		data: new Uint8Array(bytes),
 		password,

@@ -34,6 +34,7 @@ export async function loadHeicDecoder(): Promise<typeof import("heic-to")> {
 
 export const loadPdfjs = memoizeLoader(async () => {
 	const pdfjs = await importScript<typeof import("pdfjs-dist")>(await getPdfjsUrl());
-	pdfjs.GlobalWorkerOptions.workerSrc = await getPdfjsWorkerUrl();
-	return { getDocument: pdfjs.getDocument, worker: new pdfjs.PDFWorker() };
+	// Without a port, it would take the worker that the app's copy of pdf.js registers globally.
+	const port = new Worker(await getPdfjsWorkerUrl(), { type: "module" });
+	return { getDocument: pdfjs.getDocument, worker: pdfjs.PDFWorker.create({ port }) };
 });

@@ -62,6 +62,11 @@ export class TextRepository {
 
 	/** Returns null for a page that has not been read. */
 	async getPageLines(sha256: string, pageIndex = 0): Promise<TextLine[] | null> {
+		const page = await this.getPageText(sha256, pageIndex);
+		return page && decodePageText(page);
+	}
+
+	async getPageText(sha256: string, pageIndex: number): Promise<PageText | null> {
 		const [page] = await this.database.runQuery((connection) =>
 			connection.execute<PageText>(
 				`SELECT text, boxes FROM textPages JOIN textContents USING (id)
@@ -69,7 +74,7 @@ export class TextRepository {
 				[sha256, pageIndex],
 			),
 		);
-		return page ? decodePageText(page) : null;
+		return page ?? null;
 	}
 
 	/** Returns the hashes of the files whose pages have all been read. */

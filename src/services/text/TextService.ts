@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import type { CoreDevice } from "@/device/core/types";
+import type { TextLine } from "@/device/text/types";
 import { AppError } from "@/utils/AppError";
 import type { LibraryChange } from "../library/changes";
 import type { LockService } from "../lock/LockService";
@@ -7,7 +8,6 @@ import type { ServiceContext } from "../types";
 import { BackgroundReading, type SchedulingDevice } from "./BackgroundReading";
 import { deleteAllTexts, deleteUnusedTexts } from "./deleteTexts";
 import type { ReaderDevice } from "./PageReader";
-import { encodePageText } from "./pageText";
 import { QueueReader } from "./QueueReader";
 import { ReadingQueue } from "./ReadingQueue";
 import { raceAbort } from "./raceAbort";
@@ -95,15 +95,18 @@ export class TextService {
 		);
 	}
 
-	/** Suggests from the first page of any file. Null when unsure, switched off or aborted. */
+	/** Reads a file that need not be in the library. Null when switched off or aborted. */
+	async readFirstPage(source: TextSource, signal?: AbortSignal): Promise<TextLine[] | null> {
+		return this.isEnabled() ? raceAbort(this.reader.readFirstPage(source, signal), signal) : null;
+	}
+
+	/** Null when the first page is not read, or gives no clear answer. */
 	async suggestDetails(source: TextSource, signal?: AbortSignal): Promise<Suggestion | null> {
-		if (!this.isEnabled()) return null;
 		const { device, library } = this.context;
-		const [lines, { createSuggestion }] = await Promise.all([
-			this.reader.readFirstPage(source, signal),
-			import("./suggestions/createSuggestion"),
-		]);
-		return lines && createSuggestion(library, lines, device.getRegionCode());
+		const lines = await this.readFirstPage(source, signal);
+		if (!lines) return null;
+		const { createSuggestion } = await import("./suggestions/createSuggestion");
+		return createSuggestion(library, lines, device.getRegionCode());
 	}
 
 	/** Page i of the file with `targetSha256`, which is about to be saved, is `sources[i]`. */
@@ -113,9 +116,9 @@ export class TextService {
 	): Promise<void> {
 		const { texts } = this.context.library;
 		for (const [pageIndex, source] of sources.entries()) {
-			const lines = source && (await texts.getPageLines(source.sha256, source.pageIndex));
-			if (!lines?.length) continue;
-			const reading = { ...encodePageText(lines), pageCount: sources.length };
+			const page = source && (await texts.getPageText(source.sha256, source.pageIndex));
+			if (!page?.text) continue;
+			const reading = { ...page, pageCount: sources.length };
 			this.reader.cachePage(targetSha256, pageIndex, reading);
 		}
 	}

@@ -4,7 +4,7 @@ import "core-js/modules/es.iterator.filter.js";
 import "core-js/modules/es.iterator.find.js";
 import "core-js/modules/es.iterator.some.js";
 import "core-js/modules/es.iterator.to-array.js";
-import { getDocument, type PDFPageProxy, Util, VerbosityLevel } from "unpdf/pdfjs";
+import { getDocument, type PDFPageProxy, PDFWorker, Util, VerbosityLevel } from "unpdf/pdfjs";
 import type { Bytes } from "@/device/core/types";
 import type { TextLine, TextRun } from "@/device/text/types";
 import type { Size } from "@/utils/size";
@@ -13,6 +13,9 @@ import { toTextLines } from "./toTextLines";
 // The part of the font size that lies above the baseline.
 const ASCENT = 0.8;
 const UNREADABLE_ERROR_NAMES = ["PasswordException", "InvalidPDFException"];
+
+// It runs on the JavaScript thread, because Hermes has no workers.
+const worker = PDFWorker.create({ verbosity: VerbosityLevel.ERRORS });
 
 interface PdfPageText {
 	lines: TextLine[];
@@ -55,7 +58,7 @@ async function readPageText(page: PDFPageProxy): Promise<PdfPageText> {
 
 /** Returns null for a file that needs a password or is no PDF. Takes ownership of `data`. */
 export async function openPdfText(data: Bytes): Promise<PdfText | null> {
-	const task = getDocument({ data, verbosity: VerbosityLevel.ERRORS, useWasm: false });
+	const task = getDocument({ data, worker, verbosity: VerbosityLevel.ERRORS, useWasm: false });
 	try {
 		const pdf = await task.promise;
 		return {

@@ -1,6 +1,6 @@
 import type { SqlConnection } from "@/device/core/types";
 import { type DocumentFilter, getNameFilter, getScopeFilter } from "../../library/documentFilters";
-import { selectValues } from "../../library/sql";
+import { countRows, selectValues } from "../../library/sql";
 import type { DocumentLocation } from "../../library/types";
 import type { PageText } from "../types";
 import { formatMatchExpression, type TextQuery } from "./textQuery";
@@ -9,6 +9,8 @@ import { formatMatchExpression, type TextQuery } from "./textQuery";
 // ranked within blocks of this many pages, the most recently read block first.
 const RANKING_BLOCK_SIZE = 1000;
 const HEADING_WEIGHT = 4;
+// Up to this many documents, listing their pages is faster than ranking those of other documents.
+const MAX_SMALL_SCOPE_SIZE = 500;
 
 /** Joins the rows of `pages` to their text pages. A PDF is one row of `pages`, with index 0. */
 const JOIN_TEXT_PAGES = `CROSS JOIN files ON files.path = pages.filePath
@@ -44,8 +46,12 @@ async function rankCandidates(
 ): Promise<{ matches: PageMatch[]; hitCount: number }> {
 	const inScope = getScopeFilter(filter.scope);
 	const isListed = getDocumentFilter(filter);
+	const isSmallScope =
+		filter.scope &&
+		(await countRows(connection, "documents", inScope.condition, inScope.parameters)) <=
+			MAX_SMALL_SCOPE_SIZE;
 	// The plus sign keeps SQLite from running the full-text query once for each id.
-	const isPageInScope = filter.scope
+	const isPageInScope = isSmallScope
 		? `+rowid IN (
 			SELECT textPages.id FROM documents CROSS JOIN files ON documentId = documents.id
 				CROSS JOIN textPages USING (sha256)

@@ -1,3 +1,4 @@
+import { findDates } from "./dateTerms";
 import { findAliases, findTokens, foldText, type Term } from "./terms";
 
 /** Keeps the conditions of a name search far below SQLite's limit on expression depth. */
@@ -25,7 +26,10 @@ export interface Clause {
 export type TextQuery = Clause[];
 
 export function createPhrase(terms: string[]): Phrase {
-	return { terms, isPrefix: terms[terms.length - 1].length >= MIN_PREFIX_LENGTH };
+	const lastTerm = terms[terms.length - 1];
+	// The aliases already complete a partly typed number, and far more cheaply.
+	const endsNumber = terms.length > 1 && /^\d/.test(lastTerm);
+	return { terms, isPrefix: lastTerm.length >= MIN_PREFIX_LENGTH && !endsNumber };
 }
 
 /** Keeps only letters and digits, so nothing that is typed becomes FTS5 syntax. */
@@ -45,7 +49,10 @@ export function parseTextQuery(searchText: string): TextQuery {
 		// The page may have a space between the letters and the number of a reference.
 		const numbers = wordTokens.filter((token) => token !== word && /^\d{6,}$/.test(token));
 		const alternatives = [...new Set([...getValues(aliases), ...numbers])].map((term) => [term]);
-		return [{ word, phrases: [wordTokens, ...alternatives].map(createPhrase) }];
+		// Nearly every page has the parts of a date, which makes their phrase slow.
+		const isWholeDate = findDates(typedWord).length > 0;
+		const phrases = isWholeDate ? alternatives : [wordTokens, ...alternatives];
+		return [{ word, phrases: phrases.map(createPhrase) }];
 	});
 	return clauses.slice(0, MAX_CLAUSE_COUNT);
 }

@@ -20,7 +20,7 @@ const OTHER_DATE_PATTERN = new RegExp(
 			due echeance effective effet end(s|ing)? exp expir\\w+ fin jusqu last limite livraison naissance
 			next periode? precedente? prelev\\w+ previous prochaine? renewal since start(s|ing)? until valable
 			valid\\w*`).source
-	}|\\b(by|from|to|through|au|nee?(\\(e\\))? le)\\W*$`,
+	}|\\b(code|by|from|to|through|au|nee?(\\(e\\))? le)\\W*$`,
 );
 const ISSUE_DATE_PATTERN = createWordPattern(`
 	dated delivr\\w+ edit\\w+ emis\\w* etablie? fait issued? (bill|invoice|receipt|statement)\\Wdate
@@ -61,7 +61,7 @@ function findMentions(segment: Segment, parsers: Chrono[]): DateMention[] {
 			(index + 1 < ranges.length && /^(-|to|au|through|and|et)$/.test(after)) ||
 			(index > 0 && /^(-|and|et)$/.test(before));
 		const isInReference =
-			/\d[./-]$/.test(text.slice(0, start)) || /^[./-]\d{3}/.test(text.slice(end));
+			/\d[./-]$/.test(text.slice(0, start)) || /^[./-]\d\d(?![:h])/.test(text.slice(end));
 		return date && !isInRange && !isInReference ? [{ date, segment, before, after }] : [];
 	});
 }

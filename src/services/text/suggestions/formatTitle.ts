@@ -17,7 +17,7 @@ function formatWord(word: string, index: number): string {
 	if (index > 0 && MINOR_WORD_PATTERN.test(lowerCase)) return lowerCase;
 	const vowelPattern = word.length > 3 ? /[aeiouyéè]/ : /^.[aeiouy]./;
 	if (!vowelPattern.test(lowerCase) && !MINOR_WORD_PATTERN.test(lowerCase)) return word;
-	return lowerCase.replace(/(?:^|[(./-]|^[dl]['’])\p{L}/gu, (start) => start.toUpperCase());
+	return lowerCase.replace(/(?:^[dl]['’]|^|[(./-])\p{L}/gu, (start) => start.toUpperCase());
 }
 
 /** Returns `text` as a person would write it in a name, or "" when it is not made of words. */

@@ -1,0 +1,82 @@
+import { uniformInt } from "pure-rand/distribution/uniformInt";
+import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
+import type { TextLine } from "@/device/text/types";
+import type { Library } from "@/services/library/Library";
+import { encodePageText } from "@/services/text/pageText";
+import { toTextLines } from "@/services/text/toTextLines";
+
+const VOCABULARY_SIZE = 50_000;
+const WORDS_PER_LINE = 10;
+const LINES_PER_PAGE = 30;
+const FILES_PER_IMPORT = 500;
+const COMMON_WORDS = `the of and to de la total for your date account le payment is amount et
+	invoice number tax les service please customer balance facture reference period address`.split(
+	/\s+/,
+);
+const ONSETS = "b c ch d f g gr h j l m n p pl pr r s st t tr v w".split(" ");
+const RIMES = "a al an ar e é en er es i in is o on or ou u ur".split(" ");
+
+export interface TextGenerator {
+	pickInteger(minimum: number, maximum: number): number;
+	pickItem<Item>(items: readonly Item[]): Item;
+	/** Each is as likely as the others. */
+	inventWord(): string;
+	/** Words follow Zipf's law, and one in ten is an amount, a date or a reference. */
+	generateLine(): string;
+}
+
+export function createTextGenerator(seed: number): TextGenerator {
+	const generator = xoroshiro128plus(seed);
+	const pickInteger = (minimum: number, maximum: number): number =>
+		uniformInt(generator, minimum, maximum);
+	const pickItem = <Item>(items: readonly Item[]): Item => items[pickInteger(0, items.length - 1)];
+	const inventWord = (): string =>
+		Array.from({ length: pickInteger(2, 3) }, () => pickItem(ONSETS) + pickItem(RIMES)).join("");
+	const vocabulary = [...COMMON_WORDS, ...Array.from({ length: VOCABULARY_SIZE }, inventWord)];
+
+	function generateWord(): string {
+		const kind = pickInteger(0, 29);
+		if (kind === 0) return `${pickInteger(1, 999)}.${pickInteger(10, 99)}`;
+		if (kind === 1)
+			return `${pickInteger(10, 28)}/0${pickInteger(1, 9)}/${pickInteger(2020, 2026)}`;
+		if (kind === 2) return `INV-${pickInteger(2020, 2026)}-${pickInteger(10_000, 99_999)}`;
+		return vocabulary[Math.floor(VOCABULARY_SIZE ** (pickInteger(0, 1e6) / 1e6)) - 1];
+	}
+
+	const generateLine = (): string => Array.from({ length: WORDS_PER_LINE }, generateWord).join(" ");
+	return { pickInteger, pickItem, inventWord, generateLine };
+}
+
+/** Lays out `text` in a fixed-width font. A line that starts with "# " is twice as large. */
+export function layOutText(text: string): TextLine[] {
+	const lines = text.split("\n");
+	const runsByLine = lines.map((line, index) => {
+		const scale = line.startsWith("# ") ? 2 : 1;
+		const runText = line.replace(/^# /, "");
+		return [
+			{
+				text: runText,
+				x: 2,
+				y: 2 * index + 4 - scale,
+				width: scale * runText.length,
+				height: scale,
+			},
+		];
+	});
+	return toTextLines(runsByLine, { width: 140, height: Math.max(100, 2 * lines.length + 4) });
+}
+
+/** Gives each page of the library 300 generated words. */
+export async function generatePageTexts(library: Library, seed: number): Promise<void> {
+	const { generateLine } = createTextGenerator(seed);
+	const { pages, files } = await library.snapshots.runWithSnapshot(async ({ tables }) => tables);
+	const pagePaths = new Set(pages.map(({ filePath }) => filePath));
+	const pageFiles = files.filter(({ path }) => pagePaths.has(path));
+	for (let offset = 0; offset < pageFiles.length; offset += FILES_PER_IMPORT) {
+		const texts = pageFiles.slice(offset, offset + FILES_PER_IMPORT).map(({ sha256 }) => {
+			const text = Array.from({ length: LINES_PER_PAGE }, generateLine).join("\n");
+			return { sha256, pages: [encodePageText(layOutText(text))] };
+		});
+		await library.texts.importTexts(texts);
+	}
+}

@@ -1,0 +1,57 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useCategories } from "@/hooks/categories";
+import { useDocumentList } from "@/hooks/documents";
+import { useFolders } from "@/hooks/folders";
+import { useRefetchOnTextChange } from "@/hooks/texts";
+import { useServices } from "@/hooks/useServices";
+import type { DocumentList, DocumentLocation } from "@/services/library/types";
+import { findLocations } from "@/services/text/search/findLocations";
+import type { TextResults } from "@/services/text/search/SearchService";
+
+export interface SearchResults {
+	/** What the results answer, which lags behind the field during a read. */
+	searchText: string;
+	names: DocumentList;
+	locations: DocumentLocation[];
+	/** Read after the names, so that it never delays them. */
+	text?: TextResults;
+}
+
+interface SearchState {
+	results?: SearchResults;
+	/** The query that has failed or that `results` waits for. */
+	pendingQuery: UseQueryResult<unknown> | null;
+	loadMoreNames(): void;
+	loadMoreText(): void;
+	listAllIds(): Promise<string[]>;
+}
+
+export function useSearchResults(inputText: string, scope?: DocumentLocation): SearchState {
+	const { library, search } = useServices();
+	const categories = useCategories().data ?? [];
+	const folders = useFolders().data ?? [];
+	const names = useDocumentList(JSON.stringify({ inputText, scope }), async (limit) => ({
+		...(await library.queries.searchDocuments(inputText, limit, scope)),
+		searchText: inputText,
+	}));
+
+	const nameList = names.query.data;
+	const searchText = nameList?.searchText ?? "";
+	const locations = findLocations(searchText, { categories, folders }, scope);
+	const canApproximate = nameList?.totalCount === 0 && locations.length === 0;
+	const request = { searchText, scope, canApproximate };
+	const texts = useDocumentList(JSON.stringify(request), (limit) =>
+		search.searchText(request, limit),
+	);
+	useRefetchOnTextChange(texts.query);
+
+	const text = texts.query.data;
+	const failedTextQuery = texts.query.isError ? texts.query : null;
+	return {
+		results: nameList && { searchText, names: nameList, locations, text },
+		pendingQuery: nameList ? failedTextQuery : names.query,
+		loadMoreNames: names.loadMore,
+		loadMoreText: texts.loadMore,
+		listAllIds: async () => search.listResultIds((await search.searchText(request, 1)).filter),
+	};
+}

@@ -1,0 +1,91 @@
+import { PDFDocument } from "@cantoo/pdf-lib";
+import sharp from "sharp";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { createNodeDevice } from "../../support/devices";
+import { createLockedPdf } from "../../support/generatedFiles";
+import { startRecognizer } from "../../support/startRecognizer";
+import { createTestDevice } from "../testContext";
+import { launchTextApp, saveAndRead, writeSource } from "./textContext";
+
+const PDF = "application/pdf";
+const SENTENCE = "Le dépôt de garantie est rendu dans un délai de deux mois";
+
+function drawPage(text) {
+	const svg = `<svg width="800" height="400"><text x="400" y="220" font-size="48" font-family="sans-serif">${text}</text></svg>`;
+	return sharp(Buffer.from(svg)).flatten({ background: "white" });
+}
+
+/** A string becomes a page of text, and a JPEG a page that is only a picture. */
+async function createPdf(...contents) {
+	const document = await PDFDocument.create();
+	for (const content of contents) {
+		const page = document.addPage([800, 400]);
+		if (typeof content === "string") page.drawText(content, { x: 80, y: 300, size: 20 });
+		else page.drawImage(await document.embedJpg(content), page.getSize());
+	}
+	return document.save();
+}
+
+function launchWithPictures(recognizeText = vi.fn(async () => [])) {
+	return launchTextApp({ ...createNodeDevice(createTestDevice()), recognizeText });
+}
+
+async function launchWithTesseract() {
+	const device = createNodeDevice(createTestDevice());
+	const { recognizeText, stop } = await startRecognizer(device.rootDirectory);
+	onTestFinished(stop);
+	return launchTextApp({ ...device, recognizeText });
+}
+
+describe("a PDF", () => {
+	test("gives its own text without recognition", async () => {
+		const app = await launchWithPictures();
+		const id = await saveAndRead(app, "Business/Bail", [await createPdf(SENTENCE)], PDF);
+		expect(await app.search.getDocumentText(id)).toBe(SENTENCE);
+		expect(app.device.recognizeText).not.toHaveBeenCalled();
+	});
+
+	test("has its picture-only page recognized", async () => {
+		const app = await launchWithTesseract();
+		const pdf = await createPdf(SENTENCE, await drawPage("Signature").jpeg().toBuffer());
+		const id = await saveAndRead(app, "Business/Bail", [pdf], PDF);
+		expect(await app.search.findInDocument(id, "signature")).toMatchObject([{ pageIndex: 1 }]);
+	});
+
+	test.each([
+		["needs a password", () => createLockedPdf(2, "secret")],
+		["cannot be parsed", async () => "%PDF-1.7\n%%EOF\n"],
+	])("that %s leaves the queue without text", async (_description, createFile) => {
+		const app = await launchWithPictures();
+		await saveAndRead(app, "Business/Locked", [await createFile()], PDF);
+		expect(await app.text.queue.getProgress("all")).toMatchObject({ readCount: 0, totalCount: 0 });
+	});
+
+	test("that is made from read pages takes their text", async () => {
+		const app = await launchTextApp();
+		const scanId = await saveAndRead(app, "Business/Scan", ["scanned words"]);
+		const [{ sha256 }] = await app.library.queries.listStoredFiles(scanId);
+		const pdf = await createPdf("");
+		const pdfSha256 = await app.device.fileSystem.hashFile(
+			(await writeSource(app, pdf)).path,
+			"sha256",
+		);
+		await app.text.reusePageTexts(pdfSha256, [{ sha256, pageIndex: 0 }]);
+		const id = await saveAndRead(app, "Business/Combined", [pdf], PDF);
+		expect(await app.search.getDocumentText(id)).toBe("scanned words");
+	});
+});
+
+test("a photo with an EXIF rotation is read upright, with accents and boxes", async () => {
+	const app = await launchWithTesseract();
+	const photo = await drawPage("Société")
+		.rotate(270)
+		.withMetadata({ orientation: 6 })
+		.jpeg()
+		.toBuffer();
+	const id = await saveAndRead(app, "Business/Photo", [photo]);
+	const [{ boxes }] = await app.search.findInDocument(id, "societe");
+	expect(boxes).toMatchObject([
+		{ text: "Société", x: expect.closeTo(0.5, 1), y: expect.closeTo(0.45, 1) },
+	]);
+});

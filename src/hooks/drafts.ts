@@ -11,6 +11,7 @@ import type { DocumentDetails, Draft, DraftPage, SaveResult } from "@/services/s
 import { hasErrorCode } from "@/utils/AppError";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 import { endUndoOffer, hideToast, showToast, showUndoToast } from "@/utils/toastStore";
+import { dependOnDocument, LIBRARY_QUERY_KEY } from "./invalidation";
 import { useServices } from "./useServices";
 
 // These queries measure the disk, so each screen that mounts runs them again.
@@ -18,6 +19,18 @@ const DISK_QUERY_OPTIONS = { gcTime: 0, staleTime: 0 };
 
 export function useUnsavedDrafts(): Draft[] {
 	return useStore(useServices().scan.drafts.store).drafts.filter(hasUnsavedPages);
+}
+
+/** Whether the draft edits a deleted document that Undo can still bring back. */
+export function useIsEditSuspended({ id, isEdit }: Draft): boolean {
+	const { files, queries } = useServices().library;
+	const { data = false } = useQuery({
+		queryKey: [LIBRARY_QUERY_KEY, "isEditSuspended", id],
+		queryFn: async () => files.hasRetainedFiles(id) && (await queries.getDocument(id)) === null,
+		enabled: isEdit,
+		meta: dependOnDocument(id),
+	});
+	return data;
 }
 
 /** After a save or a discard, returns the last state of the draft while its screen closes. */

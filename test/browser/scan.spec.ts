@@ -9,10 +9,11 @@ import {
 	submitName,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { pressTwice } from "./support/gestures";
+import { doubleTapAt, pressTwice } from "./support/gestures";
 import {
 	addSmallPhotos,
 	openScanner,
+	pauseRendering,
 	saveScan,
 	scanDocument,
 	scanPages,
@@ -79,7 +80,10 @@ test("with under 20 MB free, Save fails and the pages can be saved later", async
 });
 
 test.describe("in the scanner", () => {
+	let resumeRendering: () => void;
+
 	test.beforeEach(async ({ page }) => {
+		resumeRendering = await pauseRendering(page);
 		await openApp(page, "camera=samples");
 		await openScanner(page);
 	});
@@ -96,6 +100,7 @@ test.describe("in the scanner", () => {
 		await pressButtons(page, "Take photo", "Add page", "Take photo");
 		await getButton(page, "Keep").waitFor();
 		await page.reload();
+		resumeRendering();
 		await pressButtons(page, "Resume");
 		await saveScan(page, { name: "Lease" });
 
@@ -119,17 +124,21 @@ test.describe("in the scanner", () => {
 		await expect.poll(() => listStoredFiles(page, DRAFTS_DIRECTORY)).toEqual([]);
 	});
 
-	test("an empty name is refused until it is corrected", async ({ page }) => {
+	test("an empty name is scrolled to and refused until it is corrected", async ({ page }) => {
+		resumeRendering();
+		await page.setViewportSize({ width: 320, height: 400 });
 		await scanSmallPhoto(page);
 		await getNameField(page).fill(" ");
+		await getButton(page, "Document date").scrollIntoViewIfNeeded();
 		await pressButtons(page, "Save");
-		await expect(page.getByText("Enter a name.")).toBeVisible();
+		await expect(page.getByText("Enter a name.")).toBeInViewport();
 
 		await saveScan(page, { name: "Lease" });
 		await expect(getItem(page, "Lease")).toBeVisible();
 	});
 
 	test("a double tap on Save saves once", async ({ page }) => {
+		resumeRendering();
 		await scanSmallPhoto(page);
 		await waitForRenderedPages(page);
 		await pressTwice(getButton(page, "Save"));
@@ -137,5 +146,73 @@ test.describe("in the scanner", () => {
 		await openApp(page);
 
 		await expect(getItem(page, "Other")).toHaveAccessibleName("Other, 1 document");
+	});
+
+	test("a double tap on Add page takes no photo", async ({ page }) => {
+		await pressButtons(page, "Take photo");
+		await doubleTapAt(getButton(page, "Add page"));
+		await pressButtons(page, "Done");
+
+		await expect(page.getByText(/^1 page ·/).filter({ visible: true })).toBeVisible();
+	});
+
+	test("a double tap on Keep skips no step", async ({ page }) => {
+		await pressButtons(page, "Take photo");
+		await doubleTapAt(getButton(page, "Keep"));
+		await pressButtons(page, "Add page");
+
+		await expect(page.getByText("Save document")).toHaveCount(0);
+	});
+
+	test("a double tap on Done does not save", async ({ page }) => {
+		await pressButtons(page, "Take photo", "Keep");
+		await doubleTapAt(getButton(page, "Done"));
+
+		await expect(getButton(page, "Save")).toBeEnabled();
+	});
+
+	test("Keep for later stops a running save, so the next save has the new name", async ({
+		page,
+	}) => {
+		await scanSmallPhoto(page);
+		await pressButtons(page, "Save", "Back", "Keep for later", "Resume");
+		resumeRendering();
+		await saveScan(page, { name: "Lease", category: "Travel" });
+
+		await expect(page.getByRole("heading", { name: "Travel" })).toBeVisible();
+		await expect(getItem(page, "Lease")).toBeVisible();
+	});
+
+	test("a save goes on when the user does not leave after all", async ({ page }) => {
+		await scanSmallPhoto(page);
+		await pressButtons(page, "Save", "Back", "Cancel");
+		resumeRendering();
+
+		await expect(getButton(page, /^Scan .*, 1 page/)).toBeVisible();
+	});
+
+	test.describe("while photos are being added", () => {
+		test.beforeEach(async ({ page }) => {
+			await page.evaluate(() => {
+				const decodeImage = window.createImageBitmap.bind(window);
+				const { promise, resolve } = Promise.withResolvers();
+				window.resumeDecoding = resolve;
+				window.createImageBitmap = (blob) => promise.then(() => decodeImage(blob));
+			});
+			await addSmallPhotos(page, [101, 102]);
+			await page.getByRole("progressbar", { name: "Adding photos…" }).waitFor();
+		});
+
+		test("Cancel names the photos that are left out", async ({ page }) => {
+			await pressButtons(page, "Cancel");
+			await page.evaluate(() => window.resumeDecoding());
+
+			await expect(page.getByRole("alert")).toHaveText("2 photos weren’t added: 101.jpg, 102.jpg.");
+		});
+
+		test("a reload leaves their names on Home", async ({ page }) => {
+			await page.reload();
+			await expect(page.getByText("2 photos weren’t added: 101.jpg, 102.jpg.")).toBeVisible();
+		});
 	});
 });

@@ -1,11 +1,13 @@
 import { createImage } from "../support/generatedFiles";
 import { getButton, getItem, openApp, openItems, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { confirmDeletion } from "./support/library";
 import { captureViewerPage, getQuarterColors, importFiles } from "./support/media";
 import {
 	addPhotos,
 	addSmallPhotos,
 	openScanner,
+	pauseRendering,
 	saveScan,
 	waitForRenderedPages,
 } from "./support/scan";
@@ -118,6 +120,14 @@ test.describe("Edit pages", () => {
 		await expectThumbnailWidths(page, [101, 102]);
 	});
 
+	test("is not offered on Home while its document is deleted", async ({ page }) => {
+		await pressButtons(page, "Rotate", "Back", "Keep for later", "Delete");
+		await confirmDeletion(page);
+		await pressButtons(page, "Back");
+		await expect(getButton(page, "Settings")).toBeVisible();
+		expect(await getButton(page, "Resume").count()).toBe(0);
+	});
+
 	test("does not offer the Original look", async ({ page }) => {
 		await pressButtons(page, "Edit page");
 		await expect(page.getByRole("radio")).toHaveText(["Color", "Gray", "B&W", "As saved"]);
@@ -125,6 +135,7 @@ test.describe("Edit pages", () => {
 });
 
 test("photos past the 100th go to a second draft", async ({ page }) => {
+	await pauseRendering(page);
 	await scanPhotos(page, Array(102).fill(100));
 	await expect(page.getByRole("alert")).toContainText(
 		"2 pages were put in a separate unsaved scan",
@@ -137,6 +148,7 @@ test("photos past the 100th go to a second draft", async ({ page }) => {
 });
 
 test("Save document shows twelve pages and Add page at once", async ({ page }) => {
+	await pauseRendering(page);
 	await scanPhotos(page, Array(12).fill(100));
 	await pressButtons(page, "Done");
 	await getButton(page, "Save").waitFor();
@@ -153,13 +165,21 @@ test("Save document shows twelve pages and Add page at once", async ({ page }) =
 test("a swipe that starts on a thumbnail scrolls the grid", async ({ page }) => {
 	await page.setViewportSize({ width: 320, height: 568 });
 	await scanPhotos(page, Array(13).fill(100));
+	await expect(page.getByRole("progressbar", { includeHidden: true })).toHaveCount(0);
 	await expect(getPageCell(page, 13)).toBeInViewport({ ratio: 0.9 });
 	await expect(getPageCell(page, 1)).not.toBeInViewport();
 
 	const { x, y } = await getPageCell(page, 8).boundingBox();
 	const session = await page.context().newCDPSession(page);
-	const swipe = { x: x + 20, y: y + 60, yDistance: 300, speed: 3000, gestureSourceType: "touch" };
-	await session.send("Input.synthesizeScrollGesture", swipe);
+	// The events are sent together, because a pause after the first would be a long press.
+	await Promise.all(
+		[0, 50, 150, 250, 350].map((distance) =>
+			session.send("Input.dispatchTouchEvent", {
+				type: distance === 0 ? "touchStart" : "touchMove",
+				touchPoints: [{ x: x + 20, y: y + 60 + distance }],
+			}),
+		),
+	);
 	await expect(getPageCell(page, 1)).toBeInViewport();
 });
 

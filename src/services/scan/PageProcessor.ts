@@ -30,8 +30,11 @@ type ImageFile = Omit<PageImage, "revision">;
 /** A saved page changes only when the user changes it. */
 function applyAnalysis(photo: DraftPhoto, { corners, rotation = 0 }: PhotoAnalysis): PageEdit {
 	if (isSavedPageCopy(photo)) return photo.edit;
-	const keepsRotation = photo.isRotatedByUser || photo.edit.rotation !== 0;
-	return { ...photo.edit, corners, rotation: keepsRotation ? photo.edit.rotation : rotation };
+	return {
+		...photo.edit,
+		corners,
+		rotation: photo.isRotatedByUser ? photo.edit.rotation : rotation,
+	};
 }
 
 /** Does the pixel work for one page, and stores the result unless the page has changed since. */

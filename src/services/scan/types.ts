@@ -93,7 +93,7 @@ export interface Draft {
 export interface AddedPages {
 	/** The pages of the requested draft that received a photo. */
 	pageIds: string[];
-	/** The number of photos past the limit, which were added to further drafts. */
+	/** The number of pages past the limit, which were added to further drafts. */
 	overflowCount: number;
 	/** One error for each source that could not be added. */
 	errors: unknown[];

@@ -40,6 +40,16 @@ export async function addSmallPhotos(page: Page, widths: number[]) {
 	await addPhotos(page, await Promise.all(files));
 }
 
+/** Holds back the download of Skia, and so all rendering, until the returned function is called. */
+export async function pauseRendering(page: Page) {
+	let resumeRendering = () => {};
+	const resumption = new Promise<void>((resolve) => {
+		resumeRendering = resolve;
+	});
+	await page.route("**/canvaskit.wasm", (route) => resumption.then(() => route.continue()));
+	return resumeRendering;
+}
+
 export function selectRadio(page: Page, name: string) {
 	return page.getByRole("radio", { name, exact: true }).click();
 }

@@ -1,5 +1,6 @@
 import { expect, test, vi } from "vitest";
-import { restoreArchive, writeArchive } from "@/services/backup/archive";
+import { writeArchive } from "@/services/backup/archive";
+import { restoreArchive } from "../../support/archives";
 import { getLocation } from "../../support/library";
 import {
 	createRenderedDraft,
@@ -69,6 +70,7 @@ test("an edit of a document that a restore removed is saved as a new document", 
 	const id = await createSavedScan(context, [30, 31, 32]);
 	await removeFirstPageInEdit(context, id);
 	await restoreArchive(context, ARCHIVE_PATH);
+	await context.library.files.waitForDeletions();
 	await saveDraft(context, id);
 
 	expect(await readWidthsByName(context)).toEqual({ Lease: [31, 32] });

@@ -1,4 +1,6 @@
-import { describe, expect, test } from "vitest";
+import sharp from "sharp";
+import { describe, expect, test, vi } from "vitest";
+import { rotateSize } from "@/services/scan/rotation";
 import { FAULT_MODES, runWithEachFault } from "../../support/faults";
 import {
 	addCameraPhoto,
@@ -15,11 +17,21 @@ import {
 	writeScannerFiles,
 } from "./scanContext";
 
-/** The original look makes the same storage calls as the others, and renders fastest. */
-async function launchWithOriginalLook(device) {
-	const context = await launchScan(device);
-	context.preferences.setState({ pageLook: "original" });
-	return context;
+// Each fault repeats the whole scenario, so imaging is replaced by a copy that Skia need not decode.
+vi.mock("@/services/scan/imaging/analyzePhoto", () => {
+	const analyze = async (_skia, bytes) => ({ ...(await readSize(bytes)), corners: null });
+	return { analyzePhoto: analyze, analyzeCroppedPage: analyze };
+});
+vi.mock("@/services/scan/imaging/renderPage", () => ({
+	renderPage: async (_skia, bytes, { rotation }) => ({
+		bytes,
+		...rotateSize(await readSize(bytes), rotation),
+	}),
+}));
+
+async function readSize(bytes) {
+	const { width, height } = await sharp(bytes).metadata();
+	return { width, height };
 }
 
 /** Saves whatever remains of the draft, and returns the page widths of its document. */
@@ -34,7 +46,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 	test("a shot that was reported as added can be saved", () =>
 		runWithEachFault(mode, {
 			async setUp(device) {
-				const context = await launchWithOriginalLook(device);
+				const context = await launchScan(device);
 				return { context, ...(await createRenderedDraft(context, [30])), addedCount: 0 };
 			},
 			async runOperation(fixture) {
@@ -52,7 +64,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 	test("no page of the system scanner is lost", () =>
 		runWithEachFault(mode, {
 			async setUp(device) {
-				const context = await launchWithOriginalLook(device);
+				const context = await launchScan(device);
 				const draftId = context.scan.startDraft(null);
 				await context.scan.renderQueue.stopRendering();
 				await writeScannerFiles(context, [30, 31]);
@@ -72,7 +84,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 	test("a save leaves either the document or the draft", () =>
 		runWithEachFault(mode, {
 			async setUp(device) {
-				const context = await launchWithOriginalLook(device);
+				const context = await launchScan(device);
 				return { context, ...(await createRenderedDraft(context, [30, 31])) };
 			},
 			async runOperation({ context, draftId }) {
@@ -90,7 +102,7 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 	test("an edit of the pages is applied entirely or not at all", () =>
 		runWithEachFault(mode, {
 			async setUp(device) {
-				const context = await launchWithOriginalLook(device);
+				const context = await launchScan(device);
 				return { context, id: await createSavedScan(context, [30, 31]) };
 			},
 			async runOperation({ context, id }) {

@@ -6,12 +6,19 @@ import { formatPhotoNames } from "@/components/scan/formatPhotoNames";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { PromptCard } from "@/components/ui/PromptCard";
-import { useDraftActions, useInterruptedPhotoBatches, useUnsavedDrafts } from "@/hooks/drafts";
+import {
+	useDraftActions,
+	useInterruptedPhotoBatches,
+	useIsEditSuspended,
+	useUnsavedDrafts,
+} from "@/hooks/drafts";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import { listMissingNames, type PhotoBatch } from "@/services/scan/PhotoBatches";
 import type { Draft } from "@/services/scan/types";
 
-function DraftCard({ draft: { id, name, isEdit, pages } }: { draft: Draft }): ReactElement {
+function DraftCard({ draft }: { draft: Draft }): ReactElement | null {
+	const { id, name, isEdit, pages } = draft;
+	const isSuspended = useIsEditSuspended(draft);
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { resumeDraft, discardDraft } = useDraftActions();
@@ -34,6 +41,7 @@ function DraftCard({ draft: { id, name, isEdit, pages } }: { draft: Draft }): Re
 		});
 	}
 
+	if (isSuspended) return null;
 	return (
 		<PromptCard
 			title={t(isEdit ? "scan.drafts.editTitle" : "scan.drafts.title")}

@@ -1,11 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext } from "@/components/ui/Text";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
-import { createThemedStyles } from "@/theme/colorScheme";
 import { SPACING } from "@/theme/tokens";
 
 // In a narrower panel, three buttons fit on one line only with half the margin.
@@ -36,7 +35,6 @@ export function EditorLayout({
 	picker,
 	children,
 }: EditorLayoutProps): ReactElement {
-	const styles = useStyles();
 	const [size, updateSize] = useLayoutSize();
 	const isLandscape = size.width > size.height;
 	const panelWidth = isLandscape ? size.width / 2 : size.width;
@@ -71,12 +69,12 @@ export function EditorLayout({
 	);
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	row: { flexDirection: "row" },
 	header: { zIndex: 1 },
-	content: { flex: 1, minHeight: 160, backgroundColor: colors.card },
+	content: { flex: 1, minHeight: 160 },
 	bottomPanel: { flexShrink: 1 },
 	controls: { flexGrow: 1, justifyContent: "center", paddingTop: SPACING.xs },
 	buttons: { paddingTop: 12, paddingBottom: SPACING.md },
-}));
+});

@@ -7,6 +7,7 @@ import { DestinationFields } from "@/components/library/DestinationFields";
 import { DocumentDateField } from "@/components/library/DocumentDateField";
 import { DOCUMENT_FORM_SCHEMA } from "@/components/library/documentFormSchema";
 import { NameField } from "@/components/library/NameField";
+import { SuggestionButton } from "@/components/text/SuggestionButton";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { InertView } from "@/components/ui/InertView";
@@ -15,7 +16,9 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { type SaveRequest, useDraftEditor } from "@/hooks/drafts";
 import { useDefaultDestination } from "@/hooks/folders";
 import type { DocumentDetails, Draft } from "@/services/scan/types";
+import type { Suggestion } from "@/services/text/types";
 import { SPACING } from "@/theme/tokens";
+import { useDraftSuggestions } from "../hooks/useDraftSuggestions";
 import { FormPages } from "./FormPages";
 import { type SaveState, SaveStatus } from "./SaveStatus";
 import { SeparateDocuments } from "./separate/SeparateDocuments";
@@ -37,6 +40,7 @@ export function SaveScanForm({
 	const { id, pages, documentDate } = draft;
 	const { t } = useTranslation();
 	const editor = useDraftEditor();
+	const [suggestionState] = useDraftSuggestions(draft, [pages.at(0)]);
 	const [separateDefaults, setSeparateDefaults] = useState<DocumentDetails | null>(null);
 	const form = useForm({
 		defaultValues: { name: draft.name, location: useDefaultDestination(draft.location) },
@@ -48,6 +52,12 @@ export function SaveScanForm({
 			else onSubmit(details);
 		},
 	});
+
+	function applySuggestion(suggestion: Suggestion): void {
+		if (suggestion.name) form.setFieldValue("name", suggestion.name);
+		if (suggestion.location) form.setFieldValue("location", suggestion.location);
+		if (suggestion.documentDate) editor.setDetails(id, { documentDate: suggestion.documentDate });
+	}
 
 	if (separateDefaults) {
 		return (
@@ -87,13 +97,14 @@ export function SaveScanForm({
 							style={styles.separateButton}
 						/>
 					)}
-					<View>
+					<View style={styles.name}>
 						<form.Field
 							name="name"
 							listeners={{ onChange: ({ value }) => editor.setDetails(id, { name: value }) }}
 						>
 							{(field) => <NameField kind="document" field={field} />}
 						</form.Field>
+						<SuggestionButton state={suggestionState} onApply={applySuggestion} />
 					</View>
 					<form.Field
 						name="location"
@@ -121,5 +132,6 @@ export function SaveScanForm({
 
 const styles = StyleSheet.create({
 	fields: { gap: SPACING.md },
+	name: { gap: SPACING.sm },
 	separateButton: { marginVertical: -SPACING.sm },
 });

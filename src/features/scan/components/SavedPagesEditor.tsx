@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DiscardDialog } from "@/components/scan/DiscardDialog";
 import { Button } from "@/components/ui/Button";
+import { LinkButton } from "@/components/ui/LinkButton";
 import { Text } from "@/components/ui/Text";
 import { useDraftActions, useStartEditDraft } from "@/hooks/drafts";
 import { useOverlay } from "@/hooks/ui/useOverlay";
@@ -53,12 +54,7 @@ export function SavedPagesEditor({
 			<Text variant="caption" style={styles.message}>
 				{t("scan.drafts.resumed")}
 			</Text>
-			<Button
-				label={t("scan.drafts.restart")}
-				variant="link"
-				disabled={isLocked}
-				onPress={confirmRestart}
-			/>
+			<LinkButton label={t("scan.drafts.restart")} disabled={isLocked} onPress={confirmRestart} />
 		</View>
 	);
 	return (
@@ -93,8 +89,8 @@ const styles = StyleSheet.create({
 	notice: {
 		flexDirection: "row",
 		alignItems: "center",
-		paddingLeft: SPACING.lg,
-		paddingRight: SPACING.sm,
+		gap: SPACING.md,
+		paddingHorizontal: SPACING.lg,
 	},
 	message: { flex: 1 },
 });

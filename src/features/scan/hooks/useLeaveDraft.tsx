@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ConfirmButtons } from "@/components/ui/ConfirmDialog";
 import { Dialog } from "@/components/ui/Dialog";
-import { useDraftActions, useRunningPhotoBatch } from "@/hooks/drafts";
+import { useDraftActions, useRunningPhotoBatch, useUnsavedDrafts } from "@/hooks/drafts";
 import { useLeaveConfirmation } from "@/hooks/ui/useLeaveConfirmation";
-import { hasUnsavedPages } from "@/services/scan/draftPages";
 import type { Draft } from "@/services/scan/types";
 
 interface LeaveDraftOptions {
@@ -29,7 +28,7 @@ export function useLeaveDraft(
 	const navigation = useNavigation();
 	const { closeDraft, discardDraft } = useDraftActions();
 	const isAddingPhotos = useRunningPhotoBatch(draft.id) !== undefined;
-	const hasUnsavedWork = hasUnsavedPages(draft) || isAddingPhotos;
+	const hasUnsavedWork = useUnsavedDrafts().includes(draft) || isAddingPhotos;
 	const { prompt, allowLeaving } = useLeaveConfirmation(isEnabled && hasUnsavedWork);
 
 	const handleLeaveAttempt = useEffectEvent(() => closeDraft(draft.id));

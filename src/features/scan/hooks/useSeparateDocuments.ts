@@ -1,5 +1,6 @@
 import { splitIntoDocuments } from "@/services/scan/draftPages";
 import type { DocumentDetails, Draft, DraftPage } from "@/services/scan/types";
+import { useDraftSuggestions } from "./useDraftSuggestions";
 
 export interface SeparateDocument {
 	pages: DraftPage[];
@@ -10,9 +11,19 @@ export interface SeparateDocument {
 }
 
 export function useSeparateDocuments(draft: Draft, defaults: DocumentDetails): SeparateDocument[] {
-	return splitIntoDocuments(draft.pages).map((pages) => ({
-		pages,
-		details: { ...defaults, ...pages[0].details },
-		isPending: false,
-	}));
+	const documents = splitIntoDocuments(draft.pages);
+	const states = useDraftSuggestions(
+		draft,
+		documents.map(([firstPage]) => firstPage),
+	);
+	return documents.map((pages, index) => {
+		const { isPending, suggestion } = states[index];
+		const details = {
+			name: suggestion?.name ?? defaults.name,
+			location: suggestion?.location ?? defaults.location,
+			documentDate: suggestion?.documentDate ?? defaults.documentDate,
+			...pages[0].details,
+		};
+		return { pages, details, isPending };
+	});
 }

@@ -1,0 +1,136 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import sharp from "sharp";
+import { getLaunchOptions } from "../support/chromium";
+import { getButton, getItem, getNameField, openApp, pressButtons } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { openScanner, scanPages, selectRadio } from "./support/scan";
+
+const RECEIPT_SVG = `<svg width="400" height="520" font-family="sans-serif" font-size="22">
+	<rect width="400" height="520" fill="#443322"/>
+	<rect x="40" y="40" width="320" height="440" fill="white"/>
+	<text x="70" y="120" font-size="36" font-weight="bold">Acme Water</text>
+	<text x="70" y="200">Receipt</text>
+	<text x="70" y="250">Date: 14 March 2026</text>
+	<text x="70" y="300">Total paid 42.00</text>
+</svg>`;
+const SUGGESTED_NAME = "Acme Water 2026-03-14";
+
+// The camera films a small receipt, which renders many times faster than the sample papers.
+test.use({
+	permissions: ["camera"],
+	launchOptions: [
+		// biome-ignore lint/correctness/noEmptyPattern: Playwright requires a destructuring pattern.
+		async ({}, use) => {
+			const directory = await mkdtemp(path.join(tmpdir(), "leafkeep-"));
+			const videoPath = path.join(directory, "receipt.mjpeg");
+			await sharp(Buffer.from(RECEIPT_SVG)).jpeg({ quality: 85 }).toFile(videoPath);
+			await use(
+				getLaunchOptions([
+					"--use-fake-device-for-media-stream",
+					`--use-file-for-fake-video-capture=${videoPath}`,
+				]),
+			);
+			await rm(directory, { recursive: true });
+		},
+		{ scope: "worker" },
+	],
+});
+
+function getTapCount(page) {
+	return page.evaluate(() => window.tapCount);
+}
+
+function takePhotos(page, count) {
+	return pressButtons(page, ...Array(count).fill("Take photo"));
+}
+
+async function saveAndWaitForList(page) {
+	await pressButtons(page, "Save");
+	await getButton(page, "Sort").waitFor({ timeout: 240_000 });
+}
+
+test.beforeEach(async ({ page }) => {
+	await openApp(page);
+	await page.evaluate(() => {
+		window.tapCount = 0;
+		window.addEventListener("pointerdown", () => window.tapCount++, true);
+	});
+	await openScanner(page);
+});
+
+test("the first scan takes at most 6 taps", async ({ page }) => {
+	await scanPages(page, 1);
+	await saveAndWaitForList(page);
+
+	expect(await getTapCount(page)).toBeLessThanOrEqual(6);
+});
+
+test("a stack of 30 pages takes at most 36 taps", async ({ page }) => {
+	test.slow();
+	await selectRadio(page, "Stack");
+	await takePhotos(page, 30);
+	await pressButtons(page, "Done");
+	await saveAndWaitForList(page);
+
+	await expect(getButton(page, /^Scan .*, 30 pages/)).toBeVisible();
+	expect(await getTapCount(page)).toBeLessThanOrEqual(36);
+});
+
+test.describe("with text recognition", () => {
+	test.use({ readsText: true });
+
+	test("12 receipts become 12 named documents in at most 20 taps", async ({ page }) => {
+		await selectRadio(page, "Stack");
+		await takePhotos(page, 12);
+		await pressButtons(page, "Done", "Save as separate documents");
+		await saveAndWaitForList(page);
+		await page.setViewportSize({ width: 390, height: 1600 });
+
+		await expect(getButton(page, new RegExp(`^${SUGGESTED_NAME}.*, 1 page`))).toHaveCount(12);
+		expect(await getTapCount(page)).toBeLessThanOrEqual(20);
+	});
+
+	test("a stack is cut where the user chooses", async ({ page }) => {
+		await selectRadio(page, "Stack");
+		await takePhotos(page, 3);
+		await pressButtons(page, "Done", "Save as separate documents");
+		await page.getByRole("heading", { name: "3 documents" }).waitFor();
+		await selectRadio(page, "Choose cuts");
+		await pressButtons(page, "Cut after page 2");
+		await page.getByRole("button", { expanded: false }).last().click();
+		await getNameField(page).fill("Refund");
+		await saveAndWaitForList(page);
+
+		await expect(getItem(page, SUGGESTED_NAME)).toHaveAccessibleName(/, 2 pages/);
+		await expect(getItem(page, "Refund")).toHaveAccessibleName(/, 1 page/);
+	});
+
+	test("one tap takes the suggested name, date and place", async ({ page }) => {
+		await scanPages(page, 1);
+		await getButton(page, `Use suggestion: ${SUGGESTED_NAME}`).click({ timeout: 90_000 });
+		await pressButtons(page, "Back", "Keep for later", "Resume");
+
+		await expect(getNameField(page)).toHaveValue(SUGGESTED_NAME);
+		await expect(getButton(page, "Category")).toHaveText("Payments");
+		await expect(getButton(page, "Document date")).toHaveText(/14.*2026/);
+	});
+});
+
+test("the front and the back of a card are one page", async ({ page }) => {
+	await selectRadio(page, "Card");
+	await takePhotos(page, 1);
+	await expect(page.getByRole("heading", { name: "Back of the card" })).toBeVisible();
+	await pressButtons(page, "Take photo", "Keep");
+
+	await expect(page.getByRole("heading", { name: "1 page" })).toBeVisible();
+});
+
+test("the mode is remembered", async ({ page }) => {
+	await selectRadio(page, "Stack");
+	await openApp(page);
+	await openScanner(page);
+
+	await expect(page.getByRole("radio", { name: "Stack" })).toBeChecked();
+});

@@ -7,7 +7,7 @@ import type { Readable } from "node:stream";
 import { parseEnv } from "node:util";
 import { beforeAll, describe, expect, onTestFinished } from "vitest";
 import { parseConfig } from "../../server/src/config";
-import { test } from "./fixtures";
+import { startCustomBackend, test } from "./fixtures";
 
 const SERVER_DIRECTORY = path.join(__dirname, "../../server");
 const BUNDLE_PATH = path.join(SERVER_DIRECTORY, "dist/main.js");
@@ -59,7 +59,8 @@ describe("the production bundle", () => {
 	});
 
 	// The bundle has Google's real endpoints, so this test requests only the health check.
-	test("migrates, serves the health check and exits cleanly on SIGTERM", async ({ backend }) => {
+	test("migrates, serves the health check and exits cleanly on SIGTERM", async () => {
+		const backend = await startCustomBackend();
 		await backend.queryDatabase(`DROP SCHEMA ${backend.environment.DATABASE_SCHEMA} CASCADE`);
 		const env = { ...backend.environment, PORT: "0", LOG_LEVEL: "info" };
 		const server = spawn(process.execPath, [BUNDLE_PATH], { env });

@@ -11,20 +11,49 @@ import { connectPhone, type Phone } from "./phone";
 
 export const { alice, bob } = TEST_ACCOUNTS;
 
-/** Gives each test its own backend. `phone` is connected to it as alice. */
-export const test = baseTest.extend<{ backend: TestBackend; google: GoogleStandIn; phone: Phone }>({
-	// biome-ignore lint/correctness/noEmptyPattern: Vitest reads a fixture's dependencies from this pattern.
-	backend: async ({}, provide) => {
-		const backend = await startTestBackend();
-		await provide(backend);
-		await backend.close();
+interface Fixtures {
+	fileBackend: TestBackend;
+	backend: TestBackend;
+	google: GoogleStandIn;
+	phone: Phone;
+}
+
+async function resetBackend({ google, queryDatabase }: TestBackend) {
+	google.faults.clearFaults();
+	for (const { sub } of google.accounts.splice(
+		0,
+		Number.POSITIVE_INFINITY,
+		{ ...alice },
+		{ ...bob },
+	)) {
+		while (google.files.listFiles(sub).length > 0)
+			await google.files.deleteFile(sub, google.files.listFiles(sub)[0].id);
+	}
+	const tables = ["accounts", "connect_attempts", "connect_codes", "locks", "rate_limits"];
+	await queryDatabase(tables.map((table) => `DELETE FROM ${table}`).join(";"));
+}
+
+/** Gives each test an empty database and Drive. `phone` is connected as alice. */
+export const test = baseTest.extend<Fixtures>({
+	fileBackend: [
+		// biome-ignore lint/correctness/noEmptyPattern: Vitest reads a fixture's dependencies from this pattern.
+		async ({}, provide) => {
+			const backend = await startTestBackend();
+			await provide(backend);
+			await backend.close();
+		},
+		{ scope: "file" },
+	],
+	backend: async ({ fileBackend }, provide) => {
+		await provide(fileBackend);
+		await resetBackend(fileBackend);
 	},
 	google: ({ backend }, provide) => provide(backend.google),
 	phone: async ({ backend }, provide) => provide(await connectPhone(backend.serverUrl)),
 });
 
-/** For a test that needs other options than the `backend` fixture has. */
-export async function startCustomBackend(options: DevBackendOptions) {
+/** For a test that changes the schema, or needs other options than the `backend` fixture has. */
+export async function startCustomBackend(options: DevBackendOptions = {}) {
 	const backend = await startTestBackend(options);
 	onTestFinished(backend.close);
 	return backend;

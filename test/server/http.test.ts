@@ -70,7 +70,9 @@ describe("the error shape is kept", () => {
 		await expectError(fetch(backend.serverUrl + API_ROUTES.session, init), 400, "invalid_request");
 	});
 
-	test("for an unexpected error", async ({ backend, phone }) => {
+	test("for an unexpected error", async () => {
+		const backend = await startCustomBackend();
+		const phone = new Phone(backend.serverUrl, "token");
 		await backend.queryDatabase("DROP TABLE sessions");
 		await expectError(phone.requestList(), 500, "internal_error");
 	});

@@ -66,13 +66,13 @@ export class BackupIndex {
 		);
 	}
 
-	/** Marks the records of `archiveKeys` as in Drive, and all others as not. */
-	async setKeysInDrive(archiveKeys: string[]): Promise<void> {
+	/** Marks the records with the keys given for their origin as in Drive, and all others as not. */
+	async setKeysInDrive(keysByOrigin: Record<"upload" | "restore", string[]>): Promise<void> {
 		await this.database.runInternalTransaction((connection) =>
 			connection.execute(
 				`UPDATE backupRecords SET isInDrive = NOT isInDrive
-				WHERE isInDrive != (archiveKey IN ${JSON_VALUES})`,
-				[JSON.stringify(archiveKeys)],
+				WHERE isInDrive != (archiveKey IN (SELECT value FROM json_each(? -> origin)))`,
+				[JSON.stringify(keysByOrigin)],
 			),
 		);
 	}

@@ -5,7 +5,13 @@ import type { PruneMode } from "./BackupStore";
 import { getInstallationId } from "./backupSettingsStore";
 import { setLastBackup } from "./backupStatusStore";
 import { NEVER_ABORTED } from "./cancellation";
-import { type BackupChain, getArchiveKey, listIntactBackups, summarizePoint } from "./chains";
+import {
+	type BackupChain,
+	getArchiveKey,
+	hasLostSource,
+	listIntactBackups,
+	summarizePoint,
+} from "./chains";
 import type { DriveRequests } from "./DriveRequests";
 import { migrateLocalHistory } from "./migrateLocalHistory";
 import type { BackupDependencies } from "./types";
@@ -117,7 +123,11 @@ export class DriveCatalog {
 		const { coverage, index, status } = this.dependencies;
 		this.state.setState({ backups });
 		const intactBackups = listIntactBackups(backups);
-		await index.setKeysInDrive(intactBackups.map(getArchiveKey));
+		await index.setKeysInDrive({
+			upload: intactBackups.map(getArchiveKey),
+			// A restore's record does not say which archive of the chain held each file.
+			restore: intactBackups.filter((point) => !hasLostSource(point, backups)).map(getArchiveKey),
+		});
 		const records = await index.listRecords();
 		if (this.state.getState().backups !== backups) return;
 

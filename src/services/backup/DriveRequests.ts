@@ -20,6 +20,8 @@ const RETRYABLE_CODES: ErrorCode[] = [
 ];
 /** The delays before the retries of a transfer that makes no progress. */
 const RETRY_DELAYS_MS = [200, 2000];
+/** After a longer silence, the retries together could exceed the stall timeout. */
+const MAX_RETRIED_SILENCE_MS = 15_000;
 
 /** Calls a `BackupStore` for a connected account, in the foreground and under the stall timeout. */
 export class DriveRequests {
@@ -67,7 +69,9 @@ export class DriveRequests {
 	): Promise<Result> {
 		let furthestBytes = 0;
 		let retryCount = 0;
+		let activeAt = performance.now();
 		function recordProgress(transferredBytes: number): void {
+			activeAt = performance.now();
 			if (transferredBytes <= furthestBytes) return;
 			furthestBytes = transferredBytes;
 			retryCount = 0;
@@ -76,18 +80,20 @@ export class DriveRequests {
 
 		while (true) {
 			try {
-				return await this.runRequest(options.signal, (signal, restartTimeout) =>
-					transfer({
+				return await this.runRequest(options.signal, (signal, restartTimeout) => {
+					activeAt = performance.now();
+					return transfer({
 						signal,
 						onProgress(transferredBytes) {
 							restartTimeout();
 							recordProgress(transferredBytes);
 						},
-					}),
-				);
+					});
+				});
 			} catch (error) {
 				const delayMs = RETRY_DELAYS_MS[retryCount++];
-				if (!delayMs || !(await this.isRetryable(error))) throw error;
+				const hasStalled = performance.now() - activeAt > MAX_RETRIED_SILENCE_MS;
+				if (!delayMs || hasStalled || !(await this.isRetryable(error))) throw error;
 				await rejectOnAbort(options.signal, new Promise((resume) => setTimeout(resume, delayMs)));
 			}
 		}
@@ -104,7 +110,8 @@ export class DriveRequests {
 	): Promise<Result> {
 		const { device, status } = this.dependencies;
 		await assertOnline(device);
-		if (status.getState().backupAccountEmail === null) {
+		const { backupAccountEmail } = status.getState();
+		if (backupAccountEmail === null) {
 			throw new AppError("backup.errors.notConnected", "backupAccountEmail is null");
 		}
 		try {
@@ -112,7 +119,9 @@ export class DriveRequests {
 				runWithStallTimeout(signal, request),
 			);
 		} catch (error) {
-			if (hasErrorCode(error, "backup.errors.reconnectRequired")) {
+			// Disconnecting ends the token of a request that is still running.
+			const isSameAccount = status.getState().backupAccountEmail === backupAccountEmail;
+			if (isSameAccount && hasErrorCode(error, "backup.errors.reconnectRequired")) {
 				status.setState({ isReconnectRequired: true });
 			}
 			throw error;

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import truncateUtf8 from "truncate-utf8-bytes";
 import { hasErrorCode } from "@/utils/AppError";
+import { MEGABYTE } from "@/utils/limits";
 import {
 	type ArchiveDeclaration,
 	type BackupSummary,
@@ -20,10 +21,16 @@ import type { BackupDependencies } from "./types";
 
 // Not in the cache, which Android evicts when a large archive makes free space low.
 export const UPLOAD_DIRECTORY = "data/backupUpload";
+/** With less free space, an archive that waits for its next attempt would stop the user scanning. */
+const MIN_FREE_BYTES_TO_RETAIN = 100 * MEGABYTE;
 
 /** The intact archives that a change archive builds on. */
 export interface BaseChain extends OwnChain {
 	baseline: string;
+}
+
+interface PackedArchive extends ArchiveSummary {
+	upload: PendingUpload;
 }
 
 /** Packs one archive at a time, and keeps it on disk until Drive holds it. */
@@ -46,10 +53,7 @@ export class DriveUploader {
 	}
 
 	/** Packs a change archive on `base`, or without it a full one, as the new pending upload. */
-	async packArchive(
-		base: BaseChain | null,
-		controls: JobControls,
-	): Promise<ArchiveSummary & { upload: PendingUpload }> {
+	async packArchive(base: BaseChain | null, controls: JobControls): Promise<PackedArchive> {
 		await this.discardPendingUpload();
 		try {
 			return await this.directoryMutex.runExclusive(() => this.writePendingUpload(base, controls));
@@ -70,7 +74,13 @@ export class DriveUploader {
 		try {
 			return await this.requests.uploadArchive(upload, { signal, onProgress: reportProgress });
 		} catch (error) {
-			if (hasErrorCode(error, "backup.errors.uploadDamaged")) await this.discardPendingUpload();
+			const freeBytes = await this.dependencies.device.fileSystem.getFreeBytes();
+			if (
+				freeBytes < MIN_FREE_BYTES_TO_RETAIN ||
+				hasErrorCode(error, "backup.errors.uploadDamaged")
+			) {
+				await this.discardPendingUpload();
+			}
 			throw error;
 		}
 	}
@@ -107,7 +117,7 @@ export class DriveUploader {
 	private async writePendingUpload(
 		base: BaseChain | null,
 		controls: JobControls,
-	): Promise<ArchiveSummary & { upload: PendingUpload }> {
+	): Promise<PackedArchive> {
 		const { device, index, transfers } = this.dependencies;
 		const uploadId = device.createUuid();
 		const path = `${UPLOAD_DIRECTORY}/${uploadId}.zip`;

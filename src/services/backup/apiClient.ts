@@ -39,7 +39,8 @@ export async function requireSuccess<Response extends { status: number; body?: s
 ): Promise<Response> {
 	const response = await request.catch((cause) => {
 		if (cause instanceof AppError) throw cause;
-		throw new AppError("backup.errors.noConnection", "The connection failed", { cause });
+		// An error with a `cause` goes to the crash reports, and a broken connection is no fault.
+		throw new AppError("backup.errors.noConnection", "The connection failed");
 	});
 	if (response.status < 300) return response;
 	// A reverse proxy also answers 502, with a page of its own, when the server is down.

@@ -163,6 +163,14 @@ test("a cancel restores the status and deletes the archive", async () => {
 	expect(await listStagedFiles(phone)).toEqual([]);
 });
 
+test("a failed upload keeps no archive on a phone that is nearly full", async () => {
+	const phone = await createPhone();
+	phone.device.fileSystem.getFreeBytes = async () => 2 * MIN_FREE_BYTES;
+	phone.drive.failCalls("upload", "driveFull");
+	await expect(phone.backup.drive.backUpLibrary()).rejects.toThrow();
+	expect(await listStagedFiles(phone)).toEqual([]);
+});
+
 test("a double tap uploads once", async () => {
 	const { backup, drive } = await createPhone();
 	await Promise.allSettled([backup.drive.backUpLibrary(), backup.drive.backUpLibrary()]);

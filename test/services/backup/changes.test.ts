@@ -70,6 +70,15 @@ describe("a missing change archive", () => {
 		expect(result).toMatchObject({ restoredCount: 2, omissions: [{ documentName: "Receipt" }] });
 	});
 
+	test("ends the coverage of a phone that had restored from it", async () => {
+		const { drive, firstChange, secondChange } = await createPhoneWithChain();
+		const phone = await createPhone([], { drive });
+		await restoreFromDrive(phone, secondChange);
+		drive.removeArchive(firstChange.id);
+		await phone.backup.drive.catalog.listBackups();
+		expect(await phone.backup.coverage.getCoverage()).toMatchObject({ hasChangesSinceDrive: true });
+	});
+
 	test("is sent again by the next backup, without any change", async () => {
 		const { backup, drive } = await createPhoneWithGap();
 		expect((await backup.drive.backUpChanges()).backup.sizeBytes).toBeLessThan(1.2 * PAGE_BYTES);

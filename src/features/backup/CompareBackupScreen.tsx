@@ -1,9 +1,6 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { LoadingState } from "@/components/ui/PendingState";
@@ -14,19 +11,17 @@ import { useOverlay } from "@/hooks/ui/useOverlay";
 import { useSelection } from "@/hooks/ui/useSelection";
 import type { ScreenProps } from "@/navigation/routes";
 import { isCancellation } from "@/services/backup/cancellation";
-import { getRequiredKeyId } from "@/services/backup/encryption/recoveryKey";
 import {
 	hasGaps,
 	listDiscardedDocuments,
 	listMissingDocuments,
 } from "@/services/backup/restore/selectors";
 import type { Comparison } from "@/services/backup/restore/types";
-import { getErrorMessage } from "@/utils/getErrorMessage";
 import { RunningJobState } from "./components/RunningJobState";
 import { ComparisonOverview } from "./components/restore/ComparisonOverview";
 import { DocumentChooser } from "./components/restore/DocumentChooser";
 import { IncompleteRestore } from "./components/restore/IncompleteRestore";
-import { RecoveryKeyForm } from "./components/restore/RecoveryKeyForm";
+import { OpeningFailure } from "./components/restore/OpeningFailure";
 import { ReplaceDialog } from "./components/restore/ReplaceDialog";
 import { RestoreFailure } from "./components/restore/RestoreFailure";
 import {
@@ -64,26 +59,13 @@ export function CompareBackupScreen({
 		});
 	}
 
-	function renderOpeningFailure(error: Error): ReactElement {
-		const keyId = getRequiredKeyId(error);
-		if (keyId) return <RecoveryKeyForm keyId={keyId} onAccept={query.refetch} />;
-		return (
-			<EmptyState
-				Icon={CircleAlert}
-				title={getErrorMessage(error)}
-				message={t("backup.status.libraryUnchanged")}
-			>
-				<Button label={t("common.retry")} onPress={() => query.refetch()} />
-			</EmptyState>
-		);
-	}
-
 	function renderContent(): ReactElement {
 		if (runningJobKind) return <RunningJobState kind={runningJobKind} />;
 		if (restore.data && hasGaps(restore.data)) {
 			return <IncompleteRestore gaps={restore.data} onDone={() => navigation.popToTop()} />;
 		}
-		if (query.error && !query.isFetching) return renderOpeningFailure(query.error);
+		if (query.error && !query.isFetching)
+			return <OpeningFailure error={query.error} onRetry={query.refetch} />;
 		const comparison = query.data;
 		if (!comparison || query.isFetching || restore.isPending || restore.data)
 			return <LoadingState />;

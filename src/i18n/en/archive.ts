@@ -3,6 +3,7 @@ export const archive = {
 		intro: "Choose a backup to compare with this phone. Nothing changes until you confirm.",
 		connectDetail: "See the backups in your account",
 		fileTitle: "Backup file",
+		backToList: "Back to backups",
 		pickFile: "Choose a backup file",
 		pickFileDetail: "A zip made by Leafkeep",
 		waitForBackup: "You can restore when it has finished.",
@@ -30,6 +31,7 @@ export const archive = {
 			"Adding brings back {{count, number}} documents, and deletes or overwrites nothing.",
 		differences: {
 			pages: "The pages differ: {{inBackup}} in the backup, {{onPhone}} here. Adding keeps both.",
+			damage: "A page is damaged on this phone. Adding brings back the backup’s copy.",
 			name: "Same pages, named “{{onPhone}}” on this phone",
 			location: "Same pages, in {{onPhone}} on this phone",
 			date: "Same pages, with another date on this phone",

@@ -6,6 +6,7 @@ export const archive: typeof english = {
 			"Choisissez une sauvegarde à comparer avec ce téléphone. Rien ne change sans votre accord.",
 		connectDetail: "Voir les sauvegardes de votre compte",
 		fileTitle: "Fichier de sauvegarde",
+		backToList: "Retour aux sauvegardes",
 		pickFile: "Choisir un fichier",
 		pickFileDetail: "Un zip créé par Leafkeep",
 		waitForBackup: "Vous pourrez restaurer quand elle sera terminée.",
@@ -32,6 +33,7 @@ export const archive: typeof english = {
 		differences: {
 			pages:
 				"Les pages diffèrent : {{inBackup}} dans la sauvegarde, {{onPhone}} ici. L’ajout garde les deux versions.",
+			damage: "Une page est endommagée sur ce téléphone. L’ajout récupère la copie sauvegardée.",
 			name: "Mêmes pages, sous le nom « {{onPhone}} » sur ce téléphone",
 			location: "Mêmes pages, dans {{onPhone}} sur ce téléphone",
 			date: "Mêmes pages, avec une autre date sur ce téléphone",

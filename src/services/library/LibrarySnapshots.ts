@@ -91,6 +91,9 @@ async function replaceTables(connection: SqlConnection, tables: LibraryTables): 
 
 /** Reads and replaces the library as a whole, for backup and restore. */
 export class LibrarySnapshots {
+	/** `FileSystem` paths of files that failed a check since the launch. A restore checks them again. */
+	readonly suspectPaths = new Set<string>();
+
 	constructor(
 		private readonly database: LibraryDatabase,
 		private readonly files: LibraryFiles,

@@ -68,6 +68,7 @@ async function visitEncryption(tour: Tour) {
 	await tour.reportState("recovery key");
 	await tour.pressButtons("common.back");
 	const archive = await saveBackupFile(tour);
+	await tour.pressButtons("common.ok");
 	await tour.reportState("encryption on");
 	await encryptionSwitch.click();
 	await tour.reportState("turn encryption off");

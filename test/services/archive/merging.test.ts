@@ -90,6 +90,23 @@ describe("adding missing documents", () => {
 		]);
 	});
 
+	test.each([
+		["is missing", ({ device }, path) => device.fileSystem.deleteFile(path)],
+		[
+			"failed the check of a later backup",
+			(context, path) =>
+				context.device.fileSystem
+					.writeFile(path, new Uint8Array(1000))
+					.then(() => createArchive(context)),
+		],
+	])("brings back, once, a document whose page %s on the phone", async (_title, damageFile) => {
+		const { context, lease, sources } = await setUpBackup();
+		await damageFile(context, lease.pages[1].filePath);
+		expect((await compareBackup(context, sources)).different).toMatchObject([{ kind: "damage" }]);
+		expect(await restoreBackup(context, sources, ADD_MISSING)).toMatchObject({ restoredCount: 1 });
+		expect(await restoreBackup(context, sources, ADD_MISSING)).toMatchObject({ restoredCount: 0 });
+	});
+
 	test("a second run changes neither the rows nor the revision", async () => {
 		const { context, library, lease, receipt, sources } = await setUpBackup();
 		await library.writer.replacePages(lease.id, await createContent(context));

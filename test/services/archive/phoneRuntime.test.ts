@@ -38,6 +38,7 @@ function copyToRealm(bytes: Uint8Array) {
 }
 
 function connectToRealm(context: TestContext) {
+	const getRandomBytes = (byteCount) => copyToRealm(context.device.getRandomBytes(byteCount));
 	async function importAesKey(keyBytes) {
 		const key = await context.device.importAesKey(keyBytes);
 		return {
@@ -46,7 +47,7 @@ function connectToRealm(context: TestContext) {
 		};
 	}
 	return overrideFileSystem(
-		{ ...context, device: { ...context.device, importAesKey } },
+		{ ...context, device: { ...context.device, importAesKey, getRandomBytes } },
 		{
 			readRange: (...range) => context.device.fileSystem.readRange(...range).then(copyToRealm),
 		},

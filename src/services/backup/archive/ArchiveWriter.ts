@@ -53,6 +53,7 @@ export class ArchiveWriter {
 				await this.addFile(file, sourcePath);
 			} else {
 				damagedFiles.add(file);
+				this.context.library.snapshots.suspectPaths.add(sourcePath);
 				this.monitor.addProcessedBytes(file.sizeBytes);
 			}
 		}

@@ -1,8 +1,9 @@
 import { createFileName } from "@/services/library/fileNames";
-import type { LibrarySnapshot, LibraryTables } from "@/services/library/LibrarySnapshots";
-import { type DocumentRecord, flattenRecords, groupRows } from "../archive/documentRecords";
+import type { LibraryTables } from "@/services/library/LibrarySnapshots";
+import { type DocumentRecord, flattenRecords } from "../archive/documentRecords";
 import { FileExtractor } from "../archive/FileExtractor";
 import { type DocumentMatch, matchDocuments } from "./matchDocuments";
+import { type PhoneLibrary, readPhoneLibrary } from "./readPhoneLibrary";
 import { type RestoreJob, type UnpackedRecords, unpackRecords } from "./unpackRecords";
 
 // Bounds the time for which preparing one insert blocks the JavaScript thread.
@@ -11,19 +12,16 @@ const DOCUMENTS_PER_BATCH = 200;
 /** A file keeps its name unless the library uses it, so that the backup still counts for it. */
 async function createPathMapper(
 	{ device, monitor }: RestoreJob,
-	{ directory, tables }: LibrarySnapshot,
+	{ isPathUsed }: PhoneLibrary,
 	records: DocumentRecord[],
 ): Promise<(path: string) => string> {
-	// A deleted file is on disk without a row for as long as its deletion can be undone.
-	const usedPaths = new Set(await device.fileSystem.listDirectory(directory));
-	await monitor.forEachRow(tables.files, ({ path }) => usedPaths.add(path));
 	const newPaths = new Map<string, string>();
 	await monitor.forEachRow(records, ({ document: { id, thumbnailPath }, pages }) => {
 		for (const { filePath, index, mimeType } of pages) {
-			if (!usedPaths.has(filePath)) continue;
+			if (!isPathUsed(filePath)) continue;
 			newPaths.set(filePath, createFileName(id, index, mimeType, device.createUuid()));
 		}
-		if (!thumbnailPath || !usedPaths.has(thumbnailPath)) return;
+		if (!thumbnailPath || !isPathUsed(thumbnailPath)) return;
 		newPaths.set(thumbnailPath, createFileName(id, "thumbnail", "image/jpeg", device.createUuid()));
 	});
 	return (path) => newPaths.get(path) ?? path;
@@ -74,12 +72,11 @@ export async function addMissingDocuments(
 	documentIds: string[] | undefined,
 ): Promise<UnpackedRecords> {
 	const { library, device, backup, monitor } = job;
-	const snapshot = await library.snapshots.readSnapshot();
-	const phoneRecords = await groupRows(snapshot.tables, monitor);
+	const phone = await readPhoneLibrary(job);
 	const chosenIds = documentIds && new Set(documentIds);
 
 	async function findMissing(records: DocumentRecord[]): Promise<DocumentMatch[]> {
-		const { matches } = await matchDocuments(records, phoneRecords, monitor);
+		const { matches } = await matchDocuments(records, phone.records, monitor);
 		return monitor.filterRows(
 			matches,
 			({ equalRecord, backupRecord: { document } }) =>
@@ -92,8 +89,8 @@ export async function addMissingDocuments(
 	const { files } = await flattenRecords(missingRecords, monitor);
 	const extractor = await FileExtractor.create(device.fileSystem, backup, files, monitor);
 	await extractor.prepareFiles();
-	const mapPath = await createPathMapper(job, snapshot, missingRecords);
-	const usedPages = await monitor.indexRows(snapshot.tables.pages, ({ id }) => id);
+	const mapPath = await createPathMapper(job, phone, missingRecords);
+	const usedPages = await monitor.indexRows(phone.tables.pages, ({ id }) => id);
 	const mapPageId = (id: string, isCopy: boolean): string =>
 		isCopy || usedPages.has(id) ? device.createUuid() : id;
 

@@ -1,10 +1,11 @@
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { getParentId } from "@/services/library/locations";
 import { getNameColumns, getNameKey } from "@/services/library/textKeys";
-import { type DocumentRecord, groupRows } from "../archive/documentRecords";
+import { type DocumentRecord, getContentKey } from "../archive/documentRecords";
 import type { Backup } from "../archive/openBackup";
 import type { TaskMonitor } from "../archive/TaskMonitor";
 import { matchDocuments } from "./matchDocuments";
+import { DAMAGED_HASH, type PhoneLibrary } from "./readPhoneLibrary";
 import type { ComparedDocument, Comparison, DocumentDifference } from "./types";
 
 type Lists = Pick<Comparison, "onlyInBackup" | "onlyOnPhone" | "different" | "identicalCount">;
@@ -49,13 +50,16 @@ async function sortByName<Item>(
 
 export async function compareLibraries(
 	backup: Backup,
-	phoneTables: LibraryTables,
+	phone: PhoneLibrary,
 	monitor: TaskMonitor,
 ): Promise<Lists> {
-	const phoneRecords = await groupRows(phoneTables, monitor);
-	const { matches, phoneOnlyRecords } = await matchDocuments(backup.records, phoneRecords, monitor);
+	const { matches, phoneOnlyRecords } = await matchDocuments(
+		backup.records,
+		phone.records,
+		monitor,
+	);
 	const locateInBackup = indexLocations(backup);
-	const locateOnPhone = indexLocations(phoneTables);
+	const locateOnPhone = indexLocations(phone.tables);
 
 	function findDetailDifference(
 		inBackup: DocumentRecord,
@@ -73,7 +77,9 @@ export async function compareLibraries(
 	const different: DocumentDifference[] = [];
 	await monitor.forEachRow(matches, ({ backupRecord, equalRecord, editedRecord }) => {
 		const phoneRecord = equalRecord ?? editedRecord;
-		const kind = equalRecord ? findDetailDifference(backupRecord, equalRecord) : "pages";
+		const isDamaged = editedRecord && getContentKey(editedRecord).includes(DAMAGED_HASH);
+		const pageDifference = isDamaged ? "damage" : "pages";
+		const kind = equalRecord ? findDetailDifference(backupRecord, equalRecord) : pageDifference;
 		if (!kind) return;
 		const inBackup = describeDocument(backupRecord, locateInBackup(backupRecord));
 		const onPhone = phoneRecord && describeDocument(phoneRecord, locateOnPhone(phoneRecord));

@@ -8,6 +8,7 @@ import { TaskMonitor } from "../archive/TaskMonitor";
 import type { ArchiveContext, ArchiveSource, ReadOptions } from "../archive/types";
 import { addMissingDocuments } from "./addMissingDocuments";
 import { compareLibraries } from "./compareLibraries";
+import { readPhoneLibrary } from "./readPhoneLibrary";
 import { replaceDocuments } from "./replaceDocuments";
 import type { BackupGaps, Comparison, RestoreRequest, RestoreResult } from "./types";
 import type { RestoreJob, UnpackedRecords } from "./unpackRecords";
@@ -47,14 +48,15 @@ export async function compareBackup(
 	sources: ArchiveSource[],
 	options: ReadOptions = {},
 ): Promise<Comparison> {
-	const { backup, monitor } = await startJob(context, sources, options);
-	const { tables, revision } = await context.library.snapshots.readSnapshot();
+	const job = await startJob(context, sources, options);
+	const { backup, monitor } = job;
+	const phone = await readPhoneLibrary(job);
 	return {
-		...(await compareLibraries(backup, tables, monitor)),
+		...(await compareLibraries(backup, phone, monitor)),
 		...describeGaps(backup),
 		documentCount: backup.records.length,
 		sizeBytes: sumSizes(sources),
-		revision,
+		revision: phone.revision,
 	};
 }
 

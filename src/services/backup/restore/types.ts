@@ -19,7 +19,8 @@ export interface ComparedDocument
 }
 
 export interface DocumentDifference {
-	kind: "pages" | "name" | "location" | "date";
+	/** `damage` means that a page is missing or damaged on the phone. */
+	kind: "pages" | "damage" | "name" | "location" | "date";
 	inBackup: ComparedDocument;
 	onPhone: ComparedDocument;
 }

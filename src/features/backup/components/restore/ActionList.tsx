@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
+import { createThemedStyles } from "@/theme/colorScheme";
 import { SPACING } from "@/theme/tokens";
 
 interface ActionListProps<Item>
@@ -16,6 +17,7 @@ export function ActionList<Item>({
 	actions,
 	...listProps
 }: ActionListProps<Item>): ReactElement {
+	const styles = useStyles();
 	return (
 		<>
 			<FlashList
@@ -30,7 +32,13 @@ export function ActionList<Item>({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
 	header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-	actions: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-});
+	actions: {
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.lg,
+		paddingVertical: SPACING.md,
+		borderTopWidth: 1,
+		borderTopColor: colors.divider,
+	},
+}));

@@ -32,8 +32,8 @@ export function describeDifference({ kind, inBackup, onPhone }: DocumentDifferen
 			return t("archive.compare.differences.name", { onPhone: onPhone.name });
 		case "location":
 			return t("archive.compare.differences.location", { onPhone: formatLocation(onPhone) });
-		case "date":
-			return t("archive.compare.differences.date");
+		default:
+			return t(`archive.compare.differences.${kind}`);
 	}
 }
 

@@ -26,9 +26,6 @@ import {
 import { useOfferUndo } from "./undo";
 import { useServices } from "./useServices";
 
-export { useCategories, useLibraryTotals } from "./categories";
-export { LIBRARY_QUERY_KEY };
-
 const INITIAL_ROW_LIMIT = 50;
 
 export interface DocumentListResult<List = DocumentList> {
@@ -133,17 +130,6 @@ export function useTotalSize(ids: string[]): number {
 		gcTime: 0,
 	});
 	return data;
-}
-
-/** The data includes the text that it answers, which lags behind `searchText` during a read. */
-export function useSearchResults(
-	searchText: string,
-): DocumentListResult<DocumentList & { searchText: string }> {
-	const { queries } = useServices().library;
-	return useDocumentList(JSON.stringify({ searchText }), async (limit) => ({
-		...(await queries.searchDocuments(searchText, limit)),
-		searchText,
-	}));
 }
 
 /** Shows no error toast: the caller shows the error beside the name. */

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
 import { MAX_FONT_SCALE, Text } from "@/components/ui/Text";
 import { splitByMatches } from "@/services/library/searchTerms";
 import { shortenMiddle } from "@/utils/shortenMiddle";
@@ -34,16 +34,19 @@ function highlightMatches(name: string, searchText: string): ReactNode {
  */
 export function ItemName({ name, variant = "body", searchText }: ItemNameProps): ReactElement {
 	const viewRef = useRef<View>(null);
-	const { width, fontScale } = useWindowDimensions();
+	const measuredWidth = useRef(0);
+	const [resizeCount, setResizeCount] = useState(0);
+	const { fontScale } = useWindowDimensions();
 	const lineHeight = LINE_HEIGHTS[variant] * Math.min(fontScale, MAX_FONT_SCALE);
-	const layoutKey = `${width} ${lineHeight} ${name}`;
+	const layoutKey = `${resizeCount} ${lineHeight} ${name}`;
 	const [shortening, setShortening] = useState({ layoutKey, keptFraction: 1 });
 	const keptFraction = shortening.layoutKey === layoutKey ? shortening.keptFraction : 1;
 	const text = shortenMiddle(name, keptFraction);
 
 	useLayoutEffect(() => {
 		if (name.length * keptFraction <= MIN_SHORTENED_LENGTH) return;
-		viewRef.current?.measure((_x, _y, _width, height) => {
+		viewRef.current?.measure((_x, _y, width, height) => {
+			measuredWidth.current = width;
 			const lineCount = Math.round(height / lineHeight);
 			if (lineCount <= MAX_LINE_COUNT) return;
 			// The last line may be almost empty.
@@ -52,8 +55,12 @@ export function ItemName({ name, variant = "body", searchText }: ItemNameProps):
 		});
 	}, [name, layoutKey, lineHeight, keptFraction]);
 
+	function detectResize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+		if (Math.abs(layout.width - measuredWidth.current) > 1) setResizeCount(resizeCount + 1);
+	}
+
 	return (
-		<View ref={viewRef}>
+		<View ref={viewRef} onLayout={name.length > MIN_SHORTENED_LENGTH ? detectResize : undefined}>
 			<Text variant={variant}>{searchText ? highlightMatches(text, searchText) : text}</Text>
 		</View>
 	);

@@ -63,7 +63,7 @@ export function useFolderRowActions(openOverlay: OpenOverlay): RowActions<Folder
 export function useDocumentRowActions(
 	openOverlay: OpenOverlay,
 	{ toggleId, toggleGroup }: Selection,
-	{ monthField }: { monthField?: DateField; canSelectMonth?: false } = {},
+	{ monthField }: { monthField?: DateField } = {},
 ): RowActions<Document> {
 	const navigation = useNavigation();
 	const shareDocuments = useShareDocuments();

@@ -1,5 +1,8 @@
+import { endOfMonth } from "date-fns/endOfMonth";
+import { parseISO } from "date-fns/parseISO";
 import { getDocumentMonth } from "@/components/library/documentDetails";
 import type { SortedDocumentList } from "@/hooks/documents";
+import type { DateField } from "@/services/library/documentFilters";
 import type { Document, FolderSummary } from "@/services/library/types";
 
 export type ListItem =
@@ -9,6 +12,16 @@ export type ListItem =
 	| { type: "folder"; id: string; folder: FolderSummary }
 	| { type: "document"; id: string; document: Document }
 	| { type: "tiles"; id: string; documents: Document[] };
+
+type MonthPredicate = (document: Document) => boolean;
+
+/** Formatting the date of each of thousands of documents would block the scrolling. */
+function createMonthPredicate(month: string, dateField: DateField): MonthPredicate {
+	if (dateField === "documentDate") return ({ documentDate }) => documentDate.startsWith(month);
+	const startTime = parseISO(month).getTime();
+	const endTime = endOfMonth(startTime).getTime();
+	return ({ updatedAt }) => updatedAt >= startTime && updatedAt <= endTime;
+}
 
 function appendTile(items: ListItem[], document: Document, columnCount: number): void {
 	const row = items[items.length - 1];
@@ -25,12 +38,12 @@ export function getListItems(
 	const items: ListItem[] = folders.length > 0 ? [{ type: "heading", id: "folders" }] : [];
 	for (const folder of folders) items.push({ type: "folder", id: folder.id, folder });
 	if (documents.length > 0) items.push({ type: "heading", id: "documents" });
-	let previousMonth: string | undefined;
+	let isInMonth: MonthPredicate | undefined;
 	for (const document of documents) {
-		if (sort.field !== "name") {
+		if (sort.field !== "name" && !isInMonth?.(document)) {
 			const month = getDocumentMonth(document, sort.field);
-			if (month !== previousMonth) items.push({ type: "month", id: month });
-			previousMonth = month;
+			items.push({ type: "month", id: month });
+			isInMonth = createMonthPredicate(month, sort.field);
 		}
 		if (gridColumnCount) appendTile(items, document, gridColumnCount);
 		else items.push({ type: "document", id: document.id, document });

@@ -9,8 +9,13 @@ export function useIsPageDamaged({ documentId, filePath }: Page): boolean {
 	const { device, library } = useServices();
 	const { data: isIntact } = useQuery({
 		queryKey: [LIBRARY_QUERY_KEY, "isFileIntact", filePath],
-		queryFn: async () =>
-			isFileIntact(device.fileSystem, await library.queries.listStoredFiles(documentId), filePath),
+		queryFn: async () => {
+			const files = await library.queries.listStoredFiles(documentId);
+			if (await isFileIntact(device.fileSystem, files, filePath)) return true;
+			// A restore then offers the backup's intact copy.
+			library.snapshots.suspectPaths.add(filePath);
+			return false;
+		},
 		meta: dependOnResources("files"),
 		gcTime: 0,
 	});

@@ -23,6 +23,8 @@ export function usePagerGesture(
 		.averageTouches(true)
 		.onBegin(({ absoluteX, absoluteY }) => {
 			touchOrigin.set({ x: absoluteX, y: absoluteY });
+			// Stops a page that is still scrolling.
+			setViewport(getViewport(pageIndex.get()));
 		})
 		.onStart(({ absoluteX, absoluteY, numberOfPointers }) => {
 			const distanceX = absoluteX - touchOrigin.get().x;
@@ -72,8 +74,6 @@ export function usePagerGesture(
 		.onStart((focus) => {
 			const viewport = getViewport(pageIndex.get());
 			const scale = viewport.scale > 1 ? 1 : (1 + pages[pageIndex.get()].maxScale) / 2;
-			// The animation starts from the stored position, which is not yet clamped after a layout.
-			setViewport(viewport);
 			setViewport(zoomViewport(viewport, scale, focus), true);
 		});
 

@@ -1,1 +1,0 @@
-export { useDescribeLocation } from "./folders";

@@ -26,7 +26,7 @@ test("an A4 PDF keeps the layout that it was opened with", () => {
 	expect(getPdfLayout([A4, { width: 842, height: 595 }])).toEqual(getPdfLayout([]));
 });
 
-test("a narrow receipt among A4 pages zooms as far as it does alone", () => {
+test("a narrow receipt among A4 pages zooms to four times the screen's width", () => {
 	const receipt = { width: 119, height: 1700 };
-	expect(getPdfLayout([A4, receipt]).maxScale).toBe(5 * getPdfLayout([receipt]).maxScale);
+	expect(getPdfLayout([A4, receipt]).maxScale * (receipt.width / A4.width)).toBe(4);
 });

@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
 import { MAX_FONT_SCALE, Text } from "@/components/ui/Text";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { splitByMatches } from "@/services/library/searchTerms";
 import { shortenMiddle } from "@/utils/shortenMiddle";
 
-const MAX_LINE_COUNT = 2;
 const LINE_HEIGHTS = { body: 24, label: 20, caption: 18 };
 // A shorter name is not measured, and shortening stops here.
 const MIN_SHORTENED_LENGTH = 12;
@@ -29,7 +29,7 @@ function highlightMatches(name: string, searchText: string): ReactNode {
 }
 
 /**
- * A name on at most two lines. A longer one loses its middle, because similar names tend to differ
+ * A name that loses its middle when it needs too many lines, because similar names tend to differ
  * at the end. Android's own `ellipsizeMode="middle"` works for one line only.
  */
 export function ItemName({ name, variant = "body", searchText }: ItemNameProps): ReactElement {
@@ -37,6 +37,7 @@ export function ItemName({ name, variant = "body", searchText }: ItemNameProps):
 	const measuredWidth = useRef(0);
 	const [resizeCount, setResizeCount] = useState(0);
 	const { fontScale } = useWindowDimensions();
+	const maxLineCount = useHasLargeText() ? 3 : 2;
 	const lineHeight = LINE_HEIGHTS[variant] * Math.min(fontScale, MAX_FONT_SCALE);
 	const layoutKey = `${resizeCount} ${lineHeight} ${name}`;
 	const [shortening, setShortening] = useState({ layoutKey, keptFraction: 1 });
@@ -48,12 +49,12 @@ export function ItemName({ name, variant = "body", searchText }: ItemNameProps):
 		viewRef.current?.measure((_x, _y, width, height) => {
 			measuredWidth.current = width;
 			const lineCount = Math.round(height / lineHeight);
-			if (lineCount <= MAX_LINE_COUNT) return;
+			if (lineCount <= maxLineCount) return;
 			// The last line may be almost empty.
-			const factor = Math.min(0.9, MAX_LINE_COUNT / (lineCount - 1));
+			const factor = Math.min(0.9, maxLineCount / (lineCount - 1));
 			setShortening({ layoutKey, keptFraction: keptFraction * factor });
 		});
-	}, [name, layoutKey, lineHeight, keptFraction]);
+	}, [name, layoutKey, lineHeight, maxLineCount, keptFraction]);
 
 	function detectResize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
 		if (Math.abs(layout.width - measuredWidth.current) > 1) setResizeCount(resizeCount + 1);

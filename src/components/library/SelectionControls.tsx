@@ -131,11 +131,13 @@ export function SelectionToolbar({ selection, location }: SelectionToolbarProps)
 const styles = StyleSheet.create({
 	header: {
 		flexDirection: "row",
+		flexWrap: "wrap",
 		alignItems: "center",
-		gap: SPACING.xs,
+		justifyContent: "flex-end",
+		columnGap: SPACING.xs,
 		paddingLeft: ICON_BUTTON_MARGIN,
 		paddingRight: SPACING.lg,
 		paddingVertical: SPACING.sm,
 	},
-	summary: { flexGrow: 1, flexShrink: 1 },
+	summary: { flexGrow: 1 },
 });

@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
 	"@scure",
 	"@zip.js",
 	"image-meta",
+	"chrono-node",
 	"lucide",
 	"p-map",
 	"react-freeze",

@@ -63,7 +63,7 @@ function parsePermissions(manifest: string) {
 }
 
 beforeAll(() => {
-	for (const name of ["app.json", "package.json", "assets"])
+	for (const name of ["app.json", "package.json", "assets", "plugins"])
 		cpSync(name, path.join(projectDirectory, name), { recursive: true });
 	symlinkSync(path.resolve("node_modules"), path.join(projectDirectory, "node_modules"));
 	execFileSync("npm", ["run", "expo", "--", "prebuild", "--no-install"], {
@@ -94,6 +94,22 @@ describe("the Android project", () => {
 		expect(filter).toMatch(/mimeType="application\/pdf".*mimeType="image\//s);
 	});
 
+	test("removes the backend through which ML Kit sends usage metrics", () => {
+		const [service] = readAppManifest().match(
+			/<service[^>]*TransportBackendDiscovery.*?<\/service>/s,
+		);
+		expect(service).toContain(
+			'<meta-data android:name="backend:com.google.android.datatransport.cct.CctBackendFactory" tools:node="remove"/>',
+		);
+	});
+
+	test("bundles the Latin text model, so that nothing is downloaded", () => {
+		const buildFile = readProjectFile("node_modules/expo-mlkit-ocr/android/build.gradle");
+		expect(buildFile.match(/(?<=implementation ')[^']+(?=:)/g)).toEqual([
+			"com.google.mlkit:text-recognition",
+		]);
+	});
+
 	test("disables Auto Backup", () => {
 		expect(readAppManifest()).toContain('android:allowBackup="false"');
 	});
@@ -115,6 +131,18 @@ describe("the iOS project", () => {
 				.match(/\w+UsageDescription/g)
 				.sort(),
 		).toEqual(ALLOWED_IOS_PERMISSIONS);
+	});
+
+	test("reads text with Vision, and has no ML Kit pod", () => {
+		expect(readProjectFile("ios/Podfile")).toMatch(
+			/^ENV\['EXPO_MLKIT_OCR_DISABLE_MLKIT'\] = '1'$/m,
+		);
+	});
+
+	test("asks Vision for French and English", () => {
+		expect(readProjectFile("node_modules/expo-mlkit-ocr/ios/ExpoMlkitOcrModule.swift")).toContain(
+			'request.recognitionLanguages = ["fr-FR", "en-US"]',
+		);
 	});
 
 	test("describes each permission in French", () => {

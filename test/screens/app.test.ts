@@ -6,6 +6,7 @@ import "./flows/scan";
 import "./flows/import";
 import "./flows/receive";
 import "./flows/viewer";
+import "./flows/text";
 import "./flows/share";
 import "./flows/lock";
 import "./flows/backup";

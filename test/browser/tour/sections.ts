@@ -4,6 +4,7 @@ import { visitHome, visitLists } from "./librarySections";
 import { visitRestore } from "./restoreSection";
 import { visitScanModes, visitScanner } from "./scanSection";
 import { visitLock, visitSettings } from "./settingsSections";
+import { visitText } from "./textSection";
 
 /** Each section starts from an empty browser profile. */
 export const TOUR_SECTIONS = {
@@ -12,6 +13,7 @@ export const TOUR_SECTIONS = {
 	scanner: visitScanner,
 	modes: visitScanModes,
 	import: visitImportAndViewer,
+	text: visitText,
 	settings: visitSettings,
 	lock: visitLock,
 	backup: visitBackup,

@@ -15,6 +15,7 @@ import { ExpoImageManipulator, NativePdfUtil, RNViewShot } from "./rendering";
 import { deleteMissingFeatures } from "./runtime";
 import { ExpoSharing, RNShare } from "./sharing";
 import { ExpoCrypto, ExpoSecureStore, ExpoSQLite } from "./storage";
+import { ExpoClipboard, ExpoMlkitOcr } from "./text";
 import { ExpoKeepAwake, ExpoScreenCapture } from "./window";
 
 jest.unmock("expo-file-system/legacy");
@@ -65,11 +66,13 @@ jest.mock(
 
 const EXPO_MODULES = {
 	ExpoCamera,
+	ExpoClipboard,
 	ExpoCrypto,
 	ExpoCryptoAES,
 	ExpoDocumentPicker,
 	ExpoImageManipulator,
 	ExpoKeepAwake,
+	ExpoMlkitOcr,
 	ExponentFileSystem,
 	ExponentImagePicker,
 	ExpoScreenCapture,

@@ -4,6 +4,7 @@ import { unstable_IdlePriority, unstable_scheduleCallback } from "scheduler";
 
 const TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 10;
+const MAX_LATE_POLL_COUNT = 200;
 const LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
 
 const measuredElements = new WeakSet();
@@ -27,7 +28,9 @@ function waitForPendingEffects() {
 /** Polls until `getValue` returns a truthy value, and returns that value. */
 export async function waitUntil<Value>(description: string, getValue: () => Value) {
 	const deadline = process.uptime() + TIMEOUT_MS / 1000;
-	while (process.uptime() < deadline) {
+	// With a cold cache, transforming pdf.js can block the process until after the deadline.
+	let latePollCount = 0;
+	while (process.uptime() < deadline || latePollCount++ < MAX_LATE_POLL_COUNT) {
 		await waitForPendingEffects();
 		dispatchLayoutEvents();
 		const value = getValue();

@@ -91,6 +91,21 @@ test("no typed text makes a search fail", async () => {
 	);
 });
 
+async function launchWithGeneratedPages(documentCount, distinctPageCount) {
+	const app = await launchTextApp();
+	app.device.setForeground(false);
+	const samplePages = [{ bytes: Buffer.of(1), thumbnailBytes: Buffer.of(2), width: 1, height: 1 }];
+	await generateLibrary(app, { documentCount, seed: 1, samplePages, distinctPageCount });
+	const texts = (await readTables(app)).files
+		.filter(({ sizeBytes }) => sizeBytes > 1)
+		.map(({ sha256 }, index) => ({
+			sha256,
+			pages: [{ text: `total${" x".repeat(index % 97)}`, boxes: "" }],
+		}));
+	await app.library.texts.importTexts(texts);
+	return app;
+}
+
 describe("results", () => {
 	test("rank a heading above a passing mention", async () => {
 		const app = await launchTextApp();
@@ -145,20 +160,16 @@ describe("results", () => {
 		expect((await findNames(app, "lease", { scope })).sort()).toEqual(expectedNames);
 	});
 
+	test("within a large category leave out the other categories", async () => {
+		const app = await launchWithGeneratedPages(900, 1);
+		const scope = await getLocation(app, "Payments");
+		const { documents } = await app.library.queries.searchDocuments("", 1000, scope);
+		const names = await findNames(app, "total", { scope, limit: 1000 });
+		expect(names.sort()).toEqual(documents.map(({ name }) => name).sort());
+	});
+
 	test("keep their order and reach every match as the limit grows", async () => {
-		const app = await launchTextApp();
-		app.device.setForeground(false);
-		const samplePages = [
-			{ bytes: Buffer.of(1), thumbnailBytes: Buffer.of(2), width: 1, height: 1 },
-		];
-		await generateLibrary(app, { documentCount: 60, seed: 1, samplePages, distinctPageCount: 20 });
-		const texts = (await readTables(app)).files
-			.filter(({ sizeBytes }) => sizeBytes > 1)
-			.map(({ sha256 }, index) => ({
-				sha256,
-				pages: [{ text: `total${" x".repeat(index % 97)}`, boxes: "" }],
-			}));
-		await app.library.texts.importTexts(texts);
+		const app = await launchWithGeneratedPages(60, 20);
 		const allNames = await findNames(app, "total", { limit: 100 });
 		expect(new Set(allNames).size).toBe(60);
 		expect(await findNames(app, "total", { limit: 10 })).toEqual(allNames.slice(0, 10));

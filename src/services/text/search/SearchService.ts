@@ -1,6 +1,7 @@
 import type { TextBox } from "@/device/text/types";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import type { Library } from "../../library/Library";
+import { getSearchTerms } from "../../library/searchTerms";
 import type { Document, DocumentList, DocumentLocation } from "../../library/types";
 import { decodePageText } from "../pageText";
 import { correctNameQuery, widenQuery } from "./misspellings";
@@ -63,7 +64,10 @@ export class SearchService {
 			nameQuery: await correctNameQuery(connection, searchText),
 			scope,
 		}));
-		const similarNames = await queries.searchDocuments(filter.nameQuery, limit, scope);
+		const isCorrected = filter.nameQuery !== getSearchTerms(searchText).join(" ");
+		const similarNames = isCorrected
+			? await queries.searchDocuments(filter.nameQuery, limit, scope)
+			: { documents: [], totalCount: 0 };
 		const results = await this.findTextMatches(filter, limit);
 		return { ...results, similarNames, totalCount: results.totalCount + similarNames.totalCount };
 	}

@@ -80,7 +80,7 @@ async function rankCandidates(
 		) AS json FROM bestPages JOIN textContents USING (id)`,
 		[
 			formatMatchExpression(filter.query),
-			...inScope.parameters,
+			...(isSmallScope ? inScope.parameters : []),
 			limits.candidateCount,
 			...isListed.parameters,
 			limits.documentCount,

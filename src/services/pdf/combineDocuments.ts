@@ -9,7 +9,8 @@ import {
 	type NewContent,
 } from "./documentContent";
 import { type OpenedDocument, openDocuments } from "./openDocuments";
-import { assertWithinPdfLimit, listPages, openPdf, readDocuments, recognizeFiles } from "./sources";
+import { recognizeFiles } from "./recognition";
+import { assertWithinPdfLimit, listPages, openPdf, readDocuments } from "./sources";
 import type { OutputPage, PdfJob, SourceDocument } from "./types";
 
 export interface CombineRequest {

@@ -3,6 +3,7 @@ import { AppError } from "@/utils/AppError";
 import { sumSizes } from "@/utils/sumSizes";
 import { commitChanges, createPdfContent, describePdfFile } from "./documentContent";
 import { selectPages } from "./pageRanges";
+import { recognizeNewPages } from "./recognition";
 import { assertWithinPdfLimit, listPages, openPdf, readDocuments } from "./sources";
 import type { OutputPage, PdfJob } from "./types";
 import type { FileChunk } from "./writing/chunks";
@@ -44,6 +45,10 @@ export async function editPdf(job: PdfJob, request: EditRequest): Promise<UndoHa
 	const sourcePages = await listPages(job, document);
 	const pages: OutputPage[] = [];
 	for (const page of request.pages) pages.push(await resolvePage(job, page, sourcePages));
+	await recognizeNewPages(
+		job,
+		pages.filter((page) => page.kind === "image"),
+	);
 
 	const { id, name, source, documentDate, categoryId, folderId, files } = document;
 	const { isSigned } = await openPdf(job, document);

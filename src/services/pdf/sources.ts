@@ -110,25 +110,3 @@ export async function listPages(job: PdfJob, document: SourceDocument): Promise<
 		sha256: files[index].sha256,
 	}));
 }
-
-/** Reads the text of the unread files, until the user skips that. */
-export async function recognizeFiles(job: PdfJob, files: { sha256: string }[]): Promise<void> {
-	const { workspace, task, text } = job;
-	if (workspace.isRecognitionSkipped || files.length === 0) return;
-	await task.runCheckpoint();
-	const controller = new AbortController();
-	task.signal.addEventListener("abort", () => controller.abort());
-	function skip(): void {
-		workspace.isRecognitionSkipped = true;
-		controller.abort();
-	}
-	await text.readFiles(
-		files.map(({ sha256 }) => sha256),
-		{
-			signal: controller.signal,
-			onProgress: (completedUnits, totalUnits) =>
-				task.setProgress({ phase: "recognizing", completedUnits, totalUnits, skip }),
-		},
-	);
-	await task.runCheckpoint();
-}

@@ -1,5 +1,6 @@
 import type { CoreDevice } from "@/device/core/types";
 import type { MediaDevice } from "@/device/media/types";
+import type { TextLine } from "@/device/text/types";
 import type { MimeType } from "@/services/library/mimeTypes";
 import type { DocumentWithPages, StoredFile } from "@/services/library/types";
 import type { TextService } from "@/services/text/TextService";
@@ -9,7 +10,7 @@ import type { PdfWorkspace } from "./PdfWorkspace";
 import type { SourcePdf } from "./reading/types";
 
 export interface PdfContext extends ServiceContext<CoreDevice & MediaDevice> {
-	text: Pick<TextService, "readFiles" | "reusePageTexts">;
+	text: Pick<TextService, "readFiles" | "readFirstPage" | "reusePageTexts">;
 }
 
 /** What each step of one running operation receives. */
@@ -34,6 +35,8 @@ export interface ImagePage extends PageBase {
 	kind: "image";
 	filePath: string;
 	mimeType: MimeType;
+	/** The text of a file that is not in the library. */
+	lines?: TextLine[] | null;
 }
 
 export interface PdfPage extends PageBase {

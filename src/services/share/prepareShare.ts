@@ -1,12 +1,12 @@
 import type { StoredFile } from "@/services/library/types";
 import { selectPages } from "@/services/pdf/pageRanges";
+import { recognizeFiles } from "@/services/pdf/recognition";
 import { fitImages } from "@/services/pdf/shrinking/fitImages";
 import {
 	assertDocumentIntact,
 	assertWithinPdfLimit,
 	openPdf,
 	readDocuments,
-	recognizeFiles,
 } from "@/services/pdf/sources";
 import type { PdfJob, SourceDocument } from "@/services/pdf/types";
 import { getChunksSize } from "@/services/pdf/writing/chunks";

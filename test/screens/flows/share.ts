@@ -1,7 +1,7 @@
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { createImage, createPdf } from "../../support/generatedFiles";
-import { createEncryptedPdf, createNoise } from "../../support/generatedPdfs";
+import { createImage, createLockedPdf, createPdf } from "../../support/generatedFiles";
+import { createNoise } from "../../support/generatedPdfs";
 import { getLocation } from "../../support/library";
 import { findFiles } from "../fakes/phone";
 import { readSharedFiles, shareSheet } from "../fakes/sharing";
@@ -142,7 +142,7 @@ describe("Share as", () => {
 
 test("Combine decrypts a protected PDF, and leaves no decrypted copy in the cache", async () => {
 	await importFiles([
-		{ name: "Payslip.pdf", bytes: await createEncryptedPdf(["Net pay"], "secret") },
+		{ name: "Payslip.pdf", bytes: await createLockedPdf(1, "secret") },
 		{ name: "Photo.jpg", bytes: await createImage() },
 	]);
 	await selectAllDocuments(/^Photo, /);

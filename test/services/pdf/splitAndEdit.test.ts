@@ -1,5 +1,5 @@
 import { degrees } from "@cantoo/pdf-lib";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { type EditedPage, editPdf } from "@/services/pdf/editPdf";
 import { cutIntoParts, formatPageRanges } from "@/services/pdf/pageRanges";
 import { createImage } from "../../support/generatedFiles";
@@ -74,6 +74,8 @@ describe("editing a PDF", () => {
 		const context = await openTestContext();
 		const { id: documentId, updatedAt } = await addPdf(context, "Form", bytes);
 		await context.device.fileSystem.writeFile("cache/scan.jpg", jpegs[0]);
+		const run = { text: "Annex", x: 20, y: 20, width: 100, height: 20 };
+		vi.spyOn(context.device, "recognizeText").mockResolvedValue([[run]]);
 		const request = { documentId, updatedAt, pages, copyName: "Copy", ...requestFields };
 		const change = await context.workspace.runJob((job) => editPdf(job, request));
 		const [edited] = await readDocumentFiles(context, "Form");
@@ -90,10 +92,11 @@ describe("editing a PDF", () => {
 		]);
 	});
 
-	test("adds a scanned page unchanged, and updates the page count", async () => {
+	test("adds a scanned page unchanged and searchable, and updates the page count", async () => {
 		const scan = { path: "cache/scan.jpg", sizeBytes: jpegs[0].length };
 		const { context, edited } = await applyEdit(pdf, [{ scan, quarterTurns: 0 }, SECOND_PAGE]);
 		expect(edited.includes(jpegs[0])).toBe(true);
+		expect(await readPageTexts(edited)).toEqual(["Annex", "Two"]);
 		expect(await findDocument(context, "Form")).toMatchObject({ kind: "pdf", pageCount: 2 });
 	});
 

@@ -25,6 +25,12 @@ test.each(["Reçu", "œuvre€", "Договор", "Σύμβαση", "賃貸契�
 	},
 );
 
+test("a reader finds more different characters than one byte can number", async () => {
+	const word = String.fromCharCode(...Array.from({ length: 400 }, (_, index) => 0x4e00 + index));
+	const pdf = await shareWithText([[createRun(word, { width: 400, height: 4 })]]);
+	expect(await readPageTexts(pdf)).toEqual([word]);
+});
+
 test("a reader finds words and lines in order", async () => {
 	const pdf = await shareWithText([
 		[createRun("Residential"), createRun("lease", { x: 226, y: 504, width: 55, height: 16 })],

@@ -2,15 +2,14 @@ import {
 	CharCodes,
 	type PDFContext,
 	PDFDict,
-	PDFInvalidObject,
 	PDFNull,
 	type PDFObject,
-	PDFParser,
 	PDFRawStream,
 	PDFRef,
 } from "@cantoo/pdf-lib";
 import { decodeLatin1, hasNameEntry } from "../objects";
 import type { PdfTask } from "../PdfTask";
+import { TokenParser } from "./TokenParser";
 
 const LOOKAHEAD_BYTES = 40;
 const OBJECT_HEADER_PATTERN = /^(?:endobj\s*)?(\d+)\s+(\d+)\s*obj\s*(endobj)?/;
@@ -28,12 +27,8 @@ export interface FileBody {
  * Parses the top-level objects of a file with the library's object parser. Its `parseDocument`
  * cannot be cancelled, and searches byte by byte through each stream whose length is a reference.
  */
-export class FileParser extends PDFParser {
+export class FileParser extends TokenParser {
 	private readonly body: FileBody = { context: this.context, objects: [], trailers: [] };
-
-	constructor(private readonly fileBytes: Uint8Array) {
-		super(fileBytes);
-	}
 
 	async parseBody(task: PdfTask): Promise<FileBody> {
 		let reportedOffset = 0;
@@ -48,14 +43,14 @@ export class FileParser extends PDFParser {
 
 	/** The result includes the line break before `endstream`, because the length is not yet known. */
 	protected override findEndOfStreamFallback(): number {
-		const { fileBytes } = this;
+		const { data } = this;
 		// An uncompressed attachment can contain the streams of another PDF.
 		let depth = 1;
 		let offset = this.bytes.offset();
 		while (depth > 0) {
-			offset = fileBytes.indexOf(CharCodes.m, offset) + 1;
+			offset = data.indexOf(CharCodes.m, offset) + 1;
 			if (offset === 0) throw new Error("A stream has no endstream keyword");
-			if (fileBytes[offset - 2] !== CharCodes.a) continue;
+			if (data[offset - 2] !== CharCodes.a) continue;
 			const precedingText = this.readText(Math.max(0, offset - LOOKAHEAD_BYTES), offset);
 			if (precedingText.endsWith("endstream")) depth--;
 			else if (/>>\s*stream$/.test(precedingText)) depth++;
@@ -65,7 +60,7 @@ export class FileParser extends PDFParser {
 	}
 
 	private readText(start: number, end = start + LOOKAHEAD_BYTES): string {
-		return decodeLatin1(this.fileBytes.subarray(start, end));
+		return decodeLatin1(this.data.subarray(start, end));
 	}
 
 	private parseNextElement(): void {
@@ -76,33 +71,22 @@ export class FileParser extends PDFParser {
 		if (header) {
 			const [headerText, objectNumber, generation, endKeyword] = header;
 			this.bytes.moveTo(offset + headerText.length);
-			const object = endKeyword ? PDFNull : this.tryParseObject();
+			const object = endKeyword ? PDFNull : this.parseObjectAt(this.bytes.offset());
 			this.body.objects.push([PDFRef.of(Number(objectNumber), Number(generation)), object]);
 			if (object instanceof PDFRawStream && hasNameEntry(object.dict, "Type", "XRef")) {
 				this.body.trailers.push(object.dict);
 			}
 		} else if (text.startsWith("trailer")) {
-			this.bytes.moveTo(offset + "trailer".length);
-			const trailer = this.tryParseObject();
+			const trailer = this.parseObjectAt(offset + "trailer".length);
 			if (trailer instanceof PDFDict) this.body.trailers.push(trailer);
 		} else {
 			this.bytes.moveTo(this.findNextElement(offset, text));
 		}
 	}
 
-	private tryParseObject(): PDFObject {
-		const offset = this.bytes.offset();
-		try {
-			return this.parseObject();
-		} catch {
-			this.bytes.moveTo(offset);
-			return PDFInvalidObject.of(new Uint8Array(0));
-		}
-	}
-
 	private findNextElement(offset: number, text: string): number {
 		if (XREF_TABLE_PATTERN.test(text)) {
-			const trailerOffset = this.fileBytes.indexOf(CharCodes.t, offset);
+			const trailerOffset = this.data.indexOf(CharCodes.t, offset);
 			if (this.readText(trailerOffset).startsWith("trailer")) return trailerOffset;
 		}
 		const tokenLength = Math.max(1, text.search(/\D/));

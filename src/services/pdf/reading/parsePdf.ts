@@ -1,8 +1,8 @@
 import {
 	PDFBool,
+	PDFContext,
 	PDFDict,
 	type PDFObject,
-	PDFObjectStreamParser,
 	PDFRawStream,
 	PDFRef,
 } from "@cantoo/pdf-lib";
@@ -19,10 +19,12 @@ import {
 	listItems,
 } from "../objects";
 import type { PdfTask } from "../PdfTask";
+import { readDecodedBytes } from "./decodeStream";
 import { decryptObjects } from "./decryptObjects";
 import { type FileBody, FileParser } from "./FileParser";
 import { findFileKey } from "./findFileKey";
 import { readDestinations } from "./nameTrees";
+import { TokenParser } from "./TokenParser";
 import type { SourcePdf, SourcePdfPage } from "./types";
 
 const INHERITED_PAGE_KEYS = ["Resources", "MediaBox", "CropBox", "Rotate"];
@@ -35,14 +37,26 @@ function trimStream(stream: PDFRawStream): void {
 	stream.updateContents(stream.contents.subarray(0, length));
 }
 
+async function unpackObjectStream(stream: PDFRawStream, task: PdfTask): Promise<void> {
+	const { dict } = stream;
+	const parser = new TokenParser(await readDecodedBytes(stream, task), dict.context);
+	const firstOffset = getNumberEntry(dict, "First") ?? 0;
+	const entries = Array.from({ length: getNumberEntry(dict, "N") ?? 0 }, () => ({
+		objectNumber: parser.parseInteger(),
+		offset: firstOffset + parser.parseInteger(),
+	}));
+	for (const { objectNumber, offset } of entries) {
+		dict.context.assign(PDFRef.of(objectNumber), parser.parseObjectAt(offset));
+		if (task.isCheckpointDue) await task.runCheckpoint();
+	}
+}
+
 /** Repeats the assignments in file order, because an update can move an object into a stream. */
-async function unpackObjectStreams({ context, objects }: FileBody, task: PdfTask): Promise<void> {
+async function assignObjects({ context, objects }: FileBody, task: PdfTask): Promise<void> {
 	for (const [ref, object] of objects) {
 		context.assign(ref, object);
 		if (object instanceof PDFRawStream && hasNameEntry(object.dict, "Type", "ObjStm")) {
-			let objectCount = 0;
-			const shouldYield = (): boolean => ++objectCount % 250 === 0;
-			await PDFObjectStreamParser.forStream(object, shouldYield).parseIntoContext();
+			await unpackObjectStream(object, task);
 		}
 		if (task.isCheckpointDue) await task.runCheckpoint();
 	}
@@ -98,7 +112,7 @@ export async function parsePdf(
 	password: string,
 	task: PdfTask,
 ): Promise<SourcePdf | null> {
-	const body = await new FileParser(bytes).parseBody(task);
+	const body = await new FileParser(bytes, PDFContext.create()).parseBody(task);
 	const { context, objects } = body;
 	for (const [ref, object] of objects) context.assign(ref, object);
 	for (const [, object] of objects) if (object instanceof PDFRawStream) trimStream(object);
@@ -114,7 +128,7 @@ export async function parsePdf(
 		if (!fileKey) return null;
 		await decryptObjects(objects, encryption, fileKey, task);
 	}
-	await unpackObjectStreams(body, task);
+	await assignObjects(body, task);
 
 	const catalog = getDictEntry(trailer, "Root");
 	if (!catalog) throw new Error("The trailer has no Root dictionary");

@@ -6,7 +6,6 @@ import {
 	PDFRawStream,
 	PDFStream,
 } from "@cantoo/pdf-lib";
-import { concatBytes } from "@noble/hashes/utils.js";
 import { clearExif } from "../images/jpeg";
 import { ALPHA_COLORANT_PREFIX, PNG_COLOR_TYPES } from "../images/png";
 import {
@@ -20,12 +19,10 @@ import {
 	setEntries,
 } from "../objects";
 import type { PdfTask } from "../PdfTask";
-import { decodeStream } from "../reading/decodeStream";
+import { MAX_DECODED_BYTES, readDecodedBytes } from "../reading/decodeStream";
 import type { Chunk } from "../writing/chunks";
 import { createPngChunks, storeScanlines } from "./pngFile";
 
-const PART_BYTES = 64 * 1024;
-const MAX_DECODED_BYTES = 100 * 1024 * 1024;
 /** Drawings and plain pages compress better than this without loss, and no better as a JPEG. */
 const MIN_BYTES_PER_PIXEL = 0.03;
 const LOSSLESS_FILTER_PATTERN = /^\/(Flate|LZW|ASCII85|ASCIIHex|RunLength)Decode$/;
@@ -80,9 +77,7 @@ async function unwrapJpeg({ dict, contents }: PDFRawStream, task: PdfTask): Prom
 	if (wrappers.length === 0) return contents;
 	const wrapped = PDFRawStream.of(dict.clone(), contents);
 	setEntries(wrapped.dict, { Filter: dict.context.obj(wrappers) });
-	const parts: Uint8Array[] = [];
-	await decodeStream(wrapped, PART_BYTES, task, (part) => parts.push(part));
-	return concatBytes(...parts);
+	return readDecodedBytes(wrapped, task);
 }
 
 function findPngExtraction(stream: PDFRawStream, format: ColorFormat): ImageExtraction | undefined {

@@ -1,4 +1,6 @@
+import { Semaphore } from "async-mutex";
 import { assertFreeSpace } from "@/services/library/freeSpace";
+import { mapConcurrently } from "@/utils/mapConcurrently";
 import type { Size } from "@/utils/size";
 import { sumSizes } from "@/utils/sumSizes";
 import type { PdfJob } from "../types";
@@ -24,7 +26,10 @@ export const QUALITY_LEVELS = [
 	{ shortSide: 827, quality: 0.35 },
 ];
 const LAST_LEVEL = QUALITY_LEVELS.length - 1;
-const SAMPLE_COUNT = 3;
+const MAX_SAMPLE_COUNT = 3;
+const MIN_SAMPLE_STEP = 4;
+/** Pictures are converted side by side up to the memory that one camera photo takes. */
+const MAX_CONCURRENT_MEGAPIXELS = 12;
 /** Above this share of the budget, the visible gain is not worth another conversion. */
 const SUFFICIENT_BUDGET_SHARE = 0.93;
 const MIN_SHRINKABLE_BYTES = 8 * 1024;
@@ -54,6 +59,7 @@ async function shrinkImage(
 ): Promise<FileChunk | undefined> {
 	const { size } = image;
 	const maxSide = Math.round(Math.max(size.width, size.height) * getScale(size, level));
+	await task.runCheckpoint();
 	try {
 		const sourcePath = await image.getSourcePath();
 		const jpeg = await workspace.memoize(`level ${level} ${sourcePath}`, async () => {
@@ -70,8 +76,6 @@ async function shrinkImage(
 	} catch {
 		await assertFreeSpace(device.fileSystem);
 		return undefined;
-	} finally {
-		await task.runCheckpoint();
 	}
 }
 
@@ -81,8 +85,10 @@ async function estimateLevel(
 	images: ShrinkableImage[],
 	budgetBytes: number,
 ): Promise<number> {
-	const step = Math.ceil(images.length / SAMPLE_COUNT);
-	const samples = images.filter((_, index) => index % step === Math.floor(step / 2));
+	const step = Math.max(MIN_SAMPLE_STEP, Math.ceil(images.length / MAX_SAMPLE_COUNT));
+	const samples = images.filter(
+		(_, index) => index % step === Math.floor(Math.min(step, images.length) / 2),
+	);
 	let low = 0;
 	let high = LAST_LEVEL;
 	while (low < high) {
@@ -109,7 +115,9 @@ export async function fitImages(
 	allImages: ShrinkableImage[],
 	excessBytes: number,
 ): Promise<void> {
-	const images = allImages.filter(({ sizeBytes }) => sizeBytes >= MIN_SHRINKABLE_BYTES);
+	const images = allImages.filter(
+		({ size, sizeBytes }) => sizeBytes >= MIN_SHRINKABLE_BYTES && size.width > 0 && size.height > 0,
+	);
 	const jpegs = new Map<ShrinkableImage, FileChunk | undefined>();
 	let totalBytes = sumSizes(images);
 	const budgetBytes = totalBytes - excessBytes;
@@ -149,10 +157,13 @@ export async function fitImages(
 	// The last unit stands for the correction of the estimate.
 	job.task.startPhase("shrinking", images.length + 1);
 	const level = await estimateLevel(job, images, budgetBytes);
-	for (const image of images) {
-		await applyLevel(image, level, totalBytes);
+	const semaphore = new Semaphore(MAX_CONCURRENT_MEGAPIXELS);
+	await mapConcurrently(images, async (image) => {
+		const megapixels = Math.ceil((image.size.width * image.size.height) / 1e6);
+		const weight = Math.min(MAX_CONCURRENT_MEGAPIXELS, megapixels);
+		await semaphore.runExclusive(() => applyLevel(image, level, Number.POSITIVE_INFINITY), weight);
 		await job.task.runCheckpoint(1);
-	}
+	});
 	if (totalBytes > budgetBytes) await lowerQuality(level + 1);
 	else await raiseQuality(level - 1);
 	for (const [image, jpeg] of jpegs) {

@@ -18,8 +18,7 @@ function findSourceFile(job: PdfJob, stream: PDFStream): GetSourcePath | undefin
 		return () =>
 			workspace.memoize(stream, async () => {
 				const path = workspace.createPath(extension);
-				const subtask = task.createSubtask();
-				await writeChunks(device.fileSystem, await createChunks(subtask), path, subtask);
+				await writeChunks(device.fileSystem, await createChunks(task), path, task.createSubtask());
 				return path;
 			});
 	}

@@ -45,8 +45,7 @@ export async function storeScanlines(
 	const encoder = new Zlib({ level: 0 }, (part) => parts.push(part));
 	let rowCount = 0;
 	await decodeStream(stream, rowBytes + Number(hasPngScanlines), task, (row) => {
-		if (++rowCount > 2 * height) throw new Error(`The image has far more than ${height} rows`);
-		if (rowCount <= height) encoder.push(hasPngScanlines ? row : concatBytes(NO_FILTER, row));
+		if (++rowCount <= height) encoder.push(hasPngScanlines ? row : concatBytes(NO_FILTER, row));
 	});
 	if (rowCount < height) throw new Error(`The image has ${rowCount} of ${height} rows`);
 	encoder.push(new Uint8Array(0), true);

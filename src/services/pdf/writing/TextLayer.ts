@@ -11,9 +11,9 @@ export const FONT_NAME = "T";
 const { glyphWidth, ascent, descent } = BLANK_FONT_METRICS;
 /** Narrow, so that a space does not reach into the next word. */
 const SPACE_WIDTH = 200;
-const SPACE_CODE = "0001";
+const SPACE_CODE = 1;
 /** Whole numbers compress better than points with decimals. */
-const UNITS_PER_SHORT_SIDE = 1500;
+const UNITS_PER_SHORT_SIDE = 1000;
 /** The share of the line height by which a word may protrude before the baseline follows it. */
 const BASELINE_TOLERANCE = 0.25;
 const MAX_CMAP_BLOCK_LENGTH = 100;
@@ -23,19 +23,28 @@ const RIGHT_TO_LEFT_RANGES = "\u0590-\u065f\u066e-\u06ef\u06fa-\u08ff\ufb1d-\ufd
 const RIGHT_TO_LEFT_PATTERN = new RegExp(`([${RIGHT_TO_LEFT_RANGES}])`);
 
 /** A PDF holds glyphs from left to right, and readers restore the reading order. */
-function convertToVisualOrder(word: string): string {
-	return word.split(RIGHT_TO_LEFT_PATTERN).reverse().join("");
+function listInVisualOrder(word: string): string[] {
+	if (!RIGHT_TO_LEFT_PATTERN.test(word)) return Array.from(word);
+	return Array.from(word.split(RIGHT_TO_LEFT_PATTERN).reverse().join(""));
 }
 
-function formatCode(code: number): string {
+/** Returns the two bytes of `code` for a literal string, which is half as long as a hex string. */
+function formatLiteral(code: number): string {
+	return String.fromCharCode(code >> 8, code & 0xff).replace(
+		/[()\\\r\x80-\xff]/g,
+		(character) => `\\${character.charCodeAt(0).toString(8).padStart(3, "0")}`,
+	);
+}
+
+function formatHex(code: number): string {
 	return code.toString(16).padStart(4, "0");
 }
 
 /** The invisible text of all scanned pages of one file. It shares one font for every script. */
 export class TextLayer {
 	readonly font: PDFDict;
-	private readonly codesByCharacter = new Map([[" ", SPACE_CODE]]);
-	private readonly codesByWord = new Map<string, string>();
+	/** The code of a character is its position, counted from `SPACE_CODE`. */
+	private readonly literalsByCharacter = new Map([[" ", formatLiteral(SPACE_CODE)]]);
 
 	constructor(private readonly graph: ObjectGraph) {
 		const entries = { Type: "Font", Subtype: "Type0", BaseFont: "Blank", Encoding: "Identity-H" };
@@ -59,16 +68,16 @@ export class TextLayer {
 			operators += `/${FONT_NAME} ${fontSize} Tf\n`;
 			for (let index = 0; index < line.length; index++) {
 				const word = line[index];
-				const codes = this.encodeWord(word.text);
-				if (codes === "") continue;
+				const characters = listInVisualOrder(word.text);
+				if (characters.length === 0) continue;
 				const baseline = Math.round((1 - word.y - word.height / 2) * height - baselineBelowCenter);
 				const isOffBaseline = index === 0 || Math.abs(baseline - y) > fontSize * BASELINE_TOLERANCE;
 				const offsetX = Math.round(word.x * width) - x;
 				const offsetY = isOffBaseline ? baseline - y : 0;
-				const naturalWidth = ((codes.length / SPACE_CODE.length) * fontSize * glyphWidth) / 1000;
+				const naturalWidth = (characters.length * fontSize * glyphWidth) / 1000;
 				const scalePercent = Math.max(1, Math.round((100 * word.width * width) / naturalWidth));
-				const separator = index < line.length - 1 ? SPACE_CODE : "";
-				operators += `${offsetX} ${offsetY} Td ${scalePercent} Tz<${codes}${separator}>Tj\n`;
+				if (index < line.length - 1) characters.push(" ");
+				operators += `${offsetX} ${offsetY} Td ${scalePercent} Tz(${this.encodeCharacters(characters)})Tj\n`;
 				x += offsetX;
 				y += offsetY;
 			}
@@ -101,9 +110,9 @@ export class TextLayer {
 				Ordering: PDFString.of("Identity"),
 				Supplement: 0,
 			},
-			CIDToGIDMap: context.stream("\x00\x01".repeat(this.codesByCharacter.size + 1)),
+			CIDToGIDMap: context.stream("\x00\x01".repeat(SPACE_CODE + this.literalsByCharacter.size)),
 			DW: glyphWidth,
-			W: [Number(SPACE_CODE), [SPACE_WIDTH]],
+			W: [SPACE_CODE, [SPACE_WIDTH]],
 			FontDescriptor: this.graph.markIndirect(descriptor),
 		});
 		setEntries(this.font, {
@@ -112,24 +121,22 @@ export class TextLayer {
 		});
 	}
 
-	private encodeWord(word: string): string {
-		let codes = this.codesByWord.get(word);
-		if (codes !== undefined) return codes;
-		codes = "";
-		for (const character of convertToVisualOrder(word)) {
-			const code =
-				this.codesByCharacter.get(character) ?? formatCode(this.codesByCharacter.size + 1);
-			this.codesByCharacter.set(character, code);
-			codes += code;
+	private encodeCharacters(characters: string[]): string {
+		const { literalsByCharacter } = this;
+		let text = "";
+		for (const character of characters) {
+			if (!literalsByCharacter.has(character)) {
+				literalsByCharacter.set(character, formatLiteral(SPACE_CODE + literalsByCharacter.size));
+			}
+			text += literalsByCharacter.get(character);
 		}
-		this.codesByWord.set(word, codes);
-		return codes;
+		return text;
 	}
 
 	private formatUnicodeMap(): string {
-		const mappings = Array.from(this.codesByCharacter, ([character, code]) => {
-			const codeUnits = character.split("").map((codeUnit) => formatCode(codeUnit.charCodeAt(0)));
-			return `<${code}> <${codeUnits.join("")}>`;
+		const mappings = Array.from(this.literalsByCharacter.keys(), (character, index) => {
+			const codeUnits = character.split("").map((codeUnit) => formatHex(codeUnit.charCodeAt(0)));
+			return `<${formatHex(SPACE_CODE + index)}> <${codeUnits.join("")}>`;
 		});
 		const blocks: string[] = [];
 		while (mappings.length > 0) {

@@ -40,7 +40,7 @@ export async function createImagePage(
 	const { context } = graph;
 	const [{ image, header }, lines] = await Promise.all([
 		embedImage(job, context, page),
-		job.library.texts.getPageLines(page.sha256),
+		page.lines ?? job.library.texts.getPageLines(page.sha256),
 	]);
 	const { size, orientation } = image;
 	const pixels =

@@ -95,8 +95,8 @@ export async function visitLists(tour: Tour) {
 	await tour.pressButtons("library.list.select", "library.list.selectAll");
 	await tour.reportState("search selection");
 	await tour.pressButtons("library.list.cancelSelection");
-	await tour.getField("library.search.label").fill(LONG_NAMES.unbrokenFolder);
-	await tour.waitForText("library.search.noMatch", { query: LONG_NAMES.unbrokenFolder });
+	await tour.getField("library.search.label").fill(LONG_NAMES.unbrokenCategory);
+	await tour.waitForText("library.search.noMatch", { query: LONG_NAMES.unbrokenCategory });
 	await tour.reportState("search without results");
 
 	await tour.pressButtons("common.back", "library.home.editCategories");

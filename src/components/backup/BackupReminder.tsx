@@ -11,6 +11,7 @@ import {
 	useBackupStatus,
 	useConnectDrive,
 	useDismissRestoreOffer,
+	useIsAutomaticBackupRunning,
 	useRunningJobKind,
 } from "@/hooks/backups";
 import type { DismissibleReminder } from "@/services/backup/backupSettingsStore";
@@ -46,13 +47,16 @@ function useBackupAction(): ReminderAction {
 	const { backupAccountEmail, isReconnectRequired } = useBackupStatus();
 	const connection = useConnectDrive();
 	const backup = useBackUpToDrive({ showsStatus: false });
-	const isRunning = useRunningJobKind() !== undefined;
+	const isAutomaticBackupRunning = useIsAutomaticBackupRunning();
+	const isRunning = useRunningJobKind() === "backup" || isAutomaticBackupRunning;
 	const startBackup = (): void => backup.mutate({});
+	if (isRunning) {
+		return { label: t("backup.automatic.running"), isBusy: true, onPress: startBackup };
+	}
 	if (!backupAccountEmail) {
 		return { label: t("backup.reminder.setUp"), onPress: () => navigation.navigate("Settings") };
 	}
-	if (!isReconnectRequired)
-		return { label: t("backup.backUpNow"), isBusy: isRunning, onPress: startBackup };
+	if (!isReconnectRequired) return { label: t("backup.backUpNow"), onPress: startBackup };
 	return {
 		label: t("backup.drive.reconnect"),
 		isBusy: connection.isPending,

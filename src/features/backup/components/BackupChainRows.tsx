@@ -13,6 +13,7 @@ import { useBackupSettings } from "@/hooks/backups";
 import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import type { BackupSummary } from "@/services/backup/apiContract";
 import { type BackupChain, hasLostSource, summarizePoint } from "@/services/backup/chains";
+import { useColors } from "@/theme/colorScheme";
 import { ICON_SIZE, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 
 interface BackupChainRowsProps {
@@ -31,6 +32,8 @@ interface PointRowProps extends Pick<RowProps, "hasChevron" | "style"> {
 
 function PointRow({ chain, point, origin, onSelect, ...rowProps }: PointRowProps): ReactElement {
 	const { t } = useTranslation();
+	const colors = useColors();
+	const hasLargeText = useHasLargeText();
 	const label = formatBackupTime(point.createdAt);
 	const summary = summarizePoint(point, chain.points);
 	const count = point.incompleteDocumentCount;
@@ -39,14 +42,16 @@ function PointRow({ chain, point, origin, onSelect, ...rowProps }: PointRowProps
 		count && t("backup.list.lacksPages", { count }),
 	].filter(Boolean);
 	const details = [formatBackupContent(summary), origin, ...warnings].filter(Boolean);
-	const Icon = warnings.length > 0 ? TriangleAlert : Archive;
+	const [Icon, iconColor] =
+		warnings.length > 0 ? [TriangleAlert, colors.warning] : [Archive, colors.muted];
+	const hasIcon = origin !== undefined && !hasLargeText;
 	return (
 		<Row
 			aria-label={[label, ...details].join(", ")}
 			accessibilityHint={undefined}
 			label={label}
 			detail={details.join("\n")}
-			Icon={origin ? Icon : undefined}
+			leading={hasIcon && <Icon size={ICON_SIZE.regular} color={iconColor} />}
 			onPress={() => onSelect(summary)}
 			{...rowProps}
 		/>

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, type TextTone } from "@/components/ui/Text";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { useColors } from "@/theme/colorScheme";
 import { ICON_SIZE, SPACING } from "@/theme/tokens";
 
@@ -24,9 +25,10 @@ export function Notice({
 	details = [],
 }: NoticeProps): ReactElement {
 	const colors = useColors();
+	const hasLargeText = useHasLargeText();
 	return (
 		<View accessible style={styles.notice}>
-			<Icon size={ICON_SIZE.regular} color={colors[tone]} />
+			{!hasLargeText && <Icon size={ICON_SIZE.regular} color={colors[tone]} />}
 			<View style={styles.text}>
 				<Text tone={tone === "error" ? "error" : "text"}>{title}</Text>
 				{message !== undefined && <Text variant="caption">{message}</Text>}

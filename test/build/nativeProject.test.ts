@@ -178,6 +178,18 @@ describe("the iOS project", () => {
 });
 
 describe("autolinking", () => {
+	// The prebuilt library contains the barcode scanner, and lacks our patch.
+	test.each(["android", "ios"])("builds expo-camera from its source on %s", (platform) => {
+		const { configuration } = runAutolinking("resolve", "--platform", platform);
+		expect(configuration.buildFromSource).toContain("expo-camera");
+	});
+
+	test("leaves the barcode scanner out of the Android build", () => {
+		expect(readProjectFile("android/gradle.properties")).toContain(
+			"expo.camera.barcode-scanner-enabled=false",
+		);
+	});
+
 	test("finds no native module in two versions", () => {
 		expect(runAutolinking("verify").duplicates).toEqual([]);
 	});

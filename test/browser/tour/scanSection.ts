@@ -46,6 +46,7 @@ export async function visitScanner(tour: Tour) {
 	await tour.reportState("page menu");
 	await tour.pressButtons("scan.pages.remove");
 	await tour.reportState("page removed");
+	await tour.pressButtons("common.undo");
 	await tour.pressButtons("common.back");
 	await tour.reportState("leave scan");
 	await tour.pressButtons("scan.drafts.keep");

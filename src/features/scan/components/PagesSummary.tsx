@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "@/components/ui/Text";
+import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
 import { getSizeBytes, isReadyToSave } from "@/services/scan/draftPages";
 import type { DraftPage } from "@/services/scan/types";
 import { formatBytes } from "@/utils/format";
@@ -18,11 +18,16 @@ export function PagesSummary({ pages }: { pages: DraftPage[] }): ReactElement {
 	const hint = t(pages.length > 1 ? "scan.pages.reorderHint" : "scan.pages.editHint");
 	return (
 		<View style={styles.summary}>
-			<Text variant="caption" tone="muted">
+			<Text variant="caption" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} tone="muted">
 				{pages.length > 0 ? `${pageCount} · ${size}` : t("scan.pages.empty")}
 			</Text>
 			{pages.length > 0 && (
-				<Text aria-live="polite" variant="caption" tone={warning ? "warning" : "muted"}>
+				<Text
+					aria-live="polite"
+					variant="caption"
+					maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+					tone={warning ? "warning" : "muted"}
+				>
 					{warning ?? hint}
 				</Text>
 			)}

@@ -11,6 +11,7 @@ import { SuggestionButton } from "@/components/text/SuggestionButton";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { InertView } from "@/components/ui/InertView";
+import { LinkButton } from "@/components/ui/LinkButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { type SaveRequest, useDraftEditor } from "@/hooks/drafts";
@@ -89,13 +90,13 @@ export function SaveScanForm({
 				<InertView isInert={saveState.isSaving} style={styles.fields}>
 					<FormPages draft={draft} onAddPage={onAddPage} />
 					{pages.length > 1 && (
-						<Button
-							label={t("scan.separate.open")}
-							Icon={Scissors}
-							variant="link"
-							onPress={() => form.handleSubmit({ isSeparate: true })}
-							style={styles.separateButton}
-						/>
+						<View style={styles.separateButton}>
+							<LinkButton
+								label={t("scan.separate.open")}
+								Icon={Scissors}
+								onPress={() => form.handleSubmit({ isSeparate: true })}
+							/>
+						</View>
 					)}
 					<View style={styles.name}>
 						<form.Field
@@ -133,5 +134,5 @@ export function SaveScanForm({
 const styles = StyleSheet.create({
 	fields: { gap: SPACING.md },
 	name: { gap: SPACING.sm },
-	separateButton: { marginVertical: -SPACING.sm },
+	separateButton: { alignItems: "flex-start", marginVertical: -SPACING.sm },
 });

@@ -13,6 +13,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useDraftEditor } from "@/hooks/drafts";
 import { useDescribeLocation } from "@/hooks/folders";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { NAME_SCHEMAS } from "@/services/library/names";
 import type { DocumentDetails, Draft } from "@/services/scan/types";
 import { createThemedStyles, useColors } from "@/theme/colorScheme";
@@ -43,6 +44,9 @@ export function DocumentEntry({
 	const nameIssues = NAME_SCHEMAS.document.safeParse(details.name).error?.issues ?? [];
 	const date = details.documentDate ? formatDay(details.documentDate) : t("library.fields.today");
 	const summary = isPending ? t("scan.separate.reading") : `${date} · ${path}`;
+	const hasLargeText = useHasLargeText();
+	const isOneRow = pages.length === 1 && !hasLargeText;
+	const maxLineCount = isOneRow || hasLargeText ? 2 : 1;
 	const Chevron = isOpen ? ChevronUp : ChevronDown;
 	if (!isOpen && nameIssues.length > 0) setIsOpen(true);
 
@@ -60,7 +64,7 @@ export function DocumentEntry({
 	};
 	return (
 		<View style={styles.card}>
-			<View style={pages.length === 1 && styles.row}>
+			<View style={isOneRow && styles.row}>
 				<EntryPages
 					pages={pages}
 					firstNumber={firstIndex + 1}
@@ -70,13 +74,13 @@ export function DocumentEntry({
 					aria-label={`${details.name}, ${summary}`}
 					aria-expanded={isOpen}
 					onPress={() => setIsOpen(!isOpen)}
-					style={[styles.row, styles.summary, pages.length === 1 && styles.fill]}
+					style={[styles.row, styles.summary, isOneRow && styles.fill]}
 				>
 					<View style={styles.fill}>
-						<Text variant="strong" numberOfLines={pages.length === 1 ? 2 : 1}>
+						<Text variant="strong" numberOfLines={maxLineCount}>
 							{details.name}
 						</Text>
-						<Text variant="caption" tone="muted" numberOfLines={pages.length === 1 ? 2 : 1}>
+						<Text variant="caption" tone="muted" numberOfLines={maxLineCount}>
 							{summary}
 						</Text>
 					</View>

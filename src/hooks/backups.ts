@@ -179,7 +179,3 @@ export function useTrashBackup(): Mutation<void, BackupChain> {
 		onSuccess: () => showToast(t("backup.list.trashed")),
 	});
 }
-
-export function useHasChangesSinceBackup(): boolean | undefined {
-	return useBackupCoverage()?.hasChangesSinceDrive;
-}

@@ -9,7 +9,7 @@ import { findNames, launchTextApp, saveAndRead, searchText } from "./textContext
 
 function formatSnippet(text, query) {
 	return createSnippet(text, query)
-		.map((segment) => (segment.isMatch ? segment.text.replace(/.*\S/, "[$&]") : segment.text))
+		.map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text))
 		.join("");
 }
 

@@ -31,15 +31,21 @@ function findIndexedVariants(connection: SqlConnection, word: string): Promise<s
 	const edits = listEditPatterns(word).map((pattern) => pattern.split(WILDCARD));
 	const isIndexed = (prefix: string): string =>
 		`EXISTS (SELECT 1 FROM textTerms WHERE term BETWEEN ${prefix} AND ${prefix} || char(1114111))`;
-	// The letters are tried only after a head that the index has.
+	// Lookups dominate the time. Letters are tried only after a head that the index has, and two
+	// edits share each stem. Nearly all short stems exist, so looking those up would gain nothing.
 	return selectValues(
 		connection,
 		"variant",
 		`(WITH edits AS MATERIALIZED (
-			SELECT value ->> 0 AS head, value ->> 1 AS tail FROM json_each(?) WHERE ${isIndexed("head")}
+			SELECT value ->> 0 AS head, value ->> 1 AS tail FROM json_each(?)
+		), heads AS MATERIALIZED (
+			SELECT DISTINCT head FROM edits WHERE tail IS NOT NULL
+		), stems AS MATERIALIZED (
+			SELECT head, head || value AS stem FROM heads CROSS JOIN json_each(?)
+			WHERE ${isIndexed("head")} AND (length(head) < 2 OR ${isIndexed("stem")})
 		)
-		SELECT head AS variant FROM edits WHERE tail IS NULL
-		UNION SELECT head || value || tail AS variant FROM edits CROSS JOIN json_each(?)
+		SELECT head AS variant FROM edits WHERE tail IS NULL AND ${isIndexed("head")}
+		UNION SELECT stem || tail AS variant FROM stems CROSS JOIN edits USING (head)
 			WHERE tail IS NOT NULL AND ${isIndexed("variant")})`,
 		[JSON.stringify(edits), JSON.stringify([...new Set([...ALPHABET, ...word])])],
 	);

@@ -82,8 +82,9 @@ export function createSnippet(text: string, query: TextQuery): SnippetSegment[] 
 	}
 	if (startIndex > 0) appendText("…", false, startIndex - 1);
 	for (let index = startIndex; index < endIndex; index++) {
-		const isMatch = matches.some(({ start, end }) => start <= index && index < end);
-		appendText(index + 1 < endIndex ? `${words[index]} ` : words[index], isMatch, index);
+		const match = matches.find(({ start, end }) => start <= index && index < end);
+		if (index > startIndex) appendText(" ", match !== undefined && match.start < index, index);
+		appendText(words[index], match !== undefined, index);
 	}
 	if (endIndex < words.length) appendText("…", false, endIndex);
 	return segments;

@@ -10,8 +10,11 @@ const MAX_PAGES_PER_TERM = 300;
 const NEIGHBOR_COUNT = 7;
 const DOCUMENTS_PER_PAGE = 3;
 
-// From 0 to 1. Half comes from the title, and half from the whole text.
-const MIN_SIMILARITY = 0.4;
+// An issuer shows in the title, and in this many terms each of the letterhead and the footer.
+const MARGIN_TERM_COUNT = 8;
+// The rest of the similarity, which is from 0 to 1, comes from the whole text.
+const ISSUER_SHARE = 0.7;
+const MIN_SIMILARITY = 0.45;
 // A high power lets one close neighbor outvote several distant ones.
 const VOTE_EXPONENT = 6;
 const MIN_VOTE_SHARE = 0.6;
@@ -19,8 +22,7 @@ const MIN_VOTE_SHARE = 0.6;
 function listTerms(text: string): string[] {
 	const values = findTokens(foldText(text)).map(({ value }) => value);
 	// Long numbers, such as an account's, recur. Amounts and dates say nothing.
-	const terms = new Set(values.filter((value) => /^(\D{3,}|\d{5,})$/.test(value)));
-	return [...terms].slice(0, MAX_TERM_COUNT);
+	return [...new Set(values.filter((value) => /^(\D{3,}|\d{5,})$/.test(value)))];
 }
 
 /** Returns the share of `terms` that each page has, in which a rare term counts for more. */
@@ -59,25 +61,42 @@ function listLocations(connection: SqlConnection, pageId: number): Promise<Docum
 	);
 }
 
+async function findNeighbors(
+	connection: SqlConnection,
+	text: string,
+	title: string | null,
+): Promise<{ pageId: number; similarity: number }[]> {
+	const terms = listTerms(text);
+	const marginTerms = terms.filter(
+		(_term, index) => index < MARGIN_TERM_COUNT || index >= terms.length - MARGIN_TERM_COUNT,
+	);
+	const titleOverlaps = await measureOverlap(connection, listTerms(title ?? ""));
+	const marginOverlaps = await measureOverlap(connection, marginTerms);
+	const textOverlaps = await measureOverlap(connection, terms.slice(0, MAX_TERM_COUNT));
+	return [...new Set([...titleOverlaps.keys(), ...marginOverlaps.keys()])]
+		.map((pageId) => {
+			const issuerOverlap = Math.max(
+				titleOverlaps.get(pageId) ?? 0,
+				marginOverlaps.get(pageId) ?? 0,
+			);
+			const textOverlap = textOverlaps.get(pageId) ?? 0;
+			return {
+				pageId,
+				similarity: ISSUER_SHARE * issuerOverlap + (1 - ISSUER_SHARE) * textOverlap,
+			};
+		})
+		.filter(({ similarity }) => similarity >= MIN_SIMILARITY)
+		.sort((first, second) => second.similarity - first.similarity)
+		.slice(0, NEIGHBOR_COUNT);
+}
+
 /** Returns where the pages that resemble `text` are filed. Null when they are few or disagree. */
 export async function findSimilarLocation(
 	connection: SqlConnection,
 	text: string,
 	title: string | null,
 ): Promise<DocumentLocation | null> {
-	const titleTerms = listTerms(title ?? "");
-	const textOverlaps = await measureOverlap(connection, listTerms(text));
-	const titleOverlaps =
-		titleTerms.length > 0 ? await measureOverlap(connection, titleTerms) : textOverlaps;
-	const neighbors = [...textOverlaps]
-		.map(([pageId, overlap]) => ({
-			pageId,
-			similarity: (overlap + (titleOverlaps.get(pageId) ?? 0)) / 2,
-		}))
-		.filter(({ similarity }) => similarity >= MIN_SIMILARITY)
-		.sort((first, second) => second.similarity - first.similarity)
-		.slice(0, NEIGHBOR_COUNT);
-
+	const neighbors = await findNeighbors(connection, text, title);
 	const votes = new Map<string, { location: DocumentLocation; weight: number }>();
 	let totalWeight = 0;
 	for (const { pageId, similarity } of neighbors) {

@@ -83,7 +83,7 @@ describe("StoredZipWriter", () => {
 			new TaskMonitor({}),
 		);
 		const contents: string[] = [];
-		for await (const entry of zipFile.listFileEntries()) {
+		for (const entry of await zipFile.listEntries()) {
 			await zipFile.readEntry(
 				entry,
 				async (chunk) => void contents.push(Buffer.from(chunk).toString()),

@@ -30,7 +30,7 @@ async function createSmallArchive() {
 const { bytes, receiptId } = await createSmallArchive();
 
 const RESTORES = [
-	["adding missing documents", ADD_MISSING, [PASSPORT, RECEIPT, "Education/Transcript"]],
+	["adding missing documents", ADD_MISSING, [PASSPORT, "Education/Transcript", RECEIPT]],
 	["adding a chosen document", { mode: "add", documentIds: [receiptId] }, [PASSPORT, RECEIPT]],
 	["replacing all data", REPLACE, [RECEIPT, "Études/Transcript"]],
 ] as const;

@@ -2,6 +2,10 @@ import { readFileSync } from "node:fs";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
+import { restoreBackup } from "@/services/backup/archive";
+import { parseRecoveryKey } from "@/services/backup/encryption/recoveryKey";
+import { openTestContext } from "../testContext";
+import { createMemorySource, listDocumentPaths, REPLACE } from "./chains";
 import { readVerifiedTables, restoreOnNewDevice } from "./support";
 
 // Release 1.0.0 wrote this archive. Never regenerate it: each later release must restore it.
@@ -53,4 +57,16 @@ describe("the version 1 archive", () => {
 		const [bytes] = await readRestoredPages("Transcript");
 		expect((await PDFDocument.load(bytes)).getPageCount()).toBe(3);
 	});
+});
+
+// Release 2.0.0 wrote these two. Never regenerate them either.
+test("the encrypted version 2 archives restore their documents and text", async () => {
+	const context = await openTestContext();
+	const sources = ["full", "changes"].map((kind) =>
+		createMemorySource(readFileSync(`test/fixtures/archive-v2-${kind}.zip`)),
+	);
+	const recoveryKeys = [parseRecoveryKey("0L8S-QYFZ-XDZ9-2ENH-3ZV6-4W7V-M54Y-P9HQ")];
+	await restoreBackup(context, sources, REPLACE, { recoveryKeys });
+	expect(await listDocumentPaths(context)).toEqual(["Business/Lease", "Business/Will"]);
+	expect(await context.library.texts.listHashes()).toHaveLength(1);
 });

@@ -40,12 +40,19 @@ export async function createArchiveBytes(context: TestContext) {
 	return context.device.fileSystem.readFile(ARCHIVE_PATH);
 }
 
-/** Returns the archive of a new sample library, as bytes and as jszip reads it. */
-export async function createSampleArchive() {
+async function writeSampleArchive() {
 	const source = await openTestContext();
 	await addSampleDocuments(source);
-	const bytes = await createArchiveBytes(source);
-	return { bytes, tables: await readVerifiedTables(source), ...(await loadWithJszip(bytes)) };
+	return { bytes: await createArchiveBytes(source), tables: await readVerifiedTables(source) };
+}
+
+let sampleArchive: ReturnType<typeof writeSampleArchive> | undefined;
+
+/** Returns a copy of the sample library's archive, as bytes and as jszip reads it. */
+export async function createSampleArchive() {
+	sampleArchive ??= writeSampleArchive();
+	const { bytes, tables } = structuredClone(await sampleArchive);
+	return { bytes, tables, ...(await loadWithJszip(bytes)) };
 }
 
 export async function loadWithJszip(bytes: Uint8Array) {

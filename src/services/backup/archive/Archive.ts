@@ -1,4 +1,3 @@
-import type { FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
 import type { CoreDevice } from "@/device/core/types";
 import type { StoredFile } from "@/services/library/types";
 import { AppError } from "@/utils/AppError";
@@ -10,13 +9,12 @@ import { envelopeSchema, parseValue } from "./manifestSchema";
 import { assertSupportedVersion, type Manifest, parseManifest } from "./parseManifest";
 import { readJsonEntry } from "./readJsonEntry";
 import type { TaskMonitor } from "./TaskMonitor";
-import type { ArchiveSource, ByteRange } from "./types";
-import { ZipFile } from "./ZipFile";
+import type { ArchiveSource } from "./types";
+import { type DirectoryEntry, ZipFile } from "./ZipFile";
 
-// The fixed part of a local header, and room for the extra fields of other zip tools.
-const LOCAL_HEADER_BYTES = 30 + 64;
 // The manifest around a ciphertext has about 250 bytes.
 const MAX_ENVELOPE_BYTES = 4096;
+const UNSAFE_NAME_PATTERN = /^\/|(^|\/)\.\.\//;
 
 export interface ReadContext {
 	device: Pick<CoreDevice, "importAesKey">;
@@ -24,17 +22,14 @@ export interface ReadContext {
 	monitor: TaskMonitor;
 }
 
-/** The range covers the local header and the content. */
-export interface EntryLocation extends ByteRange, Pick<StoredFile, "sizeBytes" | "crc32"> {}
-
 /** The directory of one archive. Of an encrypted archive, it describes the plaintext. */
 export class Archive {
 	private manifest: Promise<Manifest> | undefined;
 
 	private constructor(
 		readonly zipFile: ZipFile,
-		private readonly locationsByName: Map<string, EntryLocation>,
-		private readonly manifestEntry: FileEntry,
+		private readonly entriesByName: Map<string, DirectoryEntry>,
+		private readonly manifestEntry: DirectoryEntry,
 		private readonly monitor: TaskMonitor,
 	) {}
 
@@ -42,7 +37,7 @@ export class Archive {
 	static async open(source: ArchiveSource, context: ReadContext): Promise<Archive> {
 		const { device, recoveryKeys, monitor } = context;
 		const archive = await Archive.readDirectory(source, monitor);
-		if (archive.manifestEntry.uncompressedSize > MAX_ENVELOPE_BYTES) return archive;
+		if (archive.manifestEntry.sizeBytes > MAX_ENVELOPE_BYTES) return archive;
 		const { encryption } = parseValue(envelopeSchema, await archive.readManifestJson());
 		if (!encryption) return archive;
 		const plaintext = await DecryptedSource.open(device, source, encryption, recoveryKeys);
@@ -55,22 +50,17 @@ export class Archive {
 		monitor: TaskMonitor,
 	): Promise<Archive> {
 		const zipFile = new ZipFile(source, monitor);
-		const locationsByName = new Map<string, EntryLocation>();
-		const manifestEntries: FileEntry[] = [];
-		// Entry names are validated on extraction, because a newer schemaVersion takes precedence.
-		for await (const entry of zipFile.listFileEntries("tolerant")) {
-			const { filename, offset, uncompressedSize: sizeBytes, crc32 = null } = entry;
-			if (`/${filename}`.endsWith(`/${MANIFEST_NAME}`)) manifestEntries.push(entry);
-			const maxLength = LOCAL_HEADER_BYTES + entry.rawFilename.length + entry.compressedSize;
-			const length = Math.min(maxLength, source.sizeBytes - offset);
-			assertIntact(length > 0, "An entry starts after the end of the archive");
-			locationsByName.set(filename, { offset, length, sizeBytes, crc32 });
-		}
+		const entries = await zipFile.listEntries();
+		const manifestEntries = await monitor.filterRows(
+			entries,
+			({ name }) => name === MANIFEST_NAME || name.endsWith(`/${MANIFEST_NAME}`),
+		);
 		if (manifestEntries.length !== 1) {
 			const message = `Expected 1 entry named ${MANIFEST_NAME}, found ${manifestEntries.length}`;
 			throw new AppError("archive.errors.notABackup", message);
 		}
-		return new Archive(zipFile, locationsByName, manifestEntries[0], monitor);
+		const entriesByName = await monitor.indexRows(entries, ({ name }) => name);
+		return new Archive(zipFile, entriesByName, manifestEntries[0], monitor);
 	}
 
 	get source(): ArchiveSource {
@@ -78,18 +68,14 @@ export class Archive {
 	}
 
 	/** `path` is relative to the directory of the manifest. */
-	getEntryName(path: string): string {
-		return this.manifestEntry.filename.slice(0, -MANIFEST_NAME.length) + path;
-	}
-
-	locateEntry(path: string): EntryLocation | undefined {
-		return this.locationsByName.get(this.getEntryName(path));
+	findEntry(path: string): DirectoryEntry | undefined {
+		return this.entriesByName.get(this.manifestEntry.name.slice(0, -MANIFEST_NAME.length) + path);
 	}
 
 	/** Whether an entry has the name, the size and the CRC-32 of `file`. */
 	hasFile({ path, sizeBytes, crc32 }: StoredFile): boolean {
-		const location = this.locateEntry(FILES_PREFIX + path);
-		return location?.sizeBytes === sizeBytes && location.crc32 === crc32;
+		const entry = this.findEntry(FILES_PREFIX + path);
+		return entry?.sizeBytes === sizeBytes && entry.crc32 === crc32;
 	}
 
 	readManifest(): Promise<Manifest> {
@@ -100,6 +86,9 @@ export class Archive {
 	private async readManifestJson(): Promise<unknown> {
 		const json = await readJsonEntry(this.zipFile, this.manifestEntry, this.monitor);
 		assertSupportedVersion(json);
+		await this.monitor.forEachRow([...this.entriesByName.keys()], (name) =>
+			assertIntact(!UNSAFE_NAME_PATTERN.test(name), "An entry name leaves the archive's directory"),
+		);
 		return json;
 	}
 }

@@ -1,4 +1,3 @@
-import type { FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
 import type { FileSystem } from "@/device/core/types";
 import type { StoredFile } from "@/services/library/types";
 import { mapConcurrently } from "@/utils/mapConcurrently";
@@ -13,8 +12,6 @@ import { assertArchiveSpace } from "./space";
 import type { TaskMonitor } from "./TaskMonitor";
 import type { ByteRange } from "./types";
 
-// The number of zip entries that are held in memory at once.
-const BATCH_SIZE = 64;
 // The rows of a file in the database, and the unused part of its last disk block.
 const FILE_OVERHEAD_BYTES = 4096;
 
@@ -64,9 +61,9 @@ export class FileExtractor {
 			const paths = await monitor.mapRows(archiveFiles, ({ path }) => FILES_PREFIX + path);
 			const ranges: ByteRange[] = [];
 			await monitor.forEachRow(paths.concat(textPaths), (path) => {
-				const location = archive.locateEntry(path);
-				if (location) ranges.push(location);
-				totalBytes += location?.sizeBytes ?? 0;
+				const entry = archive.findEntry(path);
+				if (entry) ranges.push(entry);
+				totalBytes += entry?.sizeBytes ?? 0;
 			});
 			if (ranges.length > 0) rangesByArchive.set(archive, ranges);
 		}
@@ -86,40 +83,19 @@ export class FileExtractor {
 		const totalBytes = sumSizes(this.files);
 		this.monitor.setProgress({ phase: "unpacking", processedBytes: 0, totalBytes });
 		for (const [archive, files] of this.filesByArchive) {
-			if (files.length > 0) await this.extractFromArchive(archive, files, target);
+			await mapConcurrently(files, (file) => this.extractFile(archive, file, target));
 		}
-	}
-
-	private async extractFromArchive(
-		archive: Archive,
-		files: StoredFile[],
-		target: ExtractionTarget,
-	): Promise<void> {
-		const filesByEntryName = await this.monitor.indexRows(files, ({ path }) =>
-			archive.getEntryName(FILES_PREFIX + path),
-		);
-		let batch: (() => Promise<void>)[] = [];
-		for await (const entry of archive.zipFile.listFileEntries()) {
-			const file = filesByEntryName.get(entry.filename);
-			// Of several entries with one name, only the one that `hasFile` has checked is read.
-			if (!file || entry.offset !== archive.locateEntry(FILES_PREFIX + file.path)?.offset) continue;
-			filesByEntryName.delete(entry.filename);
-			if (batch.push(() => this.extractFile(archive, entry, file, target)) < BATCH_SIZE) continue;
-			await mapConcurrently(batch, (extract) => extract());
-			batch = [];
-		}
-		await mapConcurrently(batch, (extract) => extract());
-		assertIntact(filesByEntryName.size === 0, "The directory changed since it was first read");
 	}
 
 	private async extractFile(
 		archive: Archive,
-		entry: FileEntry,
 		file: StoredFile,
 		target: ExtractionTarget,
 	): Promise<void> {
 		const { fileSystem } = this;
 		const path = target.getPath(file);
+		const entry = archive.findEntry(FILES_PREFIX + file.path);
+		assertIntact(entry, "The archive has no entry for a file");
 		try {
 			await writeFileInChunks(fileSystem, path, (writeChunk) =>
 				archive.zipFile.readEntry(entry, async (chunk) => {

@@ -3,7 +3,6 @@ import {
 	ERR_ENCRYPTED,
 	ERR_UNSUPPORTED_COMPRESSION,
 	type FileEntry,
-	type GetEntriesOptions,
 	Reader,
 	ZipReader,
 } from "@zip.js/zip.js/lib/zip-core-native.js";
@@ -13,7 +12,7 @@ import { MEGABYTE } from "@/utils/limits";
 import { assertIntact } from "./errors";
 import { CHUNK_BYTES, type WriteChunk } from "./fileStreams";
 import type { TaskMonitor } from "./TaskMonitor";
-import type { ArchiveSource } from "./types";
+import type { ArchiveSource, ByteRange } from "./types";
 
 const ZIP_SIGNATURE = "PK";
 // zip.js reads the central directory in one piece, and trusts the size that the archive declares.
@@ -24,6 +23,19 @@ const COMPRESSION_METHOD_STORE = 0;
 const COMPRESSED_CHUNK_BYTES = 32 * 1024;
 // zip.js queues the entries above this count, and starts a timer for them.
 const MAX_CONCURRENT_ENTRIES = 16;
+
+const LOCAL_HEADER = { bytes: 30, nameLengthOffset: 26, extraLengthOffset: 28 };
+// Other zip tools add fields to a local header that the central directory does not declare.
+const EXTRA_FIELD_BYTES = 64;
+
+/** The range covers the local header and the content. */
+export interface DirectoryEntry extends ByteRange {
+	name: string;
+	sizeBytes: number;
+	crc32: number | undefined;
+	/** Null for a stored entry, because an entry of zip.js occupies kilobytes of memory. */
+	encodedEntry: FileEntry | null;
+}
 
 class SourceReader extends Reader<void> {
 	constructor(
@@ -57,38 +69,69 @@ export class ZipFile {
 		this.reader = new SourceReader(source, monitor);
 	}
 
-	/** Parses the central directory on each call, because an entry occupies kilobytes of memory. */
-	async *listFileEntries(
-		filenameValidation: GetEntriesOptions["filenameValidation"] = "balanced",
-	): AsyncGenerator<FileEntry> {
-		const entries = new ZipReader(this.reader).getEntriesGenerator({
-			filenameValidation,
+	async listEntries(): Promise<DirectoryEntry[]> {
+		const entries: DirectoryEntry[] = [];
+		const generator = new ZipReader(this.reader).getEntriesGenerator({
+			// Names are validated later, because a newer schemaVersion takes precedence.
+			filenameValidation: "tolerant",
 			// Windows PowerShell separates path segments with backslashes.
 			normalizeFilename: (filename) => filename.replaceAll("\\", "/"),
 		});
 		try {
-			for await (const entry of entries) {
+			for await (const entry of generator) {
 				await this.monitor.runCheckpoint();
-				if (!entry.directory) yield entry;
+				if (!entry.directory) entries.push(this.describeEntry(entry));
 			}
 		} catch (error) {
 			throw await this.convertError(error);
 		}
+		return entries;
 	}
 
-	/** Rejects as soon as the content exceeds `entry.uncompressedSize`. Checks no checksum. */
-	async readEntry(entry: FileEntry, writeChunk: WriteChunk): Promise<void> {
+	/** Passes on at most `entry.sizeBytes` bytes, and checks no checksum. */
+	async readEntry(entry: DirectoryEntry, writeChunk: WriteChunk): Promise<void> {
+		if (entry.encodedEntry) return this.decodeEntry(entry.encodedEntry, writeChunk);
+		const header = await this.readExactRange(entry.offset, LOCAL_HEADER.bytes);
+		const view = new DataView(header.buffer, header.byteOffset);
+		const start =
+			entry.offset +
+			LOCAL_HEADER.bytes +
+			view.getUint16(LOCAL_HEADER.nameLengthOffset, true) +
+			view.getUint16(LOCAL_HEADER.extraLengthOffset, true);
+		for (let offset = 0; offset < entry.sizeBytes; offset += CHUNK_BYTES) {
+			const length = Math.min(CHUNK_BYTES, entry.sizeBytes - offset);
+			const chunk = await this.readExactRange(start + offset, length);
+			await this.monitor.runCheckpoint();
+			await writeChunk(chunk);
+		}
+	}
+
+	private describeEntry(entry: FileEntry): DirectoryEntry {
+		const { filename: name, offset, uncompressedSize: sizeBytes, crc32 } = entry;
+		const headerBytes = LOCAL_HEADER.bytes + entry.rawFilename.length + EXTRA_FIELD_BYTES;
+		const length = Math.min(headerBytes + entry.compressedSize, this.source.sizeBytes - offset);
+		assertIntact(length > 0, "An entry starts after the end of the archive");
+		const isStored = entry.compressionMethod === COMPRESSION_METHOD_STORE && !entry.encrypted;
+		return { name, offset, length, sizeBytes, crc32, encodedEntry: isStored ? null : entry };
+	}
+
+	private async readExactRange(offset: number, length: number): Promise<Bytes> {
+		const bytes = await this.reader.readUint8Array(offset, length);
+		assertIntact(bytes.length === length, "An entry ends after the end of the archive");
+		return bytes;
+	}
+
+	private async decodeEntry(entry: FileEntry, writeChunk: WriteChunk): Promise<void> {
 		const destination = new WritableStream<Uint8Array>({
 			write: async (chunk) => {
 				await this.monitor.runCheckpoint();
 				await writeChunk(chunk);
 			},
 		});
-		const isStored = entry.compressionMethod === COMPRESSION_METHOD_STORE;
 		configure({
 			useWebWorkers: false,
 			maxWorkers: MAX_CONCURRENT_ENTRIES,
-			chunkSize: isStored ? CHUNK_BYTES : COMPRESSED_CHUNK_BYTES,
+			chunkSize: COMPRESSED_CHUNK_BYTES,
 		});
 		try {
 			// The overlap check retains every entry. The manifest already bounds the total output.

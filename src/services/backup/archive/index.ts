@@ -2,5 +2,4 @@
 
 export { compareBackup, readBackupFilePaths, restoreBackup } from "../restore/restoreBackup";
 export { sortSources } from "./openBackup";
-export { restoreArchive } from "./restoreArchive";
 export { writeArchive } from "./writeArchive";

@@ -1,95 +1,11 @@
 import { z } from "zod/v3";
-import { DOCUMENT_DATE_SCHEMA, formatDocumentDate } from "@/services/library/documentDates";
-import { FILE_EXTENSIONS, type MimeType } from "@/services/library/mimeTypes";
-import { STORED_NAME_SCHEMAS } from "@/services/library/names";
-import { PREDEFINED_KEYS } from "@/services/library/predefinedCategories";
 import { AppError } from "@/utils/AppError";
 import { ALGORITHM, TAG_BYTES } from "../encryption/segments";
-import { FILES_PREFIX, MANIFEST_NAME } from "./format";
+import { assertIntact } from "./errors";
+import { MANIFEST_NAME } from "./format";
 
-// The input of each row schema is a manifest row, and its output is a library row.
-
-const idSchema = z.string().uuid();
-const countSchema = z.number().int().min(0).max(Number.MAX_SAFE_INTEGER);
-
-const dateTimeSchema = z
-	.string()
-	.transform((text) => Date.parse(text))
-	.pipe(z.number());
-
-// One path segment, so that no file can be written outside the library directory.
-const pathSchema = z
-	.string()
-	.regex(new RegExp(`^${FILES_PREFIX}[\\w-]{1,64}\\.\\w{1,8}$`))
-	.transform((path) => path.slice(FILES_PREFIX.length));
-
-const categorySchema = z
-	.object({
-		id: idSchema,
-		name: STORED_NAME_SCHEMAS.category,
-		icon: z.string(),
-		isPredefined: z.boolean(),
-		predefinedKey: z.enum(PREDEFINED_KEYS).nullable(),
-		hasCustomName: z.boolean(),
-		sortOrder: countSchema,
-		createdAt: dateTimeSchema,
-	})
-	.refine(({ isPredefined, predefinedKey }) => isPredefined === (predefinedKey !== null))
-	.refine(({ isPredefined, hasCustomName }) => isPredefined || hasCustomName);
-
-const folderSchema = z.object({
-	id: idSchema,
-	categoryId: idSchema,
-	name: STORED_NAME_SCHEMAS.folder,
-	createdAt: dateTimeSchema,
-});
-
-const documentSchema = z
-	.object({
-		id: idSchema,
-		categoryId: idSchema,
-		folderId: idSchema.nullable(),
-		name: STORED_NAME_SCHEMAS.document,
-		source: z.enum(["scan", "import"]),
-		kind: z.enum(["pdf", "images"]),
-		pageCount: countSchema,
-		sizeBytes: countSchema,
-		thumbnailPath: pathSchema.nullable(),
-		// Absent from the archives of release 1.0.0.
-		documentDate: DOCUMENT_DATE_SCHEMA.optional(),
-		createdAt: dateTimeSchema,
-		updatedAt: dateTimeSchema,
-	})
-	.transform((row) => ({
-		...row,
-		documentDate: row.documentDate ?? formatDocumentDate(row.createdAt),
-	}));
-
-const pageSchema = z.object({
-	id: idSchema,
-	documentId: idSchema,
-	index: countSchema,
-	filePath: pathSchema,
-	mimeType: z.enum(Object.keys(FILE_EXTENSIONS) as [MimeType, ...MimeType[]]),
-	width: countSchema,
-	height: countSchema,
-});
-
-const fileSchema = z.object({
-	path: pathSchema,
-	documentId: idSchema,
-	sizeBytes: countSchema,
-	sha256: z.string().regex(/^[0-9a-f]{64}$/),
-	crc32: countSchema,
-});
-
-export const ROW_SCHEMAS = {
-	categories: categorySchema,
-	folders: folderSchema,
-	documents: documentSchema,
-	pages: pageSchema,
-	files: fileSchema,
-};
+export const idSchema = z.string().uuid();
+export const countSchema = z.number().int().min(0).max(Number.MAX_SAFE_INTEGER);
 
 export const omissionSchema = z.object({
 	documentId: z.string(),
@@ -122,7 +38,7 @@ export const manifestSchema = z.object({
 	baseId: idSchema.optional(),
 	// They are only looked up, so an invalid one has no effect.
 	removedDocumentIds: z.custom<string[]>(Array.isArray).optional(),
-	createdAt: dateTimeSchema,
+	createdAt: z.string(),
 	categories: tableSchema,
 	folders: tableSchema,
 	documents: tableSchema,
@@ -131,7 +47,7 @@ export const manifestSchema = z.object({
 	omissions: tableSchema.default(() => []),
 });
 
-export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
+type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
 
 /** Rejects the archive as damaged when `value` does not match `schema`. */
 export function parseValue<Output>(schema: Schema<Output>, value: unknown): Output {
@@ -139,4 +55,14 @@ export function parseValue<Output>(schema: Schema<Output>, value: unknown): Outp
 	if (result.success) return result.data;
 	const [{ code, path }] = result.error.issues;
 	throw new AppError("archive.errors.damaged", `${MANIFEST_NAME}: ${code} at "${path.join(".")}"`);
+}
+
+export function parseDateTime(text: string): number {
+	const timestamp = Date.parse(text);
+	assertIntact(!Number.isNaN(timestamp), `${MANIFEST_NAME} has an invalid time`);
+	return timestamp;
+}
+
+export function formatDateTime(timestamp: number): string {
+	return new Date(timestamp).toISOString();
 }

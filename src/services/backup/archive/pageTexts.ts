@@ -5,6 +5,7 @@ import { fileTextSchema } from "@/services/text/fileTextSchema";
 import { groupBy } from "@/utils/groupBy";
 import type { Archive } from "./Archive";
 import { addEntry } from "./addEntry";
+import { isDamageError } from "./errors";
 import { parseValue, tableSchema } from "./manifestSchema";
 import { readJsonEntry } from "./readJsonEntry";
 import type { StoredZipWriter } from "./StoredZipWriter";
@@ -45,22 +46,24 @@ export async function listTextPaths(files: StoredFile[], monitor: TaskMonitor): 
 	return [...(await monitor.indexRows(files, ({ sha256 }) => getTextPath(sha256))).keys()];
 }
 
-/** Gives the library the text that `archive` holds for `files`, whose rows are committed. */
+/** Gives the library the intact text that `archive` holds at `paths`. The rows must be committed. */
 export async function importTextEntries(
 	library: Library,
 	archive: Archive,
-	files: StoredFile[],
+	paths: string[],
 	monitor: TaskMonitor,
 ): Promise<void> {
-	const paths = (await listTextPaths(files, monitor)).filter((path) => archive.locateEntry(path));
-	if (paths.length === 0) return;
-	const entryNames = new Set(paths.map((path) => archive.getEntryName(path)));
-	for await (const entry of archive.zipFile.listFileEntries()) {
-		if (!entryNames.has(entry.filename)) continue;
-		const json = await readJsonEntry(archive.zipFile, entry, monitor);
-		const { texts } = parseValue(textEntrySchema, json);
-		await library.texts.importTexts(
-			await monitor.mapRows(texts, (text) => parseValue(fileTextSchema, text)),
-		);
+	for (const path of paths) {
+		const entry = archive.findEntry(path);
+		if (!entry) continue;
+		try {
+			const json = await readJsonEntry(archive.zipFile, entry, monitor);
+			const { texts } = parseValue(textEntrySchema, json);
+			await library.texts.importTexts(
+				await monitor.mapRows(texts, (text) => parseValue(fileTextSchema, text)),
+			);
+		} catch (error) {
+			if (!isDamageError(error)) throw error;
+		}
 	}
 }

@@ -2,12 +2,12 @@ import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { AppError } from "@/utils/AppError";
 import { assertConsistentTables } from "./assertConsistentTables";
 import { MANIFEST_NAME, SCHEMA_VERSION } from "./format";
+import { ROW_CODECS } from "./manifestRows";
 import {
 	manifestSchema,
 	omissionSchema,
+	parseDateTime,
 	parseValue,
-	ROW_SCHEMAS,
-	type Schema,
 	versionSchema,
 } from "./manifestSchema";
 import type { TaskMonitor } from "./TaskMonitor";
@@ -40,9 +40,12 @@ export function assertSupportedVersion(json: unknown): void {
 /** Validates the rows of `manifest.json` and their relations. It reuses the arrays of `json`. */
 export async function parseManifest(json: unknown, monitor: TaskMonitor): Promise<Manifest> {
 	// In place, so that the rows are not in memory twice.
-	async function parseRows<Row>(schema: Schema<Row>, rows: unknown[]): Promise<Row[]> {
+	async function parseRows<Row>(
+		parseRow: (value: unknown) => Row,
+		rows: unknown[],
+	): Promise<Row[]> {
 		await monitor.forEachRow(rows, (row, index) => {
-			rows[index] = parseValue(schema, row);
+			rows[index] = parseRow(row);
 		});
 		return rows as Row[];
 	}
@@ -52,20 +55,20 @@ export async function parseManifest(json: unknown, monitor: TaskMonitor): Promis
 		json,
 	);
 	const tables = {
-		categories: await parseRows(ROW_SCHEMAS.categories, categories),
-		folders: await parseRows(ROW_SCHEMAS.folders, folders),
-		documents: await parseRows(ROW_SCHEMAS.documents, documents),
-		pages: await parseRows(ROW_SCHEMAS.pages, pages),
-		files: await parseRows(ROW_SCHEMAS.files, files),
+		categories: await parseRows(ROW_CODECS.categories.parseRow, categories),
+		folders: await parseRows(ROW_CODECS.folders.parseRow, folders),
+		documents: await parseRows(ROW_CODECS.documents.parseRow, documents),
+		pages: await parseRows(ROW_CODECS.pages.parseRow, pages),
+		files: await parseRows(ROW_CODECS.files.parseRow, files),
 	};
 	await assertConsistentTables(tables, monitor);
 	const { id, createdAt, baseId, removedDocumentIds } = identity;
 	return {
 		id,
-		createdAt,
+		createdAt: parseDateTime(createdAt),
 		baseId,
 		removedDocumentIds,
 		tables,
-		omissions: await parseRows(omissionSchema, omissions),
+		omissions: await parseRows((row) => parseValue(omissionSchema, row), omissions),
 	};
 }

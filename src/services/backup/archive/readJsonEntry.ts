@@ -1,23 +1,22 @@
-import type { FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
 import { AppError } from "@/utils/AppError";
 import { updateCrc32 } from "@/utils/updateCrc32";
 import { assertIntact } from "./errors";
 import { MAX_MANIFEST_BYTES } from "./format";
 import { SlicedJsonParser } from "./SlicedJsonParser";
 import type { TaskMonitor } from "./TaskMonitor";
-import type { ZipFile } from "./ZipFile";
+import type { DirectoryEntry, ZipFile } from "./ZipFile";
 
 // A phone decodes UTF-8 in JavaScript, in about 5 ms for this size.
 const SLICE_BYTES = 128 * 1024;
 
 export async function readJsonEntry(
 	zipFile: ZipFile,
-	entry: FileEntry,
+	entry: DirectoryEntry,
 	monitor: TaskMonitor,
 ): Promise<unknown> {
 	assertIntact(
-		entry.uncompressedSize <= MAX_MANIFEST_BYTES,
-		`A JSON entry has ${entry.uncompressedSize} bytes, more than MAX_MANIFEST_BYTES`,
+		entry.sizeBytes <= MAX_MANIFEST_BYTES,
+		`A JSON entry has ${entry.sizeBytes} bytes, more than MAX_MANIFEST_BYTES`,
 	);
 	const decoder = new TextDecoder();
 	const parser = new SlicedJsonParser();

@@ -1,41 +1,13 @@
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { AppError } from "@/utils/AppError";
 import { assertConsistentTables } from "./assertConsistentTables";
-import { FILES_PREFIX, MAX_MANIFEST_BYTES, SCHEMA_VERSION } from "./format";
-import { parseValue, ROW_SCHEMAS } from "./manifestSchema";
+import { MAX_MANIFEST_BYTES, SCHEMA_VERSION } from "./format";
+import { ROW_CODECS, type TableName } from "./manifestRows";
+import { formatDateTime } from "./manifestSchema";
 import type { Manifest } from "./parseManifest";
 import type { TaskMonitor } from "./TaskMonitor";
 
 const ROWS_PER_CHUNK = 500;
-const LONGEST_CRC32 = 0xffffffff;
-
-type TableName = keyof LibraryTables;
-
-function formatIsoDate(timestamp: number): string {
-	return new Date(timestamp).toISOString();
-}
-
-const ROW_CONVERTERS: { [Name in TableName]: (row: LibraryTables[Name][number]) => object } = {
-	categories: (category) => ({
-		...category,
-		isPredefined: category.predefinedKey !== null,
-		createdAt: formatIsoDate(category.createdAt),
-	}),
-	folders: (folder) => ({ ...folder, createdAt: formatIsoDate(folder.createdAt) }),
-	documents: (document) => ({
-		...document,
-		thumbnailPath: document.thumbnailPath && FILES_PREFIX + document.thumbnailPath,
-		createdAt: formatIsoDate(document.createdAt),
-		updatedAt: formatIsoDate(document.updatedAt),
-	}),
-	pages: (page) => ({ ...page, filePath: FILES_PREFIX + page.filePath }),
-	// Only `measureManifest` meets a file whose CRC-32 is not yet known.
-	files: (file) => ({
-		...file,
-		path: FILES_PREFIX + file.path,
-		crc32: file.crc32 ?? LONGEST_CRC32,
-	}),
-};
 
 /** Passes the tables, as UTF-8 members of a JSON object, to `addChunk`. Returns their size. */
 async function encodeTables(
@@ -57,7 +29,7 @@ async function encodeTables(
 			const chunkRows = await monitor.mapRows(
 				rows.slice(offset, offset + ROWS_PER_CHUNK),
 				(row) => {
-					const manifestRow = ROW_CONVERTERS[name](row);
+					const manifestRow = ROW_CODECS[name].formatRow(row);
 					callbacks.checkRow?.(name, manifestRow);
 					return manifestRow;
 				},
@@ -66,7 +38,7 @@ async function encodeTables(
 		}
 		addText("]");
 	}
-	for (const name of Object.keys(ROW_CONVERTERS)) await encodeTable(name as TableName);
+	for (const name of Object.keys(ROW_CODECS)) await encodeTable(name as TableName);
 	return sizeBytes;
 }
 
@@ -85,7 +57,7 @@ export async function measureManifest(
 ): Promise<number> {
 	await assertConsistentTables(tables, monitor);
 	return encodeTables(tables, monitor, {
-		checkRow: (name, row) => parseValue<unknown>(ROW_SCHEMAS[name], row),
+		checkRow: (name, row) => ROW_CODECS[name].parseRow(row),
 	});
 }
 
@@ -98,7 +70,7 @@ export async function serializeManifest(
 	const schemaVersion = identity.baseId || hasWebp ? SCHEMA_VERSION : 1;
 	const header = JSON.stringify({
 		schemaVersion,
-		createdAt: formatIsoDate(createdAt),
+		createdAt: formatDateTime(createdAt),
 		...identity,
 	});
 	const chunks: Uint8Array[] = [new TextEncoder().encode(header.slice(0, -1))];

@@ -3,7 +3,7 @@ import { sumSizes } from "@/utils/sumSizes";
 import { flattenRecords } from "../archive/documentRecords";
 import { mergeOmissions } from "../archive/omitDamagedFiles";
 import { type Backup, openBackup } from "../archive/openBackup";
-import { importTextEntries } from "../archive/pageTexts";
+import { importTextEntries, listTextPaths } from "../archive/pageTexts";
 import { TaskMonitor } from "../archive/TaskMonitor";
 import type { ArchiveContext, ArchiveSource, ReadOptions } from "../archive/types";
 import { addMissingDocuments } from "./addMissingDocuments";
@@ -27,19 +27,13 @@ function describeGaps({ createdAt, omissions, isEarlierPoint, fullArchive }: Bac
 	return { createdAt, omissions, isEarlierPoint, isFullArchiveMissing: fullArchive === null };
 }
 
-/** The documents are restored already. Pages that get no text here are read again. */
 async function importTexts(
-	{ library, backup, monitor, reportError }: RestoreJob,
+	{ library, backup, monitor }: RestoreJob,
 	{ records }: UnpackedRecords,
 ): Promise<void> {
-	for (const archive of backup.archives) {
-		try {
-			const { files } = await flattenRecords(records, monitor);
-			await importTextEntries(library, archive, files, monitor);
-		} catch (error) {
-			if (!(error instanceof AppError)) reportError(error);
-		}
-	}
+	const { files } = await flattenRecords(records, monitor);
+	const paths = await listTextPaths(files, monitor);
+	for (const archive of backup.archives) await importTextEntries(library, archive, paths, monitor);
 }
 
 /** Compares the library with the backup in `sources`, oldest first. Reads no page. */
@@ -84,7 +78,10 @@ export async function restoreBackup(
 		request.mode === "replace"
 			? await replaceDocuments(job, request.comparedRevision)
 			: { ...(await addMissingDocuments(job, request.documentIds)), revision: null };
-	await importTexts(job, unpacked);
+	// The documents are restored already. Pages that get no text here are read again.
+	await importTexts(job, unpacked).catch((error) => {
+		if (!(error instanceof AppError)) context.reportError(error);
+	});
 
 	const { records, damagedFiles } = unpacked;
 	const chosenIds = request.mode === "add" && request.documentIds && new Set(request.documentIds);

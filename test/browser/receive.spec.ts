@@ -1,5 +1,5 @@
+import { PDFDocument } from "@cantoo/pdf-lib";
 import type { Page } from "@playwright/test";
-import { PDFDocument } from "pdf-lib";
 import { createImage } from "../support/generatedFiles";
 import { getButton, getItem, getNameField, openApp, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";

@@ -4,9 +4,10 @@ import type { CoreDevice } from "@/device/core/types";
 import { library as english } from "@/i18n/en/library";
 import { Library } from "@/services/library/Library";
 import { LIBRARIES_DIRECTORY } from "@/services/library/paths";
-import type { DocumentLocation, NewPage } from "@/services/library/types";
+import type { NewPage } from "@/services/library/types";
 import { createPreferencesStore } from "@/services/preferencesStore";
 import type { ServiceContext } from "@/services/types";
+import { resolveLocation } from "../../dev/seed/addNamedDocuments";
 
 type Context = ServiceContext<CoreDevice>;
 
@@ -30,17 +31,8 @@ export async function openContext<Device extends CoreDevice>(device: Device) {
 }
 
 /** Resolves "Category" or "Category/Folder", and creates whatever does not exist. */
-export async function getLocation({ library }: Context, path: string): Promise<DocumentLocation> {
-	const [categoryName, folderName] = path.split("/");
-	const { id: categoryId } =
-		(await library.categories.listCategories()).find(({ name }) => name === categoryName) ??
-		(await library.categories.createCategory({ name: categoryName, icon: "star" }));
-	if (!folderName) return { categoryId, folderId: null };
-	const { id: folderId } =
-		(await library.folders.listFolders()).find(
-			(folder) => folder.categoryId === categoryId && folder.name === folderName,
-		) ?? (await library.folders.createFolder(categoryId, folderName));
-	return { categoryId, folderId };
+export function getLocation({ library }: Context, path: string) {
+	return resolveLocation(library, path.split("/"));
 }
 
 /** Writes source files of random bytes to the cache. */

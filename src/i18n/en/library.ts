@@ -64,7 +64,6 @@ export const library = {
 		uncountedPdf: "PDF",
 		select: "Select",
 		selectMonth: "Select the whole month",
-		month: "{{date, datetime(month: long; year: numeric)}}",
 		selectAll: "Select all",
 		deselectAll: "Deselect all",
 		cancelSelection: "Cancel selection",

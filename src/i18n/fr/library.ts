@@ -66,7 +66,6 @@ export const library: typeof english = {
 		uncountedPdf: "PDF",
 		select: "Sélectionner",
 		selectMonth: "Sélectionner tout le mois",
-		month: "{{date, datetime(month: long; year: numeric)}}",
 		selectAll: "Tout sélectionner",
 		deselectAll: "Tout désélectionner",
 		cancelSelection: "Annuler la sélection",

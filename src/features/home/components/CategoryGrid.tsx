@@ -15,7 +15,7 @@ import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 import { MIN_DRAG_DISTANCE, useTileHold } from "../hooks/useTileHold";
 
-const MIN_COLUMN_WIDTH = 134;
+const MIN_COLUMN_WIDTH = 136;
 const TILE_GAP = 12;
 const LONG_PRESS_MS = 300;
 

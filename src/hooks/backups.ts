@@ -12,7 +12,7 @@ import type { BackupSummary } from "@/services/backup/apiContract";
 import type { Coverage } from "@/services/backup/BackupCoverage";
 import type { ConnectOptions } from "@/services/backup/BackupService";
 import type { BackupSettings } from "@/services/backup/backupSettingsStore";
-import type { BackupStatus } from "@/services/backup/backupStatusStore";
+import { type BackupStatus, clearFailure } from "@/services/backup/backupStatusStore";
 import { isCancellation } from "@/services/backup/cancellation";
 import type { BackupChain } from "@/services/backup/chains";
 import type { BackupOptions, BackupResult } from "@/services/backup/DriveBackups";
@@ -122,6 +122,11 @@ export function useCancelConnect(): () => void {
 export function useDismissRestoreOffer(): () => void {
 	const { status } = useServices().backup;
 	return () => status.setState({ restoreOffer: null });
+}
+
+export function useClearFailure(): () => void {
+	const { status } = useServices().backup;
+	return () => clearFailure(status);
 }
 
 export function useDisconnectDrive(): Mutation {

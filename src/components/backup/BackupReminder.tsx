@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { t } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
@@ -9,13 +10,24 @@ import {
 	useBackupCoverage,
 	useBackupSettings,
 	useBackupStatus,
+	useClearFailure,
 	useConnectDrive,
 	useDismissRestoreOffer,
 	useIsAutomaticBackupRunning,
 	useRunningJobKind,
 } from "@/hooks/backups";
 import type { DismissibleReminder } from "@/services/backup/backupSettingsStore";
+import { type BackupStatus, hasFailedRestore } from "@/services/backup/backupStatusStore";
 import { type ReminderAction, ReminderLine } from "./ReminderLine";
+
+function describeFailure({
+	lastError,
+	lastOperation,
+	isReconnectRequired,
+}: BackupStatus): string | null {
+	if (!lastError) return isReconnectRequired ? t("backup.errors.reconnectRequired") : null;
+	return `${t(`backup.status.failed.${lastOperation}`)}. ${t(lastError.code, { ...lastError.values })}`;
+}
 
 function AutomaticBackupQuestion(): ReactElement {
 	const { t } = useTranslation();
@@ -81,9 +93,11 @@ export function BackupReminder(): ReactElement | null {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const isFocused = useIsFocused();
-	const { backupAccountEmail, lastError, lastOperation, restoreOffer } = useBackupStatus();
+	const status = useBackupStatus();
+	const { backupAccountEmail, restoreOffer } = status;
 	const [{ isAutomatic, dismissedReminders }, updateSettings] = useBackupSettings();
 	const dismissRestoreOffer = useDismissRestoreOffer();
+	const clearFailure = useClearFailure();
 	const action = useBackupAction();
 
 	function dismissReminder(reminder: DismissibleReminder): void {
@@ -92,11 +106,15 @@ export function BackupReminder(): ReactElement | null {
 
 	if (backupAccountEmail && isAutomatic === null) return <AutomaticBackupQuestion />;
 	if (!isFocused) return null;
+	const failure = describeFailure(status);
+	const restoreAction = {
+		label: t("common.restore"),
+		onPress: () => navigation.navigate("Restore"),
+	};
+	if (failure && hasFailedRestore(status)) {
+		return <ReminderLine message={failure} action={restoreAction} onDismiss={clearFailure} />;
+	}
 	if (restoreOffer && restoreOffer !== "unlisted") {
-		const restoreAction = {
-			label: t("common.restore"),
-			onPress: () => navigation.navigate("Restore"),
-		};
 		return (
 			<ReminderLine
 				message={t("backup.reminder.offer")}
@@ -105,12 +123,10 @@ export function BackupReminder(): ReactElement | null {
 			/>
 		);
 	}
-	const hasFailed = backupAccountEmail && lastError && lastOperation === "backup";
-	if (hasFailed && !dismissedReminders.includes("failure")) {
-		const message = `${t("backup.status.failed.backup")}. ${t(lastError.code, { ...lastError.values })}`;
+	if (failure && backupAccountEmail && !dismissedReminders.includes("failure")) {
 		return (
 			<ReminderLine
-				message={message}
+				message={failure}
 				action={action}
 				onDismiss={() => dismissReminder("failure")}
 			/>

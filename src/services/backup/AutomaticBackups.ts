@@ -46,15 +46,22 @@ export class AutomaticBackups {
 		});
 		jobs.state.subscribe(({ job }) => job === null && this.scheduleBackup());
 		encryption.state.subscribe(() => {
-			this.attemptedRevision = null;
+			jobs.suspendAutomaticBackup();
+			// Another key calls for a new full archive, also without a change of the library.
 			status.setState({ lastListedAt: null });
-			this.scheduleBackup();
+			this.scheduleNewAttempt();
 		});
 		status.subscribe(({ lastBackupStatus, lastOperation }, previous) => {
 			const hasStarted = lastBackupStatus === "running" && previous.lastBackupStatus !== "running";
 			// "Back up now" is this revision's attempt, so cancelling it starts no other.
 			if (hasStarted && lastOperation === "backup") this.claimRevision().catch(reportError);
 		});
+	}
+
+	/** Schedules a backup also when the current revision has had its attempt. */
+	scheduleNewAttempt(): void {
+		this.attemptedRevision = null;
+		this.scheduleBackup();
 	}
 
 	private updateConditions(lockState: LockStateSource): void {
@@ -76,9 +83,7 @@ export class AutomaticBackups {
 
 		this.state.setState({ isWaitingForWifi });
 		if (!isAllowed) jobs.suspendAutomaticBackup();
-		if (!this.isPossible || wasPossible) return;
-		this.attemptedRevision = null;
-		this.scheduleBackup();
+		if (this.isPossible && !wasPossible) this.scheduleNewAttempt();
 	}
 
 	private scheduleBackup(): void {
@@ -93,8 +98,8 @@ export class AutomaticBackups {
 	private async attemptBackup(): Promise<void> {
 		const { jobs, status, reportError } = this.dependencies;
 		try {
-			if (!this.canStart() || !(await this.claimRevision()) || !(await this.hasWaitingChanges()))
-				return;
+			if (!this.canStart() || !(await this.claimRevision())) return;
+			if (!(await this.hasWaitingChanges())) return;
 			if (status.getState().restoreOffer === "unlisted") await this.drive.catalog.listBackups();
 			if (this.canStart()) await this.drive.backUpChanges();
 			else this.attemptedRevision = null;

@@ -87,6 +87,10 @@ export class BackupService {
 		await restores.deleteDownloads();
 	}
 
+	start(): void {
+		this.automatic.scheduleNewAttempt();
+	}
+
 	async cleanUpAfterLaunch(): Promise<void> {
 		const { unindexedBackup } = this.status.getState();
 		const revision = await this.context.library.snapshots.getRevision();

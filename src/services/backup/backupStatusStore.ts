@@ -37,6 +37,10 @@ export interface BackupStatus {
 
 export type BackupStatusStore = StoreApi<BackupStatus>;
 
+export function hasFailedRestore({ lastError, lastOperation }: BackupStatus): boolean {
+	return lastError !== null && lastOperation === "restore";
+}
+
 /** Returns the status to that of the last backup, when a failed attempt no longer applies. */
 export function clearFailure(status: BackupStatusStore): void {
 	status.setState(({ lastBackupAt }) => ({

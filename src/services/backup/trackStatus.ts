@@ -1,5 +1,5 @@
 import { AppError, hasErrorCode } from "@/utils/AppError";
-import type { BackupStatus, BackupStatusStore } from "./backupStatusStore";
+import { type BackupStatus, type BackupStatusStore, hasFailedRestore } from "./backupStatusStore";
 
 /** Whether `error` rejected an operation before it started, which does not count as a failure. */
 export function isPreconditionError(error: unknown): boolean {
@@ -18,7 +18,10 @@ export async function trackOutcome<Result>(
 ): Promise<Result> {
 	try {
 		const result = await task();
-		status.setState({ lastBackupStatus: "ok", lastOperation, lastError: null });
+		// The user may not have seen a failed restore before an automatic backup ends.
+		if (!hasFailedRestore(status.getState())) {
+			status.setState({ lastBackupStatus: "ok", lastOperation, lastError: null });
+		}
 		return result;
 	} catch (error) {
 		if (cancelSignal.aborted || isPreconditionError(error)) throw error;

@@ -158,6 +158,27 @@ describe("a running backup", () => {
 	});
 });
 
+test("a backup leaves the message of a failed restore", async () => {
+	const phone = await createAutomaticPhone();
+	await expect(restoreFromDrive(phone, phone.drive.addBackup(1))).rejects.toThrow();
+	await phone.runTimers();
+	expect(phone.backup.status.getState()).toMatchObject({
+		lastBackupAt: expect.any(Number),
+		lastBackupStatus: "failed",
+		lastOperation: "restore",
+	});
+});
+
+test("waiting changes are backed up when the library opens long after the unlock", async () => {
+	const { backup, drive, library, runTimers } = await createAutomaticPhone();
+	await library.close();
+	await runTimers();
+	await library.open();
+	backup.start();
+	await runTimers();
+	expect(drive.listBackups()).toHaveLength(1);
+});
+
 test("cancelling Back up now starts no automatic backup", async () => {
 	const { backup, drive, runTimers } = await createAutomaticPhone();
 	void drive.delayNextCall("upload").then(() => backup.jobs.cancelJob());

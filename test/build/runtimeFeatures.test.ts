@@ -17,7 +17,7 @@ const REVIEWED_FEATURES = {
 	"magic-bytes.js": ".toHex",
 	"react-native-gesture-handler": "_WORKLET",
 	// In code for the web, or in functions that the app does not call.
-	"@pdf-lib/upng": "UZIP",
+	"@cantoo/pdf-lib": "Image Text",
 	"@react-navigation/elements": "ResizeObserver",
 	"@sentry/browser": "addEventListener indexedDB",
 	// Its native module installs `SkiaApi` and `SkiaViewApi`.
@@ -26,6 +26,7 @@ const REVIEWED_FEATURES = {
 	"@zip.js/zip.js": "Symbol.asyncDispose Worker crypto location",
 	expo: "Worker document",
 	"expo-asset": "Image",
+	fflate: "Worker postMessage",
 	i18next: "Intl.ListFormat Intl.Locale Intl.RelativeTimeFormat",
 	"react-native-reanimated": "MutationObserver document getComputedStyle jest location",
 	tslib: "Symbol.asyncDispose Symbol.dispose",

@@ -10,7 +10,7 @@ export const pdf = {
 	},
 	notes: {
 		noPassword: "The result will have no password.",
-		noSignature: "The result won’t be digitally signed. The signed original is always kept.",
+		noSignature: "The result won’t be digitally signed. The original stays.",
 		editedCopy:
 			"This PDF is digitally signed. A change would void the signature, so your changes go into a copy.",
 	},

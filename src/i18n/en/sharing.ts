@@ -24,8 +24,7 @@ export const sharing = {
 		pdfSummary_other: "{{count, number}} PDFs, {{size}} in all",
 		picturesSummary_one: "{{count, number}} picture, {{size}}",
 		picturesSummary_other: "{{count, number}} pictures, {{size}} in all",
-		cannotFit:
-			"These pages can’t be that small and stay legible. The smallest size is {{size}}. Fewer pages may fit.",
+		cannotFit: "These pages can’t be that small and stay legible. The smallest size is {{size}}.",
 		enterPassword: "Enter password",
 	},
 	errors: {

@@ -12,8 +12,7 @@ export const pdf: typeof english = {
 	},
 	notes: {
 		noPassword: "Le résultat n’aura pas de mot de passe.",
-		noSignature:
-			"Le résultat ne sera pas signé numériquement. L’original signé est toujours conservé.",
+		noSignature: "Le résultat ne sera pas signé. L’original signé est conservé.",
 		editedCopy:
 			"Ce PDF est signé numériquement. Pour ne pas invalider la signature, vos modifications iront dans une copie.",
 	},

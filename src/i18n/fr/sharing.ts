@@ -26,8 +26,7 @@ export const sharing: typeof english = {
 		pdfSummary_other: "{{count, number}} PDF, {{size}} en tout",
 		picturesSummary_one: "{{count, number}} image, {{size}}",
 		picturesSummary_other: "{{count, number}} images, {{size}} en tout",
-		cannotFit:
-			"À cette taille, ces pages seraient illisibles. Le minimum est de {{size}}. Essayez avec moins de pages.",
+		cannotFit: "À cette taille, ces pages seraient illisibles. Le minimum est de {{size}}.",
 		enterPassword: "Saisir le mot de passe",
 	},
 	errors: {

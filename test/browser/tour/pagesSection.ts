@@ -69,7 +69,7 @@ async function visitCombine(tour: Tour) {
 	await tour.waitForText("pdf.combine.order");
 	await tour.reportState("combine");
 	await tour.pressButtons("pdf.combine.title");
-	await tour.getButton("common.undo").waitFor();
+	await tour.waitForText("pdf.combine.done", { count: 5 });
 	await tour.reportState("combined");
 }
 

@@ -1,6 +1,7 @@
 import { visitBackup } from "./backupSection";
 import { visitImportAndViewer } from "./importSection";
 import { visitHome, visitLists } from "./librarySections";
+import { visitPageTools } from "./pagesSection";
 import { visitRestore } from "./restoreSection";
 import { visitScanModes, visitScanner } from "./scanSection";
 import { visitLock, visitSettings } from "./settingsSections";
@@ -14,6 +15,7 @@ export const TOUR_SECTIONS = {
 	modes: visitScanModes,
 	import: visitImportAndViewer,
 	text: visitText,
+	pages: visitPageTools,
 	settings: visitSettings,
 	lock: visitLock,
 	backup: visitBackup,

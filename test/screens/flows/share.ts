@@ -5,6 +5,7 @@ import { createNoise } from "../../support/generatedPdfs";
 import { getLocation } from "../../support/library";
 import { findFiles } from "../fakes/phone";
 import { readSharedFiles, shareSheet } from "../fakes/sharing";
+import { ExpoMlkitOcr } from "../fakes/text";
 import {
 	importFiles,
 	importLease,
@@ -63,6 +64,20 @@ describe("the share sheet", () => {
 		const [{ name, bytes }] = await waitForSharedFiles();
 		expect(name).toBe("Lease.pdf");
 		expect((await PDFDocument.load(new Uint8Array(bytes))).getPageCount()).toBe(2);
+	});
+
+	test("opens after Skip while the text of a scan is still being read", async () => {
+		const recognizeText = ExpoMlkitOcr.recognizeText.getMockImplementation();
+		ExpoMlkitOcr.recognizeText.mockImplementation(() => new Promise(() => {}));
+		try {
+			await addMixedDocuments(1);
+			await pressButtons(/^Reçu .*, /, "Share");
+			await findText("Reading the text: page 1 of 1…");
+			await pressButtons("Skip");
+			expect(await waitForSharedFiles()).toHaveLength(1);
+		} finally {
+			ExpoMlkitOcr.recognizeText.mockImplementation(recognizeText);
+		}
 	});
 
 	test("receives several files whose names need escaping in a URI", async () => {

@@ -60,10 +60,6 @@ export function CombineForm({ workspace, initialDocuments }: CombineFormProps): 
 
 	const footer = (
 		<>
-			{documents.some(({ needsPassword }) => needsPassword) && (
-				<Note message={t("pdf.notes.noPassword")} />
-			)}
-			{documents.some(({ isSigned }) => isSigned) && <Note message={t("pdf.notes.noSignature")} />}
 			<Text variant="caption" tone="muted" isCentered maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
 				{t(isCombinedAsPdf(documents) ? "pdf.combine.pdfSummary" : "pdf.combine.imagesSummary", {
 					count: countPages(documents),
@@ -76,6 +72,12 @@ export function CombineForm({ workspace, initialDocuments }: CombineFormProps): 
 	return (
 		<>
 			<ScrollContent footer={footer}>
+				{documents.some(({ needsPassword }) => needsPassword) && (
+					<Note message={t("pdf.notes.noPassword")} />
+				)}
+				{documents.some(({ isSigned }) => isSigned) && (
+					<Note message={t("pdf.notes.noSignature")} />
+				)}
 				<DocumentOrder documents={documents} onChange={setDocuments} />
 				<form.Field name="name">
 					{(field) => <NameField kind="document" field={field} />}

@@ -15,7 +15,7 @@ import { SPACING } from "@/theme/tokens";
 import type { EditorPage, PageEditor } from "../hooks/useEditedPages";
 import { EditorGrid } from "./EditorGrid";
 
-/** The grid of pages, and the tools for the selected one. */
+/** The tools for the selected page are above the grid, where the Undo toast cannot cover them. */
 export function EditorPages({ editor }: { editor: PageEditor }): ReactElement {
 	const { t } = useTranslation();
 	const [overlay, openOverlay] = useOverlay();
@@ -56,12 +56,6 @@ export function EditorPages({ editor }: { editor: PageEditor }): ReactElement {
 
 	return (
 		<>
-			<EditorGrid
-				pages={pages}
-				selectedIndex={selectedIndex}
-				onPressPage={pressPage}
-				onMovePage={editor.movePage}
-			/>
 			{isChoosingPosition ? (
 				<View style={styles.tools}>
 					<Text
@@ -97,6 +91,12 @@ export function EditorPages({ editor }: { editor: PageEditor }): ReactElement {
 					/>
 				</View>
 			)}
+			<EditorGrid
+				pages={pages}
+				selectedIndex={selectedIndex}
+				onPressPage={pressPage}
+				onMovePage={editor.movePage}
+			/>
 			{overlay}
 		</>
 	);

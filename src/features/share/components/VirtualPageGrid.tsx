@@ -7,7 +7,7 @@ import { SPACING } from "@/theme/tokens";
 import type { Size } from "@/utils/size";
 
 const MIN_CELL_WIDTH = 92;
-const THUMBNAIL_ELONGATION = 4 / 3;
+const THUMBNAIL_ELONGATION = Math.SQRT2;
 
 interface VirtualPageGridProps<Page> {
 	pages: Page[];

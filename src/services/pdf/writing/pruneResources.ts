@@ -15,7 +15,7 @@ function getXObjects(owner: PDFDict): PDFDict | undefined {
 
 function listValues(object: PDFObject | undefined): PDFObject[] {
 	if (!(object instanceof PDFDict)) return [];
-	return object.values().flatMap((value) => object.context.lookup(value) ?? []);
+	return [...object.values()].flatMap((value) => object.context.lookup(value) ?? []);
 }
 
 /** Returns the appearances of the annotations and the tiling patterns, which have resources too. */

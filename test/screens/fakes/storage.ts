@@ -28,7 +28,10 @@ function runSql(callback: () => unknown) {
 class NativeDatabase {
 	private readonly connection: Database.Database;
 
-	constructor(databaseUri: string) {
+	constructor(
+		databaseUri: string,
+		private readonly options,
+	) {
 		const databasePath = parseFileUri(databaseUri);
 		this.connection =
 			openConnections.find(({ name }) => name === databasePath) ?? new Database(databasePath);
@@ -51,6 +54,8 @@ class NativeDatabase {
 	closeAsync() {
 		return runSql(() => {
 			assert(this.connection.open, "Access to closed resource");
+			const { finalizeUnusedStatementsBeforeClosing = true } = this.options;
+			assert(!finalizeUnusedStatementsBeforeClosing, "Double free of the statements of FTS5");
 			openConnections.splice(openConnections.indexOf(this.connection), 1);
 			if (!openConnections.includes(this.connection)) this.connection.close();
 		});

@@ -8,7 +8,11 @@ import {
 	type DevBackend,
 	startDevBackend,
 } from "../../dev/server/startDevBackend";
-import { PHONE_FIXTURE, readJson, SERVER_FIXTURE } from "../support/releasedData";
+import { listDocumentNames, restoreFromDrive } from "../services/backup/fixtures";
+import { createTestDevice } from "../services/testContext";
+import { launchPhone } from "../support/backupPhone";
+import { assertFilesMatchRows } from "../support/library";
+import { loadPhoneFixture, PHONE_FIXTURE, readJson, SERVER_FIXTURE } from "../support/releasedData";
 import { createTemporaryDirectory } from "../support/temporaryDirectory";
 import { Phone } from "./phone";
 
@@ -72,4 +76,26 @@ test("a session of release 1.0.0 downloads each of its backups", async () => {
 	const phone = new Phone(backend.serverUrl, backupToken);
 	for (const { id, md5Checksum } of ARCHIVES)
 		expect(await phone.getDownloadMd5(id)).toBe(md5Checksum);
+});
+
+async function launchUpdatedPhone() {
+	const core = await loadPhoneFixture(createTestDevice());
+	return launchPhone(core, { backupServerUrl: backend.serverUrl });
+}
+
+test("the updated phone is still connected, and its kept backup is still kept", async () => {
+	const { backup } = await launchUpdatedPhone();
+	const backups = await backup.drive.catalog.listBackups();
+	expect(backups.map(({ id }) => id)).toEqual(ARCHIVES.map(({ id }) => id));
+	expect(backups.filter(({ isKept }) => isKept)).toEqual([backups[3]]);
+});
+
+test("the updated phone gets its deleted documents back from the kept backup", async () => {
+	const phone = await launchUpdatedPhone();
+	const names = await listDocumentNames(phone);
+	const keptBackup = (await phone.backup.drive.catalog.listBackups()).at(-1);
+	await restoreFromDrive(phone, keptBackup, { mode: "add" });
+	const billNames = [1, 2, 3, 4, 5, 6].map((number) => `Bill ${number}`);
+	expect(await listDocumentNames(phone)).toEqual([...names, ...billNames].sort());
+	await assertFilesMatchRows(phone);
 });

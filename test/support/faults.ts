@@ -25,12 +25,17 @@ function needsDiskSpace(method: string, args: unknown[]) {
 	return method in TARGET_ARGUMENT_INDEXES || method === "write" || args[0] === "COMMIT";
 }
 
+const READ_METHOD_PATTERN = /^(get|list|read|hash)/;
+const SQL_METHODS = ["execute", "executeScript"];
+
 class FaultInjector {
 	readonly device: NodeCoreDevice;
 	/** The name of the call at which the fault started, or null before that. */
 	failedCall: string | null = null;
 	remainingCallCount = Number.POSITIVE_INFINITY;
+	callCount = 0;
 	private isKilled = false;
+	private isInTransaction = false;
 	private readonly writers: FileWriter[] = [];
 	private readonly runningCalls = new Set<Promise<unknown>>();
 
@@ -62,10 +67,21 @@ class FaultInjector {
 
 	private shouldFail(method: string, args: unknown[]) {
 		if (this.isKilled) return true;
-		const startsFault = this.remainingCallCount-- === 0;
+		this.callCount++;
+		if (args[0] === "BEGIN IMMEDIATE") this.isInTransaction = true;
+		if (args[0] === "COMMIT" || args[0] === "ROLLBACK") this.isInTransaction = false;
+		const startsFault = this.isDistinctFault(method, args) && this.remainingCallCount-- === 0;
 		if (startsFault) this.failedCall = method;
 		this.isKilled = startsFault && this.mode === "kill";
 		return this.isDiskFull() ? needsDiskSpace(method, args) : startsFault;
+	}
+
+	/** False when a fault that starts at this call has the effect of one at the next call. */
+	private isDistinctFault(method: string, args: unknown[]) {
+		if (this.mode === "error") return true;
+		if (this.mode === "diskFull") return method === "getFreeBytes" || needsDiskSpace(method, args);
+		if (SQL_METHODS.includes(method)) return !this.isInTransaction && !/^SELECT/.test(`${args[0]}`);
+		return !READ_METHOD_PATTERN.test(method);
 	}
 
 	private isDiskFull() {
@@ -135,6 +151,7 @@ export async function runWithEachFault<Fixture>(mode: FaultMode, scenario: Fault
 		try {
 			const fixture = await scenario.setUp(injector.device);
 			injector.remainingCallCount = callIndex;
+			injector.callCount = 0;
 			const [{ status }] = await Promise.allSettled([
 				(async () => scenario.runOperation(fixture))(),
 			]);
@@ -142,7 +159,7 @@ export async function runWithEachFault<Fixture>(mode: FaultMode, scenario: Fault
 			await scenario.verify(core, fixture, status === "fulfilled");
 			if (injector.failedCall !== null) continue;
 			assert.equal(status, "fulfilled", "The operation failed without a fault");
-			assert(callIndex > 0, "The operation made no storage call");
+			assert(injector.callCount > 0, "The operation made no storage call");
 			return;
 		} catch (cause) {
 			throw new Error(`${mode} at call ${callIndex} (${injector.failedCall})`, { cause });

@@ -4,7 +4,7 @@ import { describeChange } from "./changes";
 import { readDocumentRows } from "./documentRows";
 import type { DatabaseTask, LibraryDatabase } from "./LibraryDatabase";
 import type { CategoryRow } from "./LibrarySnapshots";
-import { parseName, reserveUniqueName } from "./names";
+import { NameRegistry, parseName } from "./names";
 import {
 	type GetPredefinedName,
 	PREDEFINED_ICONS,
@@ -39,13 +39,10 @@ export class CategoryRepository {
 		return this.database.runQuery((connection) =>
 			connection.execute(
 				`SELECT id, name, icon, predefinedKey, sortOrder, createdAt,
-					(SELECT count(*) FROM folders WHERE folders.categoryId = categories.id) AS folderCount,
-					coalesce(documentCount, 0) AS documentCount, coalesce(sizeBytes, 0) AS sizeBytes
-				FROM categories LEFT JOIN (
-					SELECT categoryId, count(*) AS documentCount, sum(sizeBytes) AS sizeBytes
-					FROM documents GROUP BY categoryId
-				) ON categoryId = id
-				ORDER BY sortOrder`,
+					(SELECT count(*) FROM folders WHERE categoryId = categories.id) AS folderCount,
+					(SELECT count(*) FROM documents WHERE categoryId = categories.id) AS documentCount,
+					(SELECT total(sizeBytes) FROM documents WHERE categoryId = categories.id) AS sizeBytes
+				FROM categories ORDER BY sortOrder`,
 			),
 		);
 	}
@@ -129,8 +126,9 @@ export class CategoryRepository {
 			"categories",
 			"WHERE NOT hasCustomName",
 		);
+		const registry = new NameRegistry(usedKeys);
 		const names = categories.map(({ predefinedKey }) =>
-			reserveUniqueName(this.getPredefinedName(predefinedKey), usedKeys),
+			registry.reserveName(this.getPredefinedName(predefinedKey)),
 		);
 		if (categories.every((category, index) => category.name === names[index])) return false;
 

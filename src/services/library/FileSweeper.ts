@@ -4,7 +4,7 @@ import { mapConcurrently } from "@/utils/mapConcurrently";
 import { describeChange } from "./changes";
 import type { LibraryDatabase } from "./LibraryDatabase";
 import { getLibraryDirectory, getRetainedPaths, SOURCES_DIRECTORY } from "./paths";
-import { JSON_VALUES, selectValues } from "./sql";
+import { deleteRowsByPath, JSON_VALUES, selectValues } from "./sql";
 
 // Bounds the time for which a save waits for the sweep.
 const FILES_PER_BATCH = 256;
@@ -19,11 +19,8 @@ interface SweepGuards {
 
 // Leaves out the files of retained documents, and those from which an unverified file was made.
 const DELETABLE_FILES = `disposableFiles
-	WHERE path > ? AND coalesce(documentId, '') NOT IN ${JSON_VALUES} AND ? || '/' || path NOT IN (
-		SELECT sourcePath FROM unverifiedFiles JOIN files USING (path)
-		UNION
-		SELECT fallback ->> 'sourcePath' FROM unverifiedFiles JOIN files USING (path)
-		WHERE fallback IS NOT NULL
+	WHERE path > ? AND coalesce(documentId, '') NOT IN ${JSON_VALUES} AND path NOT IN (
+		SELECT value FROM unverifiedFiles JOIN files USING (path), json_each(originalPaths)
 	)
 	ORDER BY path LIMIT ${FILES_PER_BATCH}`;
 
@@ -93,26 +90,21 @@ export class FileSweeper {
 		const { database, fileSystem, guards } = this;
 		const paths = await database.runQuery((connection) => {
 			const retainedIds = JSON.stringify(guards.listRetainedDocumentIds());
-			return selectValues<string>(connection, "path", DELETABLE_FILES, [
-				afterPath,
-				retainedIds,
-				database.directory,
-			]);
+			return selectValues<string>(connection, "path", DELETABLE_FILES, [afterPath, retainedIds]);
 		});
 		if (paths.length === 0 || guards.deferIfLeased()) return undefined;
 
 		// A file that cannot be deleted keeps its record, and does not hold up the others.
-		const deletedPaths = await mapConcurrently(paths, (path) =>
+		const results = await mapConcurrently(paths, (path) =>
 			fileSystem.deleteFile(`${database.directory}/${path}`).then(
 				() => path,
 				() => null,
 			),
 		);
+		const deletedPaths = results.filter((path) => path !== null);
 		await database.runInternalTransaction(async (connection) => {
-			for (const table of ["disposableFiles", "unverifiedFiles"]) {
-				const statement = `DELETE FROM ${table} WHERE path IN ${JSON_VALUES}`;
-				await connection.execute(statement, [JSON.stringify(deletedPaths)]);
-			}
+			await deleteRowsByPath(connection, "disposableFiles", deletedPaths);
+			await deleteRowsByPath(connection, "unverifiedFiles", deletedPaths);
 		});
 		return paths.at(-1);
 	}

@@ -84,8 +84,9 @@ export class Library {
 		if (!this.isProvisional) await this.openDatabase({ isNewGeneration: true });
 	}
 
-	/** Waits for a running save or restore and for background deletions, then closes. */
+	/** Ends the undo offers, waits for a running save or restore and for deletions, then closes. */
 	async close(): Promise<void> {
+		this.undoOffers.finalizeAll();
 		await this.files.waitForDeletions();
 		await this.files.directoryMutex.runExclusive(() => this.database.close());
 		this.hasPredecessor = false;

@@ -7,7 +7,7 @@ import type { LibraryDatabase } from "./LibraryDatabase";
 import type { LibraryFiles } from "./LibraryFiles";
 import { getRetainedPaths } from "./paths";
 import { adoptSources, type UnverifiedFile } from "./retainedSources";
-import { JSON_VALUES, selectValues } from "./sql";
+import { deleteRowsByPath, selectValues } from "./sql";
 import type { StoredFile } from "./types";
 
 /** Android and iOS write cached file data to the disk within about 35 seconds. */
@@ -52,7 +52,10 @@ export class PageVerifier {
 			results.filter((result) => result.state === state).map(({ file }) => file);
 
 		await this.releaseSources(listFiles("verified"));
-		for (const file of listFiles("damaged")) await this.replaceWithFallback(file);
+		for (const file of listFiles("damaged")) {
+			await this.reinstateOriginals(file);
+			await this.replaceWithFallback(file);
+		}
 		return listFiles("recent").length + listFiles("repaired").length > 0;
 	}
 
@@ -61,7 +64,8 @@ export class PageVerifier {
 			selectValues(
 				connection,
 				`json_object('path', path, 'sourcePath', sourcePath, 'fallback', json(fallback),
-					'writtenAt', writtenAt, 'documentId', documentId, 'sha256', sha256)`,
+					'originalPaths', json(originalPaths), 'writtenAt', writtenAt,
+					'documentId', documentId, 'sha256', sha256)`,
 				"unverifiedFiles JOIN files USING (path)",
 			),
 		);
@@ -106,12 +110,18 @@ export class PageVerifier {
 
 	private async releaseSources(verifiedFiles: RecentFile[]): Promise<void> {
 		if (verifiedFiles.length === 0) return;
+		const paths = verifiedFiles.map(({ path }) => path);
 		await this.library.database.runInternalTransaction((connection) =>
-			connection.execute(`DELETE FROM unverifiedFiles WHERE path IN ${JSON_VALUES}`, [
-				JSON.stringify(verifiedFiles.map(({ path }) => path)),
-			]),
+			deleteRowsByPath(connection, "unverifiedFiles", paths),
 		);
 		this.library.files.scheduleSweep();
+	}
+
+	/** Without their records of deletion, the originals are recovered as unexplained files. */
+	private async reinstateOriginals({ originalPaths }: RecentFile): Promise<void> {
+		await this.library.database.runInternalTransaction((connection) =>
+			deleteRowsByPath(connection, "disposableFiles", originalPaths),
+		);
 	}
 
 	private async replaceWithFallback({ path, documentId, fallback }: RecentFile): Promise<void> {

@@ -1,6 +1,7 @@
 import { AppError } from "@/utils/AppError";
 import { createFileName, type FileRole } from "./fileNames";
 import type { MimeType } from "./mimeTypes";
+import type { UnverifiedFile } from "./retainedSources";
 import type {
 	Document,
 	DocumentContent,
@@ -8,22 +9,16 @@ import type {
 	ExistingPage,
 	NewPage,
 	Page,
-	PageSource,
 	StoredFile,
 } from "./types";
 
-export interface FileCopy {
-	/** `FileSystem` path. */
-	sourcePath: string;
-	/** The target, relative to the library directory. */
-	path: string;
+export interface FileCopy extends UnverifiedFile {
 	documentId: string;
-	fallback?: PageSource;
 	/** The row of the source, if that is a stored file. */
 	sourceRow?: StoredFile;
 }
 
-type CopySource = Pick<FileCopy, "sourcePath" | "fallback" | "sourceRow">;
+type CopySource = Omit<FileCopy, "path" | "documentId">;
 
 /** Decides for each page of a change whether it keeps a stored file or needs a copy. */
 export class WritePlan {
@@ -64,7 +59,10 @@ export class WritePlan {
 
 	private addNewPage(documentId: string, index: number, page: NewPage): void {
 		const { sourcePath, fallback, mimeType, width, height } = page;
-		const filePath = this.addCopy(documentId, index, mimeType, { sourcePath, fallback });
+		// A new PDF holds the pages of the documents that the change replaces or deletes.
+		const originalPaths = mimeType === "application/pdf" ? [...this.releasedPaths] : [];
+		const source = { sourcePath, fallback, originalPaths };
+		const filePath = this.addCopy(documentId, index, mimeType, source);
 		this.pages.push({
 			id: this.createUuid(),
 			documentId,
@@ -88,7 +86,8 @@ export class WritePlan {
 			pages: [firstPage],
 			thumbnailSourcePath: sourcePath,
 		} = content;
-		if (sourcePath) return this.addCopy(documentId, "thumbnail", "image/jpeg", { sourcePath });
+		if (sourcePath)
+			return this.addCopy(documentId, "thumbnail", "image/jpeg", { sourcePath, originalPaths: [] });
 		if (!("pageId" in firstPage)) return null;
 		const page = this.getExistingPage(firstPage.pageId);
 		const path = this.existingDocuments.get(page.documentId)?.thumbnailPath;
@@ -108,7 +107,11 @@ export class WritePlan {
 			return path;
 		}
 		const sourcePath = `${this.directory}/${path}`;
-		return this.addCopy(documentId, role, mimeType, { sourcePath, sourceRow });
+		return this.addCopy(documentId, role, mimeType, {
+			sourcePath,
+			sourceRow,
+			originalPaths: [path],
+		});
 	}
 
 	private addCopy(

@@ -1,6 +1,6 @@
 import type { SqlConnection } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
-import { getCandidateKeyPrefix, NameRegistry, reserveUniqueName } from "./names";
+import { getCandidateKeyPrefix, NameRegistry } from "./names";
 import { countRows, selectValues } from "./sql";
 import type { DocumentLocation } from "./types";
 
@@ -52,5 +52,5 @@ export async function findUniqueDocumentName(
 		"documents WHERE parentId = ? AND nameKey BETWEEN ? AND ? AND nameKey IS NOT ?",
 		[getParentId(location), prefix, prefix + MAX_CODE_POINT, ownNameKey ?? null],
 	);
-	return reserveUniqueName(name, new Set(usedKeys));
+	return new NameRegistry(new Set(usedKeys)).reserveName(name);
 }

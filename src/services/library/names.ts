@@ -120,8 +120,3 @@ export class NameRegistry {
 		return null;
 	}
 }
-
-/** Reserves one name in `usedKeys`. For many names, one `NameRegistry` is faster. */
-export function reserveUniqueName(name: string, usedKeys: Set<string>): string {
-	return new NameRegistry(usedKeys).reserveName(name);
-}

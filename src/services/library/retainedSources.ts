@@ -10,6 +10,8 @@ export interface UnverifiedFile {
 	/** Where the source was when it was copied. */
 	sourcePath: string;
 	fallback?: PageSource | null;
+	/** The stored files that it was made from. The sweep spares them, even once they are deleted. */
+	originalPaths: string[];
 }
 
 interface UnverifiedFileRow extends UnverifiedFile {
@@ -21,7 +23,7 @@ interface SourceMove {
 	retainedPath: string;
 }
 
-/** A source that is a file of the library stays in place, and the sweep spares it. */
+/** A source that is a file of the library stays in place. */
 function listMoves({ path, sourcePath, fallback }: UnverifiedFile): SourceMove[] {
 	const retainedPaths = getRetainedPaths(path);
 	const moves = [{ originalPath: sourcePath, retainedPath: retainedPaths.source }];
@@ -53,6 +55,7 @@ export async function findRetainedSources(
 		.map(({ path, sizeBytes }) => ({
 			path,
 			sourcePath: getRetainedPaths(path).source,
+			originalPaths: [],
 			retainedBytes: sizeBytes,
 		}));
 }
@@ -63,9 +66,9 @@ export async function insertUnverifiedFiles(
 ): Promise<void> {
 	if (files.length === 0) return;
 	await connection.execute(
-		`INSERT INTO unverifiedFiles
+		`INSERT OR IGNORE INTO unverifiedFiles
 		SELECT value ->> 'path', value ->> 'sourcePath', value ->> 'fallback',
-			value ->> 'retainedBytes', ?
+			value -> 'originalPaths', value ->> 'retainedBytes', ?
 		FROM json_each(?)`,
 		[Date.now(), JSON.stringify(files)],
 	);

@@ -94,6 +94,16 @@ export async function countRows(
 	return rowCount;
 }
 
+export async function deleteRowsByPath(
+	connection: SqlConnection,
+	table: "disposableFiles" | "unverifiedFiles",
+	paths: string[],
+): Promise<void> {
+	await connection.execute(`DELETE FROM ${table} WHERE path IN ${JSON_VALUES}`, [
+		JSON.stringify(paths),
+	]);
+}
+
 export async function runTransaction<Result>(
 	connection: SqlConnection,
 	task: () => Promise<Result>,

@@ -91,7 +91,7 @@ export interface PageSource extends Pick<Page, "mimeType" | "width" | "height"> 
 }
 
 export interface NewPage extends PageSource {
-	/** What the page was made from. It replaces the page if that and its source are both damaged. */
+	/** The photo of the page. It replaces the page if that and its source are both damaged. */
 	fallback?: PageSource;
 }
 

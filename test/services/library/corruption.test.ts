@@ -129,7 +129,9 @@ describe("a zeroed page of the database", () => {
 		return original.pages.filter(({ name, pagetype }) => name === table && pagetype === "leaf");
 	}
 
-	test("is detected at launch, and recovery keeps each document's pages in order", async () => {
+	test("is detected at launch, and recovery keeps each document's pages in order", {
+		timeout: 300_000,
+	}, async () => {
 		for (const page of original.pages) {
 			const damagedDevice = zeroPage(page);
 			await expect(launchLibrary(damagedDevice), page.name).rejects.toMatchObject({

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { countGraphemes } from "unicode-segmenter/grapheme";
 import { describe, expect, test, vi } from "vitest";
-import { NameRegistry, parseName, reserveUniqueName } from "@/services/library/names";
+import { NameRegistry, parseName } from "@/services/library/names";
 import { addDocument } from "../../support/library";
 import { openTestContext } from "../testContext";
 
@@ -46,15 +46,17 @@ describe("parseName", () => {
 	});
 });
 
-describe("reserveUniqueName", () => {
+describe("NameRegistry", () => {
 	test("uses the lowest free copy number", () => {
-		expect(reserveUniqueName("Lease", new Set(["lease", "lease (2)", "lease (4)"]))).toBe(
-			"Lease (3)",
-		);
+		expect(
+			new NameRegistry(new Set(["lease", "lease (2)", "lease (4)"])).reserveName("Lease"),
+		).toBe("Lease (3)");
 	});
 
 	test("does not increment a number that is part of the name", () => {
-		expect(reserveUniqueName("Tax (2023)", new Set(["tax (2023)"]))).toBe("Tax (2023) (2)");
+		expect(new NameRegistry(new Set(["tax (2023)"])).reserveName("Tax (2023)")).toBe(
+			"Tax (2023) (2)",
+		);
 	});
 
 	test.each([
@@ -63,7 +65,7 @@ describe("reserveUniqueName", () => {
 			"long names with one truncated stem",
 			(index) => "a".repeat(76) + (1000 + Math.floor(index / 2)),
 		],
-	])("a registry makes a constant number of lookups for each copy of %s", (_title, getName) => {
+	])("makes a constant number of lookups for each copy of %s", (_title, getName) => {
 		const usedKeys = new Set<string>();
 		const lookup = vi.spyOn(usedKeys, "has");
 		const registry = new NameRegistry(usedKeys);

@@ -11,7 +11,7 @@ import {
 	openContext,
 } from "../../support/library";
 import { createTestDevice, openTestContext } from "../testContext";
-import { cloneDevice, launchLibrary } from "./support";
+import { cloneDevice, launchLibrary, listPageSequences } from "./support";
 
 afterEach(() => vi.useRealTimers());
 
@@ -88,6 +88,26 @@ test("a copied page is repaired from its original, which was deleted since", asy
 		(await library.queries.getDocument(copy.id)).pages[0].filePath,
 	);
 	expect(await readFirstPageAfterLaunch(cloneDevice(device), copy.id)).toEqual(pageBytes);
+});
+
+test("the originals of a combined PDF are recovered when it cannot be repaired", async () => {
+	const context = await openTestContext();
+	const { library, device } = context;
+	const original = await addDocument(context, "Lease", { pageCount: 2 });
+	const [originalSequence] = await listPageSequences(context);
+	const combined = { ...(await createNewDocument(context, "Combined")), kind: "pdf" };
+	combined.pages[0].mimeType = "application/pdf";
+	const changes = { additions: [combined], deletedIds: [original.id] };
+	(await library.writer.applyChanges(changes, { adoptSources: true })).finalize();
+	await library.files.waitForDeletions();
+	await device.fileSystem.deleteFile(
+		(await library.queries.getDocument(combined.id)).pages[0].filePath,
+	);
+	await device.fileSystem.deleteDirectory(SOURCES_DIRECTORY);
+
+	expect(await listPageSequences(await launchLibrary(cloneDevice(device)))).toContainEqual(
+		originalSequence,
+	);
 });
 
 test("a repair that is killed at any storage call completes at the next launch", async () => {

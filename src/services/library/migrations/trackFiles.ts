@@ -14,11 +14,13 @@ export const TRACK_FILES = `
 		DELETE FROM disposableFiles WHERE path = NEW.path;
 	END;
 
-	-- Files that may not have reached the disk yet. fallback is a PageSource as JSON.
+	-- Files that may not have reached the disk yet. See UnverifiedFile; fallback and
+	-- originalPaths are JSON.
 	CREATE TABLE unverifiedFiles (
 		path TEXT PRIMARY KEY,
 		sourcePath TEXT NOT NULL,
 		fallback TEXT,
+		originalPaths TEXT NOT NULL,
 		retainedBytes INTEGER NOT NULL,
 		writtenAt INTEGER NOT NULL
 	) STRICT;

@@ -21,9 +21,15 @@ export interface RecoveryContext {
 }
 
 /** The databases and library directories that the open database does not account for. */
-export interface AbandonedData {
+interface AbandonedData {
 	databaseNames: string[];
 	libraryIds: string[];
+}
+
+export interface SalvageRequest extends AbandonedData {
+	/** Whether the open library is provisional, and takes over the salvaged categories. */
+	isRebuild: boolean;
+	onProgress?(fraction: number): void;
 }
 
 /** Returns the names in `directory` that are neither stored nor recorded as deleted or pending. */
@@ -57,7 +63,7 @@ export class LibraryRecovery {
 				abandoned.databaseNames.length + abandoned.libraryIds.length > 0 ||
 				(await listUnexplainedFiles(this.context, database.directory)).length > 0;
 			const result = hasWork
-				? await this.runSalvage(abandoned, "add")
+				? await this.runSalvage({ ...abandoned, isRebuild: false })
 				: { documentCount: 0, unfiledCount: 0 };
 			await this.repeatLostDeletions();
 			return result;
@@ -67,19 +73,15 @@ export class LibraryRecovery {
 	/** Fills a provisional library from the databases and files that it was opened beside. */
 	rebuildLibrary(onProgress?: (fraction: number) => void): Promise<RecoveryResult> {
 		return this.context.files.directoryMutex.runExclusive(async () =>
-			this.runSalvage(await this.listAbandonedData(), "rebuild", onProgress),
+			this.runSalvage({ ...(await this.listAbandonedData()), isRebuild: true, onProgress }),
 		);
 	}
 
-	private async runSalvage(
-		abandoned: AbandonedData,
-		mode: "add" | "rebuild",
-		onProgress?: (fraction: number) => void,
-	): Promise<RecoveryResult> {
+	private async runSalvage(request: SalvageRequest): Promise<RecoveryResult> {
 		const { database, databaseFiles, files, device } = this.context;
 		await assertFreeSpace(device.fileSystem);
 		const { salvageDocuments } = await import("./salvageDocuments");
-		const result = await salvageDocuments(this.context, abandoned, mode, onProgress);
+		const result = await salvageDocuments(this.context, request);
 		// The next launch repeats a failed deletion.
 		await databaseFiles.deleteOtherDatabases(database.name).catch(() => undefined);
 		files.scheduleSweep();

@@ -2,7 +2,7 @@ import { imageMeta } from "image-meta";
 import type { FileSystem } from "@/device/core/types";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import type { Size } from "@/utils/size";
-import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
+import { TimeSlicer } from "@/utils/TimeSlicer";
 import { type FileRole, parseFileName } from "../fileNames";
 import { getStoredMimeType, type MimeType } from "../mimeTypes";
 import type { DocumentRows, StoredFile } from "../types";
@@ -12,7 +12,6 @@ const HEADER_BYTES = 256 * 1024;
 // EXIF orientations from this value on swap the width and the height.
 const FIRST_TRANSPOSED_ORIENTATION = 5;
 const UNKNOWN_SIZE: Size = { width: 0, height: 0 };
-const FILES_PER_TASK = 200;
 
 /** A file without a row in the library, with what salvaged rows, its name and its content say. */
 export interface FoundFile extends Omit<StoredFile, "documentId">, Size {
@@ -67,18 +66,19 @@ export function inspectFiles(
 	directory: string,
 	paths: string[],
 	salvagedRows: DocumentRows,
-	onProgress?: (fraction: number) => void,
+	onProgress: (fraction: number) => void,
 ): Promise<FoundFile[]> {
 	const roles = listKnownRoles(salvagedRows);
 	const fileRows = new Map(salvagedRows.files.map((file) => [file.path, file]));
 	const pageRows = new Map(salvagedRows.pages.map((page) => [page.filePath, page]));
 	const updateTimes = new Map(salvagedRows.documents.map(({ id, updatedAt }) => [id, updatedAt]));
 
-	return mapConcurrently(paths, async (path, index) => {
-		if (index % FILES_PER_TASK === 0) {
-			onProgress?.(index / paths.length);
-			await yieldToEventLoop();
-		}
+	let startedCount = 0;
+	const timeSlicer = new TimeSlicer(() => onProgress(startedCount / paths.length));
+
+	return mapConcurrently(paths, async (path) => {
+		startedCount++;
+		await timeSlicer.yieldIfElapsed();
 		const fullPath = `${directory}/${path}`;
 		const mimeType = getStoredMimeType(path) ?? "image/jpeg";
 		const { documentId, role } = roles.get(path) ?? parseFileName(path) ?? {};

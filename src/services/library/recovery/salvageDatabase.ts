@@ -1,8 +1,10 @@
 import type { DatabaseStorage, SqlConnection } from "@/device/core/types";
+import { TimeSlicer } from "@/utils/TimeSlicer";
 import { isCorruptionError } from "../integrity";
 import type { LibraryTables } from "../LibrarySnapshots";
 import { ROW_SCHEMAS, type RowSchema } from "./rowSchemas";
 
+const TABLE_COUNT = 8;
 const ROWS_PER_QUERY = 500;
 const MAX_ROWID = 2 ** 32;
 // Each probe for the end of a damaged range goes this much further than the previous one.
@@ -95,11 +97,21 @@ async function salvageRows(connection: SqlConnection, table: string): Promise<Ra
 export async function salvageDatabase(
 	storage: DatabaseStorage,
 	name: string,
+	onProgress: (fraction: number) => void,
 ): Promise<SalvagedDatabase> {
 	const connection = await catchDamage(storage.openDatabase(name));
+	const timeSlicer = new TimeSlicer(() => undefined);
+	let salvagedTableCount = 0;
 	async function salvageTable<Row>(table: string, schema: RowSchema<Row>): Promise<Row[]> {
 		const rows = connection ? await salvageRows(connection, table) : [];
-		return rows.flatMap((row) => schema.safeParse(row).data ?? []);
+		const validRows: Row[] = [];
+		for (const row of rows) {
+			if (timeSlicer.hasSliceElapsed) await timeSlicer.yieldIfElapsed();
+			const result = schema.safeParse(row);
+			if (result.success) validRows.push(result.data);
+		}
+		onProgress(++salvagedTableCount / TABLE_COUNT);
+		return validRows;
 	}
 	try {
 		const [library] = await salvageTable("library", ROW_SCHEMAS.library);

@@ -3,19 +3,18 @@ import { groupBy } from "@/utils/groupBy";
 import { recordDisposableFiles } from "../FileSweeper";
 import { insertMissingRows } from "../insertMissingRows";
 import type { LibraryTables } from "../LibrarySnapshots";
-import { getLibraryDirectory } from "../paths";
 import { findRetainedSources, insertUnverifiedFiles } from "../retainedSources";
 import { selectRows, selectValues } from "../sql";
 import type { StoredFile } from "../types";
+import { gatherFiles } from "./gatherFiles";
 import { groupFiles } from "./groupFiles";
-import { inspectFiles } from "./inspectFiles";
+import { type FoundFile, inspectFiles } from "./inspectFiles";
 import {
-	type AbandonedData,
 	listUnexplainedFiles,
 	type RecoveryContext,
 	type RecoveryResult,
+	type SalvageRequest,
 } from "./LibraryRecovery";
-import { mergeDirectory } from "./mergeDirectory";
 import { rebuildTables } from "./rebuildTables";
 import { type SalvagedDatabase, salvageDatabase } from "./salvageDatabase";
 
@@ -48,22 +47,6 @@ function mergeTables(databases: SalvagedDatabase[]): LibraryTables {
 	};
 }
 
-/** Returns the directories that hold pages. Those that a restore made obsolete are deleted. */
-async function deleteObsoleteDirectories(
-	{ device }: RecoveryContext,
-	libraryIds: string[],
-	databases: SalvagedDatabase[],
-): Promise<string[]> {
-	// A database whose own directory is gone has lost the commit that made another one current.
-	const obsoleteIds = databases
-		.filter(({ libraryId }) => libraryId && libraryIds.includes(libraryId))
-		.flatMap(({ obsoleteLibraryIds }) => obsoleteLibraryIds);
-	for (const id of libraryIds.filter((libraryId) => obsoleteIds.includes(libraryId))) {
-		await device.fileSystem.deleteDirectory(getLibraryDirectory(id));
-	}
-	return libraryIds.filter((id) => !obsoleteIds.includes(id));
-}
-
 /** Replaces the categories of a new library with the salvaged ones, the empty ones included. */
 async function restoreLocations(
 	connection: SqlConnection,
@@ -79,73 +62,57 @@ async function restoreLocations(
 	await insertMissingRows(connection, { categories, folders, documents: [], pages: [], files: [] });
 }
 
+/** Omits empty files, and content that a restore has given the same document under another name. */
+function omitRedundantFiles(foundFiles: FoundFile[], storedFiles: StoredFile[]): FoundFile[] {
+	const getKey = (file: FoundFile | StoredFile): string => `${file.documentId} ${file.sha256}`;
+	const storedKeys = new Set(storedFiles.map(getKey));
+	return foundFiles.filter((file) => file.sizeBytes > 0 && !storedKeys.has(getKey(file)));
+}
+
 /**
  * Gathers all page files in one directory, then commits a row for each that has none. An
  * interruption leaves files without rows and the abandoned databases, so the next call continues.
- * To "rebuild" a provisional library, it takes over an abandoned directory, which moves no file.
  */
 export async function salvageDocuments(
 	context: RecoveryContext,
-	abandoned: AbandonedData,
-	mode: "add" | "rebuild",
-	onProgress?: (fraction: number) => void,
+	request: SalvageRequest,
 ): Promise<RecoveryResult> {
-	const { database, device } = context;
+	const { database } = context;
+	const { databaseStorage, fileSystem, createUuid } = context.device;
+	const { databaseNames, isRebuild, onProgress } = request;
 	const databases: SalvagedDatabase[] = [];
-	for (const name of abandoned.databaseNames)
-		databases.push(await salvageDatabase(device.databaseStorage, name));
+	// Each database is one step, and the inspection of the files is the last.
+	const reportStep = (fraction: number): void =>
+		onProgress?.((databases.length + fraction) / (databaseNames.length + 1));
+
+	for (const name of databaseNames) {
+		databases.push(await salvageDatabase(databaseStorage, name, reportStep));
+	}
 	const salvaged = mergeTables(databases);
 	const { storedFiles, documentIds } = await database.runQuery(async (connection) => ({
 		storedFiles: await selectRows<StoredFile>(connection, "files"),
 		documentIds: new Set(await selectValues<string>(connection, "id", "documents")),
 	}));
-
-	const libraryIds = await deleteObsoleteDirectories(context, abandoned.libraryIds, databases);
-	const namedId = databases
-		.map(({ libraryId }) => libraryId)
-		.find((id) => id && libraryIds.includes(id));
-	const adoptedId = mode === "rebuild" ? (namedId ?? libraryIds.at(0)) : undefined;
-	const directory = adoptedId ? getLibraryDirectory(adoptedId) : database.directory;
-	const hashes = new Map(
-		[...salvaged.files, ...storedFiles].map((file) => [file.path, file.sha256]),
-	);
-	for (const id of libraryIds) {
-		if (id !== adoptedId) await mergeDirectory(device, getLibraryDirectory(id), directory, hashes);
-	}
+	const knownFiles = [...salvaged.files, ...storedFiles];
+	const { directory, adoptedId } = await gatherFiles(context, request, databases, knownFiles);
 
 	const paths = await listUnexplainedFiles(context, directory);
 	const deletedPaths = new Set(databases.flatMap((salvage) => salvage.deletedPaths));
 	const livePaths = paths.filter((path) => !deletedPaths.has(path));
-	const foundFiles = await inspectFiles(
-		device.fileSystem,
-		directory,
-		livePaths,
-		salvaged,
-		onProgress,
-	);
-	// A restore can have given a document the same content under another file name.
-	const storedContents = new Set(storedFiles.map((file) => file.documentId + file.sha256));
-	const groups = groupFiles(
-		foundFiles.filter(
-			(file) => file.sizeBytes > 0 && !storedContents.has(file.documentId + file.sha256),
-		),
-	);
-	const { tables, unfiledCount } = rebuildTables(salvaged, groups, documentIds, device.createUuid);
-
-	const unverifiedFiles = await findRetainedSources(device.fileSystem, tables.files);
+	const foundFiles = await inspectFiles(fileSystem, directory, livePaths, salvaged, reportStep);
+	const groups = groupFiles(omitRedundantFiles(foundFiles, storedFiles));
+	const { tables, unfiledCount } = rebuildTables(salvaged, groups, documentIds, createUuid);
+	const recoveredPaths = new Set(tables.files.map(({ path }) => path));
+	const surplusPaths = paths.filter((path) => !recoveredPaths.has(path));
+	const unverifiedFiles = await findRetainedSources(fileSystem, tables.files);
 
 	async function writeRows(connection: SqlConnection): Promise<void> {
-		if (mode === "rebuild") await restoreLocations(connection, databases);
-		const recoveredPaths = new Set(tables.files.map(({ path }) => path));
-		await recordDisposableFiles(
-			connection,
-			paths.filter((path) => !recoveredPaths.has(path)),
-		);
+		if (isRebuild) await restoreLocations(connection, databases);
+		await recordDisposableFiles(connection, surplusPaths);
 		await insertMissingRows(connection, tables);
 		await insertUnverifiedFiles(connection, unverifiedFiles);
 	}
-	await (adoptedId
-		? database.switchLibrary(adoptedId, writeRows)
-		: database.runUserTransaction(writeRows));
+	if (adoptedId) await database.switchLibrary(adoptedId, writeRows);
+	else await database.runUserTransaction(writeRows);
 	return { documentCount: tables.documents.length, unfiledCount };
 }

@@ -15,7 +15,20 @@ import { hasErrorCode } from "@/utils/AppError";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 import { usePrepareRestore, useRecoverDocuments } from "./hooks/recovery";
 
-function RecoveryActions({ onRetry }: { onRetry(): void }): ReactElement {
+function RetryButton({ variant }: { variant: "primary" | "secondary" }): ReactElement {
+	const { t } = useTranslation();
+	const retry = useRetryLaunch();
+	return (
+		<Button
+			label={t("common.retry")}
+			variant={variant}
+			isBusy={retry.isPending}
+			onPress={() => retry.mutate()}
+		/>
+	);
+}
+
+function RecoveryActions(): ReactElement {
 	const { t } = useTranslation();
 	const [isConfirming, setIsConfirming] = useState(false);
 	const [fraction, setFraction] = useState(0);
@@ -36,10 +49,11 @@ function RecoveryActions({ onRetry }: { onRetry(): void }): ReactElement {
 				{t("library.recovery.recoverDetail")}
 			</Text>
 			<ButtonRow>
-				<Button label={t("common.retry")} variant="secondary" onPress={onRetry} />
+				<RetryButton variant="secondary" />
 				<Button
 					label={t("common.restore")}
 					variant="secondary"
+					isBusy={restore.isPending}
 					onPress={() => setIsConfirming(true)}
 				/>
 			</ButtonRow>
@@ -58,7 +72,6 @@ function RecoveryActions({ onRetry }: { onRetry(): void }): ReactElement {
 
 export function RecoveryScreen({ error }: { error: Error }): ReactElement {
 	const { t } = useTranslation();
-	const retry = useRetryLaunch();
 	return (
 		<Screen>
 			<EmptyState
@@ -67,9 +80,9 @@ export function RecoveryScreen({ error }: { error: Error }): ReactElement {
 				message={getErrorMessage(error)}
 			>
 				{hasErrorCode(error, "library.errors.databaseUnavailable") ? (
-					<RecoveryActions onRetry={() => retry.mutate()} />
+					<RecoveryActions />
 				) : (
-					<Button label={t("common.retry")} onPress={() => retry.mutate()} />
+					<RetryButton variant="primary" />
 				)}
 			</EmptyState>
 		</Screen>

@@ -1,6 +1,5 @@
 import type { CoreDevice, SqlConnection } from "@/device/core/types";
 import { deleteWatermark } from "./CommitWatermark";
-import { detectFullDisk } from "./freeSpace";
 import { assertIntegrity } from "./integrity";
 
 const GENERATION_KEY = "databaseGeneration";
@@ -20,9 +19,7 @@ function parseGeneration(name: string): number {
  * next generation, and deletes the earlier ones once their rows are salvaged.
  */
 export class DatabaseFiles {
-	constructor(
-		private readonly device: Pick<CoreDevice, "databaseStorage" | "fileSystem" | "keyValueStore">,
-	) {}
+	constructor(private readonly device: Pick<CoreDevice, "databaseStorage" | "keyValueStore">) {}
 
 	/** Returns all databases, the latest first, each before the copy from before its migration. */
 	async listDatabases(): Promise<string[]> {
@@ -55,15 +52,12 @@ export class DatabaseFiles {
 	}
 
 	async copyBeforeMigration(connection: SqlConnection, name: string): Promise<void> {
-		const { databaseStorage, fileSystem } = this.device;
 		// The copy of an interrupted migration may be incomplete, or the only intact one.
 		if ((await this.listDatabases()).includes(name + COPY_SUFFIX))
 			await assertIntegrity(connection);
-		await databaseStorage.deleteDatabase(name + COPY_SUFFIX);
+		await this.device.databaseStorage.deleteDatabase(name + COPY_SUFFIX);
 		const [{ file }] = await connection.execute<{ file: string }>("PRAGMA database_list");
-		await detectFullDisk(fileSystem, () =>
-			connection.execute("VACUUM INTO ?", [file + COPY_SUFFIX]),
-		);
+		await connection.execute("VACUUM INTO ?", [file + COPY_SUFFIX]);
 	}
 
 	deleteMigrationCopy(name: string): Promise<void> {

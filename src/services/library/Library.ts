@@ -9,6 +9,8 @@ import { DocumentQueries } from "./DocumentQueries";
 import { DocumentRepository } from "./DocumentRepository";
 import { DocumentWriter } from "./DocumentWriter";
 import { FolderRepository } from "./FolderRepository";
+import { assertFreeSpace } from "./freeSpace";
+import { isCorruptionError } from "./integrity";
 import { type ChangeListener, LibraryDatabase } from "./LibraryDatabase";
 import { LibraryFiles } from "./LibraryFiles";
 import { LibrarySnapshots } from "./LibrarySnapshots";
@@ -161,6 +163,7 @@ export class Library {
 		} catch (cause) {
 			await openedConnection?.close().catch(() => undefined);
 			if (cause instanceof AppError) throw cause;
+			if (!isCorruptionError(cause)) await assertFreeSpace(fileSystem);
 			throw new AppError("library.errors.databaseUnavailable", "Cannot open the database", {
 				cause,
 			});

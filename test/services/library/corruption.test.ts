@@ -1,6 +1,7 @@
 import { statSync } from "node:fs";
 import Database from "better-sqlite3";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { LibraryMaintenance } from "@/services/library/LibraryMaintenance";
 import { createCoreDevice } from "../../support/devices/core";
 import {
 	addDocument,
@@ -9,7 +10,7 @@ import {
 	openContext,
 	readTables,
 } from "../../support/library";
-import { openTestContext } from "../testContext";
+import { createTestDevice, openTestContext } from "../testContext";
 import {
 	cloneDevice,
 	DATABASE_PAGE_BYTES,
@@ -48,6 +49,22 @@ describe("a zeroed sector of the write-ahead log", () => {
 			expect(await listPageSequences(relaunched)).toEqual(expectedSequences);
 			await assertFilesMatchRows(relaunched);
 		}
+	});
+
+	test("costs no name after the checkpoint that follows a change", async () => {
+		const callbacks = [];
+		const context = await openContext({
+			...createTestDevice(),
+			startTimer: (callback) => callbacks.push(callback),
+		});
+		await new LibraryMaintenance(context).cleanUpAfterLaunch();
+		const offset = getLogSize(context);
+		await addDocument(context, "Lease");
+		for (const callback of callbacks.splice(0)) callback();
+		await assertFilesMatchRows(context);
+		expect(await listDocumentPaths(await launchWithDamagedLog(context, offset))).toEqual([
+			"Business//Lease:1",
+		]);
 	});
 
 	test("does not bring back a document whose deletion it hides", async () => {
@@ -142,6 +159,13 @@ describe("a zeroed page of the database", () => {
 				original.sequences,
 			);
 		}
+	});
+
+	test("is detected in a database that is too large for a full check", async () => {
+		const damagedDevice = zeroPage(listLeaves("documentsBySortKey")[0]);
+		const database = new Database(resolvePath(damagedDevice, DATABASE_PATH));
+		database.exec("CREATE TABLE padding AS SELECT zeroblob(9e6)").close();
+		await expect(launchLibrary(damagedDevice)).rejects.toThrow("The database is corrupt");
 	});
 
 	test("in an index costs no row", async () => {

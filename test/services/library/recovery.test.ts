@@ -137,6 +137,15 @@ test("a provisional library does not touch the database, and is gone after a kil
 	]);
 });
 
+test("a library that release 1.0.0 hid behind an empty one opens again", async () => {
+	const { device } = await createClosedLibrary();
+	await createContext(device).library.openNewGeneration();
+	device.keyValueStore.set("databaseGeneration", "2");
+	expect(await listDocumentPaths(await openContext(cloneDevice(device)))).toEqual([
+		"Financial/Housing/Lease:1",
+	]);
+});
+
 test("a library that release 1.0.0 set aside joins the one in use, with its names", async () => {
 	const device = await loadPhoneFixture(createTestDevice());
 	const abandonedPaths = await listDocumentPaths(await openContext(cloneDevice(device)));

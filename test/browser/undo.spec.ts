@@ -13,6 +13,14 @@ test("a move says where the documents went, and Undo brings them back", async ({
 	await expect(getDocumentRows(page)).toHaveText([/^C1 page/, /^B1 page/, /^A1 page/]);
 });
 
+test("an Undo that takes documents out of a list ends the selection", async ({ page }) => {
+	await openLibrary(page, "Business/Lease", "Business/Office/Deed");
+	await openItems(page, "Business");
+	await pressButtons(page, "More actions for Lease", "Move", "Office");
+	await pressButtons(page, "Office, 2 documents", "Select", "Undo");
+	await expect(page.getByRole("heading", { name: "Office" })).toBeVisible();
+});
+
 test("Undo brings back a deleted document with its page", async ({ page }) => {
 	await openLibrary(page, "Business/Lease");
 	await openItems(page, "Business");

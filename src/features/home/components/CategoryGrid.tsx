@@ -13,7 +13,7 @@ import { useColumnCount } from "@/hooks/ui/useColumnCount";
 import type { CategorySummary } from "@/services/library/types";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
-import { MIN_DRAG_DISTANCE, useTileHold } from "../hooks/useTileHold";
+import { MIN_DRAG_DISTANCE, useTileLongPress } from "../hooks/useTileLongPress";
 
 const MIN_COLUMN_WIDTH = 136;
 const TILE_GAP = 12;
@@ -75,16 +75,14 @@ export function CategoryGrid({
 		MIN_COLUMN_WIDTH * Math.max(1, fontScale),
 	);
 	const { mutate: reorderCategories } = useReorderCategories();
-	const { startHold, trackHold, cancelMenu, endHold, isHolding } = useTileHold(
-		onOpenMenu,
-		onCloseMenu,
-	);
+	const { startLongPress, trackMovement, cancelMenu, endLongPress, isLongPressActive } =
+		useTileLongPress(onOpenMenu, onCloseMenu);
 	return (
 		<View onLayout={updateColumnCount} style={styles.grid}>
 			<Sortable.Grid
 				data={categories}
 				renderItem={({ item }) => (
-					<CategoryTile category={item} onPress={() => !isHolding() && onPress(item.id)} />
+					<CategoryTile category={item} onPress={() => !isLongPressActive() && onPress(item.id)} />
 				)}
 				columns={columnCount}
 				columnGap={TILE_GAP}
@@ -97,13 +95,13 @@ export function CategoryGrid({
 				itemEntering={null}
 				itemExiting={null}
 				itemsLayoutTransitionMode="reorder"
-				onDragStart={startHold}
-				onDragMove={trackHold}
+				onDragStart={startLongPress}
+				onDragMove={trackMovement}
 				onOrderChange={cancelMenu}
 				onDragEnd={({ data, fromIndex, toIndex }) =>
 					toIndex !== fromIndex && reorderCategories(data)
 				}
-				onActiveItemDropped={endHold}
+				onActiveItemDropped={endLongPress}
 			/>
 		</View>
 	);

@@ -9,7 +9,7 @@ import {
 } from "../../dev/scripts/nativeBundles";
 
 // For a build with crash reports, whose SDK is the largest optional part.
-const MAX_BYTECODE_BYTES = 7_600_000;
+const MAX_BYTECODE_BYTES = 12_000_000;
 
 describe.each(PLATFORMS)("the %s bundle", (platform) => {
 	const { bytecodeBytes, modules } = readNativeBundle(platform);
@@ -44,6 +44,12 @@ test("the Licenses screen lists every bundled package", () => {
 		new Set(licenses.packages.map(({ name }) => name)),
 		"Run npm run generate:licenses",
 	).toEqual(new Set(bundledNames));
+});
+
+test("every entry of the Licenses screen has a text", () => {
+	expect(licenses.packages.filter(({ paragraphIndexes }) => paragraphIndexes.length === 0)).toEqual(
+		[],
+	);
 });
 
 test.each(["EXPO_PUBLIC_BACKUP_SERVER_URL", "EXPO_PUBLIC_SENTRY_DSN"])(

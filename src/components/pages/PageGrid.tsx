@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
@@ -15,6 +15,8 @@ import { useGridScroll } from "./useGridScroll";
 
 const PADDING = { left: SPACING.lg, right: SPACING.lg - CELL_MARGIN };
 const LONG_PRESS_MS = 250;
+/** The cells of the first frame. Each sortable cell is costly to mount, so the rest follow it. */
+const INITIAL_CELL_COUNT = 16;
 /** Keeps the thumbnails small when the grid shares its screen with a form. */
 const MIN_EMBEDDED_COLUMN_COUNT = 3;
 
@@ -64,8 +66,11 @@ export function PageGrid<Page extends { id: string }>({
 	const { scrollView, isNearViewport } = useGridScroll(layout, bounds.height, selectedIndex);
 	// Lifting the finger after a drag must not press the dragged cell.
 	const isDragging = useRef(false);
+	const [draggedId, setDraggedId] = useState<string | null>(null);
+	const mountedCount = useDeferredValue(Number.POSITIVE_INFINITY, INITIAL_CELL_COUNT);
 
 	function renderCell({ item: page, index }: { item: Page; index: number }): ReactElement {
+		if (!isNearViewport(index) && page.id !== draggedId) return <View style={cellSize} />;
 		return (
 			<PageCell
 				number={index + 1}
@@ -75,7 +80,7 @@ export function PageGrid<Page extends { id: string }>({
 				onPress={() => !isDragging.current && onPressPage(page, index)}
 				onRemove={onRemovePage && (() => !isDragging.current && onRemovePage(page, index))}
 			>
-				{isNearViewport(index) && renderPage(page, thumbnailSize)}
+				{renderPage(page, thumbnailSize)}
 			</PageCell>
 		);
 	}
@@ -96,14 +101,15 @@ export function PageGrid<Page extends { id: string }>({
 		>
 			<View style={{ width: columnCount * cellSize.width, height: layout.height }}>
 				<Sortable.Grid
-					data={pages}
+					data={pages.slice(0, mountedCount)}
 					columns={columnCount}
 					renderItem={renderCell}
 					scrollableRef={scrollView}
 					sortEnabled={onMovePage !== undefined}
 					dragActivationDelay={LONG_PRESS_MS}
-					onDragStart={() => {
+					onDragStart={({ key }) => {
 						isDragging.current = true;
+						setDraggedId(key);
 					}}
 					onDragEnd={({ data, fromIndex, toIndex }) => {
 						if (toIndex !== fromIndex) onMovePage?.(data[toIndex], toIndex);

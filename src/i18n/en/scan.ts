@@ -90,7 +90,6 @@ export const scan = {
 	},
 	directions: { up: "Move up", left: "Move left", right: "Move right", down: "Move down" },
 	pages: {
-		failedPage: "Page {{number}}, couldn’t be prepared",
 		preparing: "preparing…",
 		reorderHint: "Hold and drag to reorder",
 		edit: "Edit page",

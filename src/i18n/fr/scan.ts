@@ -101,7 +101,6 @@ export const scan: typeof english = {
 		down: "Déplacer vers le bas",
 	},
 	pages: {
-		failedPage: "Page {{number}}, préparation impossible",
 		preparing: "préparation…",
 		reorderHint: "Appui long pour déplacer",
 		edit: "Retoucher",

@@ -73,7 +73,10 @@ export class DraftEditor {
 	/** `look` also becomes the look of later pages of this draft. */
 	setLook(draftId: string, pageId: string, look: PageLook): void {
 		this.changePages(draftId, [pageId], (page) => applyLook(page, look));
-		this.drafts.updateDraft(draftId, () => ({ look }));
+		// In an edit, the original look leaves a page as it was saved, and says nothing of new pages.
+		this.drafts.updateDraft(draftId, ({ isEdit }) => ({
+			look: isEdit && look === "original" ? undefined : look,
+		}));
 	}
 
 	applyLookToAllPages(draftId: string, look: PageLook): void {

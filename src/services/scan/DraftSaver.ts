@@ -6,13 +6,7 @@ import type { DraftRepair } from "./DraftRepair";
 import type { DraftRepository } from "./DraftRepository";
 import { DraftSignals } from "./DraftSignals";
 import { assertPagesFinished, findUnfinishedPage, getDocumentContent } from "./documentContent";
-import {
-	getSizeBytes,
-	hasUnsavedPages,
-	isSavedAs,
-	listFullImages,
-	splitIntoDocuments,
-} from "./draftPages";
+import { getSizeBytes, hasUnsavedPages, listFullImages, splitIntoDocuments } from "./draftPages";
 import type { RenderQueue } from "./RenderQueue";
 import type {
 	DocumentDetails,
@@ -62,7 +56,7 @@ export class DraftSaver {
 		return this.runSave(draftId, keepTogether, async (draft) => {
 			const document = await library.queries.getDocument(draftId);
 			if (!document) return { additions: [createScan(draftId, draft.pages, details)] };
-			if (hasConflictingPages(document, draft) && !isSavedAs(draft, document)) {
+			if (hasConflictingPages(document, draft)) {
 				const { name, categoryId, folderId, documentDate } = document;
 				const copyDetails = { name, location: { categoryId, folderId }, documentDate };
 				return { additions: [createScan(device.createUuid(), draft.pages, copyDetails)] };

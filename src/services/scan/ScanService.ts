@@ -122,7 +122,7 @@ export class ScanService {
 	private async isSaved(draft: Draft): Promise<boolean> {
 		const { queries } = this.context.library;
 		const document = await queries.getDocument(draft.id);
-		if (document) return isSavedAs(draft, document);
+		if (document) return isSavedAs(draft, document, await queries.listStoredFiles(draft.id));
 		// A separate document has the id of its first page.
 		return (await queries.getDocument(draft.pages[0].id)) !== null;
 	}

@@ -1,5 +1,5 @@
 import { createTimestampName } from "@/services/library/names";
-import type { DocumentLocation, DocumentWithPages } from "@/services/library/types";
+import type { DocumentLocation, DocumentWithPages, StoredFile } from "@/services/library/types";
 import { MAX_SCAN_PAGE_COUNT } from "@/utils/limits";
 import { sumSizes } from "@/utils/sumSizes";
 import type { PageEdit } from "./imaging/types";
@@ -109,14 +109,18 @@ export function hasUnsavedPages(draft: Draft): boolean {
 }
 
 /** Whether `document` is the result of saving `draft` in its current state. */
-export function isSavedAs({ pages, basePageIds }: Draft, document: DocumentWithPages): boolean {
-	if (document.pageCount !== pages.length || document.sizeBytes !== getSizeBytes(pages))
-		return false;
-	// Reordering pages changes neither their count nor their size.
-	return document.pages.every(
-		({ id }, index) =>
-			!basePageIds?.includes(id) || (id === pages[index].id && isIdentityEdit(pages[index].edit)),
-	);
+export function isSavedAs(
+	{ pages, basePageIds }: Draft,
+	document: DocumentWithPages,
+	storedFiles: StoredFile[],
+): boolean {
+	if (document.pages.length !== pages.length) return false;
+	return document.pages.every(({ id, filePath }, index) => {
+		const page = pages[index];
+		if (basePageIds?.includes(id)) return id === page.id && isIdentityEdit(page.edit);
+		const sizeBytes = getCurrentImage(page, "full")?.sizeBytes;
+		return storedFiles.some((file) => file.path === filePath && file.sizeBytes === sizeBytes);
+	});
 }
 
 export function isDraftFull(draft: Draft): boolean {

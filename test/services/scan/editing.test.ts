@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { createImage } from "../../support/generatedFiles";
 import { assertFilesMatchRows } from "../../support/library";
 import { photographPage } from "../../support/photographPage";
@@ -192,6 +192,15 @@ describe("editing an imported picture", () => {
 
 		const [{ width, height }] = (await saveEdit(context, id)).pages;
 		expect(height / width).toBeCloseTo(Math.SQRT2, 1);
+	});
+
+	test("leaves no draft after a kill that follows the commit", async () => {
+		const { context, id } = await startImageEdit("import", await createImage("png"));
+		await addScannerPages(context, id, [30]);
+		vi.spyOn(context.scan.drafts, "deleteDraft").mockImplementationOnce(() => {});
+		await saveEdit(context, id);
+
+		expect(listDraftPageCounts(await relaunchAndCleanUp(context.core))).toEqual([]);
 	});
 
 	test("keeps its file when only a page is added", async () => {

@@ -17,6 +17,10 @@
 				/* biome-ignore lint/complexity/noImportantStyles: It overrides an inline style. */
 				background-color: #ffffff !important;
 			}
+			/* A field shows its focus with its own border. */
+			input {
+				outline: none;
+			}
 			* {
 				scrollbar-width: none;
 			}

@@ -56,7 +56,6 @@ export function AppNavigator({
 	return (
 		<NavigationContainer
 			theme={THEMES[colorScheme]}
-			documentTitle={{ enabled: false }}
 			onStateChange={(state) => onIsAtHomeChange?.(state?.index === 0)}
 			initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}
 		>

@@ -11,6 +11,9 @@ new MutationObserver(() => {
 	}
 }).observe(document.body, { subtree: true, childList: true, attributeFilter: ["aria-hidden"] });
 
+// React Navigation would name the tab after the current route.
+Object.defineProperty(document, "title", { value: document.title, writable: true });
+
 export const windowDevice: WindowDevice = {
 	applyNativeTheme(theme) {
 		document.documentElement.style.colorScheme = theme === "system" ? "light dark" : theme;

@@ -75,8 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
 		minWidth: 0,
 		minHeight: TOUCH_SIZE,
 		padding: 0,
-		outlineStyle: "solid",
-		outlineWidth: 0,
 		color: colors.text,
 		fontFamily: FONTS.regular,
 		fontSize: 16,

@@ -16,8 +16,8 @@ function CurrentKey(): ReactElement {
 	if (!query.data) return <PendingState query={query} />;
 	return (
 		<ScrollContent>
-			<Text tone="muted">{t("archive.encryption.warning")}</Text>
 			<RecoveryKeyCard keyText={query.data.text} />
+			<Text tone="muted">{t("archive.encryption.warning")}</Text>
 		</ScrollContent>
 	);
 }

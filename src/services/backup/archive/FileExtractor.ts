@@ -33,7 +33,7 @@ export class FileExtractor {
 
 	static async create(
 		fileSystem: FileSystem,
-		{ archives }: Backup,
+		{ archives, fullArchive }: Backup,
 		files: StoredFile[],
 		monitor: TaskMonitor,
 	): Promise<FileExtractor> {
@@ -41,7 +41,9 @@ export class FileExtractor {
 			archives.map((archive): [Archive, StoredFile[]] => [archive, []]),
 		);
 		await monitor.forEachRow(files, (file) => {
-			const holder = archives.find((archive) => archive.hasFile(file));
+			const holder = fullArchive?.hasFile(file)
+				? fullArchive
+				: archives.find((archive) => archive.hasFile(file));
 			assertIntact(holder, "No archive has an entry for a file");
 			filesByArchive.get(holder)?.push(file);
 		});

@@ -60,8 +60,11 @@ const getPageSizes = defineAsync(async (filePath: string) => {
 	try {
 		const pdf = await PDFDocument.load(new Uint8Array(readFileSync(filePath)));
 		return pdf.getPages().map((page) => page.getSize());
-	} catch {
-		const properties = IS_IOS ? { code: "ENOENT" } : { name: "java.io.IOException" };
+	} catch (error) {
+		const isLocked = error.message.includes("is encrypted");
+		if (isLocked && IS_IOS) return [];
+		const exceptionName = isLocked ? "java.lang.SecurityException" : "java.io.IOException";
+		const properties = IS_IOS ? { code: "ENOENT" } : { name: exceptionName };
 		throw Object.assign(new Error(`Unable to read pdf ${filePath}`), properties);
 	}
 });

@@ -81,6 +81,27 @@ describe("no byte of the text remains", () => {
 		expect(await findNames(app, "page")).toEqual(["Kept"]);
 	});
 
+	test("after a delete of many pages", async () => {
+		const { app, id } = await launchWithSecret();
+		const pages = Array.from({ length: 30 }, (_, index) => `Xylophonist page ${index}`);
+		const longId = await saveAndRead(app, "Business/Long", pages);
+		(await app.library.documents.deleteDocuments([id, longId])).finalize();
+		await waitForText(app);
+		expect(hasSecret(app)).toBe(false);
+		expect(await findNames(app, "page")).toEqual(["Kept"]);
+	});
+
+	test("after a kill between the delete of many pages and the merge of the index", async () => {
+		const { app } = await launchWithSecret();
+		await app.library.database.runQuery((connection) =>
+			connection.executeScript(`
+				INSERT INTO textIndex (textIndex, rank) VALUES ('secure-delete', 0);
+				DELETE FROM textPages;`),
+		);
+		await waitForText(await launchTextApp(app.device));
+		expect(hasSecret(app)).toBe(false);
+	});
+
 	test("after a delete and a kill during its undo offer", async () => {
 		const { app, id } = await launchWithSecret();
 		await app.library.documents.deleteDocuments([id]);

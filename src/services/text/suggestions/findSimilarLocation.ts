@@ -29,6 +29,7 @@ function listTerms(text: string): string[] {
 async function measureOverlap(
 	connection: SqlConnection,
 	terms: string[],
+	{ isTitle = false } = {},
 ): Promise<Map<number, number>> {
 	const [pageCount] = await selectValues<number>(connection, "count(*)", "textPages");
 	const pageIdLists = await selectValues<number[]>(
@@ -40,9 +41,11 @@ async function measureOverlap(
 		"json_each(?) AS term",
 		[JSON.stringify(terms)],
 	);
-	const weights = pageIdLists.map(({ length }) =>
-		Math.log(1 + (length === MAX_PAGES_PER_TERM ? 1 : pageCount / (length + 1))),
-	);
+	const weights = pageIdLists.map(({ length }) => {
+		const rarity = length === MAX_PAGES_PER_TERM ? 1 : pageCount / (length + 1);
+		// In a title, a term that no page has means a new issuer. Elsewhere it is often a misreading.
+		return Math.log(1 + (length === 0 && !isTitle ? Math.cbrt(rarity) : rarity));
+	});
 	const totalWeight = weights.reduce((total, weight) => total + weight, 0);
 	const overlaps = new Map<number, number>();
 	pageIdLists.forEach((pageIds, index) => {
@@ -70,7 +73,7 @@ async function findNeighbors(
 	const marginTerms = terms.filter(
 		(_term, index) => index < MARGIN_TERM_COUNT || index >= terms.length - MARGIN_TERM_COUNT,
 	);
-	const titleOverlaps = await measureOverlap(connection, listTerms(title ?? ""));
+	const titleOverlaps = await measureOverlap(connection, listTerms(title ?? ""), { isTitle: true });
 	const marginOverlaps = await measureOverlap(connection, marginTerms);
 	const textOverlaps = await measureOverlap(connection, terms.slice(0, MAX_TERM_COUNT));
 	return [...new Set([...titleOverlaps.keys(), ...marginOverlaps.keys()])]

@@ -111,6 +111,8 @@ export class FileSweeper {
 
 	/** Deletes the sources of the files that have been verified or deleted. */
 	private async deleteReleasedSources(): Promise<void> {
+		// The sources beside a provisional library belong to its predecessor.
+		if (this.database.revision === 0) return;
 		const names = await this.fileSystem.listDirectory(SOURCES_DIRECTORY);
 		if (names.length === 0) return;
 		const unverifiedPaths = await this.database.runQuery((connection) =>

@@ -116,7 +116,10 @@ export class Library {
 		// The sweep deletes what an unfinished restore wrote.
 		this.files.scheduleSweep();
 		await this.close();
-		await this.device.fileSystem.deleteDirectory(this.database.directory);
+		const { fileSystem } = this.device;
+		// Any file that the sweep has left is unexplained, and is recovered after the launch.
+		const names = await fileSystem.listDirectory(this.database.directory);
+		if (names.length === 0) await fileSystem.deleteDirectory(this.database.directory);
 		await this.databaseFiles.discardDatabase(this.database.name);
 	}
 

@@ -29,7 +29,11 @@ export class LibraryMaintenance implements LifecycleParticipant {
 		});
 	}
 
-	/** Must precede the cleanup of other services, which deletes the sources that a repair needs. */
+	/** Must precede the start of other services, which delete the sources that a repair needs. */
+	start(): Promise<void> {
+		return this.context.library.verifier.repeatSourceMoves();
+	}
+
 	async cleanUpAfterLaunch(): Promise<void> {
 		const { library, reportError } = this.context;
 		await this.verifyPages().catch(reportError);

@@ -10,7 +10,7 @@ import { adoptSources, type UnverifiedFile } from "./retainedSources";
 import { deleteRowsByPath, selectValues } from "./sql";
 import type { StoredFile } from "./types";
 
-/** Android and iOS write cached file data to the disk within about 35 seconds. */
+/** Four times the 30 seconds for which a kernel typically keeps written data in memory only. */
 export const VERIFICATION_DELAY_MS = 120_000;
 
 interface RecentFile extends UnverifiedFile, Pick<StoredFile, "documentId" | "sha256"> {
@@ -36,13 +36,16 @@ export class PageVerifier {
 		private readonly fileSystem: FileSystem,
 	) {}
 
+	/** A power cut can undo the move of a source, whose previous owner would then delete it. */
+	async repeatSourceMoves(): Promise<void> {
+		await adoptSources(this.fileSystem, await this.listRecentFiles());
+	}
+
 	/** Returns whether a file is younger than `minAgeMs`, and so needs another call. */
 	async verifyRecentFiles(minAgeMs = VERIFICATION_DELAY_MS): Promise<boolean> {
 		const { files } = this.library;
 		const results = await files.directoryMutex.runExclusive(async () => {
 			const recentFiles = await this.listRecentFiles();
-			// A power cut can also undo the move of a source.
-			await adoptSources(this.fileSystem, recentFiles);
 			return mapConcurrently(recentFiles, async (file) => ({
 				file,
 				state: await this.verifyFile(file, minAgeMs),
@@ -53,8 +56,8 @@ export class PageVerifier {
 
 		await this.releaseSources(listFiles("verified"));
 		for (const file of listFiles("damaged")) {
-			await this.reinstateOriginals(file);
-			await this.replaceWithFallback(file);
+			const isReplaced = await this.replaceWithFallback(file);
+			if (!isReplaced) await this.reinstateOriginals(file);
 		}
 		return listFiles("recent").length + listFiles("repaired").length > 0;
 	}
@@ -124,15 +127,15 @@ export class PageVerifier {
 		);
 	}
 
-	private async replaceWithFallback({ path, documentId, fallback }: RecentFile): Promise<void> {
-		if (!fallback) return;
+	private async replaceWithFallback({ path, documentId, fallback }: RecentFile): Promise<boolean> {
+		if (!fallback) return false;
 		const { database, queries, writer } = this.library;
 		const retainedPath = getRetainedPaths(path).fallback;
 		const sourcePath = (await this.fileSystem.getFileSize(retainedPath))
 			? retainedPath
 			: fallback.sourcePath;
 		const document = await queries.getDocument(documentId);
-		if (!document || !(await this.fileSystem.getFileSize(sourcePath))) return;
+		if (!document || !(await this.fileSystem.getFileSize(sourcePath))) return false;
 
 		const pages = document.pages.map(({ id, filePath }) =>
 			filePath === `${database.directory}/${path}` ? { ...fallback, sourcePath } : { pageId: id },
@@ -142,5 +145,6 @@ export class PageVerifier {
 		const replacements = [{ id: documentId, pages, pageCount, thumbnailSourcePath: null }];
 		const handle = await writer.applyChanges({ replacements }, { adoptSources: true });
 		handle.finalize();
+		return true;
 	}
 }

@@ -91,7 +91,7 @@ export interface PageSource extends Pick<Page, "mimeType" | "width" | "height"> 
 }
 
 export interface NewPage extends PageSource {
-	/** The photo of the page. It replaces the page if that and its source are both damaged. */
+	/** The photo, or the PDF before an edit. It is used if the page and its source are damaged. */
 	fallback?: PageSource;
 }
 

@@ -54,13 +54,16 @@ test.each([
 	expect(await readFirstPageAfterLaunch(cloneDevice(device), id)).toEqual(pageBytes);
 });
 
-test("a page is repaired when the move of its source was lost too", async () => {
+test("a source whose move was lost is moved again before other services start", async () => {
 	const { device, id, page, filePath, retainedPath, pageBytes } = await saveScan(
 		await openTestContext(),
 	);
 	await device.fileSystem.deleteFile(filePath);
 	await device.fileSystem.moveFile(retainedPath, page.sourcePath);
-	expect(await readFirstPageAfterLaunch(cloneDevice(device), id)).toEqual(pageBytes);
+	const relaunched = await openContext({ ...cloneDevice(device), startTimer() {} });
+	await new LibraryMaintenance(relaunched).start();
+	await relaunched.device.fileSystem.deleteFile(page.sourcePath);
+	expect(await readFirstPageAfterLaunch(cloneDevice(relaunched.device), id)).toEqual(pageBytes);
 });
 
 test("the fallback replaces a page whose source is damaged too", async () => {

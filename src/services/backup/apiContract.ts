@@ -147,7 +147,6 @@ export const uploadHeadersSchema = z.object({
 	"x-backup-md5": md5Schema,
 	"x-backup-document-count": decimalSchema,
 });
-export type UploadHeaders = z.input<typeof uploadHeadersSchema>;
 
 /** Drive limits a property's key and value to 124 bytes together. */
 export const MAX_DEVICE_NAME_BYTES = 100;

@@ -7,7 +7,7 @@ import type { OwnChain } from "./chains";
 // installations, and those without one, are removed by the user alone.
 
 /** Why a chain may hold the only copy of something that the user did not delete. */
-export type PruningDoubt = "omissions" | "otherLibrary" | "moreDocuments";
+type PruningDoubt = "omissions" | "otherLibrary" | "moreDocuments";
 
 /** Older backups that are pruned only when the user agrees. */
 export interface PruningQuestion {

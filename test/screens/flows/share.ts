@@ -112,22 +112,25 @@ describe("the share sheet", () => {
 	test.each([
 		["one file", () => pressButtons(/^Lease, /), 1],
 		["several files", () => selectAllDocuments(/^Lease, /), 2],
-	])("for %s shows no error after a dismissal, and opens again", async (_title, choose, count) => {
-		await importFiles([
-			{ name: "Lease.pdf", bytes: await createPdf() },
-			{ name: "Photo.jpg", bytes: await createImage() },
-		]);
-		await choose();
-		shareSheet.isDismissed = true;
-		await pressButtons("Share");
-		await waitUntil("the dismissal", () => shareSheet.closedCount === 1);
-		expect(readSharedFiles()).toEqual([]);
-		expect(screen.queryByText(/Preparing|didn’t work/)).toBeNull();
+	])(
+		"for %s shows no error after a dismissal, and opens again",
+		async (_title, chooseDocuments, expectedCount) => {
+			await importFiles([
+				{ name: "Lease.pdf", bytes: await createPdf() },
+				{ name: "Photo.jpg", bytes: await createImage() },
+			]);
+			await chooseDocuments();
+			shareSheet.isDismissed = true;
+			await pressButtons("Share");
+			await waitUntil("the dismissal", () => shareSheet.closedCount === 1);
+			expect(readSharedFiles()).toEqual([]);
+			expect(screen.queryByText(/Preparing|didn’t work/)).toBeNull();
 
-		shareSheet.isDismissed = false;
-		await pressButtons("Share");
-		expect(await waitForSharedFiles()).toHaveLength(count);
-	});
+			shareSheet.isDismissed = false;
+			await pressButtons("Share");
+			expect(await waitForSharedFiles()).toHaveLength(expectedCount);
+		},
+	);
 });
 
 describe("Share as", () => {
@@ -155,7 +158,7 @@ describe("Share as", () => {
 	});
 });
 
-test("Combine decrypts a protected PDF, and leaves no decrypted copy in the cache", async () => {
+test("Combine opens a protected PDF, and leaves no decrypted copy in the cache", async () => {
 	await importFiles([
 		{ name: "Payslip.pdf", bytes: await createLockedPdf(1, "secret") },
 		{ name: "Photo.jpg", bytes: await createImage() },

@@ -10,6 +10,7 @@ const SKIPPED_PACKAGE_PATTERN = /^(react-native$|@react-native\/|metro-runtime|@
 const REVIEWED_FEATURES = {
 	// Guarded by a test other than `typeof`, or by `try`.
 	"@sentry/core": "DOMError ErrorEvent",
+	"core-js": "ActiveXObject Bun Deno",
 	"react-native-mmkv": "FinalizationRegistry",
 	"whatwg-url-minimum": "Symbol.dispose",
 	// Installed by the library itself.
@@ -30,6 +31,13 @@ const REVIEWED_FEATURES = {
 	i18next: "Intl.ListFormat Intl.Locale Intl.RelativeTimeFormat",
 	"react-native-reanimated": "MutationObserver document getComputedStyle jest location",
 	tslib: "Symbol.asyncDispose Symbol.dispose",
+	// By line: installed by itself, installed by openPdfText.ts, guarded by `try`, and in the code
+	// that draws or edits pages.
+	unpdf: `.getOrInsert .getOrInsertComputed DOMMatrix FinalizationRegistry Promise.try Promise.withResolvers
+		Iterator Iterator.filter Iterator.find Iterator.some
+		DecompressionStream
+		.intersection .transferToFixedLength FontFace GPUBufferUsage ImageBitmap ImageData Path2D
+			WebAssembly createImageBitmap crypto getComputedStyle`,
 };
 
 const modulesByPath = new Map(
@@ -55,7 +63,8 @@ test("the app's code uses nothing that a phone lacks", () => {
 	const uses = modules
 		.filter(({ packageName }) => !packageName)
 		.flatMap((module) => findMissingFeatures(module).map((name) => `${module.path}: ${name}`));
-	expect(uses).toEqual([]);
+	// It replaces a global that Expo defines.
+	expect(uses).toEqual(["src/device/text/patchStructuredClone.ts: globalThis"]);
 });
 
 test("no translation uses an i18next format that needs a missing Intl class", () => {

@@ -55,7 +55,7 @@ export function CompareBackupScreen({
 				safetyBackup.mutate(undefined, {
 					onSuccess: (outcome) => confirmReplace(comparison, outcome),
 				}),
-			onConfirm: () => restore.mutate({ mode: "replace", comparedRevision: comparison.revision }),
+			onConfirm: () => restore.mutate({ mode: "replace", stateKey: comparison.stateKey }),
 		});
 	}
 

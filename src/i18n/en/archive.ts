@@ -103,7 +103,7 @@ export const archive = {
 		tooManyPages:
 			"This library has too many pages for one backup, which holds about 500,000. No backup was made.",
 		libraryChanged:
-			"Your documents changed after the comparison, so nothing was replaced. Check it again.",
+			"Your documents or the backup changed after the comparison, so nothing was replaced. Check it again.",
 		keyRequired: "This backup is encrypted and needs its recovery key.",
 		keyMistyped: "This recovery key is wrong or incomplete. Check each of its 32 characters.",
 		keyWrong: "This is the wrong recovery key for this backup.",

@@ -108,7 +108,7 @@ export const archive: typeof english = {
 		tooManyPages:
 			"Cette bibliothèque a trop de pages pour une sauvegarde, qui en contient environ 500 000. Aucune sauvegarde n’a été faite.",
 		libraryChanged:
-			"Vos documents ont changé depuis la comparaison, donc rien n’a été remplacé. Vérifiez-la de nouveau.",
+			"Vos documents ou la sauvegarde ont changé depuis la comparaison, donc rien n’a été remplacé. Vérifiez-la de nouveau.",
 		keyRequired: "Cette sauvegarde est chiffrée et demande sa clé de récupération.",
 		keyMistyped: "Cette clé est erronée ou incomplète. Vérifiez chacun de ses 32 caractères.",
 		keyWrong: "Cette clé de récupération n’est pas celle de cette sauvegarde.",

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { restoreBackup, sortSources } from "@/services/backup/archive";
+import { compareBackup, restoreBackup, sortSources } from "@/services/backup/archive";
 import { addDocument, createContent, getLocation, readTables } from "../../support/library";
 import { openTestContext } from "../testContext";
 import { ADD_MISSING, createArchive, damagePage, listDocumentPaths, REPLACE } from "./chains";
@@ -78,6 +78,13 @@ test("a missing archive costs only its own files, which the restore names", asyn
 	const { result, names } = await restoreOnNewPhone([full, second]);
 	expect(names).toEqual(["Lease", "Receipt", "Will"]);
 	expect(result.omissions).toMatchObject([{ documentName: "Visa", isWholeDocument: true }]);
+});
+
+test("a replacement is refused when an archive was lost after the comparison", async () => {
+	const { context, full, first, second } = await setUpChain();
+	const { stateKey } = await compareBackup(context, [full, first, second]);
+	const restore = restoreBackup(context, [full, second], { mode: "replace", stateKey });
+	await expect(restore).rejects.toMatchObject({ code: "archive.errors.libraryChanged" });
 });
 
 test("an unreadable archive counts as missing, and is reported", async () => {

@@ -181,10 +181,10 @@ describe("choosing documents", () => {
 
 test("a replacement is refused when the library has changed since the comparison", async () => {
 	const { context, sources } = await setUpBackup();
-	const { revision: comparedRevision } = await compareBackup(context, sources);
+	const { stateKey } = await compareBackup(context, sources);
 	await addDocument(context, "Will");
 	await expect(
-		restoreBackup(context, sources, { mode: "replace", comparedRevision }),
+		restoreBackup(context, sources, { mode: "replace", stateKey }),
 	).rejects.toMatchObject({ code: "archive.errors.libraryChanged" });
 	expect(await listDocumentPaths(context)).toContain("Business/Will");
 });

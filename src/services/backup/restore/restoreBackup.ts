@@ -9,7 +9,7 @@ import type { ArchiveContext, ArchiveSource, ReadOptions } from "../archive/type
 import { addMissingDocuments } from "./addMissingDocuments";
 import { compareLibraries } from "./compareLibraries";
 import { readPhoneLibrary } from "./readPhoneLibrary";
-import { replaceDocuments } from "./replaceDocuments";
+import { getStateKey, replaceDocuments } from "./replaceDocuments";
 import type { BackupGaps, Comparison, RestoreRequest, RestoreResult } from "./types";
 import type { RestoreJob, UnpackedRecords } from "./unpackRecords";
 
@@ -50,7 +50,7 @@ export async function compareBackup(
 		...describeGaps(backup),
 		documentCount: backup.records.length,
 		sizeBytes: sumSizes(sources),
-		revision: phone.revision,
+		stateKey: getStateKey(phone.revision, backup),
 	};
 }
 
@@ -76,7 +76,7 @@ export async function restoreBackup(
 	const { files } = await flattenRecords(backup.records, monitor);
 	const { revision, ...unpacked } =
 		request.mode === "replace"
-			? await replaceDocuments(job, request.comparedRevision)
+			? await replaceDocuments(job, request.stateKey)
 			: { ...(await addMissingDocuments(job, request.documentIds)), revision: null };
 	// The documents are restored already. Pages that get no text here are read again.
 	await importTexts(job, unpacked).catch((error) => {

@@ -40,8 +40,8 @@ export interface BackupGaps {
 export interface Comparison extends BackupGaps {
 	documentCount: number;
 	sizeBytes: number;
-	/** The revision of the library that was compared. */
-	revision: number;
+	/** Changes with the library, and when an archive of the backup is lost. */
+	stateKey: string;
 	onlyInBackup: ComparedDocument[];
 	onlyOnPhone: ComparedDocument[];
 	different: DocumentDifference[];
@@ -51,8 +51,8 @@ export interface Comparison extends BackupGaps {
 export type RestoreRequest =
 	/** Adds the documents that the phone lacks, or only those among `documentIds`. */
 	| { mode: "add"; documentIds?: string[] }
-	/** Refused when the library has changed since `comparedRevision`. */
-	| { mode: "replace"; comparedRevision?: number };
+	/** Refused when `stateKey` is no longer that of a `Comparison`. */
+	| { mode: "replace"; stateKey?: string };
 
 export interface RestoreResult extends RestoreReceipt, BackupGaps {
 	restoredCount: number;

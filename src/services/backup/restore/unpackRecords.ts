@@ -1,4 +1,4 @@
-import type { FileSystem } from "@/device/core/types";
+import { selectValues } from "@/services/library/sql";
 import type { StoredFile } from "@/services/library/types";
 import type { DocumentRecord } from "../archive/documentRecords";
 import { runStorageCall } from "../archive/errors";
@@ -21,16 +21,22 @@ export interface UnpackedRecords {
 	damagedFiles: Map<StoredFile, string>;
 }
 
-async function copyIfIntact(
-	fileSystem: FileSystem,
+/** Returns false unless the library has an intact file with the content of `file`. */
+async function copyFromLibrary(
+	{ library: { database }, device: { fileSystem } }: ArchiveContext,
 	{ sha256 }: StoredFile,
-	sourcePath: string,
 	targetPath: string,
 ): Promise<boolean> {
-	if ((await fileSystem.getFileSize(sourcePath)) === null) return false;
-	if ((await fileSystem.hashFile(sourcePath, "sha256")) !== sha256) return false;
-	await fileSystem.copyFile(sourcePath, targetPath);
-	return true;
+	const paths = await database.runQuery((connection) =>
+		selectValues<string>(connection, "path", "files WHERE sha256 = ?", [sha256]),
+	);
+	for (const sourcePath of paths.map((path) => `${database.directory}/${path}`)) {
+		if ((await fileSystem.getFileSize(sourcePath)) === null) continue;
+		if ((await fileSystem.hashFile(sourcePath, "sha256")) !== sha256) continue;
+		await fileSystem.copyFile(sourcePath, targetPath);
+		return true;
+	}
+	return false;
 }
 
 /**
@@ -38,11 +44,13 @@ async function copyIfIntact(
  * damaged files, and not even those while the library still has them.
  */
 export async function unpackRecords(
-	{ device: { fileSystem }, library, backup, monitor }: RestoreJob,
+	job: RestoreJob,
 	extractor: FileExtractor,
 	allRecords: DocumentRecord[],
 	getPath: (file: StoredFile) => string,
 ): Promise<UnpackedRecords> {
+	const { backup, monitor } = job;
+	const { fileSystem } = job.device;
 	const damagedFiles = new Map<StoredFile, string>();
 	const lostFiles = new Set<StoredFile>();
 	await extractor.extractFiles({
@@ -50,9 +58,8 @@ export async function unpackRecords(
 		async onDamage(file, archive, error) {
 			if (archive === backup.fullArchive) throw error;
 			damagedFiles.set(file, archive.source.id);
-			const libraryPath = `${library.database.directory}/${file.path}`;
 			const isCopied = await runStorageCall(fileSystem, () =>
-				copyIfIntact(fileSystem, file, libraryPath, getPath(file)),
+				copyFromLibrary(job, file, getPath(file)),
 			);
 			if (!isCopied) lostFiles.add(file);
 		},

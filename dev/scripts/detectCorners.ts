@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
+import { isCrop } from "@/services/scan/detection/polygons";
 import { analyzePhoto } from "@/services/scan/imaging/analyzePhoto";
 import { loadNodeSkia } from "./loadNodeSkia";
 
@@ -17,13 +18,16 @@ async function printDetections(files: string[]): Promise<void> {
 	const detections: Detection[] = [];
 	for (const file of files) {
 		try {
-			const { corners } = await analyzePhoto(
+			const { corners, ...size } = await analyzePhoto(
 				skia,
 				await readFile(path.resolve(baseDirectory, file)),
 			);
 			detections.push({
 				file,
-				corners: corners?.map(({ x, y }) => [Math.round(x), Math.round(y)]) ?? null,
+				corners:
+					corners && isCrop(corners, size)
+						? corners.map(({ x, y }) => [Math.round(x), Math.round(y)])
+						: null,
 			});
 		} catch (error) {
 			console.error(`${file}: ${error}`);

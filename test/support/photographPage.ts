@@ -11,6 +11,10 @@ export interface PageScene {
 	photoSize?: Size;
 	/** Rotation of the sheet about its horizontal and vertical axes, in degrees. */
 	tilt?: Point;
+	/** Clockwise rotation of the sheet in the photo, in degrees. */
+	roll?: number;
+	/** Above about 1.15, the sheet runs out of the frame. */
+	zoom?: number;
 	/** In photo diagonals. */
 	focalLength?: number;
 	/** The colour in which the camera records white paper. */
@@ -24,19 +28,26 @@ export function createCamera({
 	paperSize = A4_MILLIMETERS,
 	photoSize = { width: 900, height: 1200 },
 	tilt = { x: 0, y: 0 },
+	roll = 0,
+	zoom = 1,
 	focalLength = 0.62,
 }: Omit<PageScene, "content">) {
-	const [angleX, angleY] = [tilt.x, tilt.y].map((degrees) => (degrees * Math.PI) / 180);
-	const across = [Math.cos(angleY), 0, -Math.sin(angleY)];
-	const down = [
+	const [angleX, angleY, angleZ] = [tilt.x, tilt.y, roll].map((angle) => (angle * Math.PI) / 180);
+	const rollVector = (x: number, y: number, z: number) => [
+		x * Math.cos(angleZ) - y * Math.sin(angleZ),
+		x * Math.sin(angleZ) + y * Math.cos(angleZ),
+		z,
+	];
+	const across = rollVector(Math.cos(angleY), 0, -Math.sin(angleY));
+	const down = rollVector(
 		Math.sin(angleX) * Math.sin(angleY),
 		Math.cos(angleX),
 		Math.sin(angleX) * Math.cos(angleY),
-	];
+	);
 	const focalPixels = focalLength * Math.hypot(photoSize.width, photoSize.height);
 	const fit = Math.max(paperSize.width / photoSize.width, paperSize.height / photoSize.height);
 	const depthRange = Math.abs(across[2]) * paperSize.width + Math.abs(down[2]) * paperSize.height;
-	const distance = 1.15 * focalPixels * fit + depthRange / 2;
+	const distance = (1.15 * focalPixels * fit + depthRange / 2) / zoom;
 
 	function projectPoint(pageX: number, pageY: number): Point {
 		const u = pageX - paperSize.width / 2;
@@ -68,7 +79,7 @@ export function createCamera({
 		projectPoint(paperSize.width, paperSize.height),
 		projectPoint(0, paperSize.height),
 	];
-	return { paperSize, photoSize, corners, castRay };
+	return { paperSize, photoSize, corners, projectPoint, castRay };
 }
 
 /** Renders a JPEG of a sheet on a dark desk, without the app's imaging code. */
@@ -113,4 +124,15 @@ export async function photographPage(scene: PageScene): Promise<{ bytes: Buffer;
 export function drawShadow(points: string, edgeWidth: number): string {
 	return `<filter id="penumbra"><feGaussianBlur stdDeviation="${edgeWidth / 3}"/></filter>
 		<polygon points="${points}" fill="#000814" opacity="0.5" filter="url(#penumbra)"/>`;
+}
+
+/** Returns SVG for left-aligned `lines`. `x` and `y` are the start of the first baseline. */
+export function drawTextLines(
+	lines: string[],
+	{ x, y, fontSize = 3.5, color = "#222" }: Point & { fontSize?: number; color?: string },
+): string {
+	const style = `font-family="Liberation Sans, Arial, sans-serif" font-size="${fontSize}" fill="${color}"`;
+	return lines
+		.map((line, row) => `<text x="${x}" y="${y + 1.5 * fontSize * row}" ${style}>${line}</text>`)
+		.join("");
 }

@@ -8,13 +8,16 @@ export interface Point {
 /** Four corners, clockwise from the top left. */
 export type Quad = readonly [Point, Point, Point, Point];
 
+export function mapQuad(corners: readonly Point[], mapPoint: (point: Point) => Point): Quad {
+	return [mapPoint(corners[0]), mapPoint(corners[1]), mapPoint(corners[2]), mapPoint(corners[3])];
+}
+
 /** Converts `quad` from the pixels of an image of `fromSize` to those of a copy of `toSize`. */
 export function scaleQuad(quad: Quad, fromSize: Size, toSize: Size): Quad {
-	const scalePoint = ({ x, y }: Point): Point => ({
+	return mapQuad(quad, ({ x, y }) => ({
 		x: (x * toSize.width) / fromSize.width,
 		y: (y * toSize.height) / fromSize.height,
-	});
-	return [scalePoint(quad[0]), scalePoint(quad[1]), scalePoint(quad[2]), scalePoint(quad[3])];
+	}));
 }
 
 export function getRectangleCorners({ width, height }: Size): Quad {

@@ -1,4 +1,6 @@
 import sharp from "sharp";
+import { detectOutline } from "@/services/scan/detection/detectOutline";
+import type { RgbaImage } from "@/services/scan/detection/planes";
 import type { Polygon } from "@/services/scan/detection/polygons";
 import { createBox, Drawing } from "../../support/scenes/drawing";
 import { Random } from "../../support/scenes/random";
@@ -48,4 +50,10 @@ export function getCornerError(actual: Polygon | null, expected: Polygon) {
 	return Math.max(
 		...expected.map(({ x, y }, index) => Math.hypot(actual[index].x - x, actual[index].y - y)),
 	);
+}
+
+/** Returns the corners that the detector finds without the help of text. */
+export function detectCorners(image: RgbaImage) {
+	const { outline } = detectOutline(image);
+	return outline && !outline.isTentative ? outline.corners : null;
 }

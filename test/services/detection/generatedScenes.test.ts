@@ -1,7 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { DETECTION_LONG_SIDE, detectCorners } from "@/services/scan/detection/detectCorners";
+import { DETECTION_LONG_SIDE } from "@/services/scan/detection/detectOutline";
 import { measureOverlap } from "@/services/scan/detection/polygons";
-import { generateScene, type SceneKind } from "../../support/scenes/generateScene";
+import { generateScene } from "../../support/scenes/generateScene";
+import type { SceneKind } from "../../support/scenes/sceneKinds";
+import { detectCorners } from "./drawPhoto";
 
 /** The model is not trained on these seeds. */
 const SEEDS = Array.from({ length: 12 }, (_, index) => index);
@@ -11,17 +13,24 @@ function generateScenes(kind: SceneKind) {
 }
 
 describe("detection in generated scenes", () => {
-	it.each(["sheet", "stack", "receipt", "card", "notebook", "book", "spread"] as const)(
-		"reaches an IoU of 0.85 in at least 9 of 12 %s scenes",
-		async (kind) => {
-			const accurate = (await generateScenes(kind)).filter(
-				({ image, corners }) =>
-					corners &&
-					measureOverlap(detectCorners(image), corners, image).intersectionOverUnion >= 0.85,
-			);
-			expect(accurate.length).toBeGreaterThanOrEqual(9);
-		},
-	);
+	it.each([
+		"sheet",
+		"stack",
+		"receipt",
+		"card",
+		"notebook",
+		"book",
+		"spread",
+		"onLightDesk",
+		"inHand",
+	] as const)("reaches an IoU of 0.85 in at least 9 of 12 %s scenes", async (kind) => {
+		const accurate = (await generateScenes(kind)).filter(
+			({ image, corners }) =>
+				corners &&
+				measureOverlap(detectCorners(image), corners, image).intersectionOverUnion >= 0.85,
+		);
+		expect(accurate.length).toBeGreaterThanOrEqual(9);
+	});
 
 	it.each(["emptyDesk", "flatbedScan", "closeUp", "screenshot"] as const)(
 		"crops no %s scene",

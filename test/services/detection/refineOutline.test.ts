@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { analyzeImage } from "@/services/scan/detection/imageAnalysis";
-import type { Polygon } from "@/services/scan/detection/polygons";
+import { getOrderedCorners, type Polygon } from "@/services/scan/detection/polygons";
 import { refineOutline } from "@/services/scan/detection/refineOutline";
 import {
 	createPolygon,
@@ -24,7 +24,7 @@ async function refineInPhoto(outline: Polygon, ...shapes: string[]) {
 	const data = await drawPhoto(DESK_COLOR, ...shapes)
 		.raw()
 		.toBuffer();
-	return refineOutline(analyzeImage({ data, ...PHOTO_SIZE }), outline);
+	return getOrderedCorners(refineOutline(analyzeImage({ data, ...PHOTO_SIZE }), outline));
 }
 
 describe("refineOutline", () => {

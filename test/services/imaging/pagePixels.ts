@@ -11,6 +11,13 @@ export const skia = await loadNodeSkia();
 
 export const UNEDITED = { corners: null, rotation: 0, look: "original" } as const;
 
+export const SENTENCES = Array.from({ length: 3 }, () => [
+	"The tenant shall pay the rent before the first day of each month.",
+	"Repairs to the roof and the heating are the duty of the owner.",
+	"Either party may end this lease by giving notice in writing.",
+	"Keys are returned to the office at 14 Bridge Street.",
+]).flat();
+
 export function drawRectangle([x, y, width, height]: Area, color: string) {
 	return `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${color}"/>`;
 }
@@ -19,22 +26,27 @@ export function createPlainImage(width: number, height: number, background = "wh
 	return sharp({ create: { width, height, channels: 4, background } });
 }
 
-// Generating a photo is slow, and the tests of each look share their scenes.
-const photosBySceneJson = new Map();
+// Photos and pages are slow to make, and several tests share each.
+const resultsByKey = new Map();
 
-async function getScenePhoto(scene: PageScene) {
-	const sceneJson = JSON.stringify(scene);
-	const photo = photosBySceneJson.get(sceneJson) ?? (await photographPage(scene));
-	photosBySceneJson.set(sceneJson, photo);
-	return photo;
+function getCachedResult<Result>(inputs: unknown[], createResult: () => Result): Result {
+	const key = JSON.stringify(inputs);
+	if (!resultsByKey.has(key)) resultsByKey.set(key, createResult());
+	return resultsByKey.get(key);
 }
 
-export async function scanScene(scene: PageScene, look: PageLook, output: PageOutput = "standard") {
-	const { bytes, corners } = await getScenePhoto(scene);
-	return renderPage(skia, bytes, { corners, rotation: 0, look }, output);
+export function getScenePhoto(scene: PageScene) {
+	return getCachedResult([scene], () => photographPage(scene));
 }
 
-/** Returns the mean of each channel in `area`, and the lowest value of the green channel. */
+export function scanScene(scene: PageScene, look: PageLook, output: PageOutput = "standard") {
+	return getCachedResult([scene, look, output], async () => {
+		const { bytes, corners } = await getScenePhoto(scene);
+		return renderPage(skia, bytes, { corners, rotation: 0, look }, output);
+	});
+}
+
+/** Returns the mean of each channel in `area`, and the sorted values of the green channel. */
 export async function measureArea(page: RenderedPage, [x, y, width, height]: Area) {
 	const scaleX = page.width / A4_MILLIMETERS.width;
 	const scaleY = page.height / A4_MILLIMETERS.height;
@@ -44,8 +56,11 @@ export async function measureArea(page: RenderedPage, [x, y, width, height]: Are
 		width: Math.ceil(width * scaleX),
 		height: Math.ceil(height * scaleY),
 	});
-	const { channels } = await sharp(await crop.png().toBuffer()).stats();
-	return { color: channels.map(({ mean }) => mean), minLevel: channels[1].min };
+	const pixels = await crop.raw().toBuffer();
+	const sums = [0, 0, 0];
+	for (let offset = 0; offset < pixels.length; offset++) sums[offset % 3] += pixels[offset];
+	const levels = (await crop.extractChannel("green").raw().toBuffer()).sort();
+	return { color: sums.map((sum) => sum / levels.length), levels, minLevel: levels[0] };
 }
 
 /** Returns the largest channel difference between the mean colour of `area` and `expected`. */

@@ -7,11 +7,12 @@ import type { Random } from "./random";
  * span the fraction `fill` of the photo's tighter dimension; above 1, part of it is out of frame.
  */
 export function createCamera(random: Random, size: Size, box: Box, fill: number): Transform {
-	const maxRotation = random.pickItem(fill > 0.85 ? [0.05, 0.1, 0.2] : [0.08, 0.25, 0.75]);
+	const maxRotation = random.pickItem(fill > 0.85 ? [0.05, 0.12, 0.35] : [0.08, 0.25, 0.75]);
 	const rotatePoint = createPlacement({ x: 0, y: 0 }, random.getDeviation(maxRotation));
 	const pitch = random.getDeviation(0.45) + random.pickItem([0, 0.15, 0.35]);
 	const yaw = random.getDeviation(0.4);
-	const distance = (random.getFloat(2, 3.2) * Math.max(box.right, box.bottom)) / Math.min(fill, 1);
+	const distance =
+		(random.getFloat(1.6, 3.2) * Math.max(box.right, box.bottom)) / Math.min(fill, 1);
 	const projectPoint: Transform = (point) => {
 		const { x, y } = rotatePoint(point);
 		const pitchedDepth = -y * Math.sin(pitch);

@@ -1,5 +1,5 @@
 import type { Point } from "@/services/scan/geometry";
-import { BLACK, pickBrown, pickColor, pickGray, scaleColor } from "./colors";
+import { BLACK, type Color, pickBrown, pickColor, pickGray, scaleColor, tintColor } from "./colors";
 import { createPageBox, drawSheet } from "./documents";
 import {
 	type Box,
@@ -54,7 +54,7 @@ const drawDevice: DrawObject = (random, drawing) => {
 	if (random.getBoolean(0.6)) drawing.fillBox(expandBox(box, -0.025), pickGray(random, 5, 60));
 };
 
-const drawKeyboard: DrawObject = (random, drawing) => {
+export const drawKeyboard: DrawObject = (random, drawing) => {
 	const isDark = random.getBoolean(0.8);
 	const keyColor = isDark ? pickGray(random, 30, 85) : pickGray(random, 200, 240);
 	const labelColor = isDark ? pickGray(random, 150, 230) : pickGray(random, 60, 140);
@@ -155,7 +155,7 @@ export function drawNeighboringSheet(random: Random, desk: Drawing, page: Box): 
 }
 
 export function drawOccluders(random: Random, desk: Drawing, page: Box): void {
-	for (let count = random.getInteger(1, 3); count > 0; count--) {
+	for (let count = random.getInteger(1, 5); count > 0; count--) {
 		random.pickItem([drawPen, drawPen, drawCable])(
 			random,
 			createOutlineView(random, desk, expandBox(page, -random.getFloat(0, 0.25))),
@@ -163,17 +163,20 @@ export function drawOccluders(random: Random, desk: Drawing, page: Box): void {
 	}
 }
 
-/** A thumb over the page's edge, with the rest of the hand outside it. */
-export function drawHand(random: Random, desk: Drawing, page: Box): void {
-	const grip = random.pickItem(getBoxOutline(page));
-	const drawing = desk.createTransformedView(
-		createPlacement(
-			grip,
-			Math.atan2(grip.y, grip.x) + random.getDeviation(0.6),
-			random.getFloat(0.7, 1.7),
-		),
+/** A larger sheet or an open notebook under the page. */
+export function drawUnderlyingWriting(
+	random: Random,
+	desk: Drawing,
+	page: Box,
+	paper: Color,
+): void {
+	const scale = Math.max(1, 1.5 * page.bottom) * random.getFloat(1.6, 3);
+	const origin = { x: random.getDeviation(0.3 * scale), y: random.getDeviation(0.4 * scale) };
+	const angle = random.getDeviation(random.pickItem([0.1, 0.4, 1.5]));
+	drawSheet(
+		random,
+		desk.createTransformedView(createPlacement(origin, angle, scale)),
+		createPageBox(Math.SQRT2),
+		tintColor(random, scaleColor(paper, random.getFloat(0.84, 1.03)), 12),
 	);
-	const skin = pickBrown(random);
-	drawing.fillPolygon(getEllipseOutline({ x: 0.42, y: 0.06 }, 0.36, 0.17), scaleColor(skin, 0.85));
-	drawing.fillPolygon(getEllipseOutline({ x: 0.05, y: 0 }, 0.17, 0.055), skin);
 }

@@ -73,12 +73,13 @@ export const drawSheet: DocumentType["draw"] = (random, desk, page, paper) => {
 };
 
 const drawStack: DocumentType["draw"] = (random, desk, page, paper) => {
-	for (let count = random.getInteger(1, 3); count > 0; count--) {
-		const offset = { x: random.getDeviation(0.14), y: random.getDeviation(0.14) };
+	const maxOffset = random.pickItem([0.1, 0.2, 0.35]);
+	for (let count = random.getInteger(1, 4); count > 0; count--) {
+		const offset = { x: random.getDeviation(maxOffset), y: random.getDeviation(maxOffset) };
 		const color = tintColor(random, scaleColor(paper, random.getFloat(0.94, 1.01)), 3);
 		drawSheet(
 			random,
-			desk.createTransformedView(createPlacement(offset, random.getDeviation(0.25))),
+			desk.createTransformedView(createPlacement(offset, random.getDeviation(0.35))),
 			page,
 			color,
 		);
@@ -93,12 +94,17 @@ const drawReceipt: DocumentType["draw"] = (random, desk, page, paper) => {
 };
 
 const drawCard: DocumentType["draw"] = (random, desk, page, paper) => {
-	const isDark = random.getBoolean(0.12);
+	const isDark = random.getBoolean(0.2);
 	const color = isDark
-		? pickColor(random, 15, 150)
-		: tintColor(random, scaleColor(paper, random.getFloat(0.75, 1)), random.pickItem([25, 80]));
+		? pickColor(random, 15, 170)
+		: random.pickItem([
+				tintColor(random, scaleColor(paper, random.getFloat(0.85, 1.02)), 20),
+				tintColor(random, scaleColor(paper, random.getFloat(0.72, 1)), 60),
+				pickColor(random, 150, 235),
+			]);
 	const ink = isDark ? paper : pickGray(random, 10, 60);
-	drawCardContent(random, drawPaper(random, desk, page, color, 0, 0.02), page, ink);
+	const drawing = drawPaper(random, desk, page, color, 0, random.pickItem([0, 0.02, 0.025]));
+	drawCardContent(random, drawing, page, ink);
 };
 
 function createRandomMirrorView(random: Random, drawing: Drawing): Drawing {
@@ -154,8 +160,8 @@ const drawSpread: DocumentType["draw"] = (random, desk, spread, paper) => {
 export const DOCUMENT_TYPES = {
 	sheet: { heights: [Math.SQRT2, Math.SQRT2, 11 / 8.5, Math.SQRT1_2], draw: drawSheet },
 	stack: { heights: [Math.SQRT2, 11 / 8.5], draw: drawStack },
-	receipt: { heights: [1.1, 1.4, 2, 2.5, 3, 4], draw: drawReceipt },
-	card: { heights: [0.57, 0.63, 0.7], draw: drawCard },
+	receipt: { heights: [1.1, 1.4, 1.7, 2, 2.5, 3, 4, 6], draw: drawReceipt },
+	card: { heights: [0.57, 0.63, 0.63, 0.63, 0.704, 1.586], draw: drawCard },
 	notebook: { heights: [1.25, 1.4, 1.5], draw: drawNotebook },
 	book: { heights: [1.3, 1.4, 1.55], draw: drawBook },
 	spread: { heights: [0.65, 0.7, 0.77], draw: drawSpread },

@@ -7,21 +7,27 @@ import {
 	drawCentralObject,
 	drawDeskObjects,
 	drawFurniture,
-	drawHand,
+	drawKeyboard,
 	drawNeighboringSheet,
 	drawOccluders,
+	drawUnderlyingWriting,
 } from "./clutter";
 import { type Color, pickBrown, pickGray } from "./colors";
 import { createPageBox, DOCUMENT_TYPES } from "./documents";
-import { type Box, Drawing, getBoxCorners } from "./drawing";
+import { type Box, createPlacement, Drawing, getBoxCorners } from "./drawing";
 import { drawFullPage, drawScreenshot } from "./fullPages";
+import { drawHoldingHand, drawThumb } from "./hands";
 import { applyLighting } from "./lighting";
 import { Random } from "./random";
+import {
+	type DocumentKind,
+	isBoundPage,
+	pickDocumentKind,
+	SCENE_KINDS,
+	type SceneKind,
+	type Situation,
+} from "./sceneKinds";
 import { renderSurface } from "./surfaces";
-
-type DocumentKind = keyof typeof DOCUMENT_TYPES;
-export type SceneKind =
-	DocumentKind | "backdrop" | "emptyDesk" | "flatbedScan" | "closeUp" | "screenshot";
 
 export interface Scene {
 	kind: SceneKind;
@@ -30,38 +36,7 @@ export interface Scene {
 	corners: Quad | null;
 }
 
-/** A kind's frequency in this list is its frequency among the scenes. */
-const SCENE_KINDS: SceneKind[] = [
-	"sheet",
-	"sheet",
-	"sheet",
-	"sheet",
-	"stack",
-	"stack",
-	"receipt",
-	"receipt",
-	"card",
-	"card",
-	"notebook",
-	"notebook",
-	"book",
-	"book",
-	"spread",
-	"emptyDesk",
-	"emptyDesk",
-	"emptyDesk",
-	"flatbedScan",
-	"closeUp",
-	"closeUp",
-	"screenshot",
-];
-
 const NOISELESS_KINDS: SceneKind[] = ["flatbedScan", "screenshot", "backdrop"];
-
-/** One page of an open book is the subject only if the photo is framed closely on it. */
-function isBoundPage(kind: SceneKind): boolean {
-	return kind === "book" || kind === "notebook";
-}
 
 function pickSize(random: Random, longSide: number, isLandscape: boolean): Size {
 	const shortSide = Math.round(longSide * random.pickItem([3 / 4, 3 / 4, 9 / 16, 9 / 16, 9 / 20]));
@@ -75,25 +50,47 @@ function projectCorners(desk: Drawing, page: Box): Quad {
 	return [topLeft, topRight, bottomRight, bottomLeft];
 }
 
+/** Returns the fraction of the photo's tighter dimension that the page spans. */
+function pickFill(random: Random, kind: DocumentKind | Situation): number {
+	if (kind === "outOfFrame") return random.getFloat(1.03, 1.4);
+	if (kind === "inHand" || kind === "onWriting") return random.getFloat(0.45, 0.95);
+	if (random.getBoolean(0.1)) return random.getFloat(1, 1.12);
+	const minFill = isBoundPage(kind) ? 0.65 : 0.42;
+	return random.getFloat(random.pickItem([minFill, minFill, 0.8]), 0.995);
+}
+
 function drawDocumentScene(
 	random: Random,
 	photo: Drawing,
 	size: Size,
-	kind: DocumentKind,
+	kind: DocumentKind | Situation,
 	paper: Color,
 ): Quad {
-	const page = createPageBox(random.pickItem(DOCUMENT_TYPES[kind].heights));
-	const minFill = isBoundPage(kind) ? 0.65 : 0.42;
-	const fill = random.getBoolean(0.1)
-		? random.getFloat(1, 1.12)
-		: random.getFloat(random.pickItem([minFill, 0.8]), 0.995);
-	const desk = photo.createTransformedView(createCamera(random, size, page, fill));
+	const documentKind = pickDocumentKind(random, kind);
+	const { heights, draw } = DOCUMENT_TYPES[documentKind];
+	const stretch = random.getBoolean(0.25) ? 1 + random.getDeviation(0.2) : 1;
+	const page = createPageBox(random.pickItem(heights) * stretch);
+	const desk = photo.createTransformedView(
+		createCamera(random, size, page, pickFill(random, kind)),
+	);
 	drawFurniture(random, desk, page);
+	if (documentKind === "card" && kind !== "onLightDesk" && random.getBoolean(0.2)) {
+		const origin = { x: random.getDeviation(1), y: random.getDeviation(1) };
+		drawKeyboard(
+			random,
+			desk.createTransformedView(createPlacement(origin, random.getDeviation(0.5), 1.7)),
+		);
+	}
+	if (kind === "onWriting") drawUnderlyingWriting(random, desk, page, paper);
 	if (random.getBoolean(0.15)) drawNeighboringSheet(random, desk, page);
 	drawDeskObjects(random, desk, page);
-	DOCUMENT_TYPES[kind].draw(random, desk, page, paper);
-	if (random.getBoolean(kind === "stack" ? 0.4 : 0.12)) drawOccluders(random, desk, page);
-	if (random.getBoolean(0.18)) drawHand(random, desk, page);
+	if (kind === "inHand") {
+		drawHoldingHand(random, desk, page, () => draw(random, desk, page, paper));
+	} else {
+		draw(random, desk, page, paper);
+		if (random.getBoolean(kind === "stack" ? 0.4 : 0.1)) drawOccluders(random, desk, page);
+		if (random.getBoolean(0.15)) drawThumb(random, desk, page);
+	}
 	return projectCorners(desk, page);
 }
 
@@ -169,7 +166,8 @@ export async function generateScene(
 	else corners = drawDocumentScene(random, photo, size, kind, paper);
 
 	const svg = `<svg width="${size.width}" height="${size.height}">${photo.elements.join("")}</svg>`;
-	const data = await sharp(renderSurface(random, size, paper), { raw: { ...size, channels: 3 } })
+	const surface = renderSurface(random, size, paper, kind === "onLightDesk");
+	const data = await sharp(surface, { raw: { ...size, channels: 3 } })
 		.composite([{ input: Buffer.from(svg) }])
 		.raw()
 		.toBuffer();

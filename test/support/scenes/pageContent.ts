@@ -211,7 +211,20 @@ export function drawReceiptContent(random: Random, drawing: Drawing, page: Box):
 		});
 }
 
+/** The pale pattern behind the print of an identity card. */
+function drawSecurityPattern(random: Random, drawing: Drawing, page: Box): void {
+	for (let count = random.getInteger(2, 8); count > 0; count--) {
+		const radius = random.getFloat(0.08, 0.28);
+		const { left, top, right, bottom } = expandBox(page, -radius);
+		const center = { x: random.getFloat(left, right), y: random.getFloat(top, bottom) };
+		drawing.fillPolygon(getEllipseOutline(center, radius), pickColor(random, 90, 255), {
+			opacity: random.getFloat(0.08, 0.3),
+		});
+	}
+}
+
 export function drawCardContent(random: Random, drawing: Drawing, page: Box, color: Color): void {
+	if (random.getBoolean(0.5)) drawSecurityPattern(random, drawing, page);
 	if (random.getBoolean(0.3)) drawBanner(random, drawing, page);
 	const body = expandBox(page, -random.getFloat(0.03, 0.08));
 	const style = { ...pickTextStyle(random, random.getFloat(0.045, 0.09)), color };

@@ -77,9 +77,10 @@ function createPlainSurface(base: Color): Surface {
 	return { base, accent: scaleColor(base, 0.95), texture: (x, y) => getNoise(3 * x, 3 * y) };
 }
 
-function pickSurface(random: Random, paper: Color): Surface {
+function pickSurface(random: Random, paper: Color, isLight: boolean): Surface {
 	const createWhiteDesk = () =>
 		createPlainSurface(tintColor(random, scaleColor(paper, random.getFloat(0.86, 1.07)), 12));
+	if (isLight) return createWhiteDesk();
 	const createDarkDesk = () => createPlainSurface(pickGray(random, 12, 150));
 	const createColoredDesk = () => createPlainSurface(pickColor(random, 60, 220));
 	return random.pickItem([
@@ -98,13 +99,14 @@ function pickSurface(random: Random, paper: Color): Surface {
 	])(random);
 }
 
-/** RGB pixels of a desk. Some desks are nearly the color of `paper`. */
+/** RGB pixels of a desk. Some desks, and all with `isLight`, are nearly the color of `paper`. */
 export function renderSurface(
 	random: Random,
 	{ width, height }: Size,
 	paper: Color,
+	isLight: boolean,
 ): Uint8ClampedArray {
-	const { base, accent, texture } = pickSurface(random, paper);
+	const { base, accent, texture } = pickSurface(random, paper, isLight);
 	const angle = random.pickItem([0, Math.PI / 2]) + random.getDeviation(0.7);
 	const cosine = Math.cos(angle) / Math.max(width, height);
 	const sine = Math.sin(angle) / Math.max(width, height);

@@ -1,6 +1,6 @@
 import type { Point } from "../geometry";
 import { COARSE_SCALE, type ImageAnalysis } from "./imageAnalysis";
-import { getOffset, getPosition, type Line } from "./lineGeometry";
+import { getOffset, getPosition, type Line, reverseLine } from "./lineGeometry";
 import { selectLines } from "./lines";
 import { measureProfile, type Profile, SAMPLE_SPACING } from "./profiles";
 import { traceSegments } from "./segments";
@@ -43,15 +43,9 @@ export function findBorders(analysis: ImageAnalysis): Border[] {
 	const segments = [...traceSegments(fineEdges, 1), ...traceSegments(coarseEdges, COARSE_SCALE)];
 	const edgeBorders = selectLines(planes, segments).flatMap((line): Border[] => {
 		const profile = measureProfile(analysis, line);
-		const reversed = {
-			x: line.x,
-			y: line.y,
-			directionX: -line.directionX,
-			directionY: -line.directionY,
-		};
 		return [
 			{ line, profile, direction: 1, isFrame: false },
-			{ line: reversed, profile, direction: -1, isFrame: false },
+			{ line: reverseLine(line), profile, direction: -1, isFrame: false },
 		];
 	});
 	const frameBorders = [

@@ -1,4 +1,4 @@
-import { findBorders } from "./borders";
+import type { Border } from "./borders";
 import { buildCornerGraph } from "./cornerGraph";
 import { describeOutline, type OutlineFeatures } from "./features";
 import type { ImageAnalysis } from "./imageAnalysis";
@@ -9,14 +9,17 @@ import { indexRegions } from "./regions";
 /** An outline that may be the page. Its corners can lie outside the image. */
 export interface Candidate {
 	polygon: Polygon;
+	/** The border that starts at each vertex. */
+	borders: Border[];
 	features: OutlineFeatures;
 }
 
-export function findCandidates(analysis: ImageAnalysis): Candidate[] {
-	const { planes, cells } = analysis;
+export function findCandidates({ planes, cells }: ImageAnalysis, borders: Border[]): Candidate[] {
 	const regionIndex = indexRegions(cells);
-	return findOutlines(buildCornerGraph(findBorders(analysis), planes)).map((outline) => ({
+	const outlines = findOutlines(buildCornerGraph(borders, planes));
+	return outlines.map((outline) => ({
 		polygon: outline.sides.map(({ start }) => start.point),
-		features: describeOutline(outline, regionIndex, planes),
+		borders: outline.sides.map(({ border }) => border),
+		features: describeOutline(outline, outlines[0].score, regionIndex, planes),
 	}));
 }

@@ -50,6 +50,10 @@ const LENGTH_EXPONENT = 0.25;
 /** Bounds the running time on grids and tables, where every crossing is a corner. */
 const MAX_SIDES_PER_CORNER = 12;
 
+export function getSideLength({ start, end }: Side): number {
+	return end.incomingPosition - start.outgoingPosition;
+}
+
 /** For each border, the corners at which it can end. */
 function findCorners(borders: Border[], { width, height }: Size): Corner[][] {
 	const overhang = MAX_CORNER_OVERHANG * Math.max(width, height);

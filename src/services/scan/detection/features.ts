@@ -1,11 +1,12 @@
 import type { Size } from "@/utils/size";
 import { getAdjacentEvidence } from "./borders";
 import { applySoftsign } from "./contrast";
-import type { Side } from "./cornerGraph";
-import { createLine, getMidpoint, getOffset, getTurnSine } from "./lineGeometry";
+import { getSideLength, type Side } from "./cornerGraph";
+import { getMidpoint } from "./lineGeometry";
 import type { Outline } from "./outlines";
 import { SAMPLE_SPACING, type SurfaceSums } from "./profiles";
 import { measureRegions, type Region, type RegionIndex } from "./regions";
+import { describeShape } from "./shapeFeatures";
 
 /**
  * The model's input. Values are roughly within -1 to 1 and do not depend on which way is up.
@@ -20,10 +21,12 @@ export interface OutlineFeatures {
 const HALF_LUMA_RATIO = 0.1;
 const HALF_CHROMA_DIFFERENCE = 16;
 const HALF_FRAME_DISTANCE = 12;
+const HALF_SCORE_DEFICIT = 1;
 /** Keeps ratios of nearly black surfaces stable. */
 const LUMA_FLOOR = 16;
 /** Keeps the fraction of print stable in a photo that has none. */
 const PRINT_FLOOR = 0.001;
+const QUARTER_STARTS = [0, 1 / 3, 2 / 3, 1];
 
 function compareLuma(luma: number, reference: number): number {
 	return applySoftsign((luma - reference) / (luma + reference + LUMA_FLOOR), HALF_LUMA_RATIO);
@@ -33,16 +36,22 @@ function scaleChroma(difference: number): number {
 	return applySoftsign(Math.abs(difference), HALF_CHROMA_DIFFERENCE);
 }
 
-function getSideLength({ start, end }: Side): number {
-	return end.incomingPosition - start.outgoingPosition;
-}
-
 function describeSide(side: Side, inside: Region, { width, height }: Size): number[] {
 	const { border, start, end } = side;
 	const { profile, direction } = border;
 	const signedSampleCount = end.incomingSample - start.outgoingSample;
 	const getMean = (sums: Float32Array) =>
 		(sums[end.incomingSample] - sums[start.outgoingSample]) / signedSampleCount;
+	// A finger hides one part of an edge, and the edge of a sheet underneath shows in one part.
+	const getQuarterMeans = (sums: Float32Array): number[] => {
+		const step = Math.trunc(signedSampleCount / 4) || signedSampleCount;
+		return QUARTER_STARTS.map((fraction) => {
+			const first = start.outgoingSample + Math.round(fraction * (signedSampleCount - step));
+			return (sums[first + step] - sums[first]) / step;
+		});
+	};
+	const exactEdges = getQuarterMeans(profile.edge.exactEdge).sort((left, right) => left - right);
+	const innerLumas = getQuarterMeans((direction > 0 ? profile.right : profile.left).luma);
 	const describeSurface = (surface: SurfaceSums) => [
 		compareLuma(getMean(surface.luma), inside.luma),
 		compareLuma(getMean(surface.distantLuma), inside.luma),
@@ -68,6 +77,10 @@ function describeSide(side: Side, inside: Region, { width, height }: Size): numb
 		getMean(profile.edge.chromaStep),
 		getMean(profile.edge.distantStep),
 		getMean(profile.edge.centering),
+		exactEdges[0],
+		exactEdges[2],
+		Math.min(...getQuarterMeans(profile.edge.absoluteLumaStep)),
+		compareLuma(Math.max(...innerLumas), Math.min(...innerLumas)),
 		Math.min(startEvidence, endEvidence),
 		Math.max(startEvidence, endEvidence),
 		Math.min(start.outgoingOvershoot, end.incomingOvershoot),
@@ -78,27 +91,6 @@ function describeSide(side: Side, inside: Region, { width, height }: Size): numb
 		describeSurface(direction > 0 ? profile.right : profile.left),
 		describeSurface(direction > 0 ? profile.left : profile.right),
 	);
-}
-
-function describeShape(sides: Side[], { width, height }: Size): number[] {
-	const lines = sides.map(({ border }) => border.line);
-	const lengths = sides.map(getSideLength);
-	const midpoints = sides.map(({ start, end }) => getMidpoint(start.point, end.point));
-	const center = getMidpoint(midpoints[0], midpoints[2]);
-	const imageCenter = { x: width / 2, y: height / 2 };
-	const convergences = [0, 1].map((index) => Math.abs(getTurnSine(lines[index], lines[index + 2])));
-	const axisSine = getTurnSine(
-		createLine(midpoints[0], midpoints[2]),
-		createLine(midpoints[1], midpoints[3]),
-	);
-	return [
-		Math.hypot(center.x / imageCenter.x - 1, center.y / imageCenter.y - 1),
-		Math.min(...lines.map((line) => getOffset(line, imageCenter))) / Math.min(width, height),
-		Math.abs(Math.log((lengths[0] + lengths[2]) / (lengths[1] + lengths[3]))),
-		Math.min(...convergences),
-		Math.max(...convergences),
-		Math.sqrt(Math.max(0, 1 - axisSine * axisSine)),
-	];
 }
 
 function describeRegion(region: Region, whiteLevel: number): number[] {
@@ -113,7 +105,8 @@ function describeRegion(region: Region, whiteLevel: number): number[] {
 }
 
 export function describeOutline(
-	{ sides }: Outline,
+	{ sides, score }: Outline,
+	bestScore: number,
 	regionIndex: RegionIndex,
 	size: Size,
 ): OutlineFeatures {
@@ -131,6 +124,7 @@ export function describeOutline(
 			scaleChroma(outside.chroma - inside.chroma),
 			Math.abs(inside.chroma) / (inside.luma + LUMA_FLOOR),
 			outside.luma / 255,
+			applySoftsign(bestScore - score, HALF_SCORE_DEFICIT),
 		].concat(
 			describeShape(sides, size),
 			describeRegion(inside, whiteLevel),

@@ -68,3 +68,21 @@ export function intersectLines(first: Line, second: Line): Point {
 export function getMidpoint(first: Point, second: Point): Point {
 	return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
 }
+
+export function reverseLine({ x, y, directionX, directionY }: Line): Line {
+	return { x, y, directionX: -directionX, directionY: -directionY };
+}
+
+export function getTurnCosine(first: Line, second: Line): number {
+	return first.directionX * second.directionX + first.directionY * second.directionY;
+}
+
+/** Returns `line` or its reverse, whichever points more like `reference`. */
+export function alignLine(line: Line, reference: Line): Line {
+	return getTurnCosine(line, reference) < 0 ? reverseLine(line) : line;
+}
+
+/** Turns `line` clockwise by a right angle. */
+export function turnLine({ x, y, directionX, directionY }: Line): Line {
+	return { x, y, directionX: -directionY, directionY: directionX };
+}

@@ -20,7 +20,7 @@ interface Activations {
 }
 
 /** A `minOutput` of 0 makes the units rectified linear. */
-function applyLayer(layer: Layer, inputs: number[], minOutput: number): number[] {
+export function applyLayer(layer: Layer, inputs: number[], minOutput: number): number[] {
 	const inputCount = inputs.length;
 	const outputs: number[] = [];
 	for (let unit = 0; unit < layer.length; unit++) {

@@ -1,20 +1,25 @@
 import type { Size } from "@/utils/size";
-import { getRectangleCorners, type Point } from "../geometry";
+import { getRectangleCorners, type Point, type Quad } from "../geometry";
 import { createLine, getOffset, intersectLines, type Line } from "./lineGeometry";
 
 /** The vertices of a convex polygon, clockwise. */
 export type Polygon = readonly Point[];
+
+/** A crop that keeps more of the photo than this is no different from none. */
+const MAX_CROP_FRACTION = 0.99;
 
 /** Line `i` runs from vertex `i` to the next one, with the interior on its right. */
 export function getSideLines(polygon: Polygon): Line[] {
 	return polygon.map((point, index) => createLine(point, polygon[(index + 1) % polygon.length]));
 }
 
-/** The inverse of `getSideLines`. */
-export function getVertices(sides: Line[]): Polygon {
-	return sides.map((side, index) =>
-		intersectLines(sides[(index + sides.length - 1) % sides.length], side),
-	);
+/** Returns the corners of four clockwise `sides`, starting at the top left. */
+export function getOrderedCorners(sides: Line[]): Quad {
+	const directions = sides.map(({ directionX }) => directionX);
+	const topIndex = directions.indexOf(Math.max(...directions));
+	const getCorner = (index: number): Point =>
+		intersectLines(sides[(topIndex + index + 3) % 4], sides[(topIndex + index) % 4]);
+	return [getCorner(0), getCorner(1), getCorner(2), getCorner(3)];
 }
 
 export function getArea(polygon: Polygon): number {
@@ -24,7 +29,7 @@ export function getArea(polygon: Polygon): number {
 	}, 0);
 }
 
-function clipPolygon(polygon: Polygon, line: Line): Polygon {
+export function clipPolygon(polygon: Polygon, line: Line): Polygon {
 	return polygon.flatMap((point, index) => {
 		const next = polygon[(index + 1) % polygon.length];
 		const offset = getOffset(line, point);
@@ -43,7 +48,7 @@ export function intersectPolygons(subject: Polygon, clip: Polygon): Polygon {
 	return getSideLines(clip).reduce(clipPolygon, subject);
 }
 
-interface Overlap {
+export interface Overlap {
 	intersectionOverUnion: number;
 	/** The fraction of the visible page that the crop keeps. */
 	retainedFraction: number;
@@ -59,4 +64,11 @@ export function measureOverlap(detected: Polygon | null, expected: Polygon, size
 		intersectionOverUnion: intersectionArea / (getArea(crop) + pageArea - intersectionArea),
 		retainedFraction: intersectionArea / pageArea,
 	};
+}
+
+/** Whether `corners` leave out a noticeable part of a photo of `size`. */
+export function isCrop(corners: Polygon, size: Size): boolean {
+	return (
+		measureOverlap(corners, getRectangleCorners(size), size).retainedFraction <= MAX_CROP_FRACTION
+	);
 }

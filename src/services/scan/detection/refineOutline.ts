@@ -3,8 +3,8 @@ import { sampleBand } from "./bands";
 import { encloseBulges } from "./bulges";
 import { type Crossing, findCrossing } from "./crossings";
 import type { ImageAnalysis } from "./imageAnalysis";
-import { createLine, fitLine, getOffset, getPosition, type Line } from "./lineGeometry";
-import { getVertices, type Polygon } from "./polygons";
+import { alignLine, createLine, fitLine, getOffset, getPosition, type Line } from "./lineGeometry";
+import type { Polygon } from "./polygons";
 
 const SAMPLE_COUNT = 32;
 /** In pixels. It is less than a typical margin, so that a side stays off the text. */
@@ -46,14 +46,13 @@ function refineSide(analysis: ImageAnalysis, start: Point, end: Point): Line {
 	if (points.length < minPointCount) return side;
 	const firstFit = fitLine(points);
 	const inliers = points.filter((point) => Math.abs(getOffset(firstFit, point)) < MAX_RESIDUAL);
-	return inliers.length < minPointCount ? side : fitLine(inliers);
+	return inliers.length < minPointCount ? side : alignLine(fitLine(inliers), side);
 }
 
 /** Fits each side to the edge between its corners; the line it came from may cover only a part. */
-export function refineOutline(analysis: ImageAnalysis, outline: Polygon): Polygon {
-	const sides = outline.map((start, index) => {
+export function refineOutline(analysis: ImageAnalysis, outline: Polygon): Line[] {
+	return outline.map((start, index) => {
 		const end = outline[(index + 1) % outline.length];
 		return encloseBulges(analysis, start, end) ?? refineSide(analysis, start, end);
 	});
-	return getVertices(sides);
 }

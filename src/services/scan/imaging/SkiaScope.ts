@@ -4,6 +4,7 @@ import type {
 	SkData,
 	SkImage,
 	SkPaint,
+	SkShader,
 	SkSurface,
 } from "@shopify/react-native-skia";
 import type { Size } from "@/utils/size";
@@ -39,6 +40,12 @@ export class SkiaScope {
 		const paint = this.trackObject(this.api.Skia.Paint());
 		paint.setAntiAlias(false);
 		paint.setBlendMode(blendMode);
+		return paint;
+	}
+
+	createShaderPaint(shader: SkShader): SkPaint {
+		const paint = this.createPaint(this.api.BlendMode.Src);
+		paint.setShader(shader);
 		return paint;
 	}
 

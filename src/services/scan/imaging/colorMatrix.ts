@@ -4,13 +4,17 @@ import type { SkiaScope } from "./SkiaScope";
 /** For each output channel, the weights of the input's red, green and blue. */
 type ChannelMix = number[][];
 
-const LUMA = [0.3, 0.59, 0.11];
-export const GRAY_MIX = [LUMA, LUMA, LUMA];
+export const LUMA_WEIGHTS = [0.3, 0.59, 0.11];
+export const GRAY_MIX = [LUMA_WEIGHTS, LUMA_WEIGHTS, LUMA_WEIGHTS];
 export const IDENTITY_MIX = [
 	[1, 0, 0],
 	[0, 1, 0],
 	[0, 0, 1],
 ];
+
+export function getLuma(color: number[]): number {
+	return LUMA_WEIGHTS.reduce((sum, weight, channel) => sum + weight * color[channel], 0);
+}
 
 /** Makes `paint` draw each colour as `gain * mix(colour) + offset`, in channels from 0 to 1. */
 export function setColorMatrix(

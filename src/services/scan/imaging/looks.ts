@@ -1,119 +1,96 @@
-import type { BlendMode, SkColor, SkImage, SkPaint, SkShader } from "@shopify/react-native-skia";
+import type { SkColor, SkImage, SkPaint, SkShader } from "@shopify/react-native-skia";
 import type { Size } from "@/utils/size";
+import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import { getRectangleCorners } from "../geometry";
 import { GRAY_MIX, IDENTITY_MIX, setColorMatrix } from "./colorMatrix";
-import { measureLevels } from "./levels";
-import { createPaperMap, type PaperMap } from "./paper/paperMap";
-import { createWarpShader, drawStretched } from "./resampling";
+import { getContentLevels } from "./contentLevels";
+import { Content, type ContentGrid, mapContent } from "./marks/contentMap";
+import { analyzePaper } from "./paper/analyzePaper";
+import { drawBlankPage, drawDodgeSource, reduceSample } from "./paper/paperImages";
+import { isPassportPortrait } from "./paper/pictures";
+import { getPaperRatios } from "./paper/tint";
+import type { PaperClues } from "./paperFormats";
+import { createWarpShader } from "./resampling";
 import { getImageSize, type SkiaScope } from "./SkiaScope";
 import type { PageLook } from "./types";
 
-interface FlatPage {
+export interface FlatPage {
 	shader: SkShader;
 	size: Size;
-	/** A small copy of what `shader` draws, from which the light is estimated. */
+	/** A small copy of what `shader` draws, in whole blocks. */
 	sample: SkImage;
+	isCropped: boolean;
+	isCard: boolean;
 }
 
-type CleanLook = Exclude<PageLook, "original">;
-
-/** A ramp, because a threshold would drop faint strokes and make letters jagged. */
-const BLACK_WHITE_RAMP = { gain: 1.5, offset: -0.44 };
-const BLACK_WHITE_MIN_BLACK = 0.55;
-/** In black and white, filled areas above this fraction of the paper's brightness turn white. */
-const BLACK_WHITE_FILL_LEVEL = 0.85;
-/** The black level of pictures and filled areas, which is low to keep their dark tones. */
-const PICTURE_BLACK = 0.07;
-/** A higher black level would oversaturate coloured paper. */
-const COLORED_PAPER_BLACK = 0.2;
-
-function createGray(level: number): SkColor {
-	return Float32Array.of(level, level, level, 1);
+/** How to draw a page. Blank blocks are not drawn, which saves most of the time. */
+export interface PageStyle {
+	grid: ContentGrid;
+	paints: Map<Content, SkPaint>;
+	blankColor: SkColor;
+	clues?: PaperClues;
 }
 
-function keepsPaperColor(paperMap: PaperMap, look: CleanLook): boolean {
-	return look === "color" && paperMap.isColored;
-}
+/** Rendering can yield to the event loop after each row of the grid. */
+const PLAIN_ROW_COUNT = 64;
+const WHITE: SkColor = Float32Array.of(1, 1, 1, 1);
 
-/** Draws the page as the camera would have seen it blank. */
-function drawBlankPage(scope: SkiaScope, paperMap: PaperMap, look: CleanLook): SkImage {
-	const { Lighten, Modulate, Src } = scope.api.BlendMode;
-	const size = getImageSize(paperMap.background);
-	const blankPage = scope.drawImage(size, (canvas) => {
-		drawStretched(scope, canvas, paperMap.coveredPaper, size, Src);
-		if (look === "blackWhite") canvas.drawColor(createGray(BLACK_WHITE_FILL_LEVEL), Modulate);
-		// A divisor that is nowhere darker than the background cannot overexpose a stroke.
-		canvas.drawImage(paperMap.background, 0, 0, scope.createPaint(Lighten));
-	});
-	return keepsPaperColor(paperMap, look) ? removeHue(scope, blankPage) : blankPage;
-}
-
-/** Sets each pixel to its largest channel. Dividing by the result changes no hue. */
-function removeHue(scope: SkiaScope, image: SkImage): SkImage {
-	return scope.drawImage(getImageSize(image), (canvas) => {
-		for (const channel of IDENTITY_MIX) {
-			const paint = scope.createPaint(scope.api.BlendMode.Lighten);
-			setColorMatrix(scope, paint, { mix: [channel, channel, channel] });
-			canvas.drawImage(image, 0, 0, paint);
-		}
-	});
-}
-
-/** Colour dodge computes `page / (1 - source)`, so the source is `1 - white * blankPage`. */
-function drawDodgeSource(scope: SkiaScope, blankPage: SkImage, white: number): SkImage {
-	const paint = scope.createPaint(scope.api.BlendMode.Src);
-	setColorMatrix(scope, paint, { gain: -white, offset: 1 });
-	return scope.drawImage(getImageSize(blankPage), (canvas) =>
-		canvas.drawImage(blankPage, 0, 0, paint),
-	);
-}
-
-/** Colour burn computes `1 - (1 - page) / source`, so the source is 1 minus the black level. */
-function drawBurnSource(scope: SkiaScope, paperMask: SkImage, black: number): SkImage {
-	const paint = scope.createPaint(scope.api.BlendMode.Src);
-	setColorMatrix(scope, paint, { gain: PICTURE_BLACK - black, offset: 1 - PICTURE_BLACK });
-	return scope.drawImage(getImageSize(paperMask), (canvas) =>
-		canvas.drawImage(paperMask, 0, 0, paint),
-	);
-}
-
-function adjustBlackLevel(black: number, paperMap: PaperMap, look: CleanLook): number {
-	if (look === "blackWhite") return Math.max(black, BLACK_WHITE_MIN_BLACK);
-	return keepsPaperColor(paperMap, look) ? COLORED_PAPER_BLACK : black;
-}
-
-/** Returns a shader of `page` with white paper and stronger strokes. */
-function cleanPage(
-	scope: SkiaScope,
-	page: FlatPage,
-	paperMap: PaperMap,
-	look: CleanLook,
-): SkShader {
-	const { ColorBurn, ColorDodge } = scope.api.BlendMode;
-	const blendImage = (mode: BlendMode, shader: SkShader, image: SkImage) => {
-		const corners = getRectangleCorners(getImageSize(image));
-		const source = createWarpShader(scope, image, corners, page.size);
-		return scope.trackObject(scope.api.Skia.Shader.MakeBlend(mode, shader, source));
+/** Draws all of `shader` as it is, or in gray for the looks without color. */
+export function createPlainStyle(scope: SkiaScope, shader: SkShader, look: PageLook): PageStyle {
+	const paint = scope.createShaderPaint(shader);
+	if (look === "gray" || look === "blackWhite") setColorMatrix(scope, paint, { mix: GRAY_MIX });
+	const contents = new Uint8Array(PLAIN_ROW_COUNT).fill(Content.Picture);
+	return {
+		grid: { width: 1, height: PLAIN_ROW_COUNT, contents },
+		paints: new Map([[Content.Picture, paint]]),
+		blankColor: WHITE,
 	};
-	const levels = measureLevels(
-		scope.readPixels(page.sample),
-		scope.readPixels(paperMap.background),
-	);
-	const dodgeSource = drawDodgeSource(scope, drawBlankPage(scope, paperMap, look), levels.white);
-	const burnSource = drawBurnSource(
-		scope,
-		paperMap.mask,
-		adjustBlackLevel(levels.black, paperMap, look),
-	);
-	return blendImage(ColorBurn, blendImage(ColorDodge, page.shader, dodgeSource), burnSource);
 }
 
-/** Sets the shader and colour filter of `paint` so that one pass draws `page` in `look`. */
-export function applyLook(scope: SkiaScope, paint: SkPaint, page: FlatPage, look: CleanLook): void {
-	const paperMap = createPaperMap(scope, page.sample);
-	if (paperMap) paint.setShader(cleanPage(scope, page, paperMap, look));
-	if (look === "color") return;
-	// Without paper there is no white level, and the ramp could turn the whole page black.
-	const ramp = look === "blackWhite" && paperMap ? BLACK_WHITE_RAMP : {};
-	setColorMatrix(scope, paint, { mix: GRAY_MIX, ...ramp });
+/** Evens out the light on `flatPage` and strengthens its strokes, unless it shows no paper. */
+export async function createCleanStyle(
+	scope: SkiaScope,
+	flatPage: FlatPage,
+	look: PageLook,
+): Promise<PageStyle> {
+	const { Skia, BlendMode } = scope.api;
+	const { shader, size, sample, isCropped, isCard } = flatPage;
+	const { page, background, cells } = reduceSample(scope, sample);
+	const paper = analyzePaper(cells, isCard);
+	if (!paper) return createPlainStyle(scope, shader, look);
+	await yieldToEventLoop();
+
+	const { tint } = paper;
+	const keptTint = look === "color" ? tint : null;
+	const blankPage = drawBlankPage(scope, background, paper);
+	const contentMap = mapContent({
+		sample: scope.readPixels(sample),
+		page: scope.readPixels(page),
+		blankPage: scope.readPixels(blankPage),
+		paper,
+		isCropped,
+		keepsPaper: keptTint !== null,
+	});
+
+	const dodgeSource = drawDodgeSource(scope, blankPage, tint);
+	const light = createWarpShader(scope, dodgeSource, getRectangleCorners(getImageSize(page)), size);
+	const evenPage = scope.trackObject(Skia.Shader.MakeBlend(BlendMode.ColorDodge, shader, light));
+	const mix = look === "color" ? IDENTITY_MIX : GRAY_MIX;
+	const paints = new Map<Content, SkPaint>();
+	for (const [content, { black, white }] of getContentLevels(contentMap.levels, tint, look)) {
+		const paint = scope.createShaderPaint(evenPage);
+		const gain = 1 / (white - black);
+		setColorMatrix(scope, paint, { mix, gain, offset: -black * gain });
+		paints.set(content, paint);
+	}
+	return {
+		grid: contentMap,
+		paints,
+		blankColor: keptTint ? Float32Array.of(...getPaperRatios(keptTint), 1) : WHITE,
+		clues: {
+			printHeight: contentMap.printHeight,
+			isTinted: tint !== null,
+			hasPassportPortrait: paper.pictures.some((picture) => isPassportPortrait(picture, paper)),
+		},
+	};
 }

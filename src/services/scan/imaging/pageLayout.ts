@@ -23,7 +23,7 @@ function rotateCorners(corners: Quad, rotation: PageEdit["rotation"]): Quad {
 	return [getCorner(0), getCorner(1), getCorner(2), getCorner(3)];
 }
 
-export function getPageLayout(photoSize: Size, edit: PageEdit): PageLayout {
+export function getPageLayout(photoSize: Size, edit: Omit<PageEdit, "look">): PageLayout {
 	const corners = rotateCorners(edit.corners ?? getRectangleCorners(photoSize), edit.rotation);
 	if (!isConvexQuad(corners)) {
 		throw new RangeError(

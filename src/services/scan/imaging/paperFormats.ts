@@ -1,6 +1,14 @@
 import type { Size } from "@/utils/size";
 import { readJpegDensity } from "./jpegDensity";
 
+/** What a page's content says about its size. A photo has no scale of its own. */
+export interface PaperClues {
+	/** The height of typical print over the page's short side, or 0 without print. */
+	printHeight: number;
+	isTinted: boolean;
+	hasPassportPortrait: boolean;
+}
+
 // All paper sizes here are in millimeters.
 
 export const MILLIMETERS_PER_INCH = 25.4;
@@ -19,6 +27,9 @@ const CARD_FORMATS = [ID_CARD, PASSPORT_PAGE, US_BUSINESS_CARD];
 const RECEIPT_WIDTH = 80;
 /** Above the 16:9 of an uncropped photo. */
 const MIN_RECEIPT_ELONGATION = 1.9;
+/** Print is 2 to 3 mm high on any paper, so it is larger in proportion on a small one. */
+const MAX_SHEET_PRINT_HEIGHT = 0.018;
+const MIN_RECEIPT_PRINT_HEIGHT = 0.028;
 /** A crop by hand or by edge detection misses the paper's proportions by a few percent. */
 const SIZE_TOLERANCE = 0.05;
 
@@ -60,11 +71,34 @@ export function estimateCardSize(image: Size): Size {
 	return format ?? scaleToShortSide(image, ID_CARD.width);
 }
 
+export function hasCardShape(image: Size): boolean {
+	return image.width > image.height && listMatchingFormats([ID_CARD], image).length > 0;
+}
+
+/** Returns the formats that suit the page's content, the likeliest first. */
+function listPlausibleFormats(image: Size, clues?: PaperClues): Size[] {
+	const isLandscape = image.width > image.height;
+	if (!clues) return isLandscape ? [ID_CARD, ...SHEET_FORMATS] : SHEET_FORMATS;
+	const { printHeight, isTinted, hasPassportPortrait } = clues;
+	const hasSheetPrint = printHeight > 0 && printHeight < MAX_SHEET_PRINT_HEIGHT;
+	if (hasSheetPrint && !isTinted) return SHEET_FORMATS;
+	if (isLandscape) {
+		return hasPassportPortrait ? CARD_FORMATS : [A4, US_LETTER, ID_CARD, US_BUSINESS_CARD];
+	}
+	if (isTinted) return [A4, US_LETTER, ID_CARD];
+	return printHeight > MIN_RECEIPT_PRINT_HEIGHT ? [A4, US_LETTER] : SHEET_FORMATS;
+}
+
 /** Returns the most likely size of the paper in `image`. An unknown shape is sized to fit A4. */
-export function estimatePaperSize(image: Size): Size {
-	if (getElongation(image) >= MIN_RECEIPT_ELONGATION) return scaleToShortSide(image, RECEIPT_WIDTH);
-	const formats = image.width > image.height ? [ID_CARD, ...SHEET_FORMATS] : SHEET_FORMATS;
-	return listMatchingFormats(formats, image)[0] ?? fitToA4(image);
+export function estimatePaperSize(image: Size, clues?: PaperClues): Size {
+	const [format] = listMatchingFormats(listPlausibleFormats(image, clues), image);
+	if (format) return format;
+	const hasReceiptPrint =
+		image.height > image.width &&
+		clues !== undefined &&
+		clues.printHeight > MIN_RECEIPT_PRINT_HEIGHT;
+	const isReceipt = hasReceiptPrint || getElongation(image) >= MIN_RECEIPT_ELONGATION;
+	return isReceipt ? scaleToShortSide(image, RECEIPT_WIDTH) : fitToA4(image);
 }
 
 /**

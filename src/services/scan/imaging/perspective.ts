@@ -1,11 +1,11 @@
 import type { Size } from "@/utils/size";
-import type { Quad } from "../geometry";
+import type { Point, Quad } from "../geometry";
 
 /** A 3x3 matrix in row-major order. */
-type Matrix = number[];
+export type Matrix = number[];
 
 /** Focal length of a phone's main camera, in photo diagonals (28 mm equivalent). */
-const TYPICAL_FOCAL_LENGTH = 0.65;
+export const TYPICAL_FOCAL_LENGTH = 0.65;
 /** Standard deviation of the logarithm of the focal length across phones and zoom levels. */
 const FOCAL_LENGTH_DEVIATION = 0.3;
 /** Standard deviation of the cosine of a page's corner angle, due to curl and corner error. */
@@ -15,7 +15,7 @@ const PAPER_RATIOS = [Math.SQRT2, 11 / 8.5];
 const MAX_SNAP_ERROR = 0.03;
 
 /** Returns the homography that maps the unit square to `quad`. */
-function getHomography([p0, p1, p2, p3]: Quad): Matrix {
+export function getHomography([p0, p1, p2, p3]: Quad): Matrix {
 	const skewX = p0.x - p1.x + p2.x - p3.x;
 	const skewY = p0.y - p1.y + p2.y - p3.y;
 	const determinant = (p1.x - p2.x) * (p3.y - p2.y) - (p3.x - p2.x) * (p1.y - p2.y);
@@ -28,22 +28,35 @@ function getHomography([p0, p1, p2, p3]: Quad): Matrix {
 	].flat();
 }
 
-/** Returns the homography that maps `quad` to a rectangle of `size` at the origin. */
-export function getFlatteningMatrix(quad: Quad, size: Size): Matrix {
-	const [a, b, c, d, e, f, g, h, i] = getHomography(quad);
+export function transformPoint([a, b, c, d, e, f, g, h, i]: Matrix, { x, y }: Point): Point {
+	const depth = g * x + h * y + i;
+	return { x: (a * x + b * y + c) / depth, y: (d * x + e * y + f) / depth };
+}
+
+export function invertMatrix([a, b, c, d, e, f, g, h, i]: Matrix): Matrix {
 	const adjugate = [
 		[e * i - f * h, c * h - b * i, b * f - c * e],
 		[f * g - d * i, a * i - c * g, c * d - a * f],
 		[d * h - e * g, b * g - a * h, a * e - b * d],
 	];
 	const determinant = a * adjugate[0][0] + b * adjugate[1][0] + c * adjugate[2][0];
-	return [size.width, size.height, 1].flatMap((scale, row) =>
-		adjugate[row].map((value) => (value * scale) / determinant),
+	return adjugate.flat().map((value) => value / determinant);
+}
+
+/** Returns the homography that maps `quad` to a rectangle of `size` at the origin. */
+export function getFlatteningMatrix(quad: Quad, size: Size): Matrix {
+	const rowScales = [size.width, size.height, 1];
+	return invertMatrix(getHomography(quad)).map(
+		(value, index) => value * rowScales[Math.floor(index / 3)],
 	);
 }
 
 /** Back-projects the page's top and left sides through a pinhole camera at the photo's centre. */
-function backProjectSides(homography: Matrix, photoSize: Size, focalLength: number) {
+export function backProjectSides(
+	homography: Matrix,
+	photoSize: Size,
+	focalLength: number,
+): { aspectRatio: number; cosine: number } {
 	const [a, b, , d, e, , g, h] = homography;
 	const centerX = photoSize.width / 2;
 	const centerY = photoSize.height / 2;

@@ -1,7 +1,9 @@
-import { scaleSize } from "@/utils/size";
+import type { SkCanvas } from "@shopify/react-native-skia";
+import { type Size, scaleSize } from "@/utils/size";
+import { drawPage } from "./drawPage";
 import { encodePage, OUTPUT_SETTINGS } from "./pageEncoding";
+import type { PageLayout } from "./pageLayout";
 import { A4, estimateCardSize, MILLIMETERS_PER_INCH } from "./paperFormats";
-import { drawPage } from "./renderPage";
 import { drawStretched } from "./resampling";
 import { SkiaScope } from "./SkiaScope";
 import type { PageEdit, PageOutput, RenderedPage, SkiaApi } from "./types";
@@ -18,6 +20,29 @@ const CARD_OUTPUTS: Partial<Record<PageOutput, PageOutput>> = {
 	source: "high",
 };
 
+/** Draws `side` at true size, centered on the canvas's origin. */
+async function drawCardSide(
+	api: SkiaApi,
+	canvas: SkCanvas,
+	{ photoBytes, edit }: CardSide,
+	pixelsPerMillimeter: number,
+): Promise<void> {
+	const getCardSize = ({ fullSize }: PageLayout): Size =>
+		scaleSize(estimateCardSize(fullSize), pixelsPerMillimeter);
+	const scope = new SkiaScope(api);
+	try {
+		const { image, layout } = await drawPage(scope, photoBytes, edit, {
+			getScale: (side) => Math.min(1, getCardSize(side).width / side.fullSize.width),
+			isCard: true,
+		});
+		const size = getCardSize(layout);
+		canvas.translate(-Math.round(size.width / 2), -Math.round(size.height / 2));
+		drawStretched(scope, canvas, image, size, api.BlendMode.Src);
+	} finally {
+		scope.releaseAll();
+	}
+}
+
 /** Renders one or two `sides` of a card at true size, one in each half of an A4 page. */
 export async function renderCardPage(
 	api: SkiaApi,
@@ -26,24 +51,16 @@ export async function renderCardPage(
 ): Promise<RenderedPage> {
 	const { dpi, jpegQuality } = OUTPUT_SETTINGS[CARD_OUTPUTS[output] ?? output];
 	const pixelsPerMillimeter = dpi / MILLIMETERS_PER_INCH;
-	const pageSize = scaleSize(A4, pixelsPerMillimeter);
+	const { width, height } = scaleSize(A4, pixelsPerMillimeter);
 	const scope = new SkiaScope(api);
 	try {
-		const surface = scope.createSurface(pageSize);
+		const surface = scope.createSurface({ width, height });
 		const canvas = surface.getCanvas();
 		canvas.clear(api.Skia.Color("white"));
-		for (const [index, { photoBytes, edit }] of sides.entries()) {
-			const { image, layout } = await drawPage(scope, photoBytes, edit, ({ fullSize }) =>
-				Math.min(1, (estimateCardSize(fullSize).width * pixelsPerMillimeter) / fullSize.width),
-			);
-			const cardSize = scaleSize(estimateCardSize(layout.fullSize), pixelsPerMillimeter);
-			const centerY = ((index + 0.5) * pageSize.height) / 2;
+		for (const [index, side] of sides.entries()) {
 			canvas.save();
-			canvas.translate(
-				Math.round((pageSize.width - cardSize.width) / 2),
-				Math.round(centerY - cardSize.height / 2),
-			);
-			drawStretched(scope, canvas, image, cardSize, api.BlendMode.Src);
+			canvas.translate(Math.round(width / 2), Math.round(((index + 0.5) * height) / 2));
+			await drawCardSide(api, canvas, side, pixelsPerMillimeter);
 			canvas.restore();
 		}
 		return encodePage(api, scope.finishSurface(surface), jpegQuality, A4);

@@ -8,6 +8,7 @@ export type SkiaApi = Pick<
 	| "Skia"
 	| "AlphaType"
 	| "BlendMode"
+	| "ClipOp"
 	| "ColorType"
 	| "FilterMode"
 	| "ImageFormat"

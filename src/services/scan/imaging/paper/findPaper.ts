@@ -1,14 +1,12 @@
-import type { RgbaImage } from "../../detection/planes";
-import { type ColorGrid, createColorGrid, type LogColor } from "./colorGrid";
+import type { ColorGrid, LogColor } from "./colorGrid";
 import { findEdgeRuns, findEdges } from "./edges";
 import { findRegions, type Region } from "./regions";
 import { hasLightPrint, isShadow, isShadowEdge } from "./shadows";
 
-interface Paper {
-	/** 1 for each cell of bare paper, lit or in shadow; 0 for pictures and filled areas. */
+interface PaperCells {
 	mask: Uint8Array;
-	/** Whether the paper has a colour that no lamp or daylight gives to white paper. */
-	isColored: boolean;
+	/** The largest evenly lit area of the paper. */
+	mainCells: number[];
 }
 
 const MIN_WHITE_PAPER_FRACTION = 0.04;
@@ -21,6 +19,7 @@ const MAX_GLARE_CELL_COUNT = 20;
 /** Anything darker than this, relative to the paper, is ink and not shadow. */
 const MAX_SHADOW_DEPTH = -Math.log(0.3);
 
+/** Whether no lamp or daylight gives this colour to white paper. */
 function isColored({ warmth, tint }: LogColor): boolean {
 	return warmth > 0.8 || warmth < -0.45 || tint > 0.13 || tint < -0.25;
 }
@@ -77,12 +76,8 @@ function erodeMask(mask: Uint8Array, width: number): Uint8Array {
 	return eroded;
 }
 
-/**
- * Separates paper from pictures and filled areas in `background`, a small copy of the page
- * without its text. Returns null if the page shows no paper, such as a photograph.
- */
-export function findPaper(background: RgbaImage): Paper | null {
-	const grid = createColorGrid(background);
+/** Separates paper from pictures and filled areas. Returns null if `grid` shows no paper. */
+export function findPaper(grid: ColorGrid): PaperCells | null {
 	const edgeMask = findEdges(grid);
 	const regions = findRegions(grid, edgeMask);
 	const mainRegion = findMainRegion(grid, regions);
@@ -105,5 +100,5 @@ export function findPaper(background: RgbaImage): Paper | null {
 			if (isShadowEdge(grid, run, mask)) addPaperCells(run.cells);
 		}
 	}
-	return { mask: erodeMask(mask, grid.width), isColored: isColored(mainRegion.color) };
+	return { mask: erodeMask(mask, grid.width), mainCells: mainRegion.cells };
 }

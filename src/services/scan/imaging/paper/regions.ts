@@ -1,3 +1,4 @@
+import { findComponents, floodFill, type GridBounds, getGridBounds } from "../../detection/grid";
 import { type ColorGrid, getMeanColor, type LogColor } from "./colorGrid";
 import { findEdgeRuns } from "./edges";
 
@@ -5,8 +6,7 @@ import { findEdgeRuns } from "./edges";
 export interface Region {
 	cells: number[];
 	color: LogColor;
-	/** Inclusive bounds in cells. */
-	bounds: { left: number; top: number; right: number; bottom: number };
+	bounds: GridBounds;
 	/** The runs that lead from a cell of this region to a cell of this or another region. */
 	crossings: Crossing[];
 }
@@ -16,70 +16,34 @@ interface Crossing {
 	farCell: number;
 }
 
-const EDGE = -1;
-const UNVISITED = -2;
-
-/** Sets the unvisited cells connected to `seeds` to `label`, and returns them. */
-function floodFill(labels: Int32Array, width: number, seeds: number[], label: number): number[] {
-	const cells: number[] = [];
-	const visitCell = (cell: number) => {
-		if (labels[cell] !== UNVISITED) return;
-		labels[cell] = label;
-		cells.push(cell);
-	};
-	seeds.forEach(visitCell);
-	for (const cell of cells) {
-		if (cell % width > 0) visitCell(cell - 1);
-		if (cell % width < width - 1) visitCell(cell + 1);
-		if (cell >= width) visitCell(cell - width);
-		if (cell + width < labels.length) visitCell(cell + width);
-	}
-	return cells;
-}
-
-function createRegion(grid: ColorGrid, cells: number[]): Region {
-	const bounds = { left: grid.width, top: grid.height, right: 0, bottom: 0 };
-	for (const cell of cells) {
-		const x = cell % grid.width;
-		const y = (cell - x) / grid.width;
-		if (x < bounds.left) bounds.left = x;
-		if (x > bounds.right) bounds.right = x;
-		if (y < bounds.top) bounds.top = y;
-		if (y > bounds.bottom) bounds.bottom = y;
-	}
-	return { cells, bounds, color: getMeanColor(grid, cells), crossings: [] };
-}
-
 /** Returns the cells that `region` surrounds, in ascending order. */
 export function findEnclosedCells({ width, height }: ColorGrid, region: Region): number[] {
-	const labels = new Int32Array(width * height);
+	const enclosedMask = new Uint8Array(width * height);
 	const { left, top, right, bottom } = region.bounds;
 	const outline: number[] = [];
 	for (let x = left; x <= right; x++) outline.push(top * width + x, bottom * width + x);
 	for (let y = top; y <= bottom; y++) {
 		outline.push(y * width + left, y * width + right);
-		labels.fill(UNVISITED, y * width + left, y * width + right + 1);
+		enclosedMask.fill(1, y * width + left, y * width + right + 1);
 	}
-	for (const cell of region.cells) labels[cell] = 0;
-	floodFill(labels, width, outline, 0);
+	for (const cell of region.cells) enclosedMask[cell] = 0;
+	floodFill(enclosedMask, width, outline);
 	const enclosedCells: number[] = [];
 	for (let cell = top * width; cell < bottom * width; cell++) {
-		if (labels[cell] === UNVISITED) enclosedCells.push(cell);
+		if (enclosedMask[cell]) enclosedCells.push(cell);
 	}
 	return enclosedCells;
 }
 
 /** Returns the regions between the edges of `edgeMask`. */
 export function findRegions(grid: ColorGrid, edgeMask: Uint8Array): Region[] {
-	const regionIndexes = new Int32Array(edgeMask).map((isEdge) => (isEdge ? EDGE : UNVISITED));
-	const regions: Region[] = [];
-	for (let cell = 0; cell < regionIndexes.length; cell++) {
-		if (regionIndexes[cell] === UNVISITED) {
-			regions.push(
-				createRegion(grid, floodFill(regionIndexes, grid.width, [cell], regions.length)),
-			);
-		}
-	}
+	const smoothMask = edgeMask.map((isEdge) => 1 - isEdge);
+	const regionIndexes = new Int32Array(edgeMask.length);
+	const regions = findComponents(smoothMask, grid.width).map((cells, index): Region => {
+		for (const cell of cells) regionIndexes[cell] = index;
+		const bounds = getGridBounds(cells, grid.width);
+		return { cells, color: getMeanColor(grid, cells), bounds, crossings: [] };
+	});
 	const addCrossing = (cells: number[], nearCell: number, farCell: number) => {
 		regions[regionIndexes[nearCell]].crossings.push({ cells, farCell });
 	};

@@ -1,9 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { detectCorners } from "@/services/scan/detection/detectCorners";
 import { hashInteger } from "../../support/scenes/random";
 import {
 	createPolygon,
 	DESK_COLOR,
+	detectCorners,
 	drawPaper,
 	drawParagraph,
 	drawPhoto,
@@ -21,7 +21,7 @@ async function detectInPhoto(backgroundColor: string, ...shapes: string[]) {
 	return detectCorners({ data, ...PHOTO_SIZE });
 }
 
-describe("detectCorners", () => {
+describe("detectOutline", () => {
 	it("returns subpixel corners clockwise from the top left", async () => {
 		const corners = await detectInPhoto(DESK_COLOR, PRINTED_PAGE);
 		expect(getCornerError(corners, PAGE_CORNERS)).toBeLessThan(0.5);

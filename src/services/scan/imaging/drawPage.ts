@@ -1,0 +1,139 @@
+import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import { type Size, scaleSize } from "@/utils/size";
+import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
+import { getBounds, type Quad, scaleQuad } from "../geometry";
+import { createCleanStyle, createPlainStyle, type PageStyle } from "./looks";
+import { BLOCK_SIZE } from "./marks/blockGrid";
+import { Content } from "./marks/contentMap";
+import { getPageLayout, getPageScale, type PageLayout } from "./pageLayout";
+import { hasCardShape, type PaperClues } from "./paperFormats";
+import { getFlatteningMatrix, invertMatrix } from "./perspective";
+import { decodePhoto, openPhoto } from "./photoImage";
+import { createWarpShader, drawFlattened } from "./resampling";
+import { getImageSize, type SkiaScope } from "./SkiaScope";
+import type { PageEdit } from "./types";
+
+interface PageOptions {
+	/** Returns the page's scale relative to `layout.fullSize`. */
+	getScale(layout: PageLayout): number;
+	/** Whether the user said that the page is a card. */
+	isCard?: boolean;
+}
+
+interface DrawnPage {
+	image: SkImage;
+	layout: PageLayout;
+	clues?: PaperClues;
+}
+
+/** The resolution of the copy in which the light and the marks are measured. */
+const SAMPLE_DPI = 66;
+/** Bilinear sampling skips pixels below this scale. */
+const MIN_BILINEAR_SCALE = 0.5;
+/** The resolution of a downscaled photo relative to the page, which keeps the page sharp. */
+const OVERSAMPLING = 1.3;
+/** In blocks. Drawing the space between two words is faster than starting another draw. */
+const MAX_DRAWN_GAP = 3;
+const PIXELS_PER_TASK = 500_000;
+
+/** Raster surfaces ignore mipmaps under a perspective matrix, so downscaling precedes the warp. */
+function getPhotoScale(pageScale: number): number {
+	return pageScale < MIN_BILINEAR_SCALE ? pageScale * OVERSAMPLING : 1;
+}
+
+export function getSampleSize(layout: PageLayout): Size {
+	const blockCounts = scaleSize(layout.fullSize, getPageScale(layout, SAMPLE_DPI / BLOCK_SIZE));
+	return scaleSize(blockCounts, BLOCK_SIZE);
+}
+
+/** Leaves the parts of the page that lie outside the photo blank. */
+function clipToPhoto(
+	scope: SkiaScope,
+	canvas: SkCanvas,
+	photo: Size,
+	corners: Quad,
+	page: Size,
+): void {
+	const { x, y, width, height } = getBounds(corners);
+	if (x > -1 && y > -1 && x + width < photo.width + 1 && y + height < photo.height + 1) return;
+	const matrix = getFlatteningMatrix(corners, page);
+	canvas.concat(matrix);
+	canvas.clipRect({ x: 0, y: 0, ...photo }, scope.api.ClipOp.Intersect, false);
+	canvas.concat(invertMatrix(matrix));
+}
+
+/** Returns the index after the run of one content at `start`. It includes short, blank gaps. */
+function findRunEnd(contents: Uint8Array, start: number): number {
+	const content = contents[start];
+	let end = start + 1;
+	for (let index = end; index <= end + MAX_DRAWN_GAP; index++) {
+		if (contents[index] === content) end = index + 1;
+		else if (contents[index] !== Content.Blank) break;
+	}
+	return end;
+}
+
+/** Draws each run of blocks with the paint of its content, and yields to the event loop at times. */
+async function drawBlocks(
+	canvas: SkCanvas,
+	{ grid, paints }: PageStyle,
+	size: Size,
+): Promise<void> {
+	const getX = (column: number): number => Math.round((column * size.width) / grid.width);
+	const getY = (row: number): number => Math.round((row * size.height) / grid.height);
+	let taskPixelCount = 0;
+	for (let row = 0; row < grid.height; row++) {
+		const contents = grid.contents.subarray(row * grid.width, (row + 1) * grid.width);
+		const y = getY(row);
+		const height = getY(row + 1) - y;
+		for (let start = 0, end = 0; start < grid.width; start = end) {
+			end = findRunEnd(contents, start);
+			const paint = paints.get(contents[start]);
+			if (!paint) continue;
+			const x = getX(start);
+			const width = getX(end) - x;
+			canvas.drawRect({ x, y, width, height }, paint);
+			taskPixelCount += width * height;
+		}
+		if (taskPixelCount >= PIXELS_PER_TASK) {
+			taskPixelCount = 0;
+			await yieldToEventLoop();
+		}
+	}
+}
+
+/** Flattens, rotates and cleans the page in `photoBytes`. */
+export async function drawPage(
+	scope: SkiaScope,
+	photoBytes: Uint8Array,
+	edit: PageEdit,
+	options: PageOptions,
+): Promise<DrawnPage> {
+	const photo = openPhoto(scope, photoBytes);
+	const photoSize = getImageSize(photo);
+	const layout = getPageLayout(photoSize, edit);
+	const pageScale = options.getScale(layout);
+	const size = scaleSize(layout.fullSize, pageScale);
+	const sampleScale = edit.look === "original" ? 0 : getPageScale(layout, SAMPLE_DPI);
+	const source = decodePhoto(scope, photo, getPhotoScale(Math.max(pageScale, sampleScale)));
+	await yieldToEventLoop();
+
+	const corners = scaleQuad(layout.corners, photoSize, getImageSize(source));
+	const shader = createWarpShader(scope, source, corners, size);
+	const createStyle = async (): Promise<PageStyle> => {
+		if (edit.look === "original") return createPlainStyle(scope, shader, edit.look);
+		const sample = drawFlattened(scope, source, corners, getSampleSize(layout));
+		const isCard = options.isCard ?? hasCardShape(size);
+		const isCropped = edit.corners !== null;
+		return createCleanStyle(scope, { shader, size, sample, isCropped, isCard }, edit.look);
+	};
+	const style = await createStyle();
+	await yieldToEventLoop();
+
+	const surface = scope.createSurface(size);
+	const canvas = surface.getCanvas();
+	canvas.clear(style.blankColor);
+	clipToPhoto(scope, canvas, getImageSize(source), corners, size);
+	await drawBlocks(canvas, style, size);
+	return { image: scope.finishSurface(surface), layout, clues: style.clues };
+}

@@ -6,7 +6,8 @@ import type { BlockGrid } from "./blockGrid";
 const MAX_PALE_LEVEL = 0.95;
 const MIN_WATERMARK_LEVEL = 0.66;
 const MIN_HIGHLIGHTER_LEVEL = 0.55;
-const MAX_UNIFORM_RANGE = 0.035;
+const MAX_UNIFORM_RANGE = 0.03;
+const MAX_UNIFORM_STEP = 0.012;
 /** The least difference between two color channels, relative to the paper. */
 const MIN_HIGHLIGHTER_CHROMA = 0.14;
 /** In blocks. It reaches the edges of a mark, and the words that cross it. */
@@ -35,10 +36,13 @@ export function findPaleMarks(grid: BlockGrid, page: RgbaImage, blankPage: RgbaI
 	const centerBlocks = grid.markedBlocks.filter((block) => {
 		if (brightest[block] > MAX_PALE_LEVEL || brightest[block] < MIN_HIGHLIGHTER_LEVEL) return false;
 		if (!isUniform(block) && !isColored(block)) return false;
+		// Blurred print is smooth within a block, but differs from one block to the next.
+		const isAlike = (neighbor: number): boolean =>
+			isUniform(neighbor) && Math.abs(brightest[neighbor] - brightest[block]) < MAX_UNIFORM_STEP;
 		const rowNeighbors = [block - 1, block + 1];
 		const columnNeighbors = [block - width, block + width];
 		return (
-			(isUniform(block) && rowNeighbors.some(isUniform) && columnNeighbors.some(isUniform)) ||
+			(isUniform(block) && rowNeighbors.some(isAlike) && columnNeighbors.some(isAlike)) ||
 			(rowNeighbors.every(isColored) && columnNeighbors.every(isColored))
 		);
 	});

@@ -5,6 +5,8 @@ import type { BlockGrid } from "./blockGrid";
 const MIN_SHOW_THROUGH_LEVEL = 0.885;
 /** A faint mark with a larger fraction of darker blocks is on the front. */
 const MAX_DARKER_FRACTION = 0.12;
+/** In blocks, with their neighbors. Smaller darker spots within such a mark are noise. */
+const MIN_STROKE_AREA = 24;
 /** As fractions of the page. Without dark print, the faint marks are the print. */
 const MIN_DARK_AREA = 0.003;
 const MIN_SHOW_THROUGH_AREA = 0.01;
@@ -34,11 +36,15 @@ export function findShowThrough(
 		return [];
 	}
 	const isDarker = (block: number): boolean => darkest[block] < MIN_SHOW_THROUGH_LEVEL;
-	const nearDarkerMask = createMask(grid, faintBlocks.filter(isDarker), 1);
+	const darkerAreas = findComponents(createMask(grid, faintBlocks.filter(isDarker), 1), width);
+	const strokeMask = createMask(
+		grid,
+		darkerAreas.filter((area) => area.length >= MIN_STROKE_AREA).flat(),
+	);
 	const blocks = findComponents(createMask(grid, faintBlocks), width)
 		.filter((mark) => mark.filter(isDarker).length <= MAX_DARKER_FRACTION * mark.length)
 		.filter((mark) => !isRule(mark, width))
 		.flat()
-		.filter((block) => !nearDarkerMask[block]);
+		.filter((block) => !strokeMask[block]);
 	return blocks.length < minBlockCount ? [] : blocks;
 }

@@ -34,7 +34,7 @@ const HEADROOM = 1.05;
 /** Whether lamps and daylight rarely give `color` to white paper. Warm light is also greener. */
 function isTinted({ warmth, tint }: LogColor): boolean {
 	const excessTint = tint - 0.12 * Math.max(0, warmth);
-	return warmth > 0.8 || warmth < -0.3 || excessTint > 0.07 || tint < -0.14;
+	return warmth > 0.8 || warmth < -0.3 || excessTint > 0.07 || tint < -0.25;
 }
 
 /** Most cards are tinted, so a weaker color counts. */

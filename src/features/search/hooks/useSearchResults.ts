@@ -26,10 +26,14 @@ interface SearchState {
 	listAllIds(): Promise<string[]>;
 }
 
+function useMatchingLocations(searchText: string, scope?: DocumentLocation): DocumentLocation[] {
+	const categories = useCategories().data;
+	const folders = useFolders().data;
+	return categories && folders ? findLocations(searchText, { categories, folders }, scope) : [];
+}
+
 export function useSearchResults(inputText: string, scope?: DocumentLocation): SearchState {
 	const { library, search } = useServices();
-	const categories = useCategories().data ?? [];
-	const folders = useFolders().data ?? [];
 	const names = useDocumentList(JSON.stringify({ inputText, scope }), async (limit) => ({
 		...(await library.queries.searchDocuments(inputText, limit, scope)),
 		searchText: inputText,
@@ -37,7 +41,7 @@ export function useSearchResults(inputText: string, scope?: DocumentLocation): S
 
 	const nameList = names.query.data;
 	const searchText = nameList?.searchText ?? "";
-	const locations = findLocations(searchText, { categories, folders }, scope);
+	const locations = useMatchingLocations(searchText, scope);
 	const canApproximate = nameList?.totalCount === 0 && locations.length === 0;
 	const request = { searchText, scope, canApproximate };
 	const texts = useDocumentList(JSON.stringify(request), (limit) =>

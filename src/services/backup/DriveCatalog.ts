@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 import type { BackupFlags, BackupSummary } from "./apiContract";
 import type { BackupRecord } from "./BackupIndex";
@@ -42,6 +43,8 @@ export class DriveCatalog {
 	readonly state = createStore<{ backups: BackupSummary[] | null }>(() => ({ backups: null }));
 	/** Counts this phone's changes to Drive, which outdate a list that was requested earlier. */
 	private changeCount = 0;
+	/** Connecting and the open screen request a list at the same time. */
+	private readonly reconcileMutex = new Mutex();
 
 	constructor(
 		private readonly dependencies: BackupDependencies,
@@ -61,7 +64,7 @@ export class DriveCatalog {
 		);
 		if (changeCount !== this.changeCount) return this.listBackups(signal);
 
-		await this.reconcile(backups);
+		await this.setBackups(backups);
 		const { restoreOffer, lastBackupFileId } = status.getState();
 		const offeredBackup =
 			backups[0] && backups[0].id !== lastBackupFileId ? summarizePoint(backups[0], backups) : null;
@@ -103,7 +106,7 @@ export class DriveCatalog {
 
 	/** Call it when another account is connected: nothing is known of it until it is listed. */
 	async clearHistory(): Promise<void> {
-		await this.reconcile([]);
+		await this.setBackups([]);
 		this.clearList();
 	}
 
@@ -116,12 +119,16 @@ export class DriveCatalog {
 	private async applyChange(change: (backups: BackupSummary[]) => BackupSummary[]): Promise<void> {
 		this.changeCount++;
 		const { backups } = this.state.getState();
-		if (backups) await this.reconcile(change(backups));
+		if (backups) await this.setBackups(change(backups));
 	}
 
-	private async reconcile(backups: BackupSummary[]): Promise<void> {
-		const { coverage, index, status } = this.dependencies;
+	private setBackups(backups: BackupSummary[]): Promise<void> {
 		this.state.setState({ backups });
+		return this.reconcileMutex.runExclusive(() => this.reconcileStatus(backups));
+	}
+
+	private async reconcileStatus(backups: BackupSummary[]): Promise<void> {
+		const { coverage, index, status } = this.dependencies;
 		const intactBackups = listIntactBackups(backups);
 		await index.setKeysInDrive({
 			upload: intactBackups.map(getArchiveKey),
@@ -129,7 +136,7 @@ export class DriveCatalog {
 			restore: intactBackups.filter((point) => !hasLostSource(point, backups)).map(getArchiveKey),
 		});
 		const records = await index.listRecords();
-		if (this.state.getState().backups !== backups) return;
+		if (this.state.getState().backups === null) return;
 
 		const { unindexedBackup } = status.getState();
 		const lastBackup =

@@ -1,5 +1,7 @@
 import sharp from "sharp";
 import { beforeAll, describe, expect, test } from "vitest";
+import { getRectangleCorners } from "@/services/scan/geometry";
+import { writeJpegDensity } from "@/services/scan/imaging/jpegDensity";
 import { renderCardPage } from "@/services/scan/imaging/renderCardPage";
 import { renderPage } from "@/services/scan/imaging/renderPage";
 import type { RenderedPage } from "@/services/scan/imaging/types";
@@ -92,6 +94,15 @@ describe("the paper size", () => {
 		const { bytes } = await scanScene(greenPass, "color");
 		const page = await renderPage(skia, bytes, { ...UNEDITED, rotation: 90 }, "source");
 		expect(getMillimeters(page)).toEqual({ width: 88, height: 125 });
+	});
+
+	test("ignores a density of the photo that happens to fit the crop", async () => {
+		const { bytes } = await scanScene({ content: "" }, "original");
+		const photo = bytes.slice();
+		writeJpegDensity(photo, 72);
+		const corners = getRectangleCorners(scaleSize(PASSPORT_PAGE, 72 / 25.4));
+		const page = await renderPage(skia, photo, { ...UNEDITED, corners }, "standard");
+		expect(getMillimeters(page)).toEqual({ width: 297, height: 210 });
 	});
 
 	test("of a very long image stays within the limit of PDF readers", () => {

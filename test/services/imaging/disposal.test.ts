@@ -20,7 +20,7 @@ function trackSkiaObjects(failingMethod?: string) {
 					if (key === "dispose") liveObjects.delete(target);
 					const result = target[key](...parameters);
 					// A canvas belongs to its surface.
-					if (!result?.dispose || key === "getCanvas") return result;
+					if (!result?.dispose || key === "getCanvas" || result === target) return result;
 					liveObjects.add(result);
 					createdTypes.add(result.__typename__);
 					return wrapObject(result);

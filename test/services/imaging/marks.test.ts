@@ -82,6 +82,12 @@ describe("along the edges of a crop", () => {
 		expect((await measureArea(page, [0, 0, 209.9, 296.9])).minLevel).toBeGreaterThan(250);
 	});
 
+	test("a narrow band with print on it stays", async () => {
+		const heading = drawTextLines([SENTENCES[0]], { x: 20, y: 4.2, fontSize: 5, color: "white" });
+		const page = await scanShiftedCrop(drawRectangle([15, 0, 150, 6], "#235") + heading, 0);
+		expect((await measureArea(page, [20, 1, 140, 4])).color[1]).toBeLessThan(140);
+	});
+
 	test("print that touches the edge stays", async () => {
 		const page = await scanShiftedCrop(drawTextLines(SENTENCES, { x: 30, y: 2, fontSize: 4.5 }), 0);
 		expect((await measureArea(page, [30, 0.3, 100, 1.7])).color[1]).toBeLessThan(210);

@@ -1,4 +1,4 @@
-import type { Quad } from "../geometry";
+import { isConvexQuad, type Quad } from "../geometry";
 import { type Border, findBorders } from "./borders";
 import { findCandidates } from "./candidates";
 import { chooseCrop } from "./chooseCrop";
@@ -45,6 +45,7 @@ export function detectOutline(image: RgbaImage): Detection {
 	const corners = getOrderedCorners(sides);
 	const edges = sides.filter((_, index) => !candidate.borders[index].isFrame);
 	const isTentative = crop.noPageProbability > TENTATIVE_NO_PAGE_PROBABILITY;
-	const outline = isCrop(corners, image) ? { corners, edges, probability, isTentative } : null;
+	const isUsable = isConvexQuad(corners) && isCrop(corners, image);
+	const outline = isUsable ? { corners, edges, probability, isTentative } : null;
 	return { outline, borders };
 }

@@ -2,9 +2,9 @@ import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
 import { type Size, scaleSize } from "@/utils/size";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import { getBounds, type Quad, scaleQuad } from "../geometry";
+import { drawBlocks } from "./drawBlocks";
 import { createCleanStyle, createPlainStyle, type PageStyle } from "./looks";
 import { BLOCK_SIZE } from "./marks/blockGrid";
-import { Content } from "./marks/contentMap";
 import { getPageLayout, getPageScale, type PageLayout } from "./pageLayout";
 import { hasCardShape, type PaperClues } from "./paperFormats";
 import { getFlatteningMatrix, invertMatrix } from "./perspective";
@@ -22,6 +22,7 @@ interface PageOptions {
 
 interface DrawnPage {
 	image: SkImage;
+	photoSize: Size;
 	layout: PageLayout;
 	clues?: PaperClues;
 }
@@ -32,9 +33,6 @@ const SAMPLE_DPI = 66;
 const MIN_BILINEAR_SCALE = 0.5;
 /** The resolution of a downscaled photo relative to the page, which keeps the page sharp. */
 const OVERSAMPLING = 1.3;
-/** In blocks. Drawing the space between two words is faster than starting another draw. */
-const MAX_DRAWN_GAP = 3;
-const PIXELS_PER_TASK = 500_000;
 
 /** Raster surfaces ignore mipmaps under a perspective matrix, so downscaling precedes the warp. */
 function getPhotoScale(pageScale: number): number {
@@ -60,46 +58,6 @@ function clipToPhoto(
 	canvas.concat(matrix);
 	canvas.clipRect({ x: 0, y: 0, ...photo }, scope.api.ClipOp.Intersect, false);
 	canvas.concat(invertMatrix(matrix));
-}
-
-/** Returns the index after the run of one content at `start`. It includes short, blank gaps. */
-function findRunEnd(contents: Uint8Array, start: number): number {
-	const content = contents[start];
-	let end = start + 1;
-	for (let index = end; index <= end + MAX_DRAWN_GAP; index++) {
-		if (contents[index] === content) end = index + 1;
-		else if (contents[index] !== Content.Blank) break;
-	}
-	return end;
-}
-
-/** Draws each run of blocks with the paint of its content, and yields to the event loop at times. */
-async function drawBlocks(
-	canvas: SkCanvas,
-	{ grid, paints }: PageStyle,
-	size: Size,
-): Promise<void> {
-	const getX = (column: number): number => Math.round((column * size.width) / grid.width);
-	const getY = (row: number): number => Math.round((row * size.height) / grid.height);
-	let taskPixelCount = 0;
-	for (let row = 0; row < grid.height; row++) {
-		const contents = grid.contents.subarray(row * grid.width, (row + 1) * grid.width);
-		const y = getY(row);
-		const height = getY(row + 1) - y;
-		for (let start = 0, end = 0; start < grid.width; start = end) {
-			end = findRunEnd(contents, start);
-			const paint = paints.get(contents[start]);
-			if (!paint) continue;
-			const x = getX(start);
-			const width = getX(end) - x;
-			canvas.drawRect({ x, y, width, height }, paint);
-			taskPixelCount += width * height;
-		}
-		if (taskPixelCount >= PIXELS_PER_TASK) {
-			taskPixelCount = 0;
-			await yieldToEventLoop();
-		}
-	}
 }
 
 /** Flattens, rotates and cleans the page in `photoBytes`. */
@@ -134,6 +92,6 @@ export async function drawPage(
 	const canvas = surface.getCanvas();
 	canvas.clear(style.blankColor);
 	clipToPhoto(scope, canvas, getImageSize(source), corners, size);
-	await drawBlocks(canvas, style, size);
-	return { image: scope.finishSurface(surface), layout, clues: style.clues };
+	await drawBlocks(scope, canvas, style, size);
+	return { image: scope.finishSurface(surface), photoSize, layout, clues: style.clues };
 }

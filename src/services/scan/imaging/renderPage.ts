@@ -27,12 +27,13 @@ export async function renderPage(
 	const { dpi } = typeof output === "string" ? OUTPUT_SETTINGS[output] : output;
 	const scope = new SkiaScope(api);
 	try {
-		const { image, layout, clues } = await drawPage(scope, photoBytes, edit, {
+		const { image, photoSize, layout, clues } = await drawPage(scope, photoBytes, edit, {
 			getScale: (pageLayout) => getPageScale(pageLayout, dpi),
 		});
-		const paperSize =
-			findRecordedPaperSize(layout.fullSize, photoBytes) ??
-			estimatePaperSize(layout.fullSize, clues);
+		// The arbitrary density of a camera's photo could match the size of a crop by chance.
+		const isSavedPage = findRecordedPaperSize(photoSize, photoBytes) !== undefined;
+		const recordedSize = isSavedPage ? findRecordedPaperSize(layout.fullSize, photoBytes) : null;
+		const paperSize = recordedSize ?? estimatePaperSize(layout.fullSize, clues);
 		return encodePage(api, image, getJpegQuality(output, layout.fullDpi), paperSize);
 	} finally {
 		scope.releaseAll();

@@ -15,7 +15,10 @@ const MAX_DESK_LEVEL = 0.94;
 /** In blocks. A sliver is longer than a word, and thinner than a margin or a printed band. */
 const MIN_SLIVER_LENGTH = 24;
 const MAX_SLIVER_DEPTH = 10;
-const MAX_DEEP_FRACTION = 0.25;
+const MAX_KEPT_FRACTION = 0.25;
+/** In blocks: the blur of the paper's edge. Further out, a sharp contrast is print on a band. */
+const EDGE_WIDTH = 2;
+const MAX_DESK_CONTRAST = 0.2;
 
 function getGridSides(width: number, height: number): GridSide[] {
 	return [
@@ -26,7 +29,7 @@ function getGridSides(width: number, height: number): GridSide[] {
 	];
 }
 
-/** Returns the blocks from `borderBlock` to the paper, or none if the paper is too far in. */
+/** Returns the blocks from `borderBlock` to the paper, or none if they are deep or printed. */
 function crossSliver(grid: BlockGrid, borderBlock: number, inwardStep: number): number[] {
 	const blocks = [borderBlock];
 	let block = borderBlock;
@@ -35,6 +38,10 @@ function crossSliver(grid: BlockGrid, borderBlock: number, inwardStep: number): 
 		block += inwardStep;
 		blocks.push(block);
 	}
+	const hasPrint = blocks
+		.slice(0, -EDGE_WIDTH)
+		.some((deskBlock) => grid.brightest[deskBlock] - grid.darkest[deskBlock] > MAX_DESK_CONTRAST);
+	if (hasPrint) return [];
 	const fringeBlock = block + inwardStep;
 	const isFringeBlank = grid.darkest[fringeBlock + inwardStep] > MAX_DESK_LEVEL;
 	return isFringeBlank ? [...blocks, fringeBlock] : blocks;
@@ -66,8 +73,8 @@ export function findSlivers(grid: BlockGrid, sample: RgbaImage, blankPage: RgbaI
 			const crossings = run.map((position) =>
 				crossSliver(clearedGrid, getBlock(position), side.inwardStep),
 			);
-			const deepCount = crossings.filter((blocks) => blocks.length === 0).length;
-			return deepCount > MAX_DEEP_FRACTION * run.length + MAX_SLIVER_DEPTH ? [] : crossings.flat();
+			const keptCount = crossings.filter((blocks) => blocks.length === 0).length;
+			return keptCount > MAX_KEPT_FRACTION * run.length + MAX_SLIVER_DEPTH ? [] : crossings.flat();
 		});
 		for (const block of sliverBlocks) clearedGrid.brightest[block] = 1;
 		return [...fringeBlocks, ...sliverBlocks];

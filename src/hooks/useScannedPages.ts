@@ -8,8 +8,11 @@ interface ScannedPages {
 	pages: DraftPage[];
 	/** The scanner returns to the calling screen. */
 	openScanner(): void;
-	/** Resolves to the verified JPEG of each page, or to none when `signal` aborts. */
-	renderPages(signal?: AbortSignal): Promise<(PageImage & { pageId: string })[]>;
+	/**
+	 * Resolves to the verified JPEG of each scanned page in `pageIds`, or to none when `signal`
+	 * aborts. An error numbers its page by the index in `pageIds`.
+	 */
+	renderPages(pageIds: string[], signal?: AbortSignal): Promise<(PageImage & { pageId: string })[]>;
 	discardPages(): void;
 }
 
@@ -35,7 +38,8 @@ export function useScannedPages(): ScannedPages {
 			setDraftId(id);
 			navigation.navigate("Scanner", { draftId: id, returnsToCaller: true });
 		},
-		renderPages: async (signal) => (draft ? scan.saver.renderPages(draft.id, signal) : []),
+		renderPages: async (pageIds, signal) =>
+			draft ? scan.saver.renderPages(draft.id, pageIds, signal) : [],
 		discardPages() {
 			if (draft) scan.discardDraft(draft.id);
 		},

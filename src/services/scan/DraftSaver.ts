@@ -84,14 +84,17 @@ export class DraftSaver {
 		this.signals.abortDraft(draftId);
 	}
 
-	/** Returns the verified full-size image of each page, or no image when `signal` aborts. */
+	/** Returns the verified image of each page that is in `pageIds`, or none when `signal` aborts. */
 	async renderPages(
 		draftId: string,
+		pageIds: string[],
 		signal?: AbortSignal,
 	): Promise<(PageImage & { pageId: string })[]> {
-		await this.finishRendering(draftId, keepTogether, signal);
+		const selectPages: SplitPages = (pages) => [pages.filter(({ id }) => pageIds.includes(id))];
+		await this.finishRendering(draftId, selectPages, signal);
 		if (signal?.aborted) return [];
-		const pages = this.listPages(draftId);
+		const [pages] = selectPages(this.listPages(draftId));
+		assertPagesFinished([pages], pageIds);
 		return listFullImages(pages).map((image, index) => ({ ...image, pageId: pages[index].id }));
 	}
 
@@ -119,6 +122,10 @@ export class DraftSaver {
 				if (signal.aborted) return "cancelled";
 				const draft = this.drafts.getDraft(draftId);
 				if (!draft || !hasUnsavedPages(draft)) return "saved";
+				assertPagesFinished(
+					splitPages(draft.pages),
+					draft.pages.map(({ id }) => id),
+				);
 				const changes = await getChanges(draft);
 				(await writer.applyChanges(changes, { signal, adoptSources: true })).finalize();
 			} catch (error) {
@@ -130,21 +137,19 @@ export class DraftSaver {
 		});
 	}
 
-	/** Rejects when a page fails to render again. */
+	/** Resolves when each page is finished or has failed again, or when `signal` aborts. */
 	private async finishRendering(
 		draftId: string,
 		splitPages: SplitPages,
 		signal: AbortSignal | undefined,
 	): Promise<void> {
-		const listDocuments = (): DraftPage[][] => splitPages(this.listPages(draftId));
-		const isFinished = (): boolean => !findUnfinishedPage(listDocuments());
+		const isFinished = (): boolean => !findUnfinishedPage(splitPages(this.listPages(draftId)));
 		await this.repair.repairDraft(draftId);
 		if (isFinished()) return;
 		await assertFreeSpace(this.context.device.fileSystem);
 		if (signal?.aborted) return;
 		this.renderQueue.openDraft(draftId);
 		await this.renderQueue.waitUntil(isFinished, signal);
-		if (!signal?.aborted) assertPagesFinished(listDocuments());
 	}
 
 	private listPages(draftId: string): DraftPage[] {

@@ -10,10 +10,11 @@ export function findUnfinishedPage(documents: DraftPage[][]): DraftPage | undefi
 	)[0];
 }
 
-export function assertPagesFinished(documents: DraftPage[][]): void {
+/** The error numbers the page by its index in `pageIds`. */
+export function assertPagesFinished(documents: DraftPage[][], pageIds: string[]): void {
 	const page = findUnfinishedPage(documents);
 	if (!page) return;
-	const index = documents.flat().indexOf(page);
+	const index = pageIds.indexOf(page.id);
 	const code = page.lacksStorage ? "library.errors.notEnoughStorage" : "scan.errors.pageFailed";
 	throw new AppError(code, `The page at index ${index} has no image`, {
 		values: { number: index + 1 },

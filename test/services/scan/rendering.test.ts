@@ -110,6 +110,13 @@ describe("a page that cannot be rendered", () => {
 		expect(await readSavedWidths(context, draftId)).toEqual([30, 32]);
 	});
 
+	test("does not keep the other pages from a caller that leaves it out", async () => {
+		const { context, draftId, pageIds } = await createDraftWithDamagedPage();
+		const images = await context.scan.saver.renderPages(draftId, [pageIds[0], pageIds[2]]);
+
+		expect(images.map(({ width }) => width)).toEqual([30, 32]);
+	});
+
 	test("is retried by the save", async () => {
 		const context = await launchScan();
 		vi.spyOn(context.device, "loadSkia").mockRejectedValueOnce(new Error("Out of memory"));

@@ -61,7 +61,10 @@ export function useEditedPages(previews: PagePreview[]): PageEditor {
 		},
 		openScanner: scanned.openScanner,
 		async listEditedPages(signal) {
-			const scans = await scanned.renderPages(signal);
+			const scans = await scanned.renderPages(
+				pages.map(({ id }) => id),
+				signal,
+			);
 			if (signal?.aborted) return [];
 			return pages.map((page) => {
 				const { quarterTurns } = page;

@@ -7,6 +7,8 @@ export async function visitText(tour: Tour) {
 		{ path: "Business/Deposit slip" },
 		{ path: "Financial/Deposits/Scan 2026-03-14 10.41", pageCount: 3 },
 	];
+	// Tests start with reading switched off.
+	await page.addInitScript(() => localStorage.removeItem("settings\\text"));
 	await tour.openApp(`documents=${encodeURIComponent(JSON.stringify(documents))}`);
 	await tour.pressButtons("library.search.label");
 	await tour.getField("library.search.label").fill("plumbimg");

@@ -5,7 +5,7 @@ import Merge from "lucide-react-native/icons/merge";
 import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
@@ -45,13 +45,6 @@ export function SelectionHeader({
 	const documentIds = [...(selection.selectedIds ?? [])];
 	const sizeBytes = useTotalSize(documentIds);
 	useHardwareBack(selection.endSelection, useIsFocused());
-
-	// An Undo can take selected documents out of the list, and Delete would still reach them.
-	const [initialCount] = useState(totalCount);
-	useEffect(() => {
-		if (totalCount < initialCount) selection.endSelection();
-	}, [totalCount, initialCount, selection]);
-
 	return (
 		<View style={styles.header}>
 			<IconButton

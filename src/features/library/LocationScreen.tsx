@@ -30,7 +30,7 @@ export function LocationScreen({ route }: ScreenProps<"Location">): ReactElement
 	);
 	const { query, loadMore, listAllIds } = useLocationDocuments(location, sort);
 	const name = (folder ?? category)?.name ?? "";
-	const selection = useSelection();
+	const selection = useSelection(query.data?.totalCount);
 	const isSelecting = selection.selectedIds !== null;
 
 	function renderContent(): ReactElement {

@@ -14,8 +14,15 @@ export interface Selection {
 	endSelection(): void;
 }
 
-export function useSelection(): Selection {
+/**
+ * The selection ends when `itemCount` falls. An Undo can take selected items out of a list, and
+ * Delete would still reach them.
+ */
+export function useSelection(itemCount = 0): Selection {
 	const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null);
+	const [previousCount, setPreviousCount] = useState(itemCount);
+	if (itemCount !== previousCount) setPreviousCount(itemCount);
+	if (itemCount < previousCount) setSelectedIds(null);
 
 	function toggleIds(ids: string[]): void {
 		setSelectedIds((currentIds) => {

@@ -22,6 +22,8 @@ export function ActionList<Item>({
 		<>
 			<FlashList
 				{...listProps}
+				// Rows that only inform take no focus, so a keyboard could not scroll them otherwise.
+				tabIndex={0}
 				keyboardDismissMode="on-drag"
 				keyboardShouldPersistTaps="handled"
 				maintainVisibleContentPosition={{ disabled: true }}

@@ -1,8 +1,9 @@
 import type { Route } from "@playwright/test";
 import { API_ERROR_STATUS } from "@/services/backup/apiContract";
+import { createImage } from "../../support/generatedFiles";
 import { deleteStoredFile, listStoredFiles, pressButtons, writeSetting } from "../support/app";
 import { CHUNK_URL_PATTERN } from "../support/backup";
-import type { Tour } from "./Tour";
+import { LONG_NAMES, type Tour } from "./Tour";
 
 async function reportSettings(tour: Tour, stateName: string) {
 	const heading = tour.page.getByRole("heading", { name: tour.t("backup.title"), exact: true });
@@ -59,13 +60,18 @@ async function addCategory(tour: Tour, name: string) {
 
 async function visitIncompleteBackups(tour: Tour) {
 	const { page } = tour;
+	await tour.pressButtons("common.back", "common.add");
+	await tour.pickFiles("library.add.import", [
+		{ name: `${LONG_NAMES.document}.png`, buffer: await createImage("png") },
+	]);
 	const changeUpload = page.waitForResponse(CHUNK_URL_PATTERN);
-	await addCategory(tour, "Flat");
+	await tour.pressButtons("common.save");
 	await changeUpload;
+	await tour.pressButtons("common.back", "settings.title");
 	await page.getByRole("switch", { name: tour.t("backup.automatic.label") }).click();
 	await deleteStoredFile(
 		page,
-		(await listStoredFiles(page)).find((path) => !path.includes("thumbnail")),
+		(await listStoredFiles(page)).find((path) => path.endsWith(".png")),
 	);
 	for (const name of ["Car", "Pets", "Garden"]) {
 		await addCategory(tour, name);

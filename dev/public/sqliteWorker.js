@@ -5,6 +5,8 @@ import initializeSqlite from "/vendor/@sqlite.org/sqlite-wasm/dist/index.mjs";
 const LOCK_TIMEOUT_MS = 5000;
 // A database, its write-ahead log, its journal and a copy.
 const FILES_PER_DATABASE = 4;
+// Each of its files has a header that starts with the path of the database.
+const LEGACY_POOL = { directoryName: "expo-sqlite", headerBytes: 4096 };
 
 globalThis.sqlite3ApiConfig = { disable: { vfs: { kvvfs: true, opfs: true, "opfs-wl": true } } };
 
@@ -17,9 +19,30 @@ function acquireLock() {
 	});
 }
 
-const poolPromise = Promise.all([initializeSqlite(), acquireLock()]).then(([sqlite]) =>
-	sqlite.installOpfsSAHPoolVfs({ initialCapacity: FILES_PER_DATABASE }),
-);
+/** Moves the databases that release 1.0.0 stored through expo-sqlite into `pool`. */
+async function importLegacyDatabases(pool) {
+	const root = await navigator.storage.getDirectory();
+	const directory = await root.getDirectoryHandle(LEGACY_POOL.directoryName).catch(() => null);
+	if (!directory) return;
+	for await (const handle of directory.values()) {
+		const file = await handle.getFile();
+		const [path] = (await file.slice(0, LEGACY_POOL.headerBytes).text()).split("\0");
+		if (!path.endsWith(".db")) continue;
+		const content = await file.slice(LEGACY_POOL.headerBytes).arrayBuffer();
+		await pool.reserveMinimumCapacity(pool.getFileCount() + 1);
+		pool.importDb(`/${path.split("/").at(-1)}`, content);
+	}
+	await root.removeEntry(LEGACY_POOL.directoryName, { recursive: true });
+}
+
+async function openPool() {
+	const [sqlite] = await Promise.all([initializeSqlite(), acquireLock()]);
+	const pool = await sqlite.installOpfsSAHPoolVfs({ initialCapacity: FILES_PER_DATABASE });
+	await importLegacyDatabases(pool);
+	return pool;
+}
+
+const poolPromise = openPool();
 const connections = [];
 
 const methods = {

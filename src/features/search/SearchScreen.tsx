@@ -38,7 +38,7 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
 	const actions = useDocumentRowActions(openOverlay, selection);
 	const describeLocation = useDescribeLocation();
 
-	const items = results ? createResultItems(results, isExpanded, t) : [];
+	const [firstHeading, ...items] = results ? createResultItems(results, isExpanded, t) : [];
 	const nameCount = results?.names.totalCount ?? 0;
 	const hasNoExactMatch = nameCount === 0 && Boolean(results?.text?.similarNames);
 	const emptyTitle = results?.searchText
@@ -65,7 +65,8 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
 	function handleScroll(): void {
 		const lastVisibleIndex = listRef.current?.computeVisibleIndices().endIndex ?? 0;
 		const loadedCount = results?.names.documents.length ?? 0;
-		if (items[loadedCount]?.type === "name" && lastVisibleIndex > loadedCount / 2) loadMoreNames();
+		if (items[loadedCount - 1]?.type === "name" && lastVisibleIndex > loadedCount / 2)
+			loadMoreNames();
 	}
 
 	function renderResults(): ReactElement {
@@ -103,6 +104,8 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
 				) : (
 					<SearchField value={inputText} scope={scope} onChangeText={changeInputText} />
 				)}
+				{/* Outside the list, whose rows are recycled, so that a tap survives new results. */}
+				{firstHeading && renderRow({ item: firstHeading })}
 				{renderResults()}
 				<UnreadPagesNote />
 				{overlay}

@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DiscardDialog } from "@/components/scan/DiscardDialog";
 import { formatPhotoNames } from "@/components/scan/formatPhotoNames";
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { PromptCard } from "@/components/ui/PromptCard";
+import { ResumeCard } from "@/components/ui/ResumeCard";
 import {
 	useDraftActions,
 	useInterruptedPhotoBatches,
 	useIsEditSuspended,
 	useUnsavedDrafts,
 } from "@/hooks/drafts";
-import { useOverlay } from "@/hooks/ui/useOverlay";
 import { listMissingNames, type PhotoBatch } from "@/services/scan/PhotoBatches";
 import type { Draft } from "@/services/scan/types";
 
@@ -22,7 +20,6 @@ function DraftCard({ draft }: { draft: Draft }): ReactElement | null {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { resumeDraft, discardDraft } = useDraftActions();
-	const [overlay, openOverlay] = useOverlay();
 	const description = [name, t("common.pageCount", { count: pages.length })]
 		.filter(Boolean)
 		.join(" · ");
@@ -32,36 +29,20 @@ function DraftCard({ draft }: { draft: Draft }): ReactElement | null {
 		navigation.navigate("SaveScan", { draftId: id });
 	}
 
-	function confirmDiscard(): void {
-		openOverlay(DiscardDialog, {
-			title: t(isEdit ? "scan.drafts.discardEditTitle" : "scan.drafts.discardTitle"),
-			message: description,
-			confirmLabel: t("scan.drafts.discard"),
-			onConfirm: () => discardDraft(id),
-		});
-	}
-
 	if (isSuspended) return null;
 	return (
-		<PromptCard
+		<ResumeCard
 			title={t(isEdit ? "scan.drafts.editTitle" : "scan.drafts.title")}
 			detail={description}
-		>
-			<ButtonRow>
-				<Button
-					label={t("scan.drafts.resume")}
-					accessibilityHint={description}
-					onPress={openSaveScreen}
-				/>
-				<Button
-					label={t("scan.drafts.discard")}
-					accessibilityHint={description}
-					variant="secondary"
-					onPress={confirmDiscard}
-				/>
-			</ButtonRow>
-			{overlay}
-		</PromptCard>
+			resumeLabel={t("scan.drafts.resume")}
+			discardLabel={t("scan.drafts.discard")}
+			confirmation={{
+				title: t(isEdit ? "scan.drafts.discardEditTitle" : "scan.drafts.discardTitle"),
+				message: description,
+			}}
+			onResume={openSaveScreen}
+			onDiscard={() => discardDraft(id)}
+		/>
 	);
 }
 

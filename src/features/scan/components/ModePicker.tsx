@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RadioSegments } from "@/components/ui/RadioSegments";
 import { usePreference } from "@/hooks/preferences";
+import { createOptions, SCAN_MODES } from "./scanOptions";
 
 /** Selects how the next pages are captured, in this scan and in later ones. */
 export function ModePicker(): ReactElement {
@@ -10,11 +11,7 @@ export function ModePicker(): ReactElement {
 	return (
 		<RadioSegments
 			label={t("scan.settings.mode")}
-			options={{
-				page: t("scan.settings.page.label"),
-				stack: t("scan.settings.stack.label"),
-				card: t("scan.settings.card.label"),
-			}}
+			options={createOptions(SCAN_MODES, (option) => t(`scan.settings.${option}.label`))}
 			value={mode}
 			onChange={setMode}
 		/>

@@ -20,6 +20,7 @@ import { Magnifier } from "./crop/Magnifier";
 import { EditorLayout } from "./EditorLayout";
 import { PagePreview } from "./PagePreview";
 import { PageTools } from "./PageTools";
+import { createOptions, PAGE_LOOKS } from "./scanOptions";
 import { Warning } from "./Warning";
 
 interface PageReviewProps extends PropsWithChildren {
@@ -45,13 +46,10 @@ export function PageReview({ draft, page, leading, children }: PageReviewProps):
 	const isCropping = isCropSelected && photo.analysis !== null && !page.hasFailed;
 	const cornersToRestore = corners === null ? (photo.analysis?.corners ?? null) : null;
 	const outlineProblem = getOutlineProblem({ ...photo, isOutlineConfirmed: false });
-	const lookLabels: Record<PageLook, string> = {
-		color: t("scan.looks.color"),
-		gray: t("scan.looks.gray"),
-		blackWhite: t("scan.looks.blackWhite"),
-		// The photo of a saved page no longer exists.
-		original: t(isSavedPageCopy(page) ? "scan.looks.asSaved" : "scan.looks.original"),
-	};
+	// The photo of a saved page no longer exists, so its original look is the saved one.
+	const lookLabels = createOptions(PAGE_LOOKS, (option) =>
+		t(`scan.looks.${option === "original" && isSavedPageCopy(page) ? "asSaved" : option}`),
+	);
 
 	function setLook(newLook: PageLook): void {
 		editor.setLook(draft.id, page.id, newLook);

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { DiscardDialog } from "@/components/scan/DiscardDialog";
 import { Button } from "@/components/ui/Button";
+import { DiscardDialog } from "@/components/ui/DiscardDialog";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { Text } from "@/components/ui/Text";
 import { useDraftActions, useStartEditDraft } from "@/hooks/drafts";

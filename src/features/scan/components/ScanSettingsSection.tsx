@@ -9,6 +9,7 @@ import { Section } from "@/components/ui/Section";
 import { usePreference } from "@/hooks/preferences";
 import { useDevice } from "@/hooks/useDevice";
 import type { Preferences } from "@/services/preferencesStore";
+import { createOptions, PAGE_LOOKS, SCAN_MODES } from "./scanOptions";
 
 export function ScanSettingsSection(): ReactElement {
 	const { t } = useTranslation();
@@ -42,23 +43,14 @@ export function ScanSettingsSection(): ReactElement {
 			<ChoiceRow
 				label={t("scan.settings.mode")}
 				Icon={Layers}
-				options={{
-					page: describeOption("page"),
-					stack: describeOption("stack"),
-					card: describeOption("card"),
-				}}
+				options={createOptions(SCAN_MODES, describeOption)}
 				value={mode}
 				onChange={setMode}
 			/>
 			<ChoiceRow
 				label={t("scan.settings.look")}
 				Icon={Contrast}
-				options={{
-					color: { label: t("scan.looks.color") },
-					gray: { label: t("scan.looks.gray") },
-					blackWhite: { label: t("scan.looks.blackWhite") },
-					original: { label: t("scan.looks.original") },
-				}}
+				options={createOptions(PAGE_LOOKS, (option) => ({ label: t(`scan.looks.${option}`) }))}
 				value={look}
 				onChange={setLook}
 			/>

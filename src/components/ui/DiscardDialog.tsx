@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { ConfirmDialog } from "./ConfirmDialog";
 
 /** Confirms a destructive action that takes effect at once, and closes itself. */
 export function DiscardDialog(props: ComponentProps<typeof ConfirmDialog>): ReactElement {

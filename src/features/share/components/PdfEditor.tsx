@@ -5,23 +5,17 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useShowLocation } from "@/hooks/folders";
 import { useGoBack } from "@/hooks/ui/useGoBack";
 import { useLeaveConfirmation } from "@/hooks/ui/useLeaveConfirmation";
-import type { OpenedDocument } from "@/services/pdf/openDocuments";
-import type { PdfWorkspace } from "@/services/pdf/PdfWorkspace";
 import { endUndoOffer } from "@/utils/toastStore";
 import { useSavePdfEdit } from "../hooks/pageChanges";
 import { useEditedPages } from "../hooks/useEditedPages";
 import { DiscardChangesDialog } from "./DiscardChangesDialog";
+import type { DocumentToolProps } from "./DocumentToolScreen";
 import { EditorPages } from "./EditorPages";
 import { GridControls } from "./GridControls";
 import { JobDialog } from "./JobProgress";
 import { Note } from "./Note";
 
-interface PdfEditorProps {
-	workspace: PdfWorkspace;
-	document: OpenedDocument;
-}
-
-export function PdfEditor({ workspace, document }: PdfEditorProps): ReactElement {
+export function PdfEditor({ workspace, document }: DocumentToolProps): ReactElement {
 	const { t } = useTranslation();
 	const goBack = useGoBack();
 	const showLocation = useShowLocation();

@@ -6,11 +6,10 @@ import { RadioSegments } from "@/components/ui/RadioSegments";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import { useShowLocation } from "@/hooks/folders";
-import type { OpenedDocument } from "@/services/pdf/openDocuments";
-import type { PdfWorkspace } from "@/services/pdf/PdfWorkspace";
 import { cutIntoParts, sortIndexes } from "@/services/pdf/pageRanges";
 import { getPartName } from "../derivedNames";
 import { useSplitDocument } from "../hooks/pageChanges";
+import type { DocumentToolProps } from "./DocumentToolScreen";
 import { GridControls } from "./GridControls";
 import { JobDialog } from "./JobProgress";
 import { Note } from "./Note";
@@ -20,12 +19,7 @@ type SplitMode = "cuts" | "pages";
 
 const NO_CHECKS: Record<SplitMode, ReadonlySet<number>> = { cuts: new Set(), pages: new Set() };
 
-interface SplitFormProps {
-	workspace: PdfWorkspace;
-	document: OpenedDocument;
-}
-
-export function SplitForm({ workspace, document }: SplitFormProps): ReactElement {
+export function SplitForm({ workspace, document }: DocumentToolProps): ReactElement {
 	const { t } = useTranslation();
 	const showLocation = useShowLocation();
 	const splitting = useSplitDocument(workspace);

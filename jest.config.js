@@ -33,6 +33,8 @@ function createProject(platform) {
 		testMatch: ["**/*.test.{ts,tsx}"],
 		moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
 		transform: {
+			// Babel needs minutes for this one file.
+			"/unpdf/dist/pdfjs\\.mjs$": "<rootDir>/test/screens/support/transformWithEsbuild.js",
 			"\\.[jt]sx?$": ["babel-jest", babelOptions],
 			"\\.mjs$": ["babel-jest", babelOptions],
 		},

@@ -30,6 +30,7 @@ export function killApp() {
 	abandonNativeCalls();
 	closeDatabases();
 	DeviceEventEmitter.removeAllListeners("appStateDidChange");
+	DeviceEventEmitter.removeAllListeners("url");
 	discardToasts();
 }
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { unstable_IdlePriority, unstable_scheduleCallback } from "scheduler";
 
 const TIMEOUT_MS = 60_000;
-const POLL_INTERVAL_MS = 10;
+const POLL_INTERVAL_MS = 25;
 const MAX_LATE_POLL_COUNT = 200;
 const LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
 
@@ -47,6 +47,8 @@ export function findText(text: string | RegExp) {
 }
 
 export function queryButton(name: string | RegExp) {
+	// A role query is slow enough to delay the app while it is polled, so a quick query goes first.
+	if (!screen.queryAllByLabelText(name)[0] && !screen.queryAllByText(name)[0]) return null;
 	return screen.queryByRole(/^(button|checkbox)$/, { name, disabled: false });
 }
 

@@ -1,3 +1,4 @@
+const path = require("node:path");
 const resolveWithPreset = require("@react-native/jest-preset/jest/resolver");
 
 // Metro prefers a package's `react-native` entry. Its `main` entry has no compilable worklets.
@@ -6,8 +7,15 @@ function preferReactNativeEntry(packageJson) {
 	return typeof entry === "string" ? { ...packageJson, main: entry } : packageJson;
 }
 
+// Jest cannot resolve chrono-node's export patterns. This is the file that Metro bundles.
+function expandChronoLocale(request) {
+	return request.replace(/^chrono-node\/(\w+)$/, (_match, locale) =>
+		path.join(require.resolve("chrono-node"), "../../esm/locales", locale, "index.js"),
+	);
+}
+
 module.exports = (request, options) =>
-	resolveWithPreset(request, {
+	resolveWithPreset(expandChronoLocale(request), {
 		...options,
 		packageFilter: preferReactNativeEntry,
 		// zip.js exports its core only as an ES module.

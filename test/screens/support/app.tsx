@@ -9,12 +9,15 @@ import { closeDatabases } from "../fakes/storage";
 
 let device: Device | undefined;
 let Root: ComponentType;
+const timers: NodeJS.Timeout[] = [];
 
 function runEntryPoint() {
 	const createApp = jest.spyOn(appModule, "createApp");
 	const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 	require("../../../index");
 	[device] = createApp.mock.lastCall;
+	// The cleanup of a killed app would otherwise delete the files of the next one.
+	device.startTimer = (callback, delayMs) => void timers.push(setTimeout(callback, delayMs));
 	const [, getRootComponent] = registerComponent.mock.lastCall;
 	return getRootComponent();
 }
@@ -28,6 +31,7 @@ export function launchApp() {
 export function killApp() {
 	screen.unmount();
 	abandonNativeCalls();
+	for (const timer of timers.splice(0)) clearTimeout(timer);
 	closeDatabases();
 	DeviceEventEmitter.removeAllListeners("appStateDidChange");
 	DeviceEventEmitter.removeAllListeners("url");

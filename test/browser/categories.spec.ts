@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { createImage } from "../support/generatedFiles";
 import { getButton, getItem, getNameField, openApp, pressButtons, submitName } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { pressSortableItem } from "./support/gestures";
 import { openLibrary } from "./support/library";
 import { pickFiles } from "./support/media";
 
@@ -43,8 +44,7 @@ test("a new category survives a reload", async ({ page }) => {
 });
 
 test("a long press opens the menu that renames a category", async ({ page }) => {
-	await getItem(page, "Education").hover();
-	await page.mouse.down();
+	await pressSortableItem(getItem(page, "Education"));
 	await getButton(page, "Rename").waitFor();
 	await page.mouse.up();
 	await pressButtons(page, "Rename");

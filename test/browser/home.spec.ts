@@ -1,5 +1,6 @@
 import { getButton, getItem, openItems, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { pressSortableItem } from "./support/gestures";
 import { getDocumentRows, openLibrary } from "./support/library";
 
 test("Home lists the recent documents, and a tap opens one", async ({ page }) => {
@@ -18,8 +19,7 @@ test("one tap on Home opens the scanner", async ({ page }) => {
 test("a dragged category keeps its new position", async ({ page }) => {
 	await openLibrary(page);
 	const { x, y, width, height } = await getItem(page, "Education").boundingBox();
-	await getItem(page, "Financial").hover();
-	await page.mouse.down();
+	await pressSortableItem(getItem(page, "Financial"));
 	await getButton(page, "Rename").waitFor();
 	await page.mouse.move(x + width / 2, y + height / 2, { steps: 12 });
 	await page.mouse.up();

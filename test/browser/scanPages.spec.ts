@@ -1,6 +1,7 @@
 import { createImage } from "../support/generatedFiles";
 import { getButton, getItem, openApp, openItems, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { pressSortableItem } from "./support/gestures";
 import { confirmDeletion } from "./support/library";
 import { captureViewerPage, getQuarterColors, importFiles } from "./support/media";
 import {
@@ -41,8 +42,7 @@ test.describe("on Save Document", () => {
 	test("a long press and a drag reorder the pages", async ({ page }) => {
 		const firstPage = getPageCell(page, 1);
 		const target = await getPageCell(page, 3).boundingBox();
-		await firstPage.hover();
-		await page.mouse.down();
+		await pressSortableItem(firstPage);
 		// The cell grows when the long press has picked it up.
 		await expect
 			.poll(async () => (await firstPage.boundingBox()).width)

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 /** Moves one finger for each pair of x coordinates along the line at `y`. */
 export async function dragFingers(
@@ -57,4 +57,18 @@ export async function doubleTapAt(button: Locator, point?: { x: number; y: numbe
 		await interval;
 		document.elementFromPoint(clientX, clientY).dispatchEvent(createTap());
 	}, point);
+}
+
+/** Presses an item of a sortable grid and keeps the mouse button down. */
+export async function pressSortableItem(item: Locator) {
+	// The grid ignores a touch until it has measured its items and positioned their wrappers.
+	await expect
+		.poll(() =>
+			item
+				.locator("xpath=ancestor::*[position() <= 4]")
+				.evaluateAll((wrappers) => wrappers.map((wrapper) => getComputedStyle(wrapper).position)),
+		)
+		.toContain("absolute");
+	await item.hover();
+	await item.page().mouse.down();
 }

@@ -37,6 +37,7 @@ async function createReleasedTables() {
 		schema,
 		createSchema: true,
 		migrationsTable: "migrations",
+		advisoryLockMode: "wait",
 		log() {},
 	});
 	expect(applied.map(({ name }) => name)).toEqual(migrations.map(({ name }) => name));

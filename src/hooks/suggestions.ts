@@ -24,7 +24,3 @@ export function useSuggestions(files: (TextSource | null)[]): SuggestionState[] 
 			queries.map(({ isLoading, data }) => ({ isPending: isLoading, suggestion: data ?? null })),
 	});
 }
-
-export function useSuggestion(file: TextSource | null): SuggestionState {
-	return useSuggestions([file])[0];
-}

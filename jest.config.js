@@ -9,7 +9,6 @@ const TRANSFORMED_PACKAGES = [
 	"@sentry",
 	"@noble",
 	"@scure",
-	"@zip.js",
 	"image-meta",
 	"chrono-node",
 	"lucide",

@@ -3,9 +3,9 @@ import fc from "fast-check";
 import JSZip from "jszip";
 import { describe, expect, test, vi } from "vitest";
 import { SlicedJsonParser } from "@/services/backup/archive/SlicedJsonParser";
-import { StoredZipWriter } from "@/services/backup/archive/StoredZipWriter";
 import { TaskMonitor } from "@/services/backup/archive/TaskMonitor";
-import { ZipFile } from "@/services/backup/archive/ZipFile";
+import { ZipFile } from "@/services/backup/zip/ZipFile";
+import { ZipWriter } from "@/services/backup/zip/ZipWriter";
 import { updateCrc32 } from "@/utils/updateCrc32";
 
 test("updateCrc32 agrees with zlib, wherever the bytes are split", () => {
@@ -64,11 +64,11 @@ describe("SlicedJsonParser", () => {
 	});
 });
 
-describe("StoredZipWriter", () => {
+describe("ZipWriter", () => {
 	test("an entry past 4 GB is readable", async () => {
 		const gapBytes = 5 * 2 ** 30;
 		const chunks: Uint8Array[] = [];
-		const writer = new StoredZipWriter(async (chunk) => void chunks.push(chunk));
+		const writer = new ZipWriter(async (chunk) => void chunks.push(chunk));
 		writer.sizeBytes = gapBytes;
 		await writer.startEntry({ name: "last.txt", sizeBytes: 4, crc32: crc32("last") });
 		await writer.writeBytes(Buffer.from("last"));
@@ -94,7 +94,7 @@ describe("StoredZipWriter", () => {
 
 	test("jszip counts more than 65,535 entries", async () => {
 		const chunks: Uint8Array[] = [];
-		const writer = new StoredZipWriter(async (chunk) => void chunks.push(chunk));
+		const writer = new ZipWriter(async (chunk) => void chunks.push(chunk));
 		for (let index = 0; index < 65_540; index++) {
 			await writer.startEntry({ name: `entry${index}`, sizeBytes: 0, crc32: 0 });
 		}

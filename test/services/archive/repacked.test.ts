@@ -46,6 +46,10 @@ const REPACKERS: Record<string, (zip: JSZip) => Promise<Uint8Array>> = {
 			zip.file("manifest.json", `\ufeff${JSON.stringify(manifest, null, 2)}`),
 		);
 	},
+	"with a comment that holds the signature of the end record": (zip) =>
+		zip.generateAsync({ type: "uint8array", comment: `PK\x05\x06${"comment ".repeat(9)}` }),
+	"between other data, like a self-extracting archive": async (zip) =>
+		Buffer.concat([Buffer.alloc(5000, "MZ"), await compressWithJszip(zip), Buffer.alloc(5000)]),
 	"with ZIP64 records": async (zip) => {
 		const writer = new ZipWriter(new Uint8ArrayWriter(), { zip64: true });
 		for (const entry of Object.values(zip.files)) {

@@ -3,6 +3,8 @@ import type { StoredFile } from "@/services/library/types";
 import { AppError } from "@/utils/AppError";
 import { DecryptedSource } from "../encryption/DecryptedSource";
 import type { RecoveryKey } from "../encryption/recoveryKey";
+import type { DirectoryEntry } from "../zip/centralDirectory";
+import { ZipFile } from "../zip/ZipFile";
 import { assertIntact } from "./errors";
 import { FILES_PREFIX, MANIFEST_NAME } from "./format";
 import { envelopeSchema, parseValue } from "./manifestSchema";
@@ -10,7 +12,6 @@ import { assertSupportedVersion, type Manifest, parseManifest } from "./parseMan
 import { readJsonEntry } from "./readJsonEntry";
 import type { TaskMonitor } from "./TaskMonitor";
 import type { ArchiveSource } from "./types";
-import { type DirectoryEntry, ZipFile } from "./ZipFile";
 
 // The manifest around a ciphertext has about 250 bytes.
 const MAX_ENVELOPE_BYTES = 4096;

@@ -2,12 +2,12 @@ import { pMapIterable } from "p-map";
 import type { StoredFile } from "@/services/library/types";
 import { AppError } from "@/utils/AppError";
 import { sumSizes } from "@/utils/sumSizes";
-import { addEntry } from "./addEntry";
+import { addEntry } from "../zip/addEntry";
+import { ZipWriter } from "../zip/ZipWriter";
 import { CHUNK_BYTES, readExactRange, type WriteChunk } from "./fileStreams";
 import { FILES_PREFIX, MANIFEST_NAME } from "./format";
 import { addTextEntries } from "./pageTexts";
 import type { Manifest } from "./parseManifest";
-import { StoredZipWriter } from "./StoredZipWriter";
 import { serializeManifest } from "./serializeManifest";
 import type { TaskMonitor } from "./TaskMonitor";
 import type { ArchiveContext } from "./types";
@@ -18,7 +18,7 @@ const CHECKSUMS_PER_TRANSACTION = 250;
 
 /** Writes the entries of one archive. They are stored, because their formats are compressed. */
 export class ArchiveWriter {
-	private readonly zipWriter: StoredZipWriter;
+	private readonly zipWriter: ZipWriter;
 	private unrecordedFiles: StoredFile[] = [];
 
 	constructor(
@@ -26,7 +26,7 @@ export class ArchiveWriter {
 		private readonly monitor: TaskMonitor,
 		writeChunk: WriteChunk,
 	) {
-		this.zipWriter = new StoredZipWriter(async (chunk) => {
+		this.zipWriter = new ZipWriter(async (chunk) => {
 			await monitor.runCheckpoint();
 			await writeChunk(chunk);
 		});

@@ -1,4 +1,4 @@
-// Load this module with `import()`: it evaluates zip.js.
+// Load this module with `import()`, so that a launch does not evaluate it.
 
 export { compareBackup, readBackupFilePaths, restoreBackup } from "../restore/restoreBackup";
 export { sortSources } from "./openBackup";

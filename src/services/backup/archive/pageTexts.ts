@@ -3,12 +3,12 @@ import type { Library } from "@/services/library/Library";
 import type { StoredFile } from "@/services/library/types";
 import { fileTextSchema } from "@/services/text/fileTextSchema";
 import { groupBy } from "@/utils/groupBy";
+import { addEntry } from "../zip/addEntry";
+import type { ZipWriter } from "../zip/ZipWriter";
 import type { Archive } from "./Archive";
-import { addEntry } from "./addEntry";
 import { isDamageError } from "./errors";
 import { parseValue, tableSchema } from "./manifestSchema";
 import { readJsonEntry } from "./readJsonEntry";
-import type { StoredZipWriter } from "./StoredZipWriter";
 import type { TaskMonitor } from "./TaskMonitor";
 
 // Texts are grouped by the first two digits of their file's SHA-256. That keeps the zip directory
@@ -27,7 +27,7 @@ export function getTextMarker(sha256: string): string {
 
 export async function addTextEntries(
 	library: Library,
-	zipWriter: StoredZipWriter,
+	zipWriter: ZipWriter,
 	hashes: string[],
 	monitor: TaskMonitor,
 ): Promise<void> {

@@ -1,10 +1,11 @@
 import { AppError } from "@/utils/AppError";
 import { updateCrc32 } from "@/utils/updateCrc32";
+import type { DirectoryEntry } from "../zip/centralDirectory";
+import type { ZipFile } from "../zip/ZipFile";
 import { assertIntact } from "./errors";
 import { MAX_MANIFEST_BYTES } from "./format";
 import { SlicedJsonParser } from "./SlicedJsonParser";
 import type { TaskMonitor } from "./TaskMonitor";
-import type { DirectoryEntry, ZipFile } from "./ZipFile";
 
 // A phone decodes UTF-8 in JavaScript, in about 5 ms for this size.
 const SLICE_BYTES = 128 * 1024;

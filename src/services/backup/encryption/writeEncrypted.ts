@@ -1,11 +1,11 @@
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import type { AesKey, Bytes, CoreDevice } from "@/device/core/types";
-import { addEntry } from "../archive/addEntry";
 import type { WriteChunk } from "../archive/fileStreams";
 import { MANIFEST_NAME, SCHEMA_VERSION } from "../archive/format";
 import type { Envelope } from "../archive/manifestSchema";
-import { StoredZipWriter } from "../archive/StoredZipWriter";
 import type { TaskMonitor } from "../archive/TaskMonitor";
+import { addEntry } from "../zip/addEntry";
+import { ZipWriter } from "../zip/ZipWriter";
 import { deriveArchiveKey, type RecoveryKey } from "./recoveryKey";
 import { ALGORITHM, createNonce, SEGMENT_BYTES } from "./segments";
 
@@ -65,7 +65,7 @@ export async function writeEncrypted<Result>(
 	writeChunk: WriteChunk,
 	writeContent: (writePlaintext: WriteChunk) => Promise<Result>,
 ): Promise<Result> {
-	const zipWriter = new StoredZipWriter(writeChunk);
+	const zipWriter = new ZipWriter(writeChunk);
 	await addEntry(zipWriter, "README.txt", [utf8ToBytes(README)], monitor);
 
 	const offset = zipWriter.sizeBytes;

@@ -1,19 +1,10 @@
 import { concatBytes } from "@noble/hashes/utils.js";
-import type { WriteChunk } from "./fileStreams";
+import type { WriteChunk } from "../archive/fileStreams";
+import { MAX_UINT16, MAX_UINT32, SIGNATURES, ZIP64_FIELD_ID } from "./zipFormat";
 
-// The records are those of PKWARE's APPNOTE.TXT, sections 4.3 and 4.5.3.
-const SIGNATURES = {
-	localHeader: 0x04034b50,
-	directoryHeader: 0x02014b50,
-	zip64End: 0x06064b50,
-	zip64Locator: 0x07064b50,
-	end: 0x06054b50,
-};
 const VERSION = 20;
 const ZIP64_VERSION = 45;
 const UTF8_FLAG = 0x800;
-const MAX_UINT16 = 0xffff;
-const MAX_UINT32 = 0xffffffff;
 const HEADERS_PER_CHUNK = 500;
 
 type Field = [byteCount: number, value: number];
@@ -41,11 +32,8 @@ function encodeDosTimestamp(date: Date): Uint8Array {
 	);
 }
 
-/**
- * Writes uncompressed entries whose CRC-32 is known. It keeps about 100 bytes for each entry, where
- * the writer of zip.js keeps 10 KB and then builds the central directory in one long task.
- */
-export class StoredZipWriter {
+/** Writes entries whose CRC-32 is known, and keeps about 100 bytes of memory for each. */
+export class ZipWriter {
 	sizeBytes = 0;
 	private entryCount = 0;
 	private readonly timestamp = encodeDosTimestamp(new Date());
@@ -69,7 +57,9 @@ export class StoredZipWriter {
 				[2, name.length],
 			),
 		);
-		const extraField = isZip64 ? encodeLittleEndian([2, 1], [2, 8], [8, offset]) : new Uint8Array();
+		const extraField = isZip64
+			? encodeLittleEndian([2, ZIP64_FIELD_ID], [2, 8], [8, offset])
+			: new Uint8Array();
 		this.addDirectoryHeader(
 			encodeLittleEndian([4, SIGNATURES.directoryHeader], [2, ZIP64_VERSION]),
 			commonFields,

@@ -1,13 +1,13 @@
 import { updateCrc32 } from "@/utils/updateCrc32";
-import type { StoredZipWriter } from "./StoredZipWriter";
-import type { TaskMonitor } from "./TaskMonitor";
+import type { TaskMonitor } from "../archive/TaskMonitor";
+import type { ZipWriter } from "./ZipWriter";
 
 // About 5 ms of CRC-32 in an interpreter.
 const SLICE_BYTES = 256 * 1024;
 
 /** Adds an entry whose content is the concatenation of `chunks`. */
 export async function addEntry(
-	zipWriter: StoredZipWriter,
+	zipWriter: ZipWriter,
 	name: string,
 	chunks: Uint8Array[],
 	monitor: TaskMonitor,

@@ -3,6 +3,8 @@ import path from "node:path";
 
 export const PLATFORMS = ["android", "ios"] as const;
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
+/** This build output contains only code of @cantoo/pdf-lib. */
+const PDF_CORE_PATH = "pdf-core/dist/index.js";
 
 interface NativeBundle {
 	bytecodeBytes: number;
@@ -27,16 +29,21 @@ export function readNativeBundle(platform: (typeof PLATFORMS)[number]): NativeBu
 	};
 }
 
+function matchPackageDirectory(modulePath: string): RegExpMatchArray | null {
+	const sourcePath = modulePath.endsWith(PDF_CORE_PATH)
+		? "node_modules/@cantoo/pdf-lib"
+		: modulePath;
+	return sourcePath.match(PACKAGE_DIRECTORY_PATTERN);
+}
+
 /** Returns the directory of each package in the phone bundles, relative to the project root. */
 export function listBundledPackageDirectories(): string[] {
 	const modules = PLATFORMS.flatMap((platform) => readNativeBundle(platform).modules);
-	const directories = modules.flatMap(
-		(module) => module.path.match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? [],
-	);
+	const directories = modules.flatMap((module) => matchPackageDirectory(module.path)?.[0] ?? []);
 	return [...new Set(directories)];
 }
 
 /** Returns undefined for a path outside node_modules. */
 export function getPackageName(modulePath: string): string | undefined {
-	return modulePath.match(PACKAGE_DIRECTORY_PATTERN)?.[1];
+	return matchPackageDirectory(modulePath)?.[1];
 }

@@ -18,7 +18,6 @@ const REVIEWED_FEATURES = {
 	"magic-bytes.js": ".toHex",
 	"react-native-gesture-handler": "_WORKLET",
 	// In code for the web, or in functions that the app does not call.
-	"@cantoo/pdf-lib": "Image Text",
 	"@react-navigation/elements": "ResizeObserver",
 	"@sentry/browser": "addEventListener indexedDB",
 	// Its native module installs `SkiaApi` and `SkiaViewApi`.

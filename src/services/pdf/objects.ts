@@ -7,7 +7,7 @@ import {
 	PDFNumber,
 	type PDFObject,
 	PDFString,
-} from "@cantoo/pdf-lib";
+} from "leafkeep-pdf-core";
 
 // `PDFName.of` runs a regular expression on each call.
 const namesByKey = new Map<string, PDFName>();

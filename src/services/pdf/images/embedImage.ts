@@ -1,4 +1,4 @@
-import type { PDFContext } from "@cantoo/pdf-lib";
+import type { PDFContext } from "leafkeep-pdf-core";
 import type { ImagePage, PdfJob } from "../types";
 import type { ImageFileStream } from "./ImageFileStream";
 import { embedJpeg } from "./jpeg";

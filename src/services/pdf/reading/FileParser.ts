@@ -6,7 +6,7 @@ import {
 	type PDFObject,
 	PDFRawStream,
 	PDFRef,
-} from "@cantoo/pdf-lib";
+} from "leafkeep-pdf-core";
 import { decodeLatin1, hasNameEntry } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import { TokenParser } from "./TokenParser";

@@ -5,7 +5,7 @@ import {
 	type PDFName,
 	type PDFObject,
 	PDFParser,
-} from "@cantoo/pdf-lib";
+} from "leafkeep-pdf-core";
 import { decodeLatin1 } from "../objects";
 
 function createByteSet(characters: string): Uint8Array {

@@ -1,5 +1,5 @@
-import { decodePDFRawStream, type PDFRawStream } from "@cantoo/pdf-lib";
 import { concatBytes } from "@noble/hashes/utils.js";
+import { decodePDFRawStream, type PDFRawStream } from "leafkeep-pdf-core";
 import type { PdfTask } from "../PdfTask";
 
 const PART_BYTES = 64 * 1024;

@@ -1,3 +1,6 @@
+import { cbc } from "@noble/ciphers/aes.js";
+import { md5 } from "@noble/hashes/legacy.js";
+import { bytesToHex, concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import {
 	PDFArray,
 	PDFDict,
@@ -6,10 +9,7 @@ import {
 	type PDFObject,
 	PDFRawStream,
 	type PDFRef,
-} from "@cantoo/pdf-lib";
-import { cbc } from "@noble/ciphers/aes.js";
-import { md5 } from "@noble/hashes/legacy.js";
-import { bytesToHex, concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
+} from "leafkeep-pdf-core";
 import {
 	getDictEntry,
 	getEntry,

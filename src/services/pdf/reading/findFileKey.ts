@@ -1,12 +1,12 @@
 // The standard security handler of ISO 32000-2, 7.6.4. The PDF library's own decryption cannot
 // yield, and blocks for seconds on one password or one picture.
 
-import { PDFBool, type PDFDict } from "@cantoo/pdf-lib";
 import { cbc } from "@noble/ciphers/aes.js";
 import { equalBytes } from "@noble/ciphers/utils.js";
 import { md5 } from "@noble/hashes/legacy.js";
 import { sha256, sha384, sha512 } from "@noble/hashes/sha2.js";
 import { concatBytes, hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
+import { PDFBool, type PDFDict } from "leafkeep-pdf-core";
 import { getEntry, getNumberEntry, isPdfString } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import { createRc4Cipher } from "./rc4";

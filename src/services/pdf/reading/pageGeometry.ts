@@ -1,4 +1,4 @@
-import type { PDFDict } from "@cantoo/pdf-lib";
+import type { PDFDict } from "leafkeep-pdf-core";
 import type { Size } from "@/utils/size";
 import { getNumberEntry, listNumbers } from "../objects";
 

@@ -5,7 +5,7 @@ import {
 	type PDFObject,
 	PDFRawStream,
 	PDFRef,
-} from "@cantoo/pdf-lib";
+} from "leafkeep-pdf-core";
 import {
 	decodeLatin1,
 	getDictEntry,

@@ -1,4 +1,4 @@
-import type { PDFDict, PDFObject } from "@cantoo/pdf-lib";
+import type { PDFDict, PDFObject } from "leafkeep-pdf-core";
 
 export interface SourcePdfPage {
 	/** The object that links and annotations refer to. */

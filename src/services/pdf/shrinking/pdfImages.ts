@@ -1,4 +1,4 @@
-import { PDFRawStream, PDFStream } from "@cantoo/pdf-lib";
+import { PDFRawStream, PDFStream } from "leafkeep-pdf-core";
 import { embedConvertedJpeg } from "../images/embedImage";
 import { ImageFileStream } from "../images/ImageFileStream";
 import { clearExif } from "../images/jpeg";

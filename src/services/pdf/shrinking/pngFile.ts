@@ -1,8 +1,9 @@
 // Wraps the samples of a PDF image in a PNG file, which the phone then decodes and scales natively.
-import type { PDFRawStream } from "@cantoo/pdf-lib";
+
 import { concatBytes, hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import CRC32 from "crc-32";
 import { Zlib } from "fflate";
+import type { PDFRawStream } from "leafkeep-pdf-core";
 import type { Size } from "@/utils/size";
 import type { PdfTask } from "../PdfTask";
 import { decodeStream } from "../reading/decodeStream";

@@ -1,4 +1,4 @@
-import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from "@cantoo/pdf-lib";
+import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from "leafkeep-pdf-core";
 import { getDictEntry, getEntry, hasNameEntry, isPdfString, setEntries } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import type { SourcePdf, SourcePdfPage } from "../reading/types";

@@ -1,5 +1,5 @@
-import { type PDFDict, PDFString } from "@cantoo/pdf-lib";
 import { base64 } from "@scure/base";
+import { type PDFDict, PDFString } from "leafkeep-pdf-core";
 import type { TextLine } from "@/device/text/types";
 import type { Size } from "@/utils/size";
 import { setEntries } from "../objects";

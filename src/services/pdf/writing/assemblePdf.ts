@@ -1,4 +1,4 @@
-import type { PDFDict } from "@cantoo/pdf-lib";
+import type { PDFDict } from "leafkeep-pdf-core";
 import { getNumberEntry, setEntries } from "../objects";
 import type { SourcePdf } from "../reading/types";
 import type { PdfContent, PdfJob, PdfPage } from "../types";

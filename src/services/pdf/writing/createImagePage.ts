@@ -1,5 +1,5 @@
-import type { PDFDict, PDFRawStream } from "@cantoo/pdf-lib";
 import { zlibSync } from "fflate";
+import type { PDFDict, PDFRawStream } from "leafkeep-pdf-core";
 import { getPaperSize } from "@/services/share/paperSize";
 import { embedImage } from "../images/embedImage";
 import type { ImagePage, PdfJob } from "../types";

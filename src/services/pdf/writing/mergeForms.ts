@@ -1,4 +1,4 @@
-import { PDFBool, type PDFDict, PDFHexString, PDFNull } from "@cantoo/pdf-lib";
+import { PDFBool, type PDFDict, PDFHexString, PDFNull } from "leafkeep-pdf-core";
 import {
 	getDictEntry,
 	getEntry,

@@ -1,4 +1,4 @@
-import type { PDFDict } from "@cantoo/pdf-lib";
+import type { PDFDict } from "leafkeep-pdf-core";
 import { getDictEntry, inheritEntries, setEntries } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import type { ObjectGraph } from "./ObjectGraph";

@@ -1,4 +1,4 @@
-import { PDFDict, PDFName, type PDFObject, PDFRawStream } from "@cantoo/pdf-lib";
+import { PDFDict, PDFName, type PDFObject, PDFRawStream } from "leafkeep-pdf-core";
 import { decodeLatin1, getDictEntry, hasNameEntry, listItems, setEntries } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import { decodeStream } from "../reading/decodeStream";

@@ -9,7 +9,7 @@ import {
 	type PDFObject,
 	PDFRef,
 	PDFStream,
-} from "@cantoo/pdf-lib";
+} from "leafkeep-pdf-core";
 import { AppError } from "@/utils/AppError";
 import { ImageFileStream } from "../images/ImageFileStream";
 import type { PdfTask } from "../PdfTask";

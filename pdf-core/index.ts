@@ -1,0 +1,20 @@
+// The part of @cantoo/pdf-lib that the app uses. After a change, run `npm install` to rebuild it.
+export {
+	CharCodes,
+	decodePDFRawStream,
+	PDFArray,
+	PDFBool,
+	PDFContext,
+	PDFDict,
+	PDFHexString,
+	PDFInvalidObject,
+	PDFName,
+	PDFNull,
+	PDFNumber,
+	PDFObject,
+	PDFParser,
+	PDFRawStream,
+	PDFRef,
+	PDFStream,
+	PDFString,
+} from "@cantoo/pdf-lib";

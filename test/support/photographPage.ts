@@ -22,6 +22,7 @@ export interface PageScene {
 }
 
 const DESK_LEVEL = 50;
+const PENUMBRA_STEP_COUNT = 48;
 
 /** Returns a pinhole camera's mappings between millimetres on the sheet and photo pixels. */
 export function createCamera({
@@ -89,18 +90,11 @@ export async function photographPage(scene: PageScene): Promise<{ bytes: Buffer;
 	const pixelsPerMillimeter = Math.ceil((1.5 * photoSize.height) / paperSize.height);
 	const sheetWidth = Math.round(paperSize.width * pixelsPerMillimeter);
 	const sheetHeight = Math.round(paperSize.height * pixelsPerMillimeter);
-	// The renderer clips shapes to the canvas before blurring, which would fade shadows at its edge.
-	const margin = 20 * pixelsPerMillimeter;
-	const svg = `<svg width="${sheetWidth + 2 * margin}" height="${sheetHeight + 2 * margin}">
+	const svg = `<svg width="${sheetWidth}" height="${sheetHeight}">
 		<rect width="100%" height="100%" fill="white"/>
-		<g transform="translate(${margin} ${margin}) scale(${pixelsPerMillimeter})">${content}</g>
+		<g transform="scale(${pixelsPerMillimeter})">${content}</g>
 	</svg>`;
-	const sheet = await sharp(Buffer.from(svg))
-		.extract({ left: margin, top: margin, width: sheetWidth, height: sheetHeight })
-		.removeAlpha()
-		.blur(0.8)
-		.raw()
-		.toBuffer();
+	const sheet = await sharp(Buffer.from(svg)).removeAlpha().blur(0.8).raw().toBuffer();
 
 	const pixels = Buffer.alloc(photoSize.width * photoSize.height * 3, DESK_LEVEL);
 	for (let pixel = 0; pixel < pixels.length / 3; pixel++) {
@@ -120,10 +114,19 @@ export async function photographPage(scene: PageScene): Promise<{ bytes: Buffer;
 	return { bytes: await photo.jpeg({ quality: 90 }).toBuffer(), corners };
 }
 
-/** Returns SVG for a shadow on the polygon `points`, with an edge about `edgeWidth` mm wide. */
+/**
+ * Returns SVG for a shadow on the polygon `points`, with an edge about `edgeWidth` mm wide around
+ * it. The edge consists of nested strokes, because a blur filter takes over a second to render.
+ */
 export function drawShadow(points: string, edgeWidth: number): string {
-	return `<filter id="penumbra"><feGaussianBlur stdDeviation="${edgeWidth / 3}"/></filter>
-		<polygon points="${points}" fill="#000814" opacity="0.5" filter="url(#penumbra)"/>`;
+	const strokes = Array.from({ length: PENUMBRA_STEP_COUNT }, (_, step) => {
+		const fraction = (step + 1) / PENUMBRA_STEP_COUNT;
+		const color = `hsl(0,0%,${50 - 50 * Math.cos(Math.PI * fraction)}%)`;
+		const width = 3 * edgeWidth * (1 - fraction);
+		return `<polygon points="${points}" fill="${color}" stroke="${color}" stroke-width="${width}"/>`;
+	});
+	return `<mask id="shadow" stroke-linejoin="round">${strokes.join("")}</mask>
+		<rect width="${A4_MILLIMETERS.width}" height="${A4_MILLIMETERS.height}" fill="#000814" fill-opacity="0.5" mask="url(#shadow)"/>`;
 }
 
 /** Returns SVG for left-aligned `lines`. `x` and `y` are the start of the first baseline. */

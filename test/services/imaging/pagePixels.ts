@@ -46,7 +46,7 @@ export function scanScene(scene: PageScene, look: PageLook, output: PageOutput =
 	});
 }
 
-/** Returns the mean of each channel in `area`, and the sorted values of the green channel. */
+/** Returns the mean of each channel in `area`, and the values of the green channel. */
 export async function measureArea(page: RenderedPage, [x, y, width, height]: Area) {
 	const scaleX = page.width / A4_MILLIMETERS.width;
 	const scaleY = page.height / A4_MILLIMETERS.height;
@@ -58,9 +58,14 @@ export async function measureArea(page: RenderedPage, [x, y, width, height]: Are
 	});
 	const pixels = await crop.raw().toBuffer();
 	const sums = [0, 0, 0];
-	for (let offset = 0; offset < pixels.length; offset++) sums[offset % 3] += pixels[offset];
-	const levels = (await crop.extractChannel("green").raw().toBuffer()).sort();
-	return { color: sums.map((sum) => sum / levels.length), levels, minLevel: levels[0] };
+	const levels = new Uint8Array(pixels.length / 3);
+	let minLevel = 255;
+	for (let pixel = 0; pixel < levels.length; pixel++) {
+		for (let channel = 0; channel < 3; channel++) sums[channel] += pixels[3 * pixel + channel];
+		levels[pixel] = pixels[3 * pixel + 1];
+		minLevel = Math.min(minLevel, levels[pixel]);
+	}
+	return { color: sums.map((sum) => sum / levels.length), levels, minLevel };
 }
 
 /** Returns the largest channel difference between the mean colour of `area` and `expected`. */

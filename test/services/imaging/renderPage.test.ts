@@ -54,7 +54,10 @@ describe("size", () => {
 		["standard", { width: 1654, height: 2339 }],
 		["high", { width: 2480, height: 3508 }],
 	] as const)("%s quality gives A4 %o", async (quality, expectedSize) => {
-		const photo = await createPlainImage(2520, 3564).jpeg().toBuffer();
+		const scale = Math.ceil(expectedSize.width / 210);
+		const photo = await createPlainImage(210 * scale, 297 * scale)
+			.jpeg()
+			.toBuffer();
 		const page = await renderPage(skia, photo, UNEDITED, quality);
 		expect(page).toMatchObject(expectedSize);
 		expect(await sharp(page.bytes).metadata()).toMatchObject({ format: "jpeg", ...expectedSize });

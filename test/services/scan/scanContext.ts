@@ -5,17 +5,22 @@ import { ScanService } from "@/services/scan/ScanService";
 import { createMediaDevice } from "../../support/devices/media";
 import { createScanDevice } from "../../support/devices/scan";
 import { createImage } from "../../support/generatedFiles";
-import { getLocation, readTables, reopenAndSweep } from "../../support/library";
+import { getLocation, openContext, readTables, reopenAndSweep } from "../../support/library";
 import { createTestDevice } from "../testContext";
 
 /** Starts the scan service on `core`. A second call on one device simulates a relaunch. */
-export async function launchScan(core = createTestDevice()) {
+export async function startScan(core, openLibrary = openContext) {
 	const device = { ...core, ...createScanDevice(core), ...createMediaDevice(core) };
-	const context = await reopenAndSweep(device);
+	const context = await openLibrary(device);
 	const location = await getLocation(context, "Business");
 	const scan = new ScanService(context);
 	await scan.start();
 	return { ...context, core, scan, details: { name: "Lease", location } };
+}
+
+/** Also sweeps the library, and asserts that its files match its rows. */
+export function launchScan(core = createTestDevice()) {
+	return startScan(core, reopenAndSweep);
 }
 
 export async function relaunchAndCleanUp(core) {
@@ -24,9 +29,12 @@ export async function relaunchAndCleanUp(core) {
 	return context;
 }
 
+const pageImagesByWidth = {};
+
 /** A small page. The tests identify pages by their width. */
 export function createPageImage(width) {
-	return createImage("jpeg", { width, height: 40 });
+	pageImagesByWidth[width] ??= createImage("jpeg", { width, height: 40 });
+	return pageImagesByWidth[width];
 }
 
 /** Prepares the next result of the system scanner. */

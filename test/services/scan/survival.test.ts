@@ -13,6 +13,7 @@ import {
 	listDraftPageCounts,
 	readSavedWidths,
 	relaunchAndCleanUp,
+	startScan,
 	waitForBackgroundWork,
 	writeScannerFiles,
 } from "./scanContext";
@@ -29,9 +30,21 @@ vi.mock("@/services/scan/imaging/renderPage", () => ({
 	}),
 }));
 
+const sizesByContent = {};
+
 async function readSize(bytes) {
-	const { width, height } = await sharp(bytes).metadata();
+	const content = Buffer.from(bytes).toString("base64");
+	sizesByContent[content] ??= await sharp(bytes).metadata();
+	const { width, height } = sizesByContent[content];
 	return { width, height };
+}
+
+/** Runs `createScan` once, and returns the storage that it leaves beside its result. */
+async function createTemplate(createScan, widths) {
+	const context = await launchScan();
+	const result = await createScan(context, widths);
+	await context.library.close();
+	return [context.core, result];
 }
 
 /** Saves whatever remains of the draft, and returns the page widths of its document. */
@@ -43,28 +56,34 @@ async function finishSave(context, draftId) {
 }
 
 describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mode) => {
-	test("a shot that was reported as added can be saved", () =>
-		runWithEachFault(mode, {
+	test("a shot that was reported as added can be saved", async () => {
+		const [template, { draftId }] = await createTemplate(createRenderedDraft, [30]);
+		await runWithEachFault(mode, {
+			template,
 			async setUp(device) {
-				const context = await launchScan(device);
-				return { context, ...(await createRenderedDraft(context, [30])), addedCount: 0 };
+				const context = await startScan(device);
+				context.scan.renderQueue.openDraft(draftId);
+				return { context, addedCount: 0 };
 			},
 			async runOperation(fixture) {
-				const { context, draftId } = fixture;
+				const { context } = fixture;
 				const { pageIds } = await addCameraPhoto(context, draftId, await createPageImage(2));
 				fixture.addedCount = pageIds.length;
 				await waitForBackgroundWork(context);
 			},
-			async verify(device, { draftId, addedCount }) {
+			async verify(device, { addedCount }) {
 				const widths = await finishSave(await relaunchAndCleanUp(device), draftId);
 				expect(widths.length).toBeGreaterThanOrEqual(1 + addedCount);
 			},
-		}));
+		});
+	});
 
-	test("no page of the system scanner is lost", () =>
-		runWithEachFault(mode, {
+	test("no page of the system scanner is lost", async () => {
+		const [template] = await createTemplate(createRenderedDraft, []);
+		await runWithEachFault(mode, {
+			template,
 			async setUp(device) {
-				const context = await launchScan(device);
+				const context = await startScan(device);
 				const draftId = context.scan.startDraft(null);
 				await context.scan.renderQueue.stopRendering();
 				await writeScannerFiles(context, [30, 31]);
@@ -79,44 +98,45 @@ describe.each(FAULT_MODES)("after a fault of mode %s at each storage call", (mod
 				}
 				expect(new Set(widths)).toEqual(new Set([30, 31]));
 			},
-		}));
+		});
+	});
 
-	test("a save leaves either the document or the draft", () =>
-		runWithEachFault(mode, {
-			async setUp(device) {
-				const context = await launchScan(device);
-				return { context, ...(await createRenderedDraft(context, [30, 31])) };
-			},
-			async runOperation({ context, draftId }) {
+	test("a save leaves either the document or the draft", async () => {
+		const [template, { draftId }] = await createTemplate(createRenderedDraft, [30, 31]);
+		await runWithEachFault(mode, {
+			template,
+			setUp: startScan,
+			async runOperation(context) {
 				await context.scan.saver.saveDraft(draftId, context.details);
 				await waitForBackgroundWork(context);
 			},
-			async verify(device, { draftId }) {
+			async verify(device) {
 				const context = await relaunchAndCleanUp(device);
 				const isSaved = (await readSavedWidths(context, draftId)) !== null;
 				expect(listDraftPageCounts(context)).toEqual(isSaved ? [] : [2]);
 				expect(await finishSave(context, draftId)).toEqual([30, 31]);
 			},
-		}));
+		});
+	});
 
-	test("an edit of the pages is applied entirely or not at all", () =>
-		runWithEachFault(mode, {
-			async setUp(device) {
-				const context = await launchScan(device);
-				return { context, id: await createSavedScan(context, [30, 31]) };
-			},
-			async runOperation({ context, id }) {
+	test("an edit of the pages is applied entirely or not at all", async () => {
+		const [template, id] = await createTemplate(createSavedScan, [30, 31]);
+		await runWithEachFault(mode, {
+			template,
+			setUp: startScan,
+			async runOperation(context) {
 				await context.scan.startEditDraft(id);
 				const [first, second] = getPages(context, id);
 				context.scan.editor.discardPage(id, first.id);
 				context.scan.editor.rotatePage(id, second.id);
 				await context.scan.saver.saveDraft(id, context.details);
 			},
-			async verify(device, { id }, hasSucceeded) {
+			async verify(device, _context, hasSucceeded) {
 				const context = await relaunchAndCleanUp(device);
 				const validStates = hasSucceeded ? [[40]] : [[30, 31], [40]];
 				expect(validStates).toContainEqual(await readSavedWidths(context, id));
 				await assertFilesMatchDrafts(context);
 			},
-		}));
+		});
+	});
 });

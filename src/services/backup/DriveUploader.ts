@@ -123,6 +123,7 @@ export class DriveUploader {
 		const path = `${UPLOAD_DIRECTORY}/${uploadId}.zip`;
 		const summary = await packLibrary(this.dependencies, path, controls, {
 			maxBytes: MAX_ARCHIVE_BYTES,
+			isForDrive: true,
 			base: base
 				? {
 						baseline: base.baseline,

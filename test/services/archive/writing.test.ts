@@ -4,7 +4,7 @@ import { uploadHeadersSchema } from "@/services/backup/apiContract";
 import { writeArchive } from "@/services/backup/archive";
 import { getArchiveName } from "@/services/backup/archive/format";
 import { compareArchive } from "../../support/archives";
-import { addDocument, createContent } from "../../support/library";
+import { addDocument, createContent, createNewDocument } from "../../support/library";
 import { openTestContext } from "../testContext";
 import {
 	ARCHIVE_PATH,
@@ -135,4 +135,19 @@ test("writing fails for rows that a restore would refuse", async () => {
 	tables.categories[0].id = "not-a-uuid";
 	await context.library.snapshots.replaceLibrary(async () => tables);
 	await expect(writeArchive(context, ARCHIVE_PATH)).rejects.toThrow('invalid_string at "id"');
+});
+
+test("a large manifest for Drive is deflated, and both jszip and a restore read it", async () => {
+	const source = await openTestContext();
+	const additions = await Promise.all(
+		Array.from({ length: 80 }, (_value, index) => createNewDocument(source, `Reçu 🧾 ${index}`)),
+	);
+	await source.library.writer.applyChanges({ additions });
+	const storedBytes = await createArchiveBytes(source);
+	await writeArchive(source, ARCHIVE_PATH, { isForDrive: true });
+	const bytes = await source.device.fileSystem.readFile(ARCHIVE_PATH);
+	const { manifest } = await loadWithJszip(bytes);
+	expect(storedBytes.length - bytes.length).toBeGreaterThan(JSON.stringify(manifest).length / 2);
+	const target = await restoreOnNewDevice(bytes);
+	expect(await readVerifiedTables(target)).toEqual(await readVerifiedTables(source));
 });

@@ -2,7 +2,7 @@ import { pMapIterable } from "p-map";
 import type { StoredFile } from "@/services/library/types";
 import { AppError } from "@/utils/AppError";
 import { sumSizes } from "@/utils/sumSizes";
-import { addEntry } from "../zip/addEntry";
+import { BufferedEntry } from "../zip/BufferedEntry";
 import { ZipWriter } from "../zip/ZipWriter";
 import { CHUNK_BYTES, readExactRange, type WriteChunk } from "./fileStreams";
 import { FILES_PREFIX, MANIFEST_NAME } from "./format";
@@ -10,13 +10,15 @@ import { addTextEntries } from "./pageTexts";
 import type { Manifest } from "./parseManifest";
 import { serializeManifest } from "./serializeManifest";
 import type { TaskMonitor } from "./TaskMonitor";
-import type { ArchiveContext } from "./types";
+import type { ArchiveContext, PackOptions } from "./types";
 
 // The number of files that are hashed natively ahead of the one that is being written.
 const HASH_LOOKAHEAD = 8;
 const CHECKSUMS_PER_TRANSACTION = 250;
+// A smaller manifest takes one short request anyway.
+const MIN_DOCUMENTS_TO_DEFLATE = 50;
 
-/** Writes the entries of one archive. They are stored, because their formats are compressed. */
+/** Writes the entries of one archive. Files are stored, because their formats are compressed. */
 export class ArchiveWriter {
 	private readonly zipWriter: ZipWriter;
 	private unrecordedFiles: StoredFile[] = [];
@@ -66,9 +68,11 @@ export class ArchiveWriter {
 	}
 
 	/** The manifest is the last entry, next to the directory that is read with it. */
-	async closeWithManifest(manifest: Manifest): Promise<void> {
-		const chunks = await serializeManifest(manifest, this.monitor);
-		await addEntry(this.zipWriter, MANIFEST_NAME, chunks, this.monitor);
+	async closeWithManifest(manifest: Manifest, { isForDrive = false }: PackOptions): Promise<void> {
+		const shouldDeflate = isForDrive && manifest.records.length >= MIN_DOCUMENTS_TO_DEFLATE;
+		const entry = new BufferedEntry(this.monitor, { shouldDeflate });
+		await serializeManifest(manifest, this.monitor, entry);
+		await entry.writeEntry(this.zipWriter, MANIFEST_NAME);
 		await this.zipWriter.close();
 	}
 

@@ -69,6 +69,20 @@ export class TaskMonitor {
 		return rowsByKey;
 	}
 
+	async groupRows<Row>(
+		rows: readonly Row[],
+		getKey: (row: Row) => string,
+	): Promise<Map<string, Row[]>> {
+		const groups = new Map<string, Row[]>();
+		await this.forEachRow(rows, (row) => {
+			const key = getKey(row);
+			const group = groups.get(key);
+			if (group) group.push(row);
+			else groups.set(key, [row]);
+		});
+		return groups;
+	}
+
 	reportProgress(): void {
 		if (this.progress) this.options.onProgress?.(this.progress);
 	}

@@ -1,5 +1,6 @@
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { getNameKey } from "@/services/library/textKeys";
+import type { DocumentRecord } from "./documentRecords";
 import { assertIntact } from "./errors";
 import type { TaskMonitor } from "./TaskMonitor";
 
@@ -14,7 +15,8 @@ function createUniqueConstraint(description: string): (key: string) => void {
 }
 
 export async function assertConsistentLocations(
-	tables: LibraryTables,
+	tables: Pick<LibraryTables, "categories" | "folders">,
+	records: DocumentRecord[],
 	monitor: TaskMonitor,
 ): Promise<void> {
 	const assertUniqueId = createUniqueConstraint("category, folder or document id");
@@ -33,7 +35,7 @@ export async function assertConsistentLocations(
 		assertUniqueName(`folder ${categoryId} ${getNameKey(name)}`);
 		assertIntact(categoryIds.has(categoryId), "A folder has an unknown categoryId");
 	});
-	await monitor.forEachRow(tables.documents, ({ id, name, categoryId, folderId }) => {
+	await monitor.forEachRow(records, ({ document: { id, name, categoryId, folderId } }) => {
 		assertUniqueId(id);
 		assertUniqueName(`document ${folderId ?? categoryId} ${getNameKey(name)}`);
 		assertIntact(categoryIds.has(categoryId), "A document has an unknown categoryId");
@@ -44,45 +46,39 @@ export async function assertConsistentLocations(
 	});
 }
 
-async function assertConsistentPages(tables: LibraryTables, monitor: TaskMonitor): Promise<void> {
-	const assertUniqueId = createUniqueConstraint("page id");
-	const assertUniqueIndex = createUniqueConstraint("page index");
-	const referencedIds = new Set<string>();
-	await monitor.forEachRow(tables.pages, ({ id, documentId, index }) => {
-		assertUniqueId(id);
-		assertUniqueIndex(`${documentId} ${index}`);
-		referencedIds.add(documentId);
-	});
-	await monitor.forEachRow(tables.documents, ({ id }) => {
-		assertIntact(referencedIds.has(id), "A document has no pages");
-	});
-	assertIntact(referencedIds.size === tables.documents.length, "A page has an unknown documentId");
+/** Each file is one page or the thumbnail of the document that its row names. */
+function assertConsistentRecord({ document, pages, files }: DocumentRecord): void {
+	assertIntact(pages.length > 0, "A document has no pages");
+	assertIntact(
+		new Set(pages.map(({ index }) => index)).size === pages.length,
+		"Duplicate page index",
+	);
+	const paths = pages.map(({ filePath }) => filePath).concat(document.thumbnailPath ?? []);
+	const unmatchedPaths = new Set(paths);
+	assertIntact(
+		files.length === paths.length && files.every(({ path }) => unmatchedPaths.delete(path)),
+		"The files of a document differ from its pages and thumbnail",
+	);
 }
 
-/** Each file is the page or the thumbnail of exactly one document, which its row names. */
-async function assertConsistentFiles(tables: LibraryTables, monitor: TaskMonitor): Promise<void> {
-	const documentIdsByPath = new Map<string, string>();
-	function addReference(path: string, documentId: string): void {
-		assertIntact(!documentIdsByPath.has(path), "Two rows refer to the same file");
-		documentIdsByPath.set(path, documentId);
-	}
-	await monitor.forEachRow(tables.pages, (page) => addReference(page.filePath, page.documentId));
-	await monitor.forEachRow(tables.documents, ({ id, thumbnailPath }) => {
-		if (thumbnailPath) addReference(thumbnailPath, id);
-	});
-	await monitor.forEachRow(tables.files, ({ path, documentId }) => {
-		assertIntact(documentIdsByPath.get(path) === documentId, "A row of files is not referenced");
-		documentIdsByPath.delete(path);
-	});
-	assertIntact(documentIdsByPath.size === 0, "A page or a thumbnail has no row in files");
-}
-
-/** Rejects the archive as damaged unless all references resolve and all keys are unique. */
+/**
+ * Rejects the archive as damaged unless all references resolve and all keys are unique. `records`
+ * are the grouped rows of `tables`.
+ */
 export async function assertConsistentTables(
 	tables: LibraryTables,
+	records: DocumentRecord[],
 	monitor: TaskMonitor,
 ): Promise<void> {
-	await assertConsistentLocations(tables, monitor);
-	await assertConsistentPages(tables, monitor);
-	await assertConsistentFiles(tables, monitor);
+	await assertConsistentLocations(tables, records, monitor);
+	const assertUniquePageId = createUniqueConstraint("page id");
+	const assertUniquePath = createUniqueConstraint("path");
+	let ungroupedCount = tables.pages.length + tables.files.length;
+	await monitor.forEachRow(records, (record) => {
+		assertConsistentRecord(record);
+		for (const { id } of record.pages) assertUniquePageId(id);
+		for (const { path } of record.files) assertUniquePath(path);
+		ungroupedCount -= record.pages.length + record.files.length;
+	});
+	assertIntact(ungroupedCount === 0, "A page or a file has an unknown documentId");
 }

@@ -1,14 +1,25 @@
 import { z } from "zod/v3";
 import { DOCUMENT_DATE_SCHEMA, formatDocumentDate } from "@/services/library/documentDates";
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
-import { FILE_EXTENSIONS, type MimeType } from "@/services/library/mimeTypes";
+import { FILE_EXTENSIONS } from "@/services/library/mimeTypes";
 import { STORED_NAME_SCHEMAS } from "@/services/library/names";
 import { PREDEFINED_KEYS } from "@/services/library/predefinedCategories";
-import { FILES_PREFIX } from "./format";
-import { countSchema, formatDateTime, idSchema, parseDateTime, parseValue } from "./manifestSchema";
+import type { Page, StoredFile } from "@/services/library/types";
+import { assertIntact } from "./errors";
+import { FILES_PREFIX, MANIFEST_NAME } from "./format";
+import {
+	countSchema,
+	formatDateTime,
+	ID_PATTERN,
+	idSchema,
+	parseDateTime,
+	parseValue,
+} from "./manifestSchema";
 
 // One path segment, so that no file can be written outside the library directory.
-const pathSchema = z.string().regex(new RegExp(`^${FILES_PREFIX}[\\w-]{1,64}\\.\\w{1,8}$`));
+const PATH_PATTERN = new RegExp(`^${FILES_PREFIX}[\\w-]{1,64}\\.\\w{1,8}$`);
+const SHA256_PATTERN = /^[0-9a-f]{64}$/;
+const MIME_TYPES = new Set<unknown>(Object.keys(FILE_EXTENSIONS));
 
 const categorySchema = z
 	.object({
@@ -40,35 +51,50 @@ const documentSchema = z.object({
 	kind: z.enum(["pdf", "images"]),
 	pageCount: countSchema,
 	sizeBytes: countSchema,
-	thumbnailPath: pathSchema.nullable(),
+	thumbnailPath: z.string().regex(PATH_PATTERN).nullable(),
 	// Absent from the archives of release 1.0.0.
 	documentDate: DOCUMENT_DATE_SCHEMA.optional(),
 	createdAt: z.string(),
 	updatedAt: z.string(),
 });
 
-const pageSchema = z.object({
-	id: idSchema,
-	documentId: idSchema,
-	index: countSchema,
-	filePath: pathSchema,
-	mimeType: z.enum(Object.keys(FILE_EXTENSIONS) as [MimeType, ...MimeType[]]),
-	width: countSchema,
-	height: countSchema,
-});
+function isMatch(pattern: RegExp, value: unknown): boolean {
+	return typeof value === "string" && pattern.test(value);
+}
 
-const fileSchema = z.object({
-	path: pathSchema,
-	documentId: idSchema,
-	sizeBytes: countSchema,
-	sha256: z.string().regex(/^[0-9a-f]{64}$/),
-	crc32: countSchema,
-});
+function isCount(value: number): boolean {
+	return Number.isSafeInteger(value) && value >= 0;
+}
+
+// Most rows are pages and files, on which zod would take seconds in a large library.
+
+function parsePage(value: unknown): Page {
+	const { id, documentId, index, filePath, mimeType, width, height } = Object(value);
+	assertIntact(
+		isMatch(ID_PATTERN, id) &&
+			isMatch(PATH_PATTERN, filePath) &&
+			MIME_TYPES.has(mimeType) &&
+			[index, width, height].every(isCount),
+		`${MANIFEST_NAME} has an invalid row of pages`,
+	);
+	return { id, documentId, index, filePath: removePrefix(filePath), mimeType, width, height };
+}
+
+function parseFile(value: unknown): StoredFile {
+	const { path, documentId, sizeBytes, sha256, crc32 } = Object(value);
+	assertIntact(
+		isMatch(PATH_PATTERN, path) &&
+			isMatch(SHA256_PATTERN, sha256) &&
+			[sizeBytes, crc32].every(isCount),
+		`${MANIFEST_NAME} has an invalid row of files`,
+	);
+	return { path: removePrefix(path), documentId, sizeBytes, sha256, crc32 };
+}
 
 export type TableName = keyof LibraryTables;
 
 interface RowCodec<Row> {
-	/** Validates a manifest row and returns the library row. */
+	/** Returns the library row. `assertConsistentTables` validates its references. */
 	parseRow(value: unknown): Row;
 	formatRow(row: Row): object;
 }
@@ -119,17 +145,11 @@ export const ROW_CODECS: { [Name in TableName]: RowCodec<LibraryTables[Name][num
 		}),
 	},
 	pages: {
-		parseRow(value) {
-			const row = parseValue(pageSchema, value);
-			return { ...row, filePath: removePrefix(row.filePath) };
-		},
+		parseRow: parsePage,
 		formatRow: (row) => ({ ...row, filePath: FILES_PREFIX + row.filePath }),
 	},
 	files: {
-		parseRow(value) {
-			const row = parseValue(fileSchema, value);
-			return { ...row, path: removePrefix(row.path) };
-		},
+		parseRow: parseFile,
 		// A CRC-32 is unknown only while the manifest is measured, before any file is read.
 		formatRow: (row) => ({
 			...row,

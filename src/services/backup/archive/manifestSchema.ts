@@ -4,7 +4,8 @@ import { ALGORITHM, TAG_BYTES } from "../encryption/segments";
 import { assertIntact } from "./errors";
 import { MANIFEST_NAME } from "./format";
 
-export const idSchema = z.string().uuid();
+export const ID_PATTERN = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+export const idSchema = z.string().regex(ID_PATTERN);
 export const countSchema = z.number().int().min(0).max(Number.MAX_SAFE_INTEGER);
 
 export const omissionSchema = z.object({

@@ -2,7 +2,7 @@ import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import { Archive, type ReadContext } from "./Archive";
 import { assertConsistentLocations } from "./assertConsistentTables";
-import { type DocumentRecord, groupRows } from "./documentRecords";
+import type { DocumentRecord } from "./documentRecords";
 import { assertIntact, isDamageError } from "./errors";
 import { mergeOmissions, omitDamagedFiles } from "./omitDamagedFiles";
 import type { Manifest } from "./parseManifest";
@@ -27,17 +27,16 @@ export interface Backup extends Pick<LibraryTables, "categories" | "folders"> {
 
 async function applyChanges(
 	base: Manifest,
-	{ tables, removedDocumentIds = [] }: Manifest,
+	changes: Manifest,
 	monitor: TaskMonitor,
 ): Promise<DocumentRecord[]> {
-	const removedIds = new Set(removedDocumentIds);
+	const removedIds = new Set(changes.removedDocumentIds);
 	const keptRecords = await monitor.filterRows(
-		await groupRows(base.tables, monitor),
+		base.records,
 		({ document }) => !removedIds.has(document.id),
 	);
-	const records = keptRecords.concat(await groupRows(tables, monitor));
-	const documents = records.map(({ document }) => document);
-	await assertConsistentLocations({ ...tables, documents }, monitor);
+	const records = keptRecords.concat(changes.records);
+	await assertConsistentLocations(changes, records, monitor);
 	return records;
 }
 
@@ -78,24 +77,27 @@ export async function openBackup(sources: ArchiveSource[], context: ReadContext)
 	const head = await findManifest(archives, () => true);
 	if (!head) throw errorsBySourceId.get(newestSourceId);
 
-	const { baseId, createdAt, tables } = head.manifest;
+	const { baseId, createdAt, categories, folders } = head.manifest;
 	const full = baseId ? await findManifest(oldestFirst, ({ id }) => id === baseId) : head;
 	if (!baseId) {
-		await monitor.forEachRow(tables.files, (file) =>
-			assertIntact(head.archive.hasFile(file), "A file of the manifest has no matching entry"),
+		await monitor.forEachRow(head.manifest.records, ({ files }) =>
+			assertIntact(
+				files.every((file) => head.archive.hasFile(file)),
+				"A file of the manifest has no matching entry",
+			),
 		);
 	}
 	const { records, omissions } = await omitDamagedFiles(
 		baseId && full
 			? await applyChanges(full.manifest, head.manifest, monitor)
-			: await groupRows(tables, monitor),
+			: head.manifest.records,
 		(file) => !baseId || oldestFirst.some((archive) => archive.hasFile(file)),
 		monitor,
 	);
 	return {
 		createdAt,
-		categories: tables.categories,
-		folders: tables.folders,
+		categories,
+		folders,
 		records,
 		omissions: mergeOmissions(head.manifest.omissions, omissions),
 		archives,

@@ -2,8 +2,7 @@ import { z } from "zod/v3";
 import type { Library } from "@/services/library/Library";
 import type { StoredFile } from "@/services/library/types";
 import { fileTextSchema } from "@/services/text/fileTextSchema";
-import { groupBy } from "@/utils/groupBy";
-import { addEntry } from "../zip/addEntry";
+import { addTextEntry } from "../zip/BufferedEntry";
 import type { ZipWriter } from "../zip/ZipWriter";
 import type { Archive } from "./Archive";
 import { isDamageError } from "./errors";
@@ -31,13 +30,12 @@ export async function addTextEntries(
 	hashes: string[],
 	monitor: TaskMonitor,
 ): Promise<void> {
-	for (const [path, groupHashes] of groupBy(hashes, getTextPath)) {
+	for (const [path, groupHashes] of await monitor.groupRows(hashes, getTextPath)) {
 		const rows = await monitor.mapRows(
 			await library.texts.exportTexts(groupHashes),
 			JSON.stringify,
 		);
-		const content = new TextEncoder().encode(`{"texts":[${rows.join()}]}`);
-		await addEntry(zipWriter, path, [content], monitor);
+		await addTextEntry(zipWriter, path, `{"texts":[${rows.join()}]}`, monitor);
 	}
 }
 

@@ -1,6 +1,7 @@
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { AppError } from "@/utils/AppError";
 import { assertConsistentTables } from "./assertConsistentTables";
+import { type DocumentRecord, groupRows } from "./documentRecords";
 import { MANIFEST_NAME, SCHEMA_VERSION } from "./format";
 import { ROW_CODECS } from "./manifestRows";
 import {
@@ -13,7 +14,7 @@ import {
 import type { TaskMonitor } from "./TaskMonitor";
 import type { Omission } from "./types";
 
-export interface Manifest {
+export interface Manifest extends Pick<LibraryTables, "categories" | "folders"> {
 	/** Absent from the archives of release 1.0.0. */
 	id?: string;
 	createdAt: number;
@@ -22,7 +23,7 @@ export interface Manifest {
 	/** In an archive of changes, the documents of the full archive that no longer apply. */
 	removedDocumentIds?: string[];
 	/** An archive of changes has all categories and folders, but only the documents that differ. */
-	tables: LibraryTables;
+	records: DocumentRecord[];
 	omissions: Omission[];
 }
 
@@ -61,14 +62,17 @@ export async function parseManifest(json: unknown, monitor: TaskMonitor): Promis
 		pages: await parseRows(ROW_CODECS.pages.parseRow, pages),
 		files: await parseRows(ROW_CODECS.files.parseRow, files),
 	};
-	await assertConsistentTables(tables, monitor);
+	const records = await groupRows(tables, monitor);
+	await assertConsistentTables(tables, records, monitor);
 	const { id, createdAt, baseId, removedDocumentIds } = identity;
 	return {
 		id,
 		createdAt: parseDateTime(createdAt),
 		baseId,
 		removedDocumentIds,
-		tables,
+		categories: tables.categories,
+		folders: tables.folders,
+		records,
 		omissions: await parseRows((row) => parseValue(omissionSchema, row), omissions),
 	};
 }

@@ -3,7 +3,7 @@ import type { StoredFile } from "@/services/library/types";
 import { sumSizes } from "@/utils/sumSizes";
 import { ENCRYPTED_SEGMENT_BYTES, SEGMENT_BYTES } from "../encryption/segments";
 import { compareWithBaseline, type Difference } from "./baseline";
-import { type DocumentRecord, flattenRecords, groupRows } from "./documentRecords";
+import { type DocumentRecord, groupRows } from "./documentRecords";
 import { getTextMarker } from "./pageTexts";
 import { measureManifest } from "./serializeManifest";
 import type { TaskMonitor } from "./TaskMonitor";
@@ -55,12 +55,11 @@ export async function planArchive(
 	});
 
 	const difference = base && (await compareWithBaseline(base.baseline, records, monitor));
-	const changedRows = difference && (await flattenRecords(difference.changedRecords, monitor));
 	const plaintextBytes =
 		sumSizes(files) +
 		files.length * ENTRY_OVERHEAD_BYTES +
 		textPageCount * PAGE_TEXT_BYTES +
-		(await measureManifest({ ...tables, ...changedRows }, monitor)) +
+		(await measureManifest(tables, difference?.changedRecords ?? records, monitor)) +
 		(difference?.removedDocumentIds.length ?? 0) * DOCUMENT_ID_BYTES +
 		FIXED_OVERHEAD_BYTES;
 	const estimatedBytes = Math.ceil((plaintextBytes * ENCRYPTED_SEGMENT_BYTES) / SEGMENT_BYTES);

@@ -1,45 +1,41 @@
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { AppError } from "@/utils/AppError";
+import type { BufferedEntry } from "../zip/BufferedEntry";
 import { assertConsistentTables } from "./assertConsistentTables";
+import { type DocumentRecord, flattenRecords } from "./documentRecords";
 import { MAX_MANIFEST_BYTES, SCHEMA_VERSION } from "./format";
 import { ROW_CODECS, type TableName } from "./manifestRows";
 import { formatDateTime } from "./manifestSchema";
 import type { Manifest } from "./parseManifest";
 import type { TaskMonitor } from "./TaskMonitor";
 
-const ROWS_PER_CHUNK = 500;
+const ROWS_PER_CHUNK = 200;
+const encoder = new TextEncoder();
 
-/** Passes the tables, as UTF-8 members of a JSON object, to `addChunk`. Returns their size. */
-async function encodeTables(
+/** Passes the tables, as members of a JSON object, to `writeText`. */
+async function writeTables(
 	tables: LibraryTables,
 	monitor: TaskMonitor,
-	callbacks: { checkRow?(name: TableName, row: object): void; addChunk?(chunk: Uint8Array): void },
-): Promise<number> {
-	let sizeBytes = 0;
-	function addText(text: string): void {
-		const chunk = new TextEncoder().encode(text);
-		sizeBytes += chunk.length;
-		assertManifestSize(sizeBytes);
-		callbacks.addChunk?.(chunk);
-	}
-	async function encodeTable<Name extends TableName>(name: Name): Promise<void> {
+	writeText: (text: string) => Promise<void>,
+	checkRow?: (name: TableName, row: object) => void,
+): Promise<void> {
+	async function writeTable<Name extends TableName>(name: Name): Promise<void> {
 		const rows: LibraryTables[Name][number][] = tables[name];
-		addText(`,"${name}":[`);
+		await writeText(`,"${name}":[`);
 		for (let offset = 0; offset < rows.length; offset += ROWS_PER_CHUNK) {
 			const chunkRows = await monitor.mapRows(
 				rows.slice(offset, offset + ROWS_PER_CHUNK),
 				(row) => {
 					const manifestRow = ROW_CODECS[name].formatRow(row);
-					callbacks.checkRow?.(name, manifestRow);
+					checkRow?.(name, manifestRow);
 					return manifestRow;
 				},
 			);
-			addText((offset > 0 ? "," : "") + JSON.stringify(chunkRows).slice(1, -1));
+			await writeText((offset > 0 ? "," : "") + JSON.stringify(chunkRows).slice(1, -1));
 		}
-		addText("]");
+		await writeText("]");
 	}
-	for (const name of Object.keys(ROW_CODECS)) await encodeTable(name as TableName);
-	return sizeBytes;
+	for (const name of Object.keys(ROW_CODECS)) await writeTable(name as TableName);
 }
 
 function assertManifestSize(sizeBytes: number): void {
@@ -48,34 +44,41 @@ function assertManifestSize(sizeBytes: number): void {
 }
 
 /**
- * Returns the size of `tables` in a manifest. It applies the rules and the limit of a restore, so
+ * Returns the size of the rows in a manifest. It applies the rules and the limit of a restore, so
  * that an archive that a restore would refuse is never written.
  */
 export async function measureManifest(
-	tables: LibraryTables,
+	{ categories, folders }: LibraryTables,
+	records: DocumentRecord[],
 	monitor: TaskMonitor,
 ): Promise<number> {
-	await assertConsistentTables(tables, monitor);
-	return encodeTables(tables, monitor, {
-		checkRow: (name, row) => ROW_CODECS[name].parseRow(row),
-	});
+	const tables = { categories, folders, ...(await flattenRecords(records, monitor)) };
+	await assertConsistentTables(tables, records, monitor);
+	let sizeBytes = 0;
+	async function countBytes(text: string): Promise<void> {
+		sizeBytes += encoder.encode(text).length;
+		assertManifestSize(sizeBytes);
+	}
+	await writeTables(tables, monitor, countBytes, (name, row) => ROW_CODECS[name].parseRow(row));
+	return sizeBytes;
 }
 
-/** Returns the chunks of `manifest.json`, with the lowest version that can express `manifest`. */
+/** Writes `manifest.json`, with the lowest version that can express the manifest. */
 export async function serializeManifest(
-	{ tables, createdAt, omissions, ...identity }: Manifest,
+	{ categories, folders, records, createdAt, omissions, ...identity }: Manifest,
 	monitor: TaskMonitor,
-): Promise<Uint8Array[]> {
+	entry: BufferedEntry,
+): Promise<void> {
+	const tables = { categories, folders, ...(await flattenRecords(records, monitor)) };
 	const hasWebp = tables.pages.some(({ mimeType }) => mimeType === "image/webp");
-	const schemaVersion = identity.baseId || hasWebp ? SCHEMA_VERSION : 1;
 	const header = JSON.stringify({
-		schemaVersion,
+		schemaVersion: identity.baseId || hasWebp ? SCHEMA_VERSION : 1,
 		createdAt: formatDateTime(createdAt),
 		...identity,
 	});
-	const chunks: Uint8Array[] = [new TextEncoder().encode(header.slice(0, -1))];
-	await encodeTables(tables, monitor, { addChunk: (chunk) => chunks.push(chunk) });
-	chunks.push(new TextEncoder().encode(`,"omissions":${JSON.stringify(omissions)}}`));
-	assertManifestSize(chunks.reduce((total, { length }) => total + length, 0));
-	return chunks;
+	const writeText = (text: string): Promise<void> => entry.appendBytes(encoder.encode(text));
+	await writeText(header.slice(0, -1));
+	await writeTables(tables, monitor, writeText);
+	await writeText(`,"omissions":${JSON.stringify(omissions)}}`);
+	assertManifestSize(entry.sizeBytes);
 }

@@ -74,6 +74,8 @@ export interface ArchiveBase {
 export interface PackOptions {
 	/** A larger archive is refused before it is written. */
 	maxBytes?: number;
+	/** Deflates a large manifest, which every comparison downloads, to a quarter of its size. */
+	isForDrive?: boolean;
 	/** Makes an archive of changes. */
 	base?: ArchiveBase;
 }

@@ -3,7 +3,6 @@ import { AppError } from "@/utils/AppError";
 import { writeEncrypted } from "../encryption/writeEncrypted";
 import { ArchiveWriter } from "./ArchiveWriter";
 import { compareWithBaseline, createBaseline } from "./baseline";
-import { flattenRecords } from "./documentRecords";
 import { runStorageCall } from "./errors";
 import { type WriteChunk, writeFileInChunks } from "./fileStreams";
 import { omitDamagedFiles } from "./omitDamagedFiles";
@@ -45,23 +44,26 @@ async function writeContent(job: ArchiveJob, writeChunk: WriteChunk): Promise<Co
 			: plan.difference;
 	const id = context.device.createUuid();
 	const createdAt = Date.now();
-	const rows = await flattenRecords(difference?.changedRecords ?? records, monitor);
-	await writer.closeWithManifest({
+	const manifest = {
 		id,
 		createdAt,
 		baseId: difference?.baseId,
 		removedDocumentIds: difference?.removedDocumentIds,
-		tables: { ...snapshot.tables, ...rows },
+		categories: snapshot.tables.categories,
+		folders: snapshot.tables.folders,
+		records: difference?.changedRecords ?? records,
 		omissions,
-	});
+	};
+	await writer.closeWithManifest(manifest, options);
 
 	const storedFiles = await monitor.filterRows(plan.files, (file) => !damagedFiles.has(file));
+	const storedPaths = await monitor.mapRows(storedFiles, ({ path }) => path);
 	return {
 		createdAt,
 		documentCount: records.length,
 		revision: snapshot.revision,
 		omissions,
-		filePaths: storedFiles.map(({ path }) => path).concat(plan.textHashes.map(getTextMarker)),
+		filePaths: storedPaths.concat(await monitor.mapRows(plan.textHashes, getTextMarker)),
 		baseline: difference ? null : await createBaseline(id, records, monitor),
 	};
 }

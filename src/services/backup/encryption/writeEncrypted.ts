@@ -1,10 +1,10 @@
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
 import type { AesKey, Bytes, CoreDevice } from "@/device/core/types";
 import type { WriteChunk } from "../archive/fileStreams";
 import { MANIFEST_NAME, SCHEMA_VERSION } from "../archive/format";
 import type { Envelope } from "../archive/manifestSchema";
 import type { TaskMonitor } from "../archive/TaskMonitor";
-import { addEntry } from "../zip/addEntry";
+import { addTextEntry } from "../zip/BufferedEntry";
 import { ZipWriter } from "../zip/ZipWriter";
 import { deriveArchiveKey, type RecoveryKey } from "./recoveryKey";
 import { ALGORITHM, createNonce, SEGMENT_BYTES } from "./segments";
@@ -66,7 +66,7 @@ export async function writeEncrypted<Result>(
 	writeContent: (writePlaintext: WriteChunk) => Promise<Result>,
 ): Promise<Result> {
 	const zipWriter = new ZipWriter(writeChunk);
-	await addEntry(zipWriter, "README.txt", [utf8ToBytes(README)], monitor);
+	await addTextEntry(zipWriter, "README.txt", README, monitor);
 
 	const offset = zipWriter.sizeBytes;
 	const salt = device.getRandomBytes(SALT_BYTES);
@@ -83,7 +83,7 @@ export async function writeEncrypted<Result>(
 		length: zipWriter.sizeBytes - offset,
 	};
 	const manifest = JSON.stringify({ schemaVersion: SCHEMA_VERSION, encryption });
-	await addEntry(zipWriter, MANIFEST_NAME, [utf8ToBytes(manifest)], monitor);
+	await addTextEntry(zipWriter, MANIFEST_NAME, manifest, monitor);
 	await zipWriter.close();
 	return result;
 }

@@ -1,19 +1,43 @@
 import { createFileName } from "@/services/library/fileNames";
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
+import { selectValues } from "@/services/library/sql";
 import { type DocumentRecord, flattenRecords } from "../archive/documentRecords";
 import { FileExtractor } from "../archive/FileExtractor";
 import { type DocumentMatch, matchDocuments } from "./matchDocuments";
-import { type PhoneLibrary, readPhoneLibrary } from "./readPhoneLibrary";
+import { readPhoneLibrary } from "./readPhoneLibrary";
 import { type RestoreJob, type UnpackedRecords, unpackRecords } from "./unpackRecords";
 
 // Bounds the time for which preparing one insert blocks the JavaScript thread.
 const DOCUMENTS_PER_BATCH = 200;
 
+/** Returns the page ids and the file paths of `records` that rows of the library have. */
+async function findUsedKeys(
+	{ library, monitor }: RestoreJob,
+	records: DocumentRecord[],
+): Promise<Set<string>> {
+	const source = `json_each(?)
+		WHERE EXISTS (SELECT 1 FROM pages WHERE pages.id = value)
+			OR EXISTS (SELECT 1 FROM files WHERE files.path = value)`;
+	const usedKeys = new Set<string>();
+	for (let offset = 0; offset < records.length; offset += DOCUMENTS_PER_BATCH) {
+		const { pages, files } = await flattenRecords(
+			records.slice(offset, offset + DOCUMENTS_PER_BATCH),
+			monitor,
+		);
+		const keys = pages.map(({ id }) => id).concat(files.map(({ path }) => path));
+		const batchKeys = await library.database.runQuery((connection) =>
+			selectValues<string>(connection, "value", source, [JSON.stringify(keys)]),
+		);
+		for (const key of batchKeys) usedKeys.add(key);
+	}
+	return usedKeys;
+}
+
 /** A file keeps its name unless the library uses it, so that the backup still counts for it. */
 async function createPathMapper(
 	{ device, monitor }: RestoreJob,
-	{ isPathUsed }: PhoneLibrary,
 	records: DocumentRecord[],
+	isPathUsed: (path: string) => boolean,
 ): Promise<(path: string) => string> {
 	const newPaths = new Map<string, string>();
 	await monitor.forEachRow(records, ({ document: { id, thumbnailPath }, pages }) => {
@@ -89,10 +113,14 @@ export async function addMissingDocuments(
 	const { files } = await flattenRecords(missingRecords, monitor);
 	const extractor = await FileExtractor.create(device.fileSystem, backup, files, monitor);
 	await extractor.prepareFiles();
-	const mapPath = await createPathMapper(job, phone, missingRecords);
-	const usedPages = await monitor.indexRows(phone.tables.pages, ({ id }) => id);
+	const usedKeys = await findUsedKeys(job, missingRecords);
+	const mapPath = await createPathMapper(
+		job,
+		missingRecords,
+		(path) => usedKeys.has(path) || phone.pathsOnDisk.has(path),
+	);
 	const mapPageId = (id: string, isCopy: boolean): string =>
-		isCopy || usedPages.has(id) ? device.createUuid() : id;
+		isCopy || usedKeys.has(id) ? device.createUuid() : id;
 
 	const paths = await monitor.mapRows(files, ({ path }) => mapPath(path));
 	return library.files.runWithPendingFiles(paths, async (directory) => {

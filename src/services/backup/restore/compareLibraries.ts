@@ -1,7 +1,7 @@
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
 import { getParentId } from "@/services/library/locations";
 import { getNameColumns, getNameKey } from "@/services/library/textKeys";
-import { type DocumentRecord, getContentKey } from "../archive/documentRecords";
+import type { DocumentRecord } from "../archive/documentRecords";
 import type { Backup } from "../archive/openBackup";
 import type { TaskMonitor } from "../archive/TaskMonitor";
 import { matchDocuments } from "./matchDocuments";
@@ -9,6 +9,8 @@ import { DAMAGED_HASH, type PhoneLibrary } from "./readPhoneLibrary";
 import type { ComparedDocument, Comparison, DocumentDifference } from "./types";
 
 type Lists = Pick<Comparison, "onlyInBackup" | "onlyOnPhone" | "different" | "identicalCount">;
+
+type ComparedRecord = Pick<DocumentRecord, "document">;
 
 interface Location {
 	names: string[];
@@ -19,7 +21,7 @@ interface Location {
 function indexLocations({
 	categories,
 	folders,
-}: Pick<LibraryTables, "categories" | "folders">): (record: DocumentRecord) => Location {
+}: Pick<LibraryTables, "categories" | "folders">): (record: ComparedRecord) => Location {
 	const locations: Record<string, Location> = {};
 	for (const { id, name, predefinedKey } of categories) {
 		locations[id] = { names: [name], key: predefinedKey ?? getNameKey(name) };
@@ -31,7 +33,7 @@ function indexLocations({
 	return ({ document }) => locations[getParentId(document)];
 }
 
-function describeDocument({ document }: DocumentRecord, location: Location): ComparedDocument {
+function describeDocument({ document }: ComparedRecord, location: Location): ComparedDocument {
 	const { id, name, pageCount, sizeBytes } = document;
 	const { searchKey, sortKey } = getNameColumns(name);
 	return { id, name, pageCount, sizeBytes, locationNames: location.names, searchKey, sortKey };
@@ -59,11 +61,11 @@ export async function compareLibraries(
 		monitor,
 	);
 	const locateInBackup = indexLocations(backup);
-	const locateOnPhone = indexLocations(phone.tables);
+	const locateOnPhone = indexLocations(phone);
 
 	function findDetailDifference(
-		inBackup: DocumentRecord,
-		onPhone: DocumentRecord,
+		inBackup: ComparedRecord,
+		onPhone: ComparedRecord,
 	): DocumentDifference["kind"] | null {
 		if (inBackup.document.name !== onPhone.document.name) return "name";
 		const isSameLocation =
@@ -77,7 +79,7 @@ export async function compareLibraries(
 	const different: DocumentDifference[] = [];
 	await monitor.forEachRow(matches, ({ backupRecord, equalRecord, editedRecord }) => {
 		const phoneRecord = equalRecord ?? editedRecord;
-		const isDamaged = editedRecord && getContentKey(editedRecord).includes(DAMAGED_HASH);
+		const isDamaged = editedRecord?.contentKey.includes(DAMAGED_HASH);
 		const pageDifference = isDamaged ? "damage" : "pages";
 		const kind = equalRecord ? findDetailDifference(backupRecord, equalRecord) : pageDifference;
 		if (!kind) return;

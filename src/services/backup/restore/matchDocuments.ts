@@ -1,15 +1,17 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { getNameKey } from "@/services/library/textKeys";
+import type { Document } from "@/services/library/types";
 import { type DocumentRecord, getContentKey } from "../archive/documentRecords";
 import type { TaskMonitor } from "../archive/TaskMonitor";
+import type { PhoneRecord } from "./readPhoneLibrary";
 
 export interface DocumentMatch {
 	backupRecord: DocumentRecord;
 	/** The document on the phone that has the same pages. */
-	equalRecord?: DocumentRecord;
+	equalRecord?: PhoneRecord;
 	/** The document on the phone that has the same id, but other pages. */
-	editedRecord?: DocumentRecord;
+	editedRecord?: PhoneRecord;
 	/** The id under which the backup's document can be added. */
 	freeId: string;
 }
@@ -20,17 +22,14 @@ function deriveCopyId(id: string, contentKey: string): string {
 	return digits.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5");
 }
 
-function matchById(
-	backupRecord: DocumentRecord,
-	phone: Map<string, DocumentRecord>,
-): DocumentMatch {
+function matchById(backupRecord: DocumentRecord, phone: Map<string, PhoneRecord>): DocumentMatch {
 	const { id } = backupRecord.document;
 	const sameIdRecord = phone.get(id);
 	if (!sameIdRecord) return { backupRecord, freeId: id };
 	const contentKey = getContentKey(backupRecord);
 	let freeId = id;
-	let equalRecord: DocumentRecord | undefined = sameIdRecord;
-	while (equalRecord && getContentKey(equalRecord) !== contentKey) {
+	let equalRecord: PhoneRecord | undefined = sameIdRecord;
+	while (equalRecord && equalRecord.contentKey !== contentKey) {
 		freeId = deriveCopyId(freeId, contentKey);
 		equalRecord = phone.get(freeId);
 	}
@@ -39,8 +38,8 @@ function matchById(
 }
 
 /** Ignores the number that a name gets when it is taken. */
-function getTwinKey(record: DocumentRecord): string {
-	return `${getContentKey(record)} ${getNameKey(record.document.name).replace(/( \(\d+\))+$/, "")}`;
+function getTwinKey({ name }: Document, contentKey: string): string {
+	return `${contentKey} ${getNameKey(name).replace(/( \(\d+\))+$/, "")}`;
 }
 
 /**
@@ -49,34 +48,29 @@ function getTwinKey(record: DocumentRecord): string {
  */
 export async function matchDocuments(
 	backupRecords: DocumentRecord[],
-	phoneRecords: DocumentRecord[],
+	phoneRecords: PhoneRecord[],
 	monitor: TaskMonitor,
-): Promise<{ matches: DocumentMatch[]; phoneOnlyRecords: DocumentRecord[] }> {
+): Promise<{ matches: DocumentMatch[]; phoneOnlyRecords: PhoneRecord[] }> {
 	const phone = await monitor.indexRows(phoneRecords, ({ document }) => document.id);
-	const matchedRecords = new Set<DocumentRecord | undefined>();
+	const matchedRecords = new Set<PhoneRecord | undefined>();
 	const matches = await monitor.mapRows(backupRecords, (record) => {
 		const match = matchById(record, phone);
 		matchedRecords.add(match.equalRecord ?? match.editedRecord);
 		return match;
 	});
 
-	const twinsByKey = new Map<string, DocumentRecord[]>();
-	await monitor.forEachRow(phoneRecords, (record) => {
-		if (matchedRecords.has(record)) return;
-		const key = getTwinKey(record);
-		if (!twinsByKey.has(key)) twinsByKey.set(key, []);
-		twinsByKey.get(key)?.push(record);
-	});
+	const listUnmatched = (): Promise<PhoneRecord[]> =>
+		monitor.filterRows(phoneRecords, (record) => !matchedRecords.has(record));
+	const twinsByKey = await monitor.groupRows(await listUnmatched(), ({ document, contentKey }) =>
+		getTwinKey(document, contentKey),
+	);
 	await monitor.forEachRow(matches, (match) => {
 		if (match.equalRecord || twinsByKey.size === 0) return;
-		match.equalRecord = twinsByKey.get(getTwinKey(match.backupRecord))?.pop();
+		const twinKey = getTwinKey(match.backupRecord.document, getContentKey(match.backupRecord));
+		match.equalRecord = twinsByKey.get(twinKey)?.pop();
 		if (!match.equalRecord) return;
 		matchedRecords.add(match.equalRecord).delete(match.editedRecord);
 		match.editedRecord = undefined;
 	});
-	const phoneOnlyRecords = await monitor.filterRows(
-		phoneRecords,
-		(record) => !matchedRecords.has(record),
-	);
-	return { matches, phoneOnlyRecords };
+	return { matches, phoneOnlyRecords: await listUnmatched() };
 }

@@ -1,6 +1,6 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 import type { WriteChunk } from "../archive/fileStreams";
-import { MAX_UINT16, MAX_UINT32, SIGNATURES, ZIP64_FIELD_ID } from "./zipFormat";
+import { MAX_UINT16, MAX_UINT32, METHODS, SIGNATURES, ZIP64_FIELD_ID } from "./zipFormat";
 
 const VERSION = 20;
 const ZIP64_VERSION = 45;
@@ -14,6 +14,8 @@ export interface ZipEntry {
 	/** Below 4 GB. */
 	sizeBytes: number;
 	crc32: number;
+	/** Undefined for a stored entry. */
+	deflatedBytes?: number;
 }
 
 function encodeLittleEndian(...fields: Field[]): Uint8Array {
@@ -42,17 +44,18 @@ export class ZipWriter {
 
 	constructor(private readonly writeChunk: WriteChunk) {}
 
-	/** The caller then passes exactly `entry.sizeBytes` bytes to `writeBytes`. */
+	/** The caller then passes the stored or deflated content to `writeBytes`. */
 	async startEntry(entry: ZipEntry): Promise<void> {
 		const name = new TextEncoder().encode(entry.name);
 		const offset = this.sizeBytes;
 		const isZip64 = offset >= MAX_UINT32;
+		const method = entry.deflatedBytes === undefined ? METHODS.store : METHODS.deflate;
 		const commonFields = concatBytes(
-			encodeLittleEndian([2, isZip64 ? ZIP64_VERSION : VERSION], [2, UTF8_FLAG], [2, 0]),
+			encodeLittleEndian([2, isZip64 ? ZIP64_VERSION : VERSION], [2, UTF8_FLAG], [2, method]),
 			this.timestamp,
 			encodeLittleEndian(
 				[4, entry.crc32],
-				[4, entry.sizeBytes],
+				[4, entry.deflatedBytes ?? entry.sizeBytes],
 				[4, entry.sizeBytes],
 				[2, name.length],
 			),

@@ -3,52 +3,58 @@ import { readdirSync, statSync } from "node:fs";
 import { basename, join, resolve } from "node:path";
 import { createInterface } from "node:readline";
 import { parseArgs } from "node:util";
-import type { Backup } from "@/services/backup/archive/openBackup";
-import { getRequiredKeyId, parseRecoveryKey } from "@/services/backup/encryption/recoveryKey";
+import {
+	getRequiredKeyId,
+	parseRecoveryKey,
+	type RecoveryKey,
+} from "@/services/backup/encryption/recoveryKey";
 import { AppError } from "@/utils/AppError";
 import { getErrorMessage } from "@/utils/getErrorMessage";
-import { recoverDocuments } from "./recoverDocuments";
+import { type RecoveredBackup, recoverDocuments } from "./recoverDocuments";
 
 const USAGE = `Usage: npm run recover -- [--key <recovery key>] <archives> <directory>
 
 <archives> are a docs-backup zip and its docs-changes zips, or a directory that holds them.
-Without --key, an encrypted backup asks for its key on standard input.`;
+An encrypted archive asks on standard input for a key that --key does not give.`;
 
 function listArchives(path: string): string[] {
 	if (!statSync(path).isDirectory()) return [path];
 	return readdirSync(path).flatMap((name) => (/\.zip$/i.test(name) ? [join(path, name)] : []));
 }
 
-async function promptForKey(): Promise<string> {
-	const lines = createInterface({
-		input: process.stdin,
-		output: process.stderr,
-		prompt: "Recovery key: ",
-	});
-	lines.prompt();
-	try {
-		for await (const line of lines) return line;
-	} finally {
-		lines.close();
-	}
-	throw new AppError("archive.errors.keyRequired", "Standard input ended before a key");
+async function readKey(lines: AsyncIterator<string>, keyError: AppError): Promise<RecoveryKey> {
+	const line = await lines.next();
+	if (line.done) throw keyError;
+	const key = parseRecoveryKey(line.value);
+	if (key.id === getRequiredKeyId(keyError)) return key;
+	throw new AppError("archive.errors.keyWrong", "The key's id differs from the archive's keyId");
 }
 
-async function recoverWithKey(
+/** Asks for one key after another, because the archives of a directory may have several. */
+async function recoverWithKeys(
 	archivePaths: string[],
 	outputDirectory: string,
 	keyTexts: string[],
-): Promise<Backup> {
+): Promise<RecoveredBackup> {
+	const keys = keyTexts.map(parseRecoveryKey);
+	const terminal = createInterface({ input: process.stdin });
+	const lines = terminal[Symbol.asyncIterator]();
 	try {
-		return await recoverDocuments(archivePaths, outputDirectory, keyTexts.map(parseRecoveryKey));
-	} catch (error) {
-		if (!getRequiredKeyId(error)) throw error;
-		if (keyTexts.length > 0) throw new AppError("archive.errors.keyWrong", "No key has the keyId");
-		return recoverWithKey(archivePaths, outputDirectory, [await promptForKey()]);
+		while (true) {
+			try {
+				return await recoverDocuments(archivePaths, outputDirectory, keys);
+			} catch (error) {
+				if (!(error instanceof AppError && getRequiredKeyId(error))) throw error;
+				console.error(`${basename(String(error.values?.sourceId))} needs its recovery key:`);
+				keys.push(await readKey(lines, error));
+			}
+		}
+	} finally {
+		terminal.close();
 	}
 }
 
-function listProblems({ damagedSourceIds, fullArchive, omissions }: Backup): string[] {
+function listProblems({ damagedSourceIds, fullArchive, omissions }: RecoveredBackup): string[] {
 	return [
 		...damagedSourceIds.map((path) => `Unreadable archive: ${basename(path)}`),
 		...(fullArchive ? [] : ["The full backup is missing, so only the changes were recovered."]),
@@ -72,9 +78,12 @@ async function runCommand(): Promise<void> {
 	const archivePaths = paths.flatMap(listArchives);
 	if (!outputDirectory || archivePaths.length === 0) throw new Error(USAGE);
 
-	const backup = await recoverWithKey(archivePaths, outputDirectory, values.key);
+	const backup = await recoverWithKeys(archivePaths, outputDirectory, values.key);
 	console.log(`Backup of ${new Date(backup.createdAt).toISOString()}`);
 	console.log(`Documents recovered into ${outputDirectory}: ${backup.records.length}`);
+	for (const path of backup.otherBackupPaths) {
+		console.log(`Not recovered, because it is another backup: ${basename(path)}`);
+	}
 	for (const problem of listProblems(backup)) {
 		console.error(problem);
 		process.exitCode = 1;

@@ -11,6 +11,20 @@ import { createNodeFileSystem } from "../node/fileSystem";
 import { importNodeAesKey } from "../node/importNodeAesKey";
 import { OutputPaths } from "./OutputPaths";
 
+export interface RecoveredBackup extends Backup {
+	/** Full archives of an earlier time or of another phone, which may hold other documents. */
+	otherBackupPaths: string[];
+}
+
+async function listOtherBackups({ archives, fullArchive }: Backup): Promise<string[]> {
+	const paths: string[] = [];
+	for (const archive of archives.filter((archive) => archive !== fullArchive)) {
+		const manifest = await archive.readManifest().catch(() => null);
+		if (manifest && !manifest.baseId) paths.push(archive.source.id);
+	}
+	return paths;
+}
+
 /** Returns a path such as `Financial/Housing/Lease p2.jpg` for the library path of each page. */
 async function assignPaths(backup: Backup, output: OutputPaths): Promise<Record<string, string>> {
 	const directories: Record<string, string> = {};
@@ -41,7 +55,7 @@ export async function recoverDocuments(
 	archivePaths: string[],
 	outputDirectory: string,
 	recoveryKeys: RecoveryKey[],
-): Promise<Backup> {
+): Promise<RecoveredBackup> {
 	const device = { importAesKey: importNodeAesKey };
 	const monitor = new TaskMonitor({});
 	const sources = await Promise.all(
@@ -69,5 +83,6 @@ export async function recoverDocuments(
 		monitor,
 	);
 	const omissions = mergeOmissions(backup.omissions, recovered.omissions);
-	return { ...backup, records: recovered.records, omissions };
+	const otherBackupPaths = await listOtherBackups(backup);
+	return { ...backup, records: recovered.records, omissions, otherBackupPaths };
 }

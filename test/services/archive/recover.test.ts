@@ -29,10 +29,13 @@ async function setUpDirectories() {
 	return { context, outputDirectory, saveArchive, listOutputFiles };
 }
 
-test("the command recovers an encrypted backup with changes, with the key on standard input", async () => {
+test("the command recovers an encrypted backup with changes, with the keys on standard input", async () => {
 	const { context, outputDirectory, saveArchive, listOutputFiles } = await setUpDirectories();
 	const recoveryKey = createRecoveryKey(randomBytes(16));
+	const earlierKey = createRecoveryKey(randomBytes(16));
 	const { receipt } = await addSampleDocuments(context);
+	// The command asks for the keys in the order of the file names.
+	saveArchive({ ...(await createArchive(context, [], { recoveryKey: earlierKey })), id: "older" });
 	const full = await createArchive(context, [], { recoveryKey });
 	const will = await addDocument(context, "Will");
 	await context.library.documents.deleteDocuments([receipt.id]);
@@ -44,7 +47,7 @@ test("the command recovers an encrypted backup with changes, with the key on sta
 		["--prefix", process.cwd(), "run", "recover", "--", "my archives", "output"],
 		{
 			cwd: context.device.rootDirectory,
-			input: `${recoveryKey.text.toLowerCase()}\n`,
+			input: `${recoveryKey.text.toLowerCase()}\n${earlierKey.text}\n`,
 		},
 	);
 	expect(status).toBe(0);
@@ -98,4 +101,12 @@ test("recovers the intact pages of a damaged full archive, and names the rest", 
 	const { omissions } = await recoverDocuments([saveArchive(archive)], outputDirectory, []);
 	expect(listOutputFiles()).toEqual(["Business/Lease p2.jpg"]);
 	expect(omissions).toMatchObject([{ documentName: "Lease", omittedPageCount: 1 }]);
+});
+
+test("names the other backups, which it does not recover", async () => {
+	const { context, outputDirectory, saveArchive } = await setUpDirectories();
+	await addDocument(context, "Will");
+	const paths = [FIXTURE_PATH, saveArchive(await createArchive(context))];
+	const { fullArchive, otherBackupPaths } = await recoverDocuments(paths, outputDirectory, []);
+	expect(otherBackupPaths).toEqual(paths.filter((path) => path !== fullArchive.source.id));
 });

@@ -50,7 +50,7 @@ export class DecryptedSource implements ArchiveSource {
 		const recoveryKey = recoveryKeys.find(({ id }) => id === keyId);
 		if (!recoveryKey) {
 			throw new AppError("archive.errors.keyRequired", "recoveryKeys lacks the archive's keyId", {
-				values: { keyId },
+				values: { keyId, sourceId: source.id },
 			});
 		}
 		const key = await device.importAesKey(deriveArchiveKey(recoveryKey, hexToBytes(salt)));

@@ -67,7 +67,7 @@ export const archive = {
 		afterwardsTitle: "Restore complete, but the backup lacks pages",
 		omissions_one: "{{count, number}} document is incomplete or missing.",
 		omissions_other: "{{count, number}} documents are incomplete or missing.",
-		earlierPoint: "Its latest changes are damaged, so it holds your library as of {{time}}.",
+		earlierPoint: "One of its files is damaged. It holds your library as of {{time}}.",
 		fullArchiveMissing:
 			"It holds only changes. The full backup that they belong to is missing or damaged.",
 		pickTogether: "Choose the docs-backup file and its docs-changes files together.",

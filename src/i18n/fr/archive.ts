@@ -72,7 +72,7 @@ export const archive: typeof english = {
 		omissions_one: "{{count, number}} document est incomplet ou absent.",
 		omissions_other: "{{count, number}} documents sont incomplets ou absents.",
 		earlierPoint:
-			"Ses dernières modifications sont endommagées. Elle contient un état antérieur : {{time}}.",
+			"L’un de ses fichiers est endommagé. Elle contient vos documents à cette date : {{time}}.",
 		fullArchiveMissing:
 			"Elle ne contient que des modifications. La sauvegarde complète correspondante est absente ou endommagée.",
 		pickTogether: "Choisissez ensemble le fichier docs-backup et ses fichiers docs-changes.",

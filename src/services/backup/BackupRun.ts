@@ -42,6 +42,12 @@ export class BackupRun {
 		else await this.uploadChanges();
 	}
 
+	/** Discards the pending upload, unless it is an earlier attempt's backup that Drive has listed. */
+	cancelUpload(): Promise<void> {
+		const { uploader } = this.dependencies;
+		return this.findCompletedUpload() ? uploader.releaseArchive() : uploader.discardPendingUpload();
+	}
+
 	private get backups(): BackupSummary[] {
 		return listIntactBackups(this.dependencies.catalog.state.getState().backups ?? []);
 	}
@@ -50,10 +56,18 @@ export class BackupRun {
 		return this.dependencies.encryption.state.getState().keyId;
 	}
 
-	private async resumePendingUpload(): Promise<void> {
-		const { uploader, transfers } = this.dependencies;
+	/** Drive holds the pending upload when the answer to its last chunk was lost. */
+	private findCompletedUpload(): BackupSummary | undefined {
+		const { catalog, transfers } = this.dependencies;
 		const pendingId = transfers.getState().pendingUpload?.uploadId;
-		const completedBackup = this.backups.find(({ uploadId }) => uploadId && uploadId === pendingId);
+		return catalog.state
+			.getState()
+			.backups?.find(({ uploadId }) => uploadId && uploadId === pendingId);
+	}
+
+	private async resumePendingUpload(): Promise<void> {
+		const { uploader } = this.dependencies;
+		const completedBackup = this.findCompletedUpload();
 		if (completedBackup) {
 			this.uploadedBackups.push(completedBackup);
 			return uploader.releaseArchive();

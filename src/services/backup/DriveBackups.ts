@@ -78,7 +78,7 @@ export class DriveBackups {
 			return run.uploadedBackups;
 		} catch (error) {
 			const isSuspended = isAutomatic && dependencies.jobs.isSuspended;
-			if (controls.signal.aborted && !isSuspended) await uploader.discardPendingUpload();
+			if (controls.signal.aborted && !isSuspended) await run.cancelUpload();
 			throw error;
 		}
 	}

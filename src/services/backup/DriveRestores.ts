@@ -1,8 +1,9 @@
-import { AppError } from "@/utils/AppError";
+import { AppError, hasErrorCode } from "@/utils/AppError";
 import type { BackupSummary } from "./apiContract";
+import { isDamageError } from "./archive/errors";
 import type { ArchiveSource, RestoreReceipt } from "./archive/types";
 import { NEVER_ABORTED } from "./cancellation";
-import { getArchiveKey, listSources } from "./chains";
+import { getArchiveKey, getChainId, listSources } from "./chains";
 import type { DriveCatalog } from "./DriveCatalog";
 import type { DriveRequests } from "./DriveRequests";
 import { DOWNLOAD_DIRECTORY, DriveSource } from "./DriveSource";
@@ -28,18 +29,14 @@ export class DriveRestores {
 		private readonly catalog: DriveCatalog,
 	) {}
 
-	/** Returns the archives of `backup`, oldest first. */
-	async openSources(
+	async runComparison<Result extends Pick<RestoreReceipt, "damagedSourceIds">>(
 		backup: BackupSummary,
-		{ signal = NEVER_ABORTED } = {},
-	): Promise<ArchiveSource[]> {
-		const { requests, catalog, dependencies } = this;
-		this.hasOpenedSources = true;
-		const backups = catalog.state.getState().backups ?? (await catalog.listBackups(signal));
-		return DriveSource.openAll(
-			{ device: dependencies.device, requests, signal },
-			listSources(backup, backups),
-		);
+		compare: (sources: ArchiveSource[]) => Promise<Result>,
+		signal = NEVER_ABORTED,
+	): Promise<Result> {
+		const result = await this.readSources(backup, signal, compare);
+		await this.markDamaged(result.damagedSourceIds);
+		return result;
 	}
 
 	/** Runs `restore` as a job. After a failed transfer or a kill, the next one reuses its downloads. */
@@ -69,6 +66,28 @@ export class DriveRestores {
 		if (!this.hasOpenedSources && !isResumable(downloadStartedAt)) await this.deleteDownloads();
 	}
 
+	/** Calls `read` with the archives of `backup`, oldest first. A failure corrects the catalog. */
+	private async readSources<Result>(
+		backup: BackupSummary,
+		signal: AbortSignal,
+		read: (sources: ArchiveSource[]) => Promise<Result>,
+	): Promise<Result> {
+		const { requests, catalog, dependencies } = this;
+		this.hasOpenedSources = true;
+		const backups = catalog.state.getState().backups ?? (await catalog.listBackups(signal));
+		const context = { device: dependencies.device, requests, signal };
+		try {
+			return await read(await DriveSource.openAll(context, listSources(backup, backups)));
+		} catch (error) {
+			// Only damage in the full archive ends a read.
+			if (isDamageError(error)) await this.markDamaged([getChainId(backup)]);
+			if (hasErrorCode(error, "backup.errors.backupNotFound")) {
+				await catalog.listBackups(signal).catch(() => undefined);
+			}
+			throw error;
+		}
+	}
+
 	private async runWithDownloads<Result>(
 		backup: BackupSummary,
 		restore: Restore<Result>,
@@ -77,7 +96,9 @@ export class DriveRestores {
 		let shouldKeepDownloads = false;
 		try {
 			this.dependencies.transfers.setState({ downloadStartedAt: Date.now() });
-			return await restore(await this.openSources(backup, controls), controls);
+			return await this.readSources(backup, controls.signal, (sources) =>
+				restore(sources, controls),
+			);
 		} catch (error) {
 			shouldKeepDownloads = isTransferError(error) && !controls.signal.aborted;
 			throw error;
@@ -98,6 +119,11 @@ export class DriveRestores {
 			filePaths,
 		});
 		await this.catalog.reconcileIndex();
-		for (const id of damagedSourceIds) await this.catalog.setFlags(id, { isDamaged: true });
+		await this.markDamaged(damagedSourceIds);
+	}
+
+	/** Makes their installation send the files again. The next read repeats a request that fails. */
+	private async markDamaged(ids: string[]): Promise<void> {
+		await Promise.allSettled(ids.map((id) => this.catalog.setFlags(id, { isDamaged: true })));
 	}
 }

@@ -16,7 +16,7 @@ export function getArchiveKey({ uploadId, id }: BackupSummary): string {
 	return uploadId ?? id;
 }
 
-function getChainId({ baseId, id }: BackupSummary): string {
+export function getChainId({ baseId, id }: BackupSummary): string {
 	return baseId ?? id;
 }
 

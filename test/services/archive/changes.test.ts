@@ -1,9 +1,17 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { compareBackup, restoreBackup, sortSources } from "@/services/backup/archive";
+import { hasGaps } from "@/services/backup/restore/selectors";
 import { addDocument, createContent, getLocation, readTables } from "../../support/library";
 import { openTestContext } from "../testContext";
-import { ADD_MISSING, createArchive, damagePage, listDocumentPaths, REPLACE } from "./chains";
+import {
+	ADD_MISSING,
+	createArchive,
+	createMemorySource,
+	damagePage,
+	listDocumentPaths,
+	REPLACE,
+} from "./chains";
 import { addSampleDocuments, loadWithJszip, readVerifiedTables } from "./support";
 
 /** A full archive of the sample library, one archive that adds "Visa" and one that adds "Will". */
@@ -154,4 +162,13 @@ test("picked archives are ordered by their time", async () => {
 		first,
 		second,
 	]);
+});
+
+test("a picked archive that is truncated is reported as a gap", async () => {
+	const { context, full, first, second } = await setUpChain();
+	const truncated = createMemorySource(second.bytes.slice(0, -100));
+	const sources = await sortSources(context.device, [truncated, full, first], {});
+	const { result, names } = await restoreOnNewPhone(sources);
+	expect(names).toEqual(["Lease", "Receipt", "Visa"]);
+	expect(hasGaps(result)).toBe(true);
 });

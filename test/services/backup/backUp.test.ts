@@ -242,6 +242,20 @@ test("a cancel after the last byte was sent leaves no backup", async () => {
 	expect(drive.listBackups()).toEqual([]);
 });
 
+test("a cancel leaves the listed backup of an attempt whose last answer was lost", async () => {
+	const { backup, drive, outcome, resumeUpload } = await startBlockedBackup();
+	const { pendingUpload } = backup.transfers.getState();
+	resumeUpload();
+	await outcome;
+	backup.transfers.setState({ pendingUpload });
+	void drive.delayNextCall("list").then(() => backup.jobs.cancelJob());
+	await expect(backup.drive.backUpLibrary()).rejects.toHaveProperty(
+		"code",
+		"backup.errors.cancelled",
+	);
+	expect(await backup.drive.catalog.listBackups()).toHaveLength(1);
+});
+
 describe("an unchanged library", () => {
 	test("makes no new backup", async () => {
 		const { backup, drive } = await createPhone();

@@ -4,6 +4,7 @@ import { addDocument, assertFilesMatchRows } from "../../support/library";
 import {
 	createPhone,
 	listDocumentNames,
+	listRestoredNames,
 	listStagedFiles,
 	recordProgress,
 	restoreFromDrive,
@@ -117,4 +118,46 @@ test("a download that is not an archive keeps the library", async () => {
 	);
 	expect(await listDocumentNames(phone)).toEqual(["Receipt"]);
 	await assertFilesMatchRows(phone);
+});
+
+test("a full archive in which a restore finds damage is replaced by the next backup", async () => {
+	const phone = await createPhone();
+	const { backup: damaged } = await phone.backup.drive.backUpLibrary();
+	phone.drive.getBytes(damaged.id).fill(0, 100, 200);
+	await expect(listRestoredNames(phone.drive)).rejects.toHaveProperty(
+		"code",
+		"archive.errors.damaged",
+	);
+	await phone.backup.drive.backUpLibrary();
+	expect(await listRestoredNames(phone.drive)).toEqual(["Lease"]);
+});
+
+/** Drive has a full archive with "Lease", and change archives that add "Visa" and "Will". */
+async function createPhoneWithChain() {
+	const phone = await createPhone([]);
+	for (const name of ["Lease", "Visa", "Will"]) {
+		await addDocument(phone, name);
+		await phone.backup.drive.backUpChanges();
+	}
+	const [latest, visaArchive] = phone.drive.listBackups();
+	return { ...phone, latest, visaArchive };
+}
+
+test("the files of a change archive that a comparison cannot read are sent again", async () => {
+	const { backup, drive, latest, visaArchive } = await createPhoneWithChain();
+	drive.getBytes(visaArchive.id).fill(0, -100);
+	await backup.restores.compareBackup(latest);
+	await backup.drive.backUpChanges();
+	expect(await listRestoredNames(drive)).toEqual(["Lease", "Visa", "Will"]);
+});
+
+test("a change archive that left Drive after the list fails only the first attempt", async () => {
+	const { backup, drive, latest, visaArchive } = await createPhoneWithChain();
+	drive.removeArchive(visaArchive.id);
+	await expect(backup.restores.compareBackup(latest)).rejects.toHaveProperty(
+		"code",
+		"backup.errors.backupNotFound",
+	);
+	const { omissions } = await backup.restores.compareBackup(latest);
+	expect(omissions).toMatchObject([{ documentName: "Visa" }]);
 });

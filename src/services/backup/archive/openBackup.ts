@@ -107,7 +107,10 @@ export async function openBackup(sources: ArchiveSource[], context: ReadContext)
 	};
 }
 
-/** Orders files that a user chose from oldest to newest. Those that are damaged come first. */
+/**
+ * Orders files that a user chose from oldest to newest. A damaged one may be the newest, so it comes
+ * last, where `openBackup` reports it as a gap.
+ */
 export async function sortSources(
 	device: ReadContext["device"],
 	sources: ArchiveSource[],
@@ -124,6 +127,6 @@ export async function sortSources(
 			if (!isDamageError(error)) throw error;
 		}
 	}
-	const getTime = (source: ArchiveSource): number => creationTimes.get(source) ?? 0;
+	const getTime = (source: ArchiveSource): number => creationTimes.get(source) ?? Number.MAX_VALUE;
 	return [...sources].sort((left, right) => getTime(left) - getTime(right));
 }

@@ -27,12 +27,12 @@ export class RestoreService {
 
 	/** Rejects with `archive.errors.keyRequired` until this phone has the backup's recovery key. */
 	async compareBackup(backup: BackupChoice, signal?: AbortSignal): Promise<Comparison> {
-		const sources =
-			"paths" in backup
-				? await this.openFiles(backup, signal)
-				: await this.drive.openSources(backup, { signal });
-		const { compareBackup } = await import("../archive");
-		return compareBackup(this.dependencies, sources, await this.addKeys({ signal }));
+		if ("paths" in backup) return this.compareSources(await this.openFiles(backup, signal), signal);
+		return this.drive.runComparison(
+			backup,
+			(sources) => this.compareSources(sources, signal),
+			signal,
+		);
 	}
 
 	restoreBackup(backup: BackupChoice, request: RestoreRequest): Promise<RestoreResult> {
@@ -70,6 +70,14 @@ export class RestoreService {
 		// Taking documents from an older file leaves the newer one the last backup file.
 		const isLatest = result.createdAt > (status.getState().lastBackupFileAt ?? 0);
 		if (mode === "replace" || isLatest) await coverage.recordFileBackup(result);
+	}
+
+	private async compareSources(
+		sources: ArchiveSource[],
+		signal?: AbortSignal,
+	): Promise<Comparison> {
+		const { compareBackup } = await import("../archive");
+		return compareBackup(this.dependencies, sources, await this.addKeys({ signal }));
 	}
 
 	private async restoreSources(

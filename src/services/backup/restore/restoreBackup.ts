@@ -48,6 +48,7 @@ export async function compareBackup(
 	return {
 		...(await compareLibraries(backup, phone, monitor)),
 		...describeGaps(backup),
+		damagedSourceIds: backup.damagedSourceIds,
 		documentCount: backup.records.length,
 		sizeBytes: sumSizes(sources),
 		stateKey: getStateKey(phone.revision, backup),
@@ -85,12 +86,14 @@ export async function restoreBackup(
 
 	const { records, damagedFiles } = unpacked;
 	const chosenIds = request.mode === "add" && request.documentIds && new Set(request.documentIds);
+	const intactFiles =
+		damagedFiles.size > 0 ? files.filter((file) => !damagedFiles.has(file)) : files;
 	const omissions = mergeOmissions(backup.omissions, unpacked.omissions);
 	return {
 		...describeGaps(backup),
 		omissions: omissions.filter(({ documentId }) => !chosenIds || chosenIds.has(documentId)),
 		restoredCount: records.length,
-		filePaths: files.filter((file) => !damagedFiles.has(file)).map(({ path }) => path),
+		filePaths: intactFiles.map(({ path }) => path),
 		revision: damagedFiles.size > 0 ? null : revision,
 		damagedSourceIds: [...new Set([...backup.damagedSourceIds, ...damagedFiles.values()])],
 	};

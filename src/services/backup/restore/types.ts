@@ -37,7 +37,7 @@ export interface BackupGaps {
 }
 
 /** Each list is ordered by name. */
-export interface Comparison extends BackupGaps {
+export interface Comparison extends BackupGaps, Pick<RestoreReceipt, "damagedSourceIds"> {
 	documentCount: number;
 	sizeBytes: number;
 	/** Changes with the library, and when an archive of the backup is lost. */

@@ -58,9 +58,11 @@ async function storeChunk(
 ): Promise<void> {
 	const { socket } = request;
 	const descriptor = openSync(session.temporaryPath, "a");
+	// Destroying the request would stall the next one on its connection.
+	const body = request.raw.iterator({ destroyOnReturn: false });
 	let position = offset;
 	try {
-		for await (const buffer of truncateContent(request.raw, fault.disconnectAfterBytes)) {
+		for await (const buffer of truncateContent(body, fault.disconnectAfterBytes)) {
 			if (position !== session.storedBytes) {
 				throw new GoogleError(400, "badContent", `The next byte is ${session.storedBytes}.`);
 			}
@@ -73,6 +75,7 @@ async function storeChunk(
 		}
 	} finally {
 		closeSync(descriptor);
+		request.raw.resume();
 	}
 	if (fault.disconnectAfterBytes !== undefined) socket.destroy();
 }

@@ -8,6 +8,7 @@ import {
 	type BackupFlags,
 	getBackupPath,
 	listResponseSchema,
+	UPLOAD_CHUNK_BYTES,
 	uploadResponseSchema,
 } from "@/services/backup/apiContract";
 import type { TestAccount } from "../../dev/google/testAccounts";
@@ -16,7 +17,7 @@ import { connectAccount } from "../support/backendConnect";
 export const MEBIBYTE = 1024 * 1024;
 export const SMALL_ARCHIVE = randomBytes(1000);
 /** Three of the server's chunks, the last of them partial. */
-export const LARGE_ARCHIVE = randomBytes(9 * MEBIBYTE + 123);
+export const LARGE_ARCHIVE = randomBytes(2.25 * UPLOAD_CHUNK_BYTES + 123);
 
 export function getMd5(content: Buffer) {
 	return createHash("md5").update(content).digest("hex");

@@ -1,6 +1,6 @@
 import { once } from "node:events";
-import { describe, expect } from "vitest";
-import { MAX_ARCHIVE_BYTES } from "@/services/backup/apiContract";
+import { describe, expect, vi } from "vitest";
+import { MAX_ARCHIVE_BYTES, UPLOAD_CHUNK_BYTES } from "@/services/backup/apiContract";
 import {
 	alice,
 	expectError,
@@ -12,22 +12,31 @@ import {
 } from "./fixtures";
 import { connectPhone, getMd5, LARGE_ARCHIVE, MEBIBYTE, Phone, SMALL_ARCHIVE } from "./phone";
 
+// The smallest chunk that Drive accepts.
+vi.mock("@/services/backup/apiContract", async (importOriginal) => ({
+	...(await importOriginal<object>()),
+	UPLOAD_CHUNK_BYTES: 256 * 1024,
+}));
+
 describe("an upload", () => {
-	test.for([1, 4 * MEBIBYTE - 1, 4 * MEBIBYTE, 4 * MEBIBYTE + 1, LARGE_ARCHIVE.length])(
-		"of %i bytes downloads unchanged",
-		async (sizeBytes, { phone }) => {
-			const archive = LARGE_ARCHIVE.subarray(0, sizeBytes);
-			const { backup } = await phone.uploadArchive(archive);
-			expect(backup).toMatchObject({ sizeBytes, documentCount: 7 });
-			expect(await phone.getDownloadMd5(backup.id)).toBe(getMd5(archive));
-		},
-	);
+	test.for([
+		1,
+		UPLOAD_CHUNK_BYTES - 1,
+		UPLOAD_CHUNK_BYTES,
+		UPLOAD_CHUNK_BYTES + 1,
+		LARGE_ARCHIVE.length,
+	])("of %i bytes downloads unchanged", async (sizeBytes, { phone }) => {
+		const archive = LARGE_ARCHIVE.subarray(0, sizeBytes);
+		const { backup } = await phone.uploadArchive(archive);
+		expect(backup).toMatchObject({ sizeBytes, documentCount: 7 });
+		expect(await phone.getDownloadMd5(backup.id)).toBe(getMd5(archive));
+	});
 
 	test("reaches Drive while the phone is still sending", async ({ google, phone }) => {
 		const { request, result } = phone.openUpload(LARGE_ARCHIVE);
-		request.write(LARGE_ARCHIVE.subarray(0, 5 * MEBIBYTE));
+		request.write(LARGE_ARCHIVE.subarray(0, 1.25 * UPLOAD_CHUNK_BYTES));
 		await waitForOperation(google, "uploadChunk");
-		request.end(LARGE_ARCHIVE.subarray(5 * MEBIBYTE));
+		request.end(LARGE_ARCHIVE.subarray(1.25 * UPLOAD_CHUNK_BYTES));
 		expect(await result).toMatchObject({ status: 201 });
 	});
 

@@ -56,21 +56,22 @@ describe.each(FAULT_MODES)("%s at each storage call", (mode) => {
 		"%s leaves the old library or the new one",
 		async (_title, request, expectedPaths) => {
 			const errorCodes = new Set();
+			const template = await openTestContext();
+			await addDocument(template, "Passport");
+			await storeArchive(template, bytes);
+			const oldTables = await readVerifiedTables(template);
+			await template.library.close();
 			await runWithEachFault(mode, {
-				async setUp(device) {
-					const context = await openContext(device);
-					await addDocument(context, "Passport");
-					await storeArchive(context, bytes);
-					return { context, oldTables: await readVerifiedTables(context) };
-				},
-				async runOperation({ context }) {
+				template: template.device,
+				setUp: openContext,
+				async runOperation(context) {
 					await restoreArchive(context, ARCHIVE_PATH, {}, request).catch((error) => {
 						errorCodes.add(error.code);
 						throw error;
 					});
 					await context.library.files.waitForDeletions();
 				},
-				async verify(device, { oldTables }, hasSucceeded) {
+				async verify(device, _context, hasSucceeded) {
 					const context = await reopenAndSweep(device);
 					if (hasSucceeded) expect(await listDocumentPaths(context)).toEqual(expectedPaths);
 					else expect(await readVerifiedTables(context)).toEqual(oldTables);

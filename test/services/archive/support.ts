@@ -61,7 +61,12 @@ export async function loadWithJszip(bytes: Uint8Array) {
 }
 
 export function compressWithJszip(zip: JSZip, options: { streamFiles?: boolean } = {}) {
-	return zip.generateAsync({ type: "nodebuffer", compression: "DEFLATE", ...options });
+	return zip.generateAsync({
+		type: "nodebuffer",
+		compression: "DEFLATE",
+		compressionOptions: { level: 1 },
+		...options,
+	});
 }
 
 export async function storeArchive({ device }: TestContext, bytes: Uint8Array) {

@@ -92,16 +92,22 @@ test("downloads no page without space for the archive and its files", async () =
 	expect(drive.downloadedBytes).toBeLessThan(LARGE_PAGE_BYTES / 2);
 });
 
+/** It is offline from its first download on, so it does not wait for a retry. */
+async function createPhoneThatLosesConnection() {
+	const phone = await createPhoneWithBackup();
+	phone.drive.failCalls("download", "noConnection");
+	phone.device.isOnline = async () => !phone.drive.calledMethods.includes("download");
+	return phone;
+}
+
 test("reports a disk that fills during the download as lack of storage", async () => {
-	const { device, drive, restoreLatest } = await createPhoneWithBackup();
-	drive.failCalls("download", "noConnection");
+	const { device, drive, restoreLatest } = await createPhoneThatLosesConnection();
 	device.fileSystem.getFreeBytes = async () => (drive.calledMethods.includes("download") ? 0 : 1e9);
 	await expect(restoreLatest()).rejects.toHaveProperty("code", "library.errors.notEnoughStorage");
 });
 
 test("a failed download sets the status to failed", async () => {
-	const { backup, drive, restoreLatest } = await createPhoneWithBackup();
-	drive.failCalls("download", "noConnection");
+	const { backup, restoreLatest } = await createPhoneThatLosesConnection();
 	await expect(restoreLatest()).rejects.toHaveProperty("code", "backup.errors.noConnection");
 	expect(backup.status.getState()).toMatchObject({
 		lastBackupStatus: "failed",

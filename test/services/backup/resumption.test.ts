@@ -47,9 +47,9 @@ async function createConnectedPhone(account?: { sub: string; email: string }) {
 	return phone;
 }
 
-async function createPhoneWithLargeLibrary() {
+async function createPhoneWithLargeLibrary(megabytes = 13) {
 	const phone = await createConnectedPhone();
-	await addDocument(phone, "Lease", { pageCount: 5, pageBytes: 4 * MEGABYTE });
+	await addDocument(phone, "Lease", { pageCount: 4, pageBytes: (megabytes * MEGABYTE) / 4 });
 	return phone;
 }
 
@@ -102,11 +102,18 @@ describe("an upload repeats at most 8 MB", () => {
 	});
 });
 
-async function createPhoneWithLargeBackup() {
-	const oldPhone = await createPhoneWithLargeLibrary();
+async function uploadLargeBackup() {
+	const oldPhone = await createPhoneWithLargeLibrary(20);
 	const { backup: largeBackup } = await oldPhone.backup.drive.backUpLibrary();
-	const phone = await createConnectedPhone(oldPhone.account);
-	return { ...phone, largeBackup, expectedTables: await readTables(oldPhone) };
+	return { account: oldPhone.account, largeBackup, expectedTables: await readTables(oldPhone) };
+}
+
+let largeUpload: ReturnType<typeof uploadLargeBackup> | undefined;
+
+async function createPhoneWithLargeBackup() {
+	largeUpload ??= uploadLargeBackup();
+	const upload = await largeUpload;
+	return { ...(await createConnectedPhone(upload.account)), ...upload };
 }
 
 describe("a download repeats at most 8 MB", () => {

@@ -1,8 +1,9 @@
 import { describe, expect, test } from "vitest";
-import { launchPhone } from "../../support/backupPhone";
+import { launchPhone, type Phone } from "../../support/backupPhone";
 import type { NodeCoreDevice } from "../../support/devices/core";
 import { FAULT_MODES, runWithEachFault } from "../../support/faults";
 import { addDocument, assertFilesMatchRows } from "../../support/library";
+import { MemoryDrive } from "../../support/MemoryDrive";
 import {
 	createPhone,
 	listDocumentNames,
@@ -31,11 +32,19 @@ async function verifyOldOrNewLibrary(core: NodeCoreDevice, _phone: unknown, hasS
 	expect(hasSucceeded ? [["New"]] : [["Old"], ["New"]]).toContainEqual(names);
 }
 
+/** Returns the storage of `phone`, from which each run starts. */
+async function closePhone(phone: Phone) {
+	await assertFilesMatchRows(phone);
+	await phone.library.close();
+	return phone.device;
+}
+
 describe.each(FAULT_MODES)("%s at each storage call", (mode) => {
-	test("a backup keeps the library, and prunes only after a restorable upload", () =>
+	test("a backup keeps the library, and prunes only after a restorable upload", async () =>
 		runWithEachFault(mode, {
+			template: await closePhone(await createPhone(["Lease"])),
 			async setUp(core) {
-				const phone = await createPhone(["Lease"], { core });
+				const phone = await createPhone([], { core });
 				for (let index = 0; index < 3; index++) phone.drive.addBackup(1);
 				return { ...phone, earlierBackups: phone.drive.listBackups() };
 			},
@@ -59,7 +68,8 @@ describe("a kill at each storage call", () => {
 		const { backup, drive } = await createPhone(["New"]);
 		await backup.drive.backUpLibrary();
 		await runWithEachFault("kill", {
-			setUp: (core) => createPhone(["Old"], { core, drive }),
+			template: await closePhone(await createPhone(["Old"])),
+			setUp: (core) => createPhone([], { core, drive }),
 			runOperation: (phone) => restoreFromDrive(phone, drive.listBackups()[0]),
 			verify: verifyOldOrNewLibrary,
 		});
@@ -68,8 +78,9 @@ describe("a kill at each storage call", () => {
 	test("a restore from a file leaves the old library or the new one", async () => {
 		const archiveBytes = await shareArchive(await createPhone(["New"]));
 		await runWithEachFault("kill", {
+			template: await closePhone(await createPhone(["Old"])),
 			async setUp(core) {
-				const phone = await createPhone(["Old"], { core });
+				const phone = await createPhone([], { core });
 				await phone.device.addPickedFile("backup.zip", archiveBytes);
 				return phone;
 			},
@@ -79,13 +90,16 @@ describe("a kill at each storage call", () => {
 	});
 });
 
-test("after a kill at any step of a change archive, the next attempt completes it", () =>
-	runWithEachFault("kill", {
-		async setUp(core) {
-			const phone = await createPhone(["Lease"], { core });
-			await phone.backup.drive.backUpLibrary();
-			await addDocument(phone, "Receipt");
-			return phone;
+test("after a kill at any step of a change archive, the next attempt completes it", async () => {
+	const phone = await createPhone(["Lease"]);
+	const { backup: full } = await phone.backup.drive.backUpLibrary();
+	await addDocument(phone, "Receipt");
+	await runWithEachFault("kill", {
+		template: await closePhone(phone),
+		setUp(core) {
+			const drive = new MemoryDrive();
+			drive.addBackup(1, phone.drive.getBytes(full.id), full);
+			return createPhone([], { core, drive });
 		},
 		runOperation: ({ backup }) => backup.drive.backUpChanges(),
 		async verify(core, { drive }) {
@@ -94,4 +108,5 @@ test("after a kill at any step of a change archive, the next attempt completes i
 			expect(drive.listBackups()).toHaveLength(2);
 			expect(await listRestoredNames(drive)).toEqual(["Lease", "Receipt"]);
 		},
-	}));
+	});
+});

@@ -2,23 +2,15 @@ import { clearInitialURL, getLinkingURL } from "expo-linking";
 import { Platform } from "react-native";
 import { listSystemInboxFiles } from "@/device/media/temporaryFiles";
 import { EXTENSION_PATTERN } from "@/utils/importableExtensions";
-import { isOwnUri } from "./isOwnUri";
+import { describeUri } from "./describeUri";
 import type { ReceivedFile } from "./types";
 
 function takeViewIntent(): ReceivedFile[] {
 	const uri = getLinkingURL();
 	if (!uri || !/^(content|file):/.test(uri)) return [];
 	clearInitialURL();
-	// No library reads the provider's display name. Many providers put it in the URI.
-	const name = decodeURIComponent(uri).split(/[/:]/).at(-1) ?? "";
-	return [
-		{
-			uri,
-			name: EXTENSION_PATTERN.test(name) ? name : "",
-			sizeBytes: null,
-			isOwnFile: isOwnUri(uri),
-		},
-	];
+	// No library reads the display name of such a file.
+	return [describeUri(uri)];
 }
 
 /** Returns the files of "Open with". On iOS, each is returned until it is deleted. */

@@ -2,8 +2,11 @@ import type { PickedFile } from "@/device/media/types";
 
 /** A file from another app. Its name and size are that app's claims. */
 export interface ReceivedFile extends PickedFile {
-	/** Whether `uri` can refer to this app's private storage, which the sender may not read. */
-	isOwnFile?: boolean;
+	/**
+	 * Why `uri` must not be read. `ownFile` means that it can refer to this app's private storage,
+	 * to which the sender has no access.
+	 */
+	refusalReason?: "ownFile" | "webAddress";
 }
 
 export interface ReceiveDevice {

@@ -33,6 +33,7 @@ export const importing = {
 		damaged: "This file is damaged and can’t be opened.",
 		interrupted: "Leafkeep was closed before this file arrived. Add it again.",
 		ownFile: "The other app didn’t send a file that Leafkeep may open. Use Import instead.",
+		webAddress: "This is a link, not a file. Download the file first, then share it.",
 		unreadable: "This file couldn’t be read. If it’s stored online, download it first.",
 	},
 };

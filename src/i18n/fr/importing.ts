@@ -36,6 +36,7 @@ export const importing: typeof english = {
 		interrupted: "Leafkeep a été fermé avant l’arrivée de ce fichier. Ajoutez-le à nouveau.",
 		ownFile:
 			"L’autre app n’a pas envoyé un fichier que Leafkeep peut ouvrir. Utilisez plutôt Importer.",
+		webAddress: "Ceci est un lien, pas un fichier. Téléchargez le fichier, puis partagez-le.",
 		unreadable: "Ce fichier n’a pas pu être lu. S’il est en ligne, téléchargez-le d’abord.",
 	},
 };

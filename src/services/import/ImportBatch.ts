@@ -50,7 +50,7 @@ export class ImportBatch {
 					return this.deleteDirectory(this.getEntryDirectory(file.id));
 				});
 			}
-			await this.context.device.releasePickedFiles(files.filter(({ isOwnFile }) => !isOwnFile));
+			await this.context.device.releasePickedFiles(files.filter((file) => !file.refusalReason));
 		});
 	}
 
@@ -112,10 +112,10 @@ export class ImportBatch {
 		return this.inbox.listFiles(this.id).length === 0;
 	}
 
-	private async copyFile({ id, uri, sizeBytes, isOwnFile }: InboxFile): Promise<void> {
+	private async copyFile({ id, uri, sizeBytes, refusalReason }: InboxFile): Promise<void> {
 		const { fileSystem } = this.context.device;
-		if (isOwnFile) {
-			throw new AppError("importing.errors.ownFile", "The URI refers to the app's own storage");
+		if (refusalReason) {
+			throw new AppError(`importing.errors.${refusalReason}`, `uri is refused: ${refusalReason}`);
 		}
 		assertWithinSizeLimit(sizeBytes ?? 0);
 		const path = this.getCopyPath(id);

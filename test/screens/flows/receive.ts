@@ -45,7 +45,30 @@ describe("receiving", () => {
 		expect(findFiles(/inbox\//i)).toEqual([]);
 	});
 
-	if (IS_IOS) return;
+	if (IS_IOS) {
+		test("saves the file of a share that also has a link, and names the link", async () => {
+			const pdf = await createPdf();
+			await findButton("Add");
+			shareToApp([{ name: "Lease.pdf", bytes: pdf }], ["https://example.com/lease"]);
+			expect(await findText(/^This is a link, not a file/)).toBeOnTheScreen();
+			await saveFiles();
+			expect(readLibraryFiles("pdf")).toEqual([pdf]);
+		});
+		return;
+	}
+
+	test("saves the readable file of a share, and names the unreadable one", async () => {
+		const pdf = await createPdf();
+		await findButton("Add");
+		shareToApp([
+			{ name: "Payslip.pdf", bytes: pdf, isUnreadable: true },
+			{ name: "Lease.pdf", bytes: pdf },
+		]);
+		expect(await findText(/^This file couldn’t be read/)).toBeOnTheScreen();
+		expect(await findText("Payslip.pdf")).toBeOnTheScreen();
+		await saveFiles();
+		expect(readLibraryFiles("pdf")).toEqual([pdf]);
+	});
 
 	test.each([
 		["a file URI", () => pathToFileURL(findFiles(/libraries.*\.pdf$/)[0]).href],

@@ -69,7 +69,7 @@ test("a file in the app's own storage is refused, and is neither read nor delete
 	const app = await launchApp();
 	const copyExternalFile = vi.spyOn(app.device.fileSystem, "copyExternalFile");
 	const file = await createSourceFile(app);
-	await app.device.sendFiles([{ ...file, isOwnFile: true }]);
+	await app.device.sendFiles([{ ...file, refusalReason: "ownFile" }]);
 	const { rejectedFiles } = await getFirstBatch(app).prepareFiles();
 	expect(rejectedFiles[0].error.code).toBe("importing.errors.ownFile");
 	expect(copyExternalFile).not.toHaveBeenCalled();

@@ -1,7 +1,7 @@
 import { pickDocuments } from "@/device/media/documentPicker";
 import type { MediaDevice } from "@/device/media/types";
 import { preloadAfterLaunch } from "../../preloadAfterLaunch";
-import { convertImage } from "./convertImage";
+import { convertImage, convertImageToPng } from "./convertImage";
 import { DatePicker } from "./DatePicker";
 import { downloadFiles } from "./downloadFiles";
 import { PdfPagePreview, PdfPager } from "./PdfPager";
@@ -29,6 +29,7 @@ export const mediaDevice: MediaDevice = {
 	// A browser's pickers make no copies.
 	clearMediaCaches: () => Promise.resolve(),
 	convertImage,
+	convertImageToPng,
 	openShareSheet: downloadFiles,
 	startTimer: (callback, delayMs) => void setTimeout(callback, delayMs),
 };

@@ -7,13 +7,13 @@ import { getFileUri } from "../core/paths";
 import { flattenPng } from "./flattenPng";
 import type { ConvertedImage, ImageConversion } from "./types";
 
-const PNG_FIRST_BYTE = 0x89;
+const FIRST_BYTES = { png: 0x89, webp: 0x52 };
 
 // Android's JPEG encoder turns transparent pixels black, which hides dark text. iOS uses white.
 async function needsFlattening(sourcePath: string): Promise<boolean> {
 	if (Platform.OS !== "android") return false;
 	const [firstByte] = await fileSystem.readRange(sourcePath, 0, 1);
-	return firstByte === PNG_FIRST_BYTE;
+	return firstByte === FIRST_BYTES.png || firstByte === FIRST_BYTES.webp;
 }
 
 async function writeJpeg(image: ImageRef, conversion: ImageConversion): Promise<void> {
@@ -42,6 +42,19 @@ export async function convertImage(conversion: ImageConversion): Promise<Convert
 		// The garbage collector would free the native bitmaps too late for a batch of photos.
 		resized?.release();
 		source?.release();
+		context.release();
+	}
+}
+
+export async function convertImageToPng(sourcePath: string, targetPath: string): Promise<void> {
+	const context = ImageManipulator.manipulate(getFileUri(sourcePath));
+	let image: ImageRef | undefined;
+	try {
+		image = await context.renderAsync();
+		const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
+		await new File(uri).move(new File(getFileUri(targetPath)));
+	} finally {
+		image?.release();
 		context.release();
 	}
 }

@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { convertImage } from "./convertImage";
+import { convertImage, convertImageToPng } from "./convertImage";
 import { DatePicker } from "./DatePicker";
 import { pickDocuments } from "./documentPicker";
 import { PdfPager } from "./PdfPager";
@@ -26,6 +26,7 @@ export const mediaDevice: MediaDevice = {
 	releasePickedFiles,
 	clearMediaCaches,
 	convertImage,
+	convertImageToPng,
 	openShareSheet,
 	startTimer: (callback, delayMs) => void setTimeout(callback, delayMs),
 };

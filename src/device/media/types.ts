@@ -16,7 +16,7 @@ export interface DocumentPickerOptions {
 }
 
 export interface ImageConversion extends SizeLimits {
-	/** `FileSystem` path of a JPEG, PNG or HEIC file. */
+	/** `FileSystem` path of a JPEG, PNG, HEIC or WebP file. */
 	sourcePath: string;
 	/** Must not exist; its directory must. */
 	targetPath: string;
@@ -116,6 +116,8 @@ export interface MediaDevice extends PdfDevice {
 	clearMediaCaches(): Promise<void>;
 	/** Writes an upright JPEG without metadata. Decodes at full size: convert one image at a time. */
 	convertImage(conversion: ImageConversion): Promise<ConvertedImage>;
+	/** Writes the upright pixels of an image as a PNG that is not interlaced. */
+	convertImageToPng(sourcePath: string, targetPath: string): Promise<void>;
 	/** Also resolves when the user cancels. The recipient may read the files after it resolves. */
 	openShareSheet(files: SharedFile[], options?: ShareSheetOptions): Promise<ShareOutcome>;
 	/** Calls `callback` after `delayMs`, unless the process has ended by then. */

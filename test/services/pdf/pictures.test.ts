@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import { expect, test, vi } from "vitest";
 import { createImage } from "../../support/generatedFiles";
+import { createNoise } from "../../support/generatedPdfs";
 import { measureDifference, renderPage } from "../../support/inspectPdf";
 import { addPicture, readSharedFiles, shareAs } from "../../support/pdfContext";
 import { openTestContext } from "./support";
@@ -14,18 +15,22 @@ const drawOpaque = () => drawTransparent().flatten({ background: "white" });
 async function convertToPdf(picture: Buffer) {
 	const context = await openTestContext();
 	await context.text.setEnabled(false);
-	const convertImage = vi.spyOn(context.device, "convertImage");
+	const encoders = {
+		png: vi.spyOn(context.device, "convertImageToPng"),
+		jpeg: vi.spyOn(context.device, "convertImage"),
+	};
 	await shareAs(context, [await addPicture(context, "Picture", picture)]);
 	const [{ bytes }] = await readSharedFiles(context);
 	const difference = await measureDifference(await renderPage(bytes), picture);
-	return { looksAlike: difference < 4, wasEncoded: convertImage.mock.calls.length > 0 };
+	const encodings = Object.keys(encoders).filter((name) => encoders[name].mock.calls.length > 0);
+	return { looksAlike: difference < 4, encodings };
 }
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
 	"a JPEG with orientation %i is upright",
 	async (orientation) => {
 		const jpeg = await createImage("jpeg", { width: 120, height: 100, orientation });
-		expect(await convertToPdf(jpeg)).toEqual({ looksAlike: true, wasEncoded: false });
+		expect(await convertToPdf(jpeg)).toEqual({ looksAlike: true, encodings: [] });
 	},
 );
 
@@ -40,16 +45,22 @@ test.each([
 ])("%s is embedded without being encoded again", async (_title, image) => {
 	expect(await convertToPdf(await image.toBuffer())).toEqual({
 		looksAlike: true,
-		wasEncoded: false,
+		encodings: [],
 	});
 });
 
 test.each([
-	["a WebP", drawTransparent().webp()],
+	["a small lossy WebP", drawTransparent().webp()],
+	["a lossless WebP", drawTransparent().webp({ lossless: true })],
 	["an interlaced PNG", drawTransparent().png({ progressive: true })],
-])("%s, which a PDF cannot contain, is converted", async (_title, image) => {
+])("%s, which a PDF cannot contain, is converted without loss", async (_title, image) => {
 	expect(await convertToPdf(await image.toBuffer())).toEqual({
 		looksAlike: true,
-		wasEncoded: true,
+		encodings: ["png"],
 	});
+});
+
+test("a WebP photo becomes a JPEG when its PNG is too large", async () => {
+	const photo = await createNoise(1, 700, 990).webp({ effort: 0 }).toBuffer();
+	expect((await convertToPdf(photo)).encodings).toEqual(["png", "jpeg"]);
 });

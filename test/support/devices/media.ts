@@ -87,6 +87,10 @@ export function createMediaDevice({ rootDirectory }: NodeCoreDevice): NodeMediaD
 				.toFile(resolvePath(targetPath));
 			return { width, height, sourceSize };
 		},
+		async convertImageToPng(sourcePath, targetPath) {
+			const image = sharp(await fs.readFile(resolvePath(sourcePath)));
+			await image.autoOrient().png().toFile(resolvePath(targetPath));
+		},
 		async openShareSheet(files) {
 			shareSheets.push(files);
 			return "handedOver";

@@ -1,10 +1,9 @@
 import type { PDFContext } from "leafkeep-pdf-core";
-import type { ImagePage, PdfJob } from "../types";
+import type { PdfJob } from "../types";
+import { convertForPdf, type ImageFile } from "./convertForPdf";
 import type { ImageFileStream } from "./ImageFileStream";
 import { embedJpeg } from "./jpeg";
 import { embedPng } from "./png";
-
-const CONVERSION_QUALITY = 0.92;
 
 export interface EmbeddedImage {
 	image: ImageFileStream;
@@ -12,13 +11,25 @@ export interface EmbeddedImage {
 	header?: Uint8Array;
 }
 
-export async function embedConvertedJpeg(
-	{ device }: PdfJob,
+/** Returns null for a file whose data a PDF cannot contain. */
+async function embedUnchanged(
+	{ device: { fileSystem } }: PdfJob,
 	context: PDFContext,
-	path: string,
+	{ filePath, mimeType }: ImageFile,
+): Promise<EmbeddedImage | null> {
+	if (mimeType === "image/jpeg") return embedJpeg(context, fileSystem, filePath);
+	if (mimeType !== "image/png") return null;
+	const image = embedPng(context, filePath, await fileSystem.readFile(filePath));
+	return image && { image };
+}
+
+export async function embedConvertedImage(
+	job: PdfJob,
+	context: PDFContext,
+	file: ImageFile,
 ): Promise<ImageFileStream> {
-	const embedded = await embedJpeg(context, device.fileSystem, path);
-	if (!embedded) throw new Error("convertImage wrote a JPEG without a supported frame");
+	const embedded = await embedUnchanged(job, context, file);
+	if (!embedded) throw new Error(`A PDF cannot contain the converted ${file.mimeType} file`);
 	return embedded.image;
 }
 
@@ -26,21 +37,12 @@ export async function embedConvertedJpeg(
 export async function embedImage(
 	job: PdfJob,
 	context: PDFContext,
-	{ filePath, mimeType }: ImagePage,
+	file: ImageFile,
 ): Promise<EmbeddedImage> {
-	const { device, workspace } = job;
-	if (mimeType === "image/jpeg") {
-		const embedded = await embedJpeg(context, device.fileSystem, filePath);
-		if (embedded) return embedded;
-	}
-	if (mimeType === "image/png") {
-		const image = embedPng(context, filePath, await device.fileSystem.readFile(filePath));
-		if (image) return { image };
-	}
-	const jpegPath = await workspace.memoize(`jpeg ${filePath}`, async () => {
-		const targetPath = workspace.createPath("jpg");
-		await device.convertImage({ sourcePath: filePath, targetPath, quality: CONVERSION_QUALITY });
-		return targetPath;
-	});
-	return { image: await embedConvertedJpeg(job, context, jpegPath) };
+	const embedded = await embedUnchanged(job, context, file);
+	if (embedded) return embedded;
+	const convertedFile = await job.workspace.memoize(`converted ${file.filePath}`, () =>
+		convertForPdf(job, file),
+	);
+	return { image: await embedConvertedImage(job, context, convertedFile) };
 }

@@ -1,5 +1,5 @@
 import { PDFRawStream, PDFStream } from "leafkeep-pdf-core";
-import { embedConvertedJpeg } from "../images/embedImage";
+import { embedConvertedImage } from "../images/embedImage";
 import { ImageFileStream } from "../images/ImageFileStream";
 import { clearExif } from "../images/jpeg";
 import { getEntry, getNumberEntry, hasNameEntry, inheritEntries } from "../objects";
@@ -55,7 +55,8 @@ export function listShrinkableImages(
 			sizeBytes: stream.getContentsSize(),
 			getSourcePath,
 			async replaceWith({ path }) {
-				const replacement = await embedConvertedJpeg(job, dict.context, path);
+				const jpeg = { filePath: path, mimeType: "image/jpeg" } as const;
+				const replacement = await embedConvertedImage(job, dict.context, jpeg);
 				inheritEntries(replacement.dict, dict, ["SMask", "OC", "Interpolate", "StructParent"]);
 				const hasStencilMask = getEntry(dict, "Mask") instanceof PDFStream;
 				if (hasStencilMask) inheritEntries(replacement.dict, dict, ["Mask"]);

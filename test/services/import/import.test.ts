@@ -4,7 +4,7 @@ import { describe, expect, test, vi } from "vitest";
 import { MAX_IMPORT_BYTES } from "@/utils/limits";
 import { runWithEachFault } from "../../support/faults";
 import { createImage, createLockedPdf, createPdf } from "../../support/generatedFiles";
-import { getLocation, readTables, reopenAndSweep } from "../../support/library";
+import { assertFilesMatchRows, getLocation, readTables } from "../../support/library";
 import { importDocument, openMediaContext, prepareImport } from "../../support/mediaContext";
 import { createTestDevice } from "../testContext";
 import { listTemporaryCopies } from "./listTemporaryCopies";
@@ -76,8 +76,8 @@ describe("rejected files", () => {
 	test.each([
 		["empty.pdf", () => Buffer.alloc(0), "empty"],
 		["text.pdf", () => Buffer.from("Dear tenant"), "unsupported"],
-		["animation.png", () => createImage("gif"), "unsupported"],
-		["avif.heic", () => createImage("avif"), "unsupported"],
+		["animation.png", () => createImage("gif", { width: 16, height: 16 }), "unsupported"],
+		["avif.heic", () => createImage("avif", { width: 16, height: 16 }), "unsupported"],
 		["archive.pdf", createZip, "unsupported"],
 		["truncated.pdf", async () => (await createPdf()).subarray(0, 200), "damaged"],
 		["truncated.jpg", async () => (await createImage()).subarray(0, 200), "damaged"],
@@ -165,13 +165,18 @@ test.each(["error", "kill", "diskFull"] as const)(
 	"an import interrupted by %s leaves a whole document or none, and no stray file",
 	{ timeout: 60_000 },
 	async (mode) => {
-		const image = await createImage();
+		const image = await createImage("jpeg", { width: 30, height: 40 });
+		const template = await openTestContext();
+		await template.library.close();
 		await runWithEachFault(mode, {
+			template: template.device,
 			setUp: openMediaContext,
 			runOperation: (context) => importDocument(context, "a.jpg", image),
 			async verify(device, _context, hasSucceeded) {
-				await reopenAndSweep(device);
-				const { importer, library, device: mediaDevice } = await openMediaContext(device);
+				const context = await openMediaContext(device);
+				const { importer, library, device: mediaDevice } = context;
+				library.files.scheduleSweep();
+				await assertFilesMatchRows(context);
 				await mediaDevice.clearMediaCaches();
 				await importer.cleanUpAfterLaunch();
 				const { documents } = await library.queries.searchDocuments("", 10);

@@ -20,7 +20,7 @@ import {
 import { openTestContext } from "./support";
 
 const [jpeg, otherJpeg, png, pdf] = await Promise.all([
-	createImage(),
+	createImage("jpeg", { width: 30, height: 40 }),
 	createImage("jpeg", { width: 200 }),
 	createImage("png"),
 	buildPdf(["First", "Second"]),
@@ -61,7 +61,7 @@ describe("without a PDF", () => {
 
 test("a scan joins a PDF with its JPEG unchanged and its text searchable", async () => {
 	const context = await openTestContext();
-	const run = { text: "Scanned", x: 20, y: 20, width: 100, height: 20 };
+	const run = { text: "Scanned", x: 2, y: 2, width: 10, height: 2 };
 	vi.spyOn(context.device, "recognizeText").mockResolvedValue([[run]]);
 	await combineAll(context, await addScanAndPdf(context));
 	const [combined] = await readDocumentFiles(context, "Combined");
@@ -114,22 +114,24 @@ test.each(["opening", "recognizing", "preparing", "writing", "saving"])(
 	},
 );
 
-test.each(FAULT_MODES)("a %s at any step leaves the originals or the result", (mode) =>
-	runWithEachFault(mode, {
-		async setUp(device) {
-			const context = await openPdfContext(device);
-			await context.text.setEnabled(false);
-			return { context, documents: await addScanAndPdf(context) };
-		},
-		runOperation: ({ context, documents }) =>
-			combineAll(context, documents, { deletesOriginals: true }),
+test.each(FAULT_MODES)("a %s at any step leaves the originals or the result", async (mode) => {
+	const template = await openTestContext();
+	await template.text.setEnabled(false);
+	const documents = await addScanAndPdf(template);
+	await template.device.fileSystem.deleteDirectory("cache/sources");
+	await template.text.waitForBackgroundWork();
+	await template.library.close();
+	await runWithEachFault(mode, {
+		template: template.device,
+		setUp: openPdfContext,
+		runOperation: (context) => combineAll(context, documents, { deletesOriginals: true }),
 		async verify(device, _fixture, hasSucceeded) {
 			const names = await listNames(await reopenAndSweep(device));
 			const allowedStates = hasSucceeded ? [["Combined"]] : [["Combined"], ["Form", "Scan"]];
 			expect(allowedStates).toContainEqual(names);
 		},
-	}),
-);
+	});
+});
 
 test("refuses a result over the limit before it reads a file", async () => {
 	const context = await openTestContext();

@@ -1,4 +1,5 @@
 import { assertFreeSpace } from "@/services/library/freeSpace";
+import { assertWithinPdfLimit } from "./sources";
 import type { PdfContent, PdfJob } from "./types";
 import { writeChunks } from "./writing/chunks";
 
@@ -7,6 +8,8 @@ export async function writePdf(job: PdfJob, content: PdfContent): Promise<string
 	const { device, workspace, task } = job;
 	const { assemblePdf, serializeGraph } = await import("./engine");
 	const { chunks, sizeBytes } = await serializeGraph(await assemblePdf(job, content), task);
+	// A converted picture can be larger than its source.
+	assertWithinPdfLimit(sizeBytes);
 	// The library makes its own copy of the file.
 	await assertFreeSpace(device.fileSystem, 2 * sizeBytes);
 	const path = workspace.createPath("pdf");

@@ -9,8 +9,8 @@ import type { PdfJob, SourceDocument } from "@/services/pdf/types";
 import { writeChunks } from "@/services/pdf/writing/chunks";
 import { AppError } from "@/utils/AppError";
 import { reserveFileName } from "./fileNames";
+import { assertFileCount } from "./planFiles";
 import { prepareOriginal, preparePdf } from "./preparePdf";
-import { assertFileCount } from "./prepareShare";
 import type { ShareService } from "./ShareService";
 import type { PreparedFile, PreparedShare, StagedFile } from "./types";
 

@@ -1,163 +1,115 @@
-import type { StoredFile } from "@/services/library/types";
-import { selectPages } from "@/services/pdf/pageRanges";
-import { recognizeFiles } from "@/services/pdf/recognition";
 import { fitImages } from "@/services/pdf/shrinking/fitImages";
-import {
-	assertDocumentIntact,
-	assertWithinPdfLimit,
-	openPdf,
-	readDocuments,
-} from "@/services/pdf/sources";
-import type { PdfJob, SourceDocument } from "@/services/pdf/types";
+import { assertDocumentIntact } from "@/services/pdf/sources";
+import type { PdfJob } from "@/services/pdf/types";
 import { getChunksSize } from "@/services/pdf/writing/chunks";
-import { AppError, type ErrorCode } from "@/utils/AppError";
-import { sumSizes } from "@/utils/sumSizes";
-import { prepareOriginal, preparePdf } from "./preparePdf";
-import { preparePicture } from "./preparePicture";
-import type {
-	DocumentSelection,
-	PreparedFile,
-	PreparedShare,
-	ShareRequest,
-	ShrinkableFile,
-} from "./types";
-
-// Android passes the URIs of a share in one transaction, whose size is limited to about 1 MB.
-export const MAX_SHARED_FILE_COUNT = 500;
+import { hasErrorCode } from "@/utils/AppError";
+import { type FilePlan, planFiles } from "./planFiles";
+import { prepareOriginal } from "./preparePdf";
+import type { PreparedFile, PreparedShare, ShareRequest, ShrinkableFile } from "./types";
 
 /** The dictionary of a replaced image can be this much longer than that of its original. */
 const DICTIONARY_RESERVE_BYTES = 64;
+const REWRITE_ERROR_CODES = [
+	"pdf.errors.passwordRequired",
+	"pdf.errors.unreadable",
+	"pdf.errors.malformedPage",
+] as const;
 
-/** One file of a share. */
-interface FilePlan {
-	/** An imported PDF that is shared unchanged unless a rewritten one has to be smaller. */
-	original?: SourceDocument;
-	prepareFile(job: PdfJob): Promise<ShrinkableFile>;
-}
-
-export function assertFileCount(fileCount: number, errorCode: ErrorCode): void {
-	if (fileCount <= MAX_SHARED_FILE_COUNT) return;
-	throw new AppError(errorCode, `fileCount ${fileCount} exceeds MAX_SHARED_FILE_COUNT`, {
-		values: { maxCount: MAX_SHARED_FILE_COUNT },
-	});
+interface ShareEntry {
+	plan: FilePlan;
+	fullSizeFile: PreparedFile;
+	/** Undefined while the file is an import that goes out unchanged. */
+	rewrite?: ShrinkableFile;
 }
 
 function getTotalSize(files: PreparedFile[]): number {
 	return files.reduce((total, { chunks }) => total + getChunksSize(chunks), 0);
 }
 
-async function readSelections(job: PdfJob, request: ShareRequest): Promise<DocumentSelection[]> {
-	const documents = await readDocuments(job, request.documentIds);
-	return documents.flatMap((document) => {
-		const pages = request.pages?.filter(({ documentId }) => documentId === document.id);
-		if (pages?.length === 0) return [];
-		if (!pages || pages.length === document.pageCount) return { document };
-		return { document, pageIndexes: pages.map(({ pageIndex }) => pageIndex) };
-	});
-}
-
-function listSourceFiles(
-	selections: DocumentSelection[],
-	kind: SourceDocument["kind"],
-): StoredFile[] {
-	return selections.flatMap(({ document, pageIndexes }) => {
-		if (document.kind !== kind) return [];
-		return kind === "images" && pageIndexes
-			? selectPages(document.files, pageIndexes)
-			: document.files;
-	});
-}
-
-function planPdf(selections: DocumentSelection[]): FilePlan {
-	const [{ document, pageIndexes }] = selections;
-	const isUntouched = selections.length === 1 && document.kind === "pdf" && !pageIndexes;
-	return {
-		original: isUntouched ? document : undefined,
-		prepareFile: (job) => preparePdf(job, selections),
-	};
-}
-
-async function planPictures(job: PdfJob, selections: DocumentSelection[]): Promise<FilePlan[]> {
-	const plans: FilePlan[] = [];
-	for (const selection of selections) {
-		const pageCount =
-			selection.document.pageCount || (await openPdf(job, selection.document)).pages.length;
-		const document = { ...selection.document, pageCount };
-		for (const pageIndex of selection.pageIndexes ?? Array(pageCount).keys()) {
-			plans.push({ prepareFile: (fileJob) => preparePicture(fileJob, document, pageIndex) });
-		}
-	}
-	assertFileCount(plans.length, "sharing.errors.tooManyPictures");
-	return plans;
-}
-
-async function planFiles(job: PdfJob, request: ShareRequest): Promise<FilePlan[]> {
-	const { format, pages, limitBytes } = request;
-	assertFileCount(request.documentIds.length, "sharing.errors.tooMany");
-	const selections = await readSelections(job, request);
-	const imageFiles = listSourceFiles(selections, "images");
-	const pdfBytes = sumSizes(listSourceFiles(selections, "pdf"));
-	const opensPdfs = format !== "separatePdfs" || pages !== undefined || limitBytes !== undefined;
-	if (opensPdfs) assertWithinPdfLimit(pdfBytes);
-	if (format === "pictures") return planPictures(job, selections);
-
-	const isCombined = format === "pdf" && selections.length > 1;
-	if (isCombined && limitBytes === undefined) assertWithinPdfLimit(pdfBytes + sumSizes(imageFiles));
-	await recognizeFiles(job, imageFiles);
-	return isCombined ? [planPdf(selections)] : selections.map((selection) => planPdf([selection]));
-}
-
 /** Several files report their count as progress, and a single one its own phases. */
-async function mapPlans<Result>(
+async function mapFiles<Item, Result>(
 	job: PdfJob,
-	plans: FilePlan[],
-	mapPlan: (plan: FilePlan, fileJob: PdfJob) => Promise<Result>,
+	items: Item[],
+	mapItem: (fileJob: PdfJob, item: Item) => Promise<Result>,
 ): Promise<Result[]> {
-	const fileJob = plans.length === 1 ? job : { ...job, task: job.task.createSubtask() };
+	const fileJob = items.length === 1 ? job : { ...job, task: job.task.createSubtask() };
 	const results: Result[] = [];
-	job.task.startPhase("preparing", plans.length);
-	for (const plan of plans) {
-		results.push(await mapPlan(plan, fileJob));
+	job.task.startPhase("preparing", items.length);
+	for (const item of items) {
+		results.push(await mapItem(fileJob, item));
 		await job.task.runCheckpoint(1);
 	}
 	return results;
 }
 
-/** Works out the files of a share and their exact size. It writes only the shrunk pictures. */
-export async function prepareShare(job: PdfJob, request: ShareRequest): Promise<PreparedShare> {
-	const { limitBytes = Number.POSITIVE_INFINITY } = request;
-	const plans = await planFiles(job, request);
-	const rewrittenFiles = new Map<FilePlan, ShrinkableFile>();
-
-	async function rewriteFile(plan: FilePlan, fileJob: PdfJob): Promise<ShrinkableFile> {
-		const rewrittenFile = rewrittenFiles.get(plan) ?? (await plan.prepareFile(fileJob));
-		rewrittenFiles.set(plan, rewrittenFile);
-		return rewrittenFile;
+async function prepareEntry(job: PdfJob, plan: FilePlan): Promise<ShareEntry> {
+	if (plan.original) {
+		await assertDocumentIntact(job, plan.original);
+		return { plan, fullSizeFile: prepareOriginal(plan.original) };
 	}
+	const rewrite = await plan.prepareFile(job);
+	return { plan, fullSizeFile: rewrite.file, rewrite };
+}
 
-	function describeShare(files: PreparedFile[]): PreparedShare {
-		const sizeBytes = getTotalSize(files);
-		return { files, sizeBytes, isWithinLimit: sizeBytes < limitBytes };
+async function addRewrite(job: PdfJob, entry: ShareEntry): Promise<ShareEntry> {
+	return { ...entry, rewrite: await entry.plan.prepareFile(job) };
+}
+
+/** Skips an import that has no pictures, has a signature or a password, or cannot be parsed. */
+async function addHarmlessRewrite(job: PdfJob, entry: ShareEntry): Promise<ShareEntry> {
+	if (entry.rewrite) return entry;
+	try {
+		const rewrite = await entry.plan.prepareFile(job);
+		const { losesPassword, losesSignature } = rewrite.file;
+		if (losesPassword || losesSignature || rewrite.listImages().length === 0) return entry;
+		return { ...entry, rewrite };
+	} catch (error) {
+		if (REWRITE_ERROR_CODES.some((code) => hasErrorCode(error, code))) return entry;
+		throw error;
 	}
+}
 
-	const fullSizeFiles = await mapPlans(job, plans, async (plan, fileJob) => {
-		if (!plan.original) return (await rewriteFile(plan, fileJob)).file;
-		await assertDocumentIntact(fileJob, plan.original);
-		return prepareOriginal(plan.original);
-	});
-	if (getTotalSize(fullSizeFiles) < limitBytes) return describeShare(fullSizeFiles);
-
-	const shrinkableFiles = await mapPlans(job, plans, rewriteFile);
-	const images = shrinkableFiles.flatMap((shrinkableFile) => shrinkableFile.listImages());
-	const rewrittenBytes = getTotalSize(shrinkableFiles.map(({ file }) => file));
+async function shrinkEntries(
+	job: PdfJob,
+	entries: ShareEntry[],
+	limitBytes: number,
+): Promise<PreparedFile[]> {
+	const images = entries.flatMap(({ rewrite }) => rewrite?.listImages() ?? []);
+	const unshrunkFiles = entries.map(({ rewrite, fullSizeFile }) => rewrite?.file ?? fullSizeFile);
 	const reservedBytes = images.length * DICTIONARY_RESERVE_BYTES;
-	await fitImages(job, images, rewrittenBytes + reservedBytes - limitBytes);
+	await fitImages(job, images, getTotalSize(unshrunkFiles) + reservedBytes - limitBytes);
 
 	const files: PreparedFile[] = [];
-	for (const [index, fullSizeFile] of fullSizeFiles.entries()) {
-		const shrunkFile = await shrinkableFiles[index].getShrunkFile();
+	for (const { rewrite, fullSizeFile } of entries) {
+		const shrunkFile = (await rewrite?.getShrunkFile()) ?? fullSizeFile;
 		const isSmaller = getChunksSize(shrunkFile.chunks) < getChunksSize(fullSizeFile.chunks);
 		files.push(isSmaller ? shrunkFile : fullSizeFile);
 	}
-	return describeShare(files);
+	return files;
+}
+
+async function fitFiles(
+	job: PdfJob,
+	plans: FilePlan[],
+	limitBytes: number,
+): Promise<PreparedFile[]> {
+	const entries = await mapFiles(job, plans, prepareEntry);
+	const fullSizeFiles = entries.map(({ fullSizeFile }) => fullSizeFile);
+	if (getTotalSize(fullSizeFiles) < limitBytes) return fullSizeFiles;
+
+	const harmlessEntries = await mapFiles(job, entries, addHarmlessRewrite);
+	const keptFiles = harmlessEntries.flatMap((entry) => (entry.rewrite ? [] : entry.fullSizeFile));
+	if (getTotalSize(keptFiles) < limitBytes) {
+		const files = await shrinkEntries(job, harmlessEntries, limitBytes);
+		if (keptFiles.length === 0 || getTotalSize(files) < limitBytes) return files;
+	}
+	return shrinkEntries(job, await mapFiles(job, entries, addRewrite), limitBytes);
+}
+
+/** Works out the files of a share and their exact size. It writes only the shrunk pictures. */
+export async function prepareShare(job: PdfJob, request: ShareRequest): Promise<PreparedShare> {
+	const { limitBytes = Number.POSITIVE_INFINITY } = request;
+	const files = await fitFiles(job, await planFiles(job, request), limitBytes);
+	const sizeBytes = getTotalSize(files);
+	return { files, sizeBytes, isWithinLimit: sizeBytes < limitBytes };
 }

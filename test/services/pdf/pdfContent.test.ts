@@ -102,7 +102,10 @@ describe("a PDF of some pages does not contain", () => {
 		expect(part.includes(PDFHexString.fromText("Secret").toString())).toBe(false);
 	});
 
-	test("the pictures of other pages that share its resources", async () => {
+	test.each([
+		["share its resources", true],
+		["have a copy of its resources", false],
+	])("the pictures of other pages that %s", async (_title, isShared) => {
 		const jpegs = await Promise.all([200, 300].map((width) => createImage("jpeg", { width })));
 		const source = await buildPdf(["One", "Two"], async (pdf) => {
 			const [first, second] = await Promise.all(jpegs.map((jpeg) => pdf.embedJpg(jpeg)));
@@ -110,7 +113,7 @@ describe("a PDF of some pages does not contain", () => {
 			const resourcesRef = pdf.context.register(resources);
 			for (const [index, page] of pdf.getPages().entries()) {
 				page.pushOperators(drawObject(`I${index}`));
-				page.node.set(PDFName.Resources, resourcesRef);
+				page.node.set(PDFName.Resources, isShared ? resourcesRef : resources);
 			}
 		});
 		const part = await extractPages(source, [1]);

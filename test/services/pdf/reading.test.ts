@@ -43,6 +43,12 @@ describe.each(["RC4-40", "RC4-128", "AES-128", "AES-256"] as const)(
 	},
 );
 
+test("a password in PDFDocEncoding opens its file", async () => {
+	// The library's writer takes each code point for a byte.
+	const encrypted = await createEncryptedPdf(["Net pay"], "c\x9cur\xa0");
+	expect((await openFile(encrypted, { password: "cœur€" })).pageCount).toBe(1);
+});
+
 describe("an irregular file", () => {
 	function formatContents(text: string, length?: string) {
 		const operators = `BT /F 9 Tf 9 9 Td (${text}) Tj ET`;
@@ -68,6 +74,10 @@ describe("an irregular file", () => {
 		["a length that is a reference", [formatContents("upstream", "5 0 R"), "5 0 obj 34 endobj"]],
 		["a wrong length", [formatContents("upstream", "3")]],
 		["an update", [formatContents("old"), UPDATE, formatContents("upstream")]],
+		[
+			"an update on the line of %%EOF",
+			[formatContents("old"), UPDATE + formatContents("upstream")],
+		],
 		["junk between objects", ["\x00\xff 12 junk ) >>", formatContents("upstream")]],
 		["an unused, unparsable object", ["9 0 obj <</A ] endobj", formatContents("upstream")]],
 	])("is read with %s", async (_title, elements) => {

@@ -1,6 +1,6 @@
 import path from "node:path";
 import { afterEach, describe, expect, test, vi } from "vitest";
-import { MAX_SHARED_FILE_COUNT } from "@/services/share/prepareShare";
+import { MAX_SHARED_FILE_COUNT } from "@/services/share/planFiles";
 import { SHARE_RETENTION_MS } from "@/services/share/ShareCache";
 import { ShareService } from "@/services/share/ShareService";
 import { createImage, createPdf } from "../../support/generatedFiles";
@@ -21,7 +21,7 @@ const POLL_OPTIONS = { timeout: 30_000, interval: 10 };
 const listShares = ({ device }: PdfTestContext) => device.fileSystem.listDirectory("cache/share");
 
 function createPages(widths: number[]) {
-	return Promise.all(widths.map((width) => createImage("jpeg", { width })));
+	return Promise.all(widths.map((width) => createImage("jpeg", { width, height: 40 })));
 }
 
 async function readSharedFile({ device }: PdfTestContext, index = 0) {
@@ -56,7 +56,7 @@ describe("the PDF of a scan", () => {
 	// pdf.js repairs wrong offsets silently; other readers refuse the file.
 	test("has a cross-reference table that points at each object", async () => {
 		const text = (await shareScan(await createPages([200, 300, 400]))).toString("latin1");
-		const tableOffset = Number(/startxref\n(\d+)\n%%EOF$/.exec(text)?.[1]);
+		const tableOffset = Number(/startxref\n(\d+)\n%%EOF\n$/.exec(text)?.[1]);
 		expect(text.startsWith("xref", tableOffset)).toBe(true);
 		const listedOffsets = [...text.slice(tableOffset).matchAll(/(\d{10}) 00000 n/g)].map((match) =>
 			Number(match[1]),

@@ -1,13 +1,19 @@
 import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
 import { createImage } from "../../support/generatedFiles";
-import { buildPdf, createEncryptedPdf, createSignedPdf } from "../../support/generatedPdfs";
+import {
+	buildPdf,
+	createEncryptedPdf,
+	createNoise,
+	createSignedPdf,
+} from "../../support/generatedPdfs";
 import { readPageTexts } from "../../support/inspectPdf";
 import { addPdf, addPicture, addScan, readSharedFiles, shareAs } from "../../support/pdfContext";
 import { openTestContext } from "../pdf/support";
 
 const jpegs = await Promise.all([200, 300].map((width) => createImage("jpeg", { width })));
 const [png, pdf] = await Promise.all([createImage("png"), buildPdf(["One", "Two"])]);
+const largeJpeg = await createNoise(1, 200, 200).jpeg({ quality: 100 }).toBuffer();
 
 async function openLibrary() {
 	const context = await openTestContext();
@@ -58,8 +64,15 @@ describe("pictures", () => {
 		]);
 	});
 
-	test("of an A4 PDF are rendered at 200 dpi", async () => {
-		const { context, form } = await openLibrary();
+	test.each([
+		["an A4 PDF", pdf],
+		[
+			"an A4 PDF with a larger crop box",
+			buildPdf(["One", "Two"], (source) => source.getPage(1).setCropBox(-9, -9, 2000, 900)),
+		],
+	])("of %s are rendered at 200 dpi", async (_title, source) => {
+		const context = await openTestContext();
+		const form = await addPdf(context, "Form", await source, 2);
 		vi.spyOn(context.device, "writePdfPageImage").mockImplementation(async ({ targetPath, size }) =>
 			context.device.fileSystem.writeFile(targetPath, await createImage("jpeg", size)),
 		);
@@ -87,6 +100,28 @@ describe.each([
 		const context = await openTestContext();
 		await shareAs(context, [await addPdf(context, "Lease", await source)], { limitBytes: 1e6 });
 		expect((await readSharedFiles(context))[0].bytes).toEqual(await source);
+	});
+
+	test("keeps it when shrinking another file meets the limit", async () => {
+		const context = await openTestContext();
+		const documents = [
+			await addPdf(context, "Lease", await source),
+			await addScan(context, "Scan", [largeJpeg]),
+		];
+		const choices = { format: "separatePdfs", limitBytes: largeJpeg.length } as const;
+		expect((await shareAs(context, documents, choices)).isWithinLimit).toBe(true);
+		expect((await readSharedFiles(context))[0].bytes).toEqual(await source);
+	});
+
+	test("is reported to lose it when only a rewrite meets the limit", async () => {
+		const context = await openTestContext();
+		const paddedSource = Buffer.concat([await source, Buffer.alloc(9000, " ")]);
+		const lease = await addPdf(context, "Lease", paddedSource);
+		context.workspace.passwords.set(lease.id, "secret");
+		expect(await shareAs(context, [lease], { limitBytes: 9000 })).toMatchObject({
+			isWithinLimit: true,
+			files: [{ [flag]: true }],
+		});
 	});
 
 	test("is reported to lose it when some pages are shared", async () => {

@@ -18,6 +18,7 @@ const WHITESPACE = "\0\t\n\f\r ";
 const IS_WHITESPACE = createByteSet(WHITESPACE);
 const ENDS_NAME = createByteSet(`${WHITESPACE}()<>[]{}/%`);
 const { Percent: PERCENT_SIGN } = CharCodes;
+const END_OF_FILE_MARKER = Array.from("%%EOF", (character) => character.charCodeAt(0));
 
 /** Replaces the most frequent steps of the library's parser, which make several calls for each byte. */
 export class TokenParser extends PDFParser {
@@ -52,6 +53,11 @@ export class TokenParser extends PDFParser {
 		while (IS_WHITESPACE[data[offset]]) offset++;
 		bytes.moveTo(offset);
 		if (data[offset] === PERCENT_SIGN) super.skipWhitespaceAndComments();
+	}
+
+	protected override skipComment(): boolean {
+		// An appended update can start on the line of this marker.
+		return this.matchKeyword(END_OF_FILE_MARKER) || super.skipComment();
 	}
 
 	protected override matchKeyword(keyword: number[]): boolean {

@@ -6,7 +6,7 @@ import { equalBytes } from "@noble/ciphers/utils.js";
 import { md5 } from "@noble/hashes/legacy.js";
 import { sha256, sha384, sha512 } from "@noble/hashes/sha2.js";
 import { concatBytes, hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
-import { PDFBool, type PDFDict } from "leafkeep-pdf-core";
+import { PDFBool, type PDFDict, PDFHexString } from "leafkeep-pdf-core";
 import { getEntry, getNumberEntry, isPdfString } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import { createRc4Cipher } from "./rc4";
@@ -98,6 +98,17 @@ async function findAes256Key(
 	return undefined;
 }
 
+/** PDFDocEncoding is Latin-1 with other characters, such as € and œ, in place of the controls. */
+function encodeLegacyPassword(password: string): Uint8Array {
+	const allBytes = new Uint8Array(256).map((_, byte) => byte);
+	const charactersByByte = PDFHexString.fromBytes(allBytes).decodeText();
+	return Uint8Array.from(password.normalize(), (character) =>
+		charactersByByte.includes(character)
+			? charactersByByte.indexOf(character)
+			: character.charCodeAt(0),
+	);
+}
+
 /** Returns undefined when `password` is neither the user password nor the owner password. */
 export async function findFileKey(
 	encryption: PDFDict,
@@ -108,9 +119,9 @@ export async function findFileKey(
 	const revision = getNumberEntry(encryption, "R") ?? 0;
 	const utf8Password = utf8ToBytes(password.normalize("NFKC")).subarray(0, 127);
 	if (revision >= 5) return findAes256Key(encryption, revision, utf8Password, task);
-	// The standard prescribes one byte for each character, but some writers use UTF-8.
-	const latin1Password = Uint8Array.from(password.normalize(), (letter) => letter.charCodeAt(0));
-	const key = findLegacyKey(encryption, revision, fileId, latin1Password);
-	if (key || equalBytes(latin1Password, utf8Password)) return key;
+	// The standard prescribes PDFDocEncoding, but some writers use UTF-8.
+	const legacyPassword = encodeLegacyPassword(password);
+	const key = findLegacyKey(encryption, revision, fileId, legacyPassword);
+	if (key || equalBytes(legacyPassword, utf8Password)) return key;
 	return findLegacyKey(encryption, revision, fileId, utf8Password);
 }

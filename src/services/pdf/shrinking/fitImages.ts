@@ -154,6 +154,15 @@ export async function fitImages(
 		}
 	}
 
+	function restoreOriginals(): void {
+		for (const [image, jpeg = image] of jpegs) {
+			const addedBytes = image.sizeBytes - jpeg.sizeBytes;
+			if (totalBytes + addedBytes > budgetBytes) continue;
+			jpegs.delete(image);
+			totalBytes += addedBytes;
+		}
+	}
+
 	// The last unit stands for the correction of the estimate.
 	job.task.startPhase("shrinking", images.length + 1);
 	const level = await estimateLevel(job, images, budgetBytes);
@@ -166,6 +175,7 @@ export async function fitImages(
 	});
 	if (totalBytes > budgetBytes) await lowerQuality(level + 1);
 	else await raiseQuality(level - 1);
+	restoreOriginals();
 	for (const [image, jpeg] of jpegs) {
 		if (jpeg) await image.replaceWith(jpeg);
 		await job.task.runCheckpoint();

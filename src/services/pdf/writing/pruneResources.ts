@@ -1,5 +1,13 @@
 import { PDFDict, PDFName, type PDFObject, PDFRawStream } from "leafkeep-pdf-core";
-import { decodeLatin1, getDictEntry, hasNameEntry, listItems, setEntries } from "../objects";
+import {
+	decodeLatin1,
+	getDictEntry,
+	getEntry,
+	hasNameEntry,
+	listDicts,
+	listItems,
+	setEntries,
+} from "../objects";
 import type { PdfTask } from "../PdfTask";
 import { decodeStream } from "../reading/decodeStream";
 import type { SourcePdfPage } from "../reading/types";
@@ -31,6 +39,9 @@ async function listDrawnNames(contents: PDFObject[], task: PdfTask): Promise<Set
 	const names = new Set<PDFName>();
 	let text = "";
 	for (const stream of contents.filter((content) => content instanceof PDFRawStream)) {
+		if (listDicts(stream.dict, "DecodeParms").some((dict) => getEntry(dict, "Predictor"))) {
+			throw new Error("decodeStream does not apply a predictor");
+		}
 		text += "\n";
 		await decodeStream(stream, PART_BYTES, task, (part) => {
 			text = text.slice(-MAX_OPERATION_LENGTH) + decodeLatin1(part);
@@ -43,18 +54,20 @@ async function listDrawnNames(contents: PDFObject[], task: PdfTask): Promise<Set
 }
 
 /**
- * Many writers list the pictures of all pages in one shared dictionary. Without pruning, a file of
+ * Many writers list the pictures of all pages in the resources of each. Without pruning, a file of
  * some of the pages would contain the pictures of the others.
  */
 export async function pruneResources(excerpt: SourceExcerpt, task: PdfTask): Promise<void> {
-	const sharedDicts = new Set(excerpt.omittedPages.flatMap(({ dict }) => getXObjects(dict) ?? []));
-	if (sharedDicts.size === 0) return;
+	const omittedDicts = new Set(excerpt.omittedPages.map(({ dict }) => getXObjects(dict)));
+	const omittedXObjects = new Set([...omittedDicts].flatMap(listValues));
+	if (omittedXObjects.size === 0) return;
 	const prunedForms = new Set<PDFRawStream>();
 
 	async function pruneOwner(owner: PDFDict, contents: PDFObject[]): Promise<void> {
 		const resources = getDictEntry(owner, "Resources")?.clone();
 		const xObjects = getXObjects(owner);
-		if (!resources || !xObjects?.keys().length || !sharedDicts.has(xObjects)) return;
+		const isShared = listValues(xObjects).some((xObject) => omittedXObjects.has(xObject));
+		if (!resources || !xObjects || !isShared) return;
 
 		const drawnXObjects = owner.context.obj({});
 		const names = await listDrawnNames(contents, task);

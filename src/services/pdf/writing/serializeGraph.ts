@@ -102,7 +102,7 @@ export async function serializeGraph(graph: ObjectGraph, task: PdfTask): Promise
 	}
 	appendChunks([
 		`xref\n0 ${xrefRows.length}\n${xrefRows.join("")}`,
-		`trailer\n<<${trailerEntries}/Size ${xrefRows.length}>>\nstartxref\n${pdf.sizeBytes}\n%%EOF`,
+		`trailer\n<<${trailerEntries}/Size ${xrefRows.length}>>\nstartxref\n${pdf.sizeBytes}\n%%EOF\n`,
 	]);
 	return pdf;
 }

@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
 	"@shopify/flash-list",
 	"@gorhom",
 	"@rn-primitives",
-	"@sentry",
 	"@noble",
 	"@scure",
 	"image-meta",

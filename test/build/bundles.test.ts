@@ -9,7 +9,7 @@ import {
 } from "../../dev/scripts/nativeBundles";
 
 // For a build with crash reports, whose SDK is the largest optional part.
-const MAX_BYTECODE_BYTES = 12_000_000;
+const MAX_BYTECODE_BYTES = 10_500_000;
 
 describe.each(PLATFORMS)("the %s bundle", (platform) => {
 	const { bytecodeBytes, modules } = readNativeBundle(platform);

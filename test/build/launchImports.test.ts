@@ -24,6 +24,8 @@ test("a launch evaluates no PDF, zip or recognition library", async () => {
 	const paths = await listStaticImports();
 	expect(paths).toContain("src/services/createServices.ts");
 	expect(
-		paths.filter((path) => /^(@cantoo|unpdf|fflate|expo-mlkit-ocr|chrono-node)/.test(path)),
+		paths.filter((path) =>
+			/^(leafkeep-libraries|@cantoo|unpdf|fflate|expo-mlkit-ocr|chrono-node)/.test(path),
+		),
 	).toEqual([]);
 });

@@ -7,7 +7,8 @@ const BUNDLE_FRAME = `at saveDocument (address at /var/${MARK}/Leafkeep.app/main
 
 // The SDK starts an interval on import, which would keep the test process alive.
 jest.useFakeTimers({ advanceTimers: true });
-const Sentry = require("@sentry/react-native");
+// Each copy of the SDK's core uses the same global client and scope.
+const Sentry = require("@sentry/core");
 const { startSentry } = require("@/device/privacy/sentry");
 
 // The real SDK and its transport run unchanged; their requests end here.

@@ -1,10 +1,10 @@
+import Constants from "expo-constants";
 import {
 	captureException,
 	captureMessage,
 	init,
 	reactNativeErrorHandlersIntegration,
-} from "@sentry/react-native";
-import Constants from "expo-constants";
+} from "leafkeep-libraries/sentry";
 import { Platform } from "react-native";
 import type { MonitoringClient, MonitoringFilter } from "./types";
 

@@ -7,7 +7,7 @@ import {
 	PDFNumber,
 	type PDFObject,
 	PDFString,
-} from "leafkeep-pdf-core";
+} from "leafkeep-libraries/pdf";
 
 // `PDFName.of` runs a regular expression on each call.
 const namesByKey = new Map<string, PDFName>();

@@ -1,4 +1,4 @@
-import { type PDFDict, PDFStream } from "leafkeep-pdf-core";
+import { type PDFDict, PDFStream } from "leafkeep-libraries/pdf";
 import type { Size } from "@/utils/size";
 import { type Chunk, getChunksSize } from "../writing/chunks";
 

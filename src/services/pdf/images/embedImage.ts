@@ -1,4 +1,4 @@
-import type { PDFContext } from "leafkeep-pdf-core";
+import type { PDFContext } from "leafkeep-libraries/pdf";
 import type { PdfJob } from "../types";
 import { convertForPdf, type ImageFile } from "./convertForPdf";
 import type { ImageFileStream } from "./ImageFileStream";

@@ -1,4 +1,4 @@
-import type { PDFContext } from "leafkeep-pdf-core";
+import type { PDFContext } from "leafkeep-libraries/pdf";
 import type { FileSystem } from "@/device/core/types";
 import { decodeLatin1 } from "../objects";
 import { getFileChunk } from "../writing/chunks";

@@ -1,4 +1,4 @@
-import { type PDFContext, PDFHexString, type PDFObject } from "leafkeep-pdf-core";
+import { type PDFContext, PDFHexString, type PDFObject } from "leafkeep-libraries/pdf";
 import { decodeLatin1 } from "../objects";
 import { ImageFileStream } from "./ImageFileStream";
 

@@ -6,7 +6,7 @@ import {
 	type PDFObject,
 	PDFRawStream,
 	PDFRef,
-} from "leafkeep-pdf-core";
+} from "leafkeep-libraries/pdf";
 import { decodeLatin1, hasNameEntry } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import { TokenParser } from "./TokenParser";

@@ -5,7 +5,7 @@ import {
 	type PDFName,
 	type PDFObject,
 	PDFParser,
-} from "leafkeep-pdf-core";
+} from "leafkeep-libraries/pdf";
 import { decodeLatin1 } from "../objects";
 
 function createByteSet(characters: string): Uint8Array {

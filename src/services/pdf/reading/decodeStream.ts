@@ -1,5 +1,5 @@
 import { concatBytes } from "@noble/hashes/utils.js";
-import { decodePDFRawStream, type PDFRawStream } from "leafkeep-pdf-core";
+import { decodePDFRawStream, type PDFRawStream } from "leafkeep-libraries/pdf";
 import type { PdfTask } from "../PdfTask";
 
 const PART_BYTES = 64 * 1024;

@@ -9,7 +9,7 @@ import {
 	type PDFObject,
 	PDFRawStream,
 	type PDFRef,
-} from "leafkeep-pdf-core";
+} from "leafkeep-libraries/pdf";
 import {
 	getDictEntry,
 	getEntry,

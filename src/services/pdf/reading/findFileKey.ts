@@ -6,7 +6,7 @@ import { equalBytes } from "@noble/ciphers/utils.js";
 import { md5 } from "@noble/hashes/legacy.js";
 import { sha256, sha384, sha512 } from "@noble/hashes/sha2.js";
 import { concatBytes, hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
-import { PDFBool, type PDFDict, PDFHexString } from "leafkeep-pdf-core";
+import { PDFBool, type PDFDict, PDFHexString } from "leafkeep-libraries/pdf";
 import { getEntry, getNumberEntry, isPdfString } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import { createRc4Cipher } from "./rc4";

@@ -1,4 +1,4 @@
-import type { PDFDict, PDFObject } from "leafkeep-pdf-core";
+import type { PDFDict, PDFObject } from "leafkeep-libraries/pdf";
 import { getDictEntry, isPdfString, listDicts, listItems } from "../objects";
 import type { PdfTask } from "../PdfTask";
 

@@ -1,4 +1,4 @@
-import type { PDFDict } from "leafkeep-pdf-core";
+import type { PDFDict } from "leafkeep-libraries/pdf";
 import type { Size } from "@/utils/size";
 import { getNumberEntry, listNumbers } from "../objects";
 

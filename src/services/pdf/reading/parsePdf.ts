@@ -5,7 +5,7 @@ import {
 	type PDFObject,
 	PDFRawStream,
 	PDFRef,
-} from "leafkeep-pdf-core";
+} from "leafkeep-libraries/pdf";
 import {
 	decodeLatin1,
 	getDictEntry,

@@ -1,4 +1,4 @@
-import type { PDFDict, PDFObject } from "leafkeep-pdf-core";
+import type { PDFDict, PDFObject } from "leafkeep-libraries/pdf";
 
 export interface SourcePdfPage {
 	/** The object that links and annotations refer to. */

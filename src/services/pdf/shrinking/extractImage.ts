@@ -5,7 +5,7 @@ import {
 	type PDFObject,
 	PDFRawStream,
 	PDFStream,
-} from "leafkeep-pdf-core";
+} from "leafkeep-libraries/pdf";
 import { clearExif } from "../images/jpeg";
 import { ALPHA_COLORANT_PREFIX, PNG_COLOR_TYPES } from "../images/png";
 import {

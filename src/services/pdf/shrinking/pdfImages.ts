@@ -1,4 +1,4 @@
-import { PDFRawStream, PDFStream } from "leafkeep-pdf-core";
+import { PDFRawStream, PDFStream } from "leafkeep-libraries/pdf";
 import { embedConvertedImage } from "../images/embedImage";
 import { ImageFileStream } from "../images/ImageFileStream";
 import { clearExif } from "../images/jpeg";

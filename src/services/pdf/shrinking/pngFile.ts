@@ -3,7 +3,7 @@
 import { concatBytes, hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import CRC32 from "crc-32";
 import { Zlib } from "fflate";
-import type { PDFRawStream } from "leafkeep-pdf-core";
+import type { PDFRawStream } from "leafkeep-libraries/pdf";
 import type { Size } from "@/utils/size";
 import type { PdfTask } from "../PdfTask";
 import { decodeStream } from "../reading/decodeStream";

@@ -1,4 +1,4 @@
-import { PDFContext, PDFDict, PDFNull, type PDFObject } from "leafkeep-pdf-core";
+import { PDFContext, PDFDict, PDFNull, type PDFObject } from "leafkeep-libraries/pdf";
 
 /**
  * The objects of one output file. Objects of several source files join it without being copied:

@@ -1,4 +1,4 @@
-import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from "leafkeep-pdf-core";
+import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from "leafkeep-libraries/pdf";
 import { getDictEntry, getEntry, hasNameEntry, isPdfString, setEntries } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import type { SourcePdf, SourcePdfPage } from "../reading/types";

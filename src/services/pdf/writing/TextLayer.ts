@@ -1,5 +1,5 @@
 import { base64 } from "@scure/base";
-import { type PDFDict, PDFString } from "leafkeep-pdf-core";
+import { type PDFDict, PDFString } from "leafkeep-libraries/pdf";
 import type { TextLine } from "@/device/text/types";
 import type { Size } from "@/utils/size";
 import { setEntries } from "../objects";

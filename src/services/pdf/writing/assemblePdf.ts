@@ -1,4 +1,4 @@
-import type { PDFDict } from "leafkeep-pdf-core";
+import type { PDFDict } from "leafkeep-libraries/pdf";
 import { getNumberEntry, setEntries } from "../objects";
 import type { SourcePdf } from "../reading/types";
 import type { PdfContent, PdfJob, PdfPage } from "../types";

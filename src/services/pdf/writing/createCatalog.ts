@@ -1,4 +1,4 @@
-import { PDFDict, PDFHexString } from "leafkeep-pdf-core";
+import { PDFDict, PDFHexString } from "leafkeep-libraries/pdf";
 import { getDictEntry, hasNameEntry, inheritEntries, listDicts, setEntries } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import { readNameTree } from "../reading/nameTrees";

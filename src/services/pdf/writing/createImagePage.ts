@@ -1,5 +1,5 @@
 import { zlibSync } from "fflate";
-import type { PDFDict, PDFRawStream } from "leafkeep-pdf-core";
+import type { PDFDict, PDFRawStream } from "leafkeep-libraries/pdf";
 import { getPaperSize } from "@/services/share/paperSize";
 import { embedImage } from "../images/embedImage";
 import type { ImagePage, PdfJob } from "../types";

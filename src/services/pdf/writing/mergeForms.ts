@@ -1,4 +1,4 @@
-import { PDFBool, type PDFDict, PDFHexString, PDFNull } from "leafkeep-pdf-core";
+import { PDFBool, type PDFDict, PDFHexString, PDFNull } from "leafkeep-libraries/pdf";
 import {
 	getDictEntry,
 	getEntry,

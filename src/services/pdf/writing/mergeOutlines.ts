@@ -1,4 +1,4 @@
-import type { PDFDict } from "leafkeep-pdf-core";
+import type { PDFDict } from "leafkeep-libraries/pdf";
 import { getDictEntry, inheritEntries, setEntries } from "../objects";
 import type { PdfTask } from "../PdfTask";
 import type { ObjectGraph } from "./ObjectGraph";

@@ -1,4 +1,4 @@
-import { PDFDict, PDFName, type PDFObject, PDFRawStream } from "leafkeep-pdf-core";
+import { PDFDict, PDFName, type PDFObject, PDFRawStream } from "leafkeep-libraries/pdf";
 import {
 	decodeLatin1,
 	getDictEntry,

@@ -9,7 +9,7 @@ import {
 	type PDFObject,
 	PDFRef,
 	PDFStream,
-} from "leafkeep-pdf-core";
+} from "leafkeep-libraries/pdf";
 import { AppError } from "@/utils/AppError";
 import { ImageFileStream } from "../images/ImageFileStream";
 import type { PdfTask } from "../PdfTask";

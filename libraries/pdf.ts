@@ -1,4 +1,3 @@
-// The part of @cantoo/pdf-lib that the app uses. After a change, run `npm install` to rebuild it.
 export {
 	CharCodes,
 	decodePDFRawStream,

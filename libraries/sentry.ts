@@ -1,0 +1,6 @@
+export {
+	captureException,
+	captureMessage,
+	init,
+	reactNativeErrorHandlersIntegration,
+} from "@sentry/react-native";

@@ -10,10 +10,12 @@ export default defineConfig({
 	reporter: "list",
 	use: {
 		launchOptions: getLaunchOptions(),
-		viewport: { width: 390, height: 844 },
-		contextOptions: { reducedMotion: "reduce" },
-		hasTouch: true,
-		locale: "en-GB",
+		contextOptions: {
+			viewport: { width: 390, height: 844 },
+			reducedMotion: "reduce",
+			hasTouch: true,
+			locale: "en-GB",
+		},
 		actionTimeout: 20_000,
 		screenshot: "only-on-failure",
 	},

@@ -37,7 +37,7 @@ function tiltPaper(paper: OffscreenCanvas, pitch: number): OffscreenCanvas {
 	return canvas;
 }
 
-/** Draws a photo of `SCENE_SIZE`: a sample paper on a desk, at an angle and unevenly lit. */
+/** Fills the canvas with a photo: a sample paper on a desk, at an angle and unevenly lit. */
 export function drawDeskScene(
 	context: CanvasRenderingContext2D,
 	sceneIndex: number,
@@ -47,11 +47,13 @@ export function drawDeskScene(
 	const { roll, pitch } = CAMERA_POSES[sceneIndex % CAMERA_POSES.length];
 	const paper = tiltPaper(drawPaper(sceneIndex, PAPER_WIDTH), pitch);
 	context.reset();
+	context.scale(context.canvas.width / width, context.canvas.height / height);
 	drawDesk(context);
+	context.save();
 	context.translate(width / 2, height / 2);
 	context.rotate(roll);
 	context.drawImage(paper, -paper.width / 2, -paper.height / 2);
-	context.resetTransform();
+	context.restore();
 
 	const light = context.createLinearGradient(0, 0, width, height);
 	light.addColorStop(0.2, "#fffcf4");

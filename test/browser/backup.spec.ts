@@ -130,14 +130,18 @@ test("someone who connected earlier is asked once, and then backed up automatica
 	expect((await (await upload).json()).backup).toMatchObject({ documentCount: 3 });
 });
 
-test("Home warns of documents without a backup for a week, until dismissed", async ({ page }) => {
-	await openApp(page, "seed=2");
-	await page.clock.setSystemTime(Date.now() + 8 * 24 * 60 * 60 * 1000);
-	await openApp(page);
-	await pressButtons(page, "Set up backup, 2 documents are in no backup.");
-	await expect(page.getByText("Your documents exist only on this phone.")).toBeVisible();
-	await pressButtons(page, "Back", "Dismiss");
-	await expect(page.getByText("2 documents are in no backup.")).toBeHidden();
+test.describe("with a fake clock", () => {
+	test.use({ hasOwnContext: true });
+
+	test("Home warns of documents without a backup for a week, until dismissed", async ({ page }) => {
+		await openApp(page, "seed=2");
+		await page.clock.setSystemTime(Date.now() + 8 * 24 * 60 * 60 * 1000);
+		await openApp(page);
+		await pressButtons(page, "Set up backup, 2 documents are in no backup.");
+		await expect(page.getByText("Your documents exist only on this phone.")).toBeVisible();
+		await pressButtons(page, "Back", "Dismiss");
+		await expect(page.getByText("2 documents are in no backup.")).toBeHidden();
+	});
 });
 
 test("a build without a server says that Drive backup is not set up", async ({ page }) => {

@@ -114,7 +114,7 @@ test("choosing French translates the screens and the predefined categories", asy
 });
 
 test.describe("on a French phone", () => {
-	test.use({ locale: "fr-CA" });
+	test.use({ locale: "fr-CA", hasOwnContext: true });
 
 	test("the app starts in French", async ({ page }) => {
 		await expect(getButton(page, "Études, 0 document")).toBeVisible();

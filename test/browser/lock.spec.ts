@@ -14,20 +14,24 @@ import {
 
 const BLOCK_MESSAGE = /^Too many attempts\. Try again in \d+ s\.$/;
 
-test("Check 8: Privacy code lockout", async ({ page }) => {
-	await page.clock.install();
-	await openApp(page);
-	await setCode(page);
-	await page.reload();
+test.describe("with a fake clock", () => {
+	test.use({ hasOwnContext: true });
 
-	await enterWrongCodes(page, 5);
-	await expect(page.getByText(BLOCK_MESSAGE)).toBeVisible();
-	await expect(getButton(page, CODE[0])).toBeDisabled();
+	test("Check 8: Privacy code lockout", async ({ page }) => {
+		await page.clock.install();
+		await openApp(page);
+		await setCode(page);
+		await page.reload();
 
-	await page.clock.fastForward(30_000);
-	await expect(page.getByText(BLOCK_MESSAGE)).toBeHidden();
-	await enterCode(page);
-	await expect(getButton(page, "Business, 0 documents")).toBeVisible();
+		await enterWrongCodes(page, 5);
+		await expect(page.getByText(BLOCK_MESSAGE)).toBeVisible();
+		await expect(getButton(page, CODE[0])).toBeDisabled();
+
+		await page.clock.fastForward(30_000);
+		await expect(page.getByText(BLOCK_MESSAGE)).toBeHidden();
+		await enterCode(page);
+		await expect(getButton(page, "Business, 0 documents")).toBeVisible();
+	});
 });
 
 test.describe("setting a code", () => {

@@ -26,7 +26,7 @@ async function openDocument(page: Page, buffer: Buffer) {
 async function openScan(page: Page, pageCount = 1) {
 	await openLibrary(page, { path: "Other/Lease", pageCount });
 	await openItems(page, "Lease");
-	await getViewerPage(page).waitFor();
+	await captureViewerPage(page);
 }
 
 async function getPageWidth(page: Page) {
@@ -152,16 +152,20 @@ test("Info reflects a rename and a move", async ({ page }) => {
 	);
 });
 
-test("Delete returns to the list and leaves no file", async ({ page }) => {
-	await page.clock.install();
-	await openDocument(page, await createPdf(2));
-	await pressButtons(page, "Delete");
-	await pressButtons(page.getByRole("dialog"), "Delete");
-	await expect(page.getByText("No documents yet")).toBeVisible();
-	await getButton(page, "Undo").waitFor();
-	await page.clock.fastForward(8000);
-	await expect.poll(() => listStoredFiles(page)).toEqual([]);
-	expect(await listStoredFiles(page, "cache")).toEqual([]);
+test.describe("with a fake clock", () => {
+	test.use({ hasOwnContext: true });
+
+	test("Delete returns to the list and leaves no file", async ({ page }) => {
+		await page.clock.install();
+		await openDocument(page, await createPdf(2));
+		await pressButtons(page, "Delete");
+		await pressButtons(page.getByRole("dialog"), "Delete");
+		await expect(page.getByText("No documents yet")).toBeVisible();
+		await getButton(page, "Undo").waitFor();
+		await page.clock.fastForward(8000);
+		await expect.poll(() => listStoredFiles(page)).toEqual([]);
+		expect(await listStoredFiles(page, "cache")).toEqual([]);
+	});
 });
 
 for (const [extension, message] of [

@@ -9,6 +9,9 @@ import {
 import type { ViewfinderProps } from "@/device/scan/types";
 import { drawDeskScene, SCENE_SIZE } from "../../papers/drawDeskScene";
 
+// Tests set it, because a page takes time in proportion to its pixels.
+const PHOTO_SCALE = Number(localStorage.getItem("samplePhotoScale") ?? 1);
+
 // Outlives the component, so that a page added later shows another paper.
 let photoCount = 0;
 
@@ -38,7 +41,8 @@ export function SampleViewfinder({ ref, isTorchOn, onReady }: ViewfinderProps): 
 	return (
 		<canvas
 			ref={canvas}
-			{...SCENE_SIZE}
+			width={SCENE_SIZE.width * PHOTO_SCALE}
+			height={SCENE_SIZE.height * PHOTO_SCALE}
 			style={{ position: "absolute", width: "100%", height: "100%", objectFit: "cover" }}
 		/>
 	);

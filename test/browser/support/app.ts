@@ -73,3 +73,13 @@ export function writeSetting(page: Page, key: string, value: string) {
 		value,
 	});
 }
+
+/** Stores `entries` before the first launch in `page`, and not again after a reload. */
+export function seedLocalStorage(page: Page, entries: Record<string, string>) {
+	return page.addInitScript((items) => {
+		for (const [key, value] of Object.entries(items)) {
+			if (sessionStorage.getItem(key) === null) localStorage.setItem(key, value);
+			sessionStorage.setItem(key, "seeded");
+		}
+	}, entries);
+}

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import type { BackupSettings } from "@/services/backup/backupSettingsStore";
 import { startTestBackend, type TestBackend } from "../../support/backend";
 import { connectAccount } from "../../support/backendConnect";
-import { getButton, listStoredFiles, openApp, pressButtons } from "./app";
+import { getButton, listStoredFiles, openApp, pressButtons, seedLocalStorage } from "./app";
 import { test as base, expect } from "./fixtures";
 
 export const CHUNK_URL_PATTERN = /\/backup\/uploads\/.+\?offset=/;
@@ -30,19 +30,13 @@ export async function openConnectedApp(
 ) {
 	const { token, email } = await connectAccount(backend.serverUrl);
 	const backupStatus = { backupAccountEmail: email, historyAccountEmail: email };
-	await page.addInitScript(
-		({ token, stores }) => {
-			// Without this key, the launch takes the token for that of an earlier installation.
-			const codeFlagKey = "settings\\codeEnabled";
-			if (localStorage.getItem(codeFlagKey) !== null) return;
-			localStorage.setItem(codeFlagKey, "false");
-			localStorage.setItem("secret.backupToken", token);
-			for (const [name, state] of Object.entries(stores)) {
-				localStorage.setItem(`settings\\${name}`, JSON.stringify({ state }));
-			}
-		},
-		{ token, stores: { backupStatus, backupSettings: settings } },
-	);
+	await seedLocalStorage(page, {
+		// Without this key, the launch takes the token for that of an earlier installation.
+		"settings\\codeEnabled": "false",
+		"secret.backupToken": token,
+		"settings\\backupStatus": JSON.stringify({ state: backupStatus }),
+		"settings\\backupSettings": JSON.stringify({ state: settings }),
+	});
 	await openApp(page, `seed=3&${getBackendQuery(backend)}`);
 }
 

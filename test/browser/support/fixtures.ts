@@ -1,30 +1,33 @@
 import { test as base, expect } from "@playwright/test";
 import { startWebServer } from "../../support/webServer";
+import { seedLocalStorage } from "./app";
+import { SharedProfile } from "./SharedProfile";
 
 export { expect };
 
-const SKIP_PRELOAD = { name: "skipPreload", value: "true" };
+const SMALL_PHOTOS = { samplePhotoScale: "0.35" };
+const SKIP_PRELOAD = { skipPreload: "true" };
 const DISABLE_TEXT = {
-	name: "settings\\text",
-	value: JSON.stringify({ state: { isEnabled: false }, version: 1 }),
+	"settings\\text": JSON.stringify({ state: { isEnabled: false }, version: 1 }),
 };
 
-/** Both cost seconds of CPU time, so a test that needs one enables it with `test.use`. */
+/** Each costs seconds of CPU time, so a test that needs one enables it with `test.use`. */
 interface AppOptions {
 	preloadsLibraries: boolean;
 	readsText: boolean;
+	/** Required by `page.clock` and by `locale`, which the shared profile cannot reset. */
+	hasOwnContext: boolean;
 }
 
-export const test = base.extend<AppOptions, { appUrl: string }>({
+interface WorkerFixtures {
+	appUrl: string;
+	sharedProfile: SharedProfile;
+}
+
+export const test = base.extend<AppOptions, WorkerFixtures>({
 	preloadsLibraries: [false, { option: true }],
 	readsText: [false, { option: true }],
-	storageState: ({ appUrl, preloadsLibraries, readsText }, use) => {
-		const localStorage = [
-			...(preloadsLibraries ? [] : [SKIP_PRELOAD]),
-			...(readsText ? [] : [DISABLE_TEXT]),
-		];
-		return use({ cookies: [], origins: [{ origin: appUrl, localStorage }] });
-	},
+	hasOwnContext: [false, { option: true }],
 	appUrl: [
 		// biome-ignore lint/correctness/noEmptyPattern: Playwright requires a destructuring pattern.
 		async ({}, use) => {
@@ -34,9 +37,34 @@ export const test = base.extend<AppOptions, { appUrl: string }>({
 		},
 		{ scope: "worker" },
 	],
+	sharedProfile: [
+		async ({ appUrl, launchOptions, headless }, use, { project }) => {
+			const { contextOptions } = project.use;
+			const profile = await SharedProfile.launch(appUrl, {
+				...contextOptions,
+				...launchOptions,
+				headless,
+			});
+			await use(profile);
+			await profile.context.close();
+		},
+		{ scope: "worker" },
+	],
 	baseURL: ({ appUrl }, use) => use(appUrl),
-	// An uncaught exception or rejection in the app fails the test.
-	page: async ({ page }, use) => {
+	context: async ({ browser, sharedProfile, hasOwnContext, permissions, actionTimeout }, use) => {
+		const context = hasOwnContext ? await browser.newContext() : sharedProfile.context;
+		context.setDefaultTimeout(actionTimeout);
+		if (permissions) await context.grantPermissions(permissions);
+		await use(context);
+		await (hasOwnContext ? context.close() : sharedProfile.reset());
+	},
+	page: async ({ page, preloadsLibraries, readsText }, use) => {
+		await seedLocalStorage(page, {
+			...SMALL_PHOTOS,
+			...(!preloadsLibraries && SKIP_PRELOAD),
+			...(!readsText && DISABLE_TEXT),
+		});
+		// An uncaught exception or rejection in the app fails the test.
 		const pageErrors: Error[] = [];
 		page.on("pageerror", (error) => pageErrors.push(error));
 		await use(page);

@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { createCodeHash } from "@/services/lock/codeHash";
-import { pressButtons } from "./app";
+import { pressButtons, seedLocalStorage } from "./app";
 
 export const CODE = "2580";
 export const WRONG_CODE = "1111";
@@ -29,15 +29,7 @@ export function enterNewCode(page: Page, code: string) {
 /** Stores `CODE` before the first launch, loads the app with `query`, and waits for the lock. */
 export async function openLockedApp(page: Page, query = "") {
 	const secret = JSON.stringify(createCodeHash(CODE, randomBytes));
-	await page.addInitScript(
-		([key, value]) => {
-			if (sessionStorage.getItem("isCodeSeeded")) return;
-			sessionStorage.setItem("isCodeSeeded", "true");
-			localStorage.setItem(key, value);
-			localStorage.setItem("settings\\codeEnabled", "true");
-		},
-		[SECRET_KEY, secret],
-	);
+	await seedLocalStorage(page, { [SECRET_KEY]: secret, "settings\\codeEnabled": "true" });
 	await page.goto(`/?${query}`);
 	await getLockTitle(page).waitFor();
 }

@@ -1,0 +1,60 @@
+import {
+	type BrowserContext,
+	type BrowserContextOptions,
+	chromium,
+	type LaunchOptions,
+	type Page,
+} from "@playwright/test";
+
+const WASM_URLS = [
+	"/vendor/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm",
+	"/vendor/canvaskit-wasm/bin/full/canvaskit.wasm",
+];
+
+/** While one page refers to a module, the other pages of its process use its optimized code. */
+function retainWasmModules(page: Page) {
+	return page.evaluateHandle(
+		(urls) => Promise.all(urls.map((url) => WebAssembly.compileStreaming(fetch(url)))),
+		WASM_URLS,
+	);
+}
+
+/**
+ * A browser profile that the tests of one worker use in turn. Its renderer process and its code
+ * cache outlive each test, so the app launches in less than half the time of a new context.
+ */
+export class SharedProfile {
+	private constructor(
+		readonly context: BrowserContext,
+		/** Stays open on the app's origin without running the app, and so retains the process. */
+		private readonly idlePage: Page,
+	) {}
+
+	static async launch(appUrl: string, options: LaunchOptions & BrowserContextOptions) {
+		const context = await chromium.launchPersistentContext("", {
+			...options,
+			baseURL: appUrl,
+			args: [...(options.args ?? []), "--process-per-site"],
+		});
+		const [idlePage] = context.pages();
+		await idlePage.goto("/metadata.json");
+		await retainWasmModules(idlePage);
+		return new SharedProfile(context, idlePage);
+	}
+
+	/** Closes the pages of a test, and deletes all that the app has stored. */
+	async reset() {
+		const { context, idlePage } = this;
+		for (const page of context.pages()) if (page !== idlePage) await page.close();
+		await context.setOffline(false);
+		await context.clearPermissions();
+		// The SQLite worker holds this lock until it has ended.
+		await idlePage.evaluate(() => navigator.locks.request("sqlite", () => {}));
+		const session = await context.newCDPSession(idlePage);
+		await session.send("Storage.clearDataForOrigin", {
+			origin: new URL(idlePage.url()).origin,
+			storageTypes: "local_storage,file_systems,indexeddb,cookies",
+		});
+		await session.detach();
+	}
+}

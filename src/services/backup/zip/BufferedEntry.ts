@@ -4,7 +4,7 @@ import type { TaskMonitor } from "../archive/TaskMonitor";
 import type { ZipWriter } from "./ZipWriter";
 
 // About 8 ms of deflating in an interpreter.
-const SLICE_BYTES = 16 * 1024;
+const SLICE_BYTES = 8 * 1024;
 
 /** Holds generated content in memory, because a local header precedes it with its size and CRC-32. */
 export class BufferedEntry {
@@ -27,6 +27,8 @@ export class BufferedEntry {
 			const slice = bytes.subarray(offset, offset + SLICE_BYTES);
 			this.crc32 = updateCrc32(slice, this.crc32);
 			this.deflater?.push(slice);
+			// fflate would otherwise collect the first 96 KB and deflate them in one task.
+			this.deflater?.flush();
 		}
 		if (!this.deflater) this.chunks.push(bytes);
 		this.sizeBytes += bytes.length;

@@ -3,8 +3,7 @@ import { createCoreDevice } from "../support/devices/core";
 import { openContext } from "../support/library";
 
 /** A core device whose directory is deleted when the current test ends. */
-export function createTestDevice() {
-	const device = createCoreDevice({ skipFsync: true });
+export function createTestDevice(device = createCoreDevice({ skipFsync: true })) {
 	onTestFinished(() => device.dispose());
 	return device;
 }

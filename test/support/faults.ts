@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import { cpSync } from "node:fs";
+import { copyFileSync, mkdirSync, readdirSync, statSync, utimesSync } from "node:fs";
 import { setImmediate } from "node:timers/promises";
 import type { FileWriter } from "@/device/core/types";
-import { createCoreDevice, type NodeCoreDevice } from "./devices/core";
+import { createSynchronousDevice, type NodeCoreDevice } from "./devices/core";
 
 /**
  * - `error`: one storage call throws.
@@ -120,12 +120,25 @@ class FaultInjector {
 	}
 }
 
+/** Preserves modification times. `cpSync` takes three times as long. */
+function copyDirectory(sourceDirectory: string, targetDirectory: string) {
+	mkdirSync(targetDirectory, { recursive: true });
+	for (const name of readdirSync(sourceDirectory)) {
+		const sourcePath = `${sourceDirectory}/${name}`;
+		const targetPath = `${targetDirectory}/${name}`;
+		const stats = statSync(sourcePath);
+		if (stats.isDirectory()) copyDirectory(sourcePath, targetPath);
+		else copyFileSync(sourcePath, targetPath);
+		utimesSync(targetPath, stats.atime, stats.mtime);
+	}
+}
+
 /** Copies the files and settings of `source`, as a kill would leave them, to `target`. */
 export function copyStoredState<Target extends NodeCoreDevice>(
 	source: NodeCoreDevice,
 	target: Target,
 ) {
-	cpSync(source.rootDirectory, target.rootDirectory, { recursive: true, preserveTimestamps: true });
+	copyDirectory(source.rootDirectory, target.rootDirectory);
 	for (const key of source.keyValueStore.getAllKeys()) {
 		target.keyValueStore.set(key, source.keyValueStore.getString(key) ?? "");
 	}
@@ -145,7 +158,7 @@ interface FaultScenario<Fixture> {
 /** Runs `scenario` once for each storage call that its operation makes, failing at that call. */
 export async function runWithEachFault<Fixture>(mode: FaultMode, scenario: FaultScenario<Fixture>) {
 	for (let callIndex = 0; ; callIndex++) {
-		const core = createCoreDevice({ skipFsync: true });
+		const core = createSynchronousDevice();
 		if (scenario.template) copyStoredState(scenario.template, core);
 		const injector = new FaultInjector(core, mode);
 		try {

@@ -2,6 +2,7 @@ import "@/i18n";
 import { closeSync, openSync, writeSync } from "node:fs";
 import path from "node:path";
 import { LibraryMaintenance } from "@/services/library/LibraryMaintenance";
+import { createSynchronousDevice } from "../../support/devices/core";
 import { copyStoredState } from "../../support/faults";
 import { createContext, openContext, readTables } from "../../support/library";
 import { createTestDevice } from "../testContext";
@@ -15,7 +16,7 @@ export function resolvePath(device, relativePath) {
 
 /** A copy of `device` whose open databases were not closed, as after a kill. */
 export function cloneDevice(device) {
-	return copyStoredState(device, createTestDevice());
+	return copyStoredState(device, createTestDevice(createSynchronousDevice()));
 }
 
 export function zeroBytes(device, relativePath, offset, length) {

@@ -7,6 +7,7 @@ import { createNodeFileSystem } from "../../../dev/node/fileSystem";
 import { importNodeAesKey } from "../../../dev/node/importNodeAesKey";
 import { createTemporaryDirectory } from "../temporaryDirectory";
 import { createNodeDatabaseStorage } from "./databaseStorage";
+import { createSynchronousFileSystem } from "./synchronousFileSystem";
 
 export interface NodeCoreDevice extends CoreDevice {
 	/** The directory that holds `data/` and `cache/`. */
@@ -18,7 +19,10 @@ export interface NodeCoreDevice extends CoreDevice {
 }
 
 /** The core device under Node, on a new temporary directory. */
-export function createCoreDevice({ skipFsync = false } = {}): NodeCoreDevice {
+export function createCoreDevice({
+	skipFsync = false,
+	createFileSystem = createNodeFileSystem,
+} = {}): NodeCoreDevice {
 	const rootDirectory = createTemporaryDirectory();
 	const databaseStorage = createNodeDatabaseStorage(path.join(rootDirectory, "data/database"), {
 		skipFsync,
@@ -27,7 +31,7 @@ export function createCoreDevice({ skipFsync = false } = {}): NodeCoreDevice {
 	const secrets = new Map<string, string>();
 	return {
 		rootDirectory,
-		fileSystem: createNodeFileSystem(rootDirectory),
+		fileSystem: createFileSystem(rootDirectory),
 		databaseStorage,
 		keyValueStore: {
 			getString: (key) => values.get(key),
@@ -51,4 +55,9 @@ export function createCoreDevice({ skipFsync = false } = {}): NodeCoreDevice {
 			rmSync(rootDirectory, { recursive: true, force: true, maxRetries: 3 });
 		},
 	};
+}
+
+/** The fastest core device. Most of its file operations do not yield to the event loop. */
+export function createSynchronousDevice(): NodeCoreDevice {
+	return createCoreDevice({ skipFsync: true, createFileSystem: createSynchronousFileSystem });
 }

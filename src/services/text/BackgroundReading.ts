@@ -60,6 +60,7 @@ export class BackgroundReading {
 		void this.mutex.runExclusive(async () => {
 			while (this.canRead()) {
 				await this.device.waitForIdle();
+				if (!this.canRead()) return;
 				// Cleared first, so that a page that is queued meanwhile sets it again.
 				this.mayHavePendingPages = false;
 				if (await this.readNextPage()) this.mayHavePendingPages = true;

@@ -15,6 +15,8 @@ const PAGE_TIMEOUT_MS = 120_000;
 const MAX_CACHED_PAGES = 1000;
 const URGENT_PRIORITY = 1;
 
+class PageTimeoutError extends Error {}
+
 function getCacheKey(sha256: string, pageIndex: number): string {
 	return `${sha256} ${pageIndex}`;
 }
@@ -89,10 +91,8 @@ export class QueueReader {
 	private async attemptPage(page: PendingPage, signal: AbortSignal): Promise<void> {
 		const { library, device, reportError } = this.context;
 		const { sha256, pageIndex, pageCount, attemptCount } = page;
-		if (attemptCount >= MAX_ATTEMPTS) {
-			const failedPage = { sha256, pageIndex, pageCount, text: "", boxes: "", hasFailed: true };
-			return library.texts.appendPages([failedPage]);
-		}
+		// The last attempt ended the process or timed out, as each later page of a PDF might.
+		if (attemptCount >= MAX_ATTEMPTS) return this.failPages(page, pageCount - pageIndex);
 
 		const cacheKey = getCacheKey(sha256, pageIndex);
 		let reading = this.cachedPages.get(cacheKey) ?? null;
@@ -101,9 +101,11 @@ export class QueueReader {
 			// A full disk is not the page's fault, so it costs no attempt.
 			await assertFreeSpace(device.fileSystem);
 			await this.queue.recordAttempt(sha256);
-			reading = await this.readWithTimeout(page, pageIndex, signal).catch((error) => {
+			reading = await this.readWithTimeout(page, pageIndex, signal).catch(async (error) => {
 				this.pageReader.closePdf();
-				if (attemptCount + 1 === MAX_ATTEMPTS) reportError(error);
+				if (attemptCount + 1 < MAX_ATTEMPTS) return null;
+				reportError(error);
+				if (!(error instanceof PageTimeoutError)) await this.failPages(page, 1);
 				return null;
 			});
 		}
@@ -115,6 +117,17 @@ export class QueueReader {
 		}
 	}
 
+	/** Stores `count` pages without text, starting with `page`. */
+	private failPages({ sha256, pageIndex, pageCount }: PendingPage, count: number): Promise<void> {
+		const failedPage = { sha256, pageCount, text: "", boxes: "", hasFailed: true };
+		return this.context.library.texts.appendPages(
+			Array.from({ length: count }, (_, offset) => ({
+				...failedPage,
+				pageIndex: pageIndex + offset,
+			})),
+		);
+	}
+
 	/** Resolves to null when `signal` aborts. */
 	private readWithTimeout(
 		source: TextSource,
@@ -123,7 +136,10 @@ export class QueueReader {
 	): Promise<PageReading | null> {
 		let timer: ReturnType<typeof setTimeout>;
 		const timeout = new Promise<never>((_resolve, reject) => {
-			timer = setTimeout(() => reject(new Error("PAGE_TIMEOUT_MS elapsed")), PAGE_TIMEOUT_MS);
+			timer = setTimeout(
+				() => reject(new PageTimeoutError("PAGE_TIMEOUT_MS elapsed")),
+				PAGE_TIMEOUT_MS,
+			);
 		});
 		const reading = Promise.race([this.pageReader.readPage(source, pageIndex), timeout]);
 		return raceAbort(reading, signal).finally(() => clearTimeout(timer));

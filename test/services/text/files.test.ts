@@ -1,11 +1,11 @@
 import { PDFDocument } from "@cantoo/pdf-lib";
 import sharp from "sharp";
-import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, describe, expect, test, vi } from "vitest";
 import { createNodeDevice } from "../../support/devices";
 import { createLockedPdf } from "../../support/generatedFiles";
 import { startRecognizer } from "../../support/startRecognizer";
 import { createTestDevice } from "../testContext";
-import { launchTextApp, saveAndRead, writeSource } from "./textContext";
+import { launchTextApp, saveAndRead, saveDocument, writeSource } from "./textContext";
 
 const PDF = "application/pdf";
 const SENTENCE = "Le dépôt de garantie est rendu dans un délai de deux mois";
@@ -30,10 +30,12 @@ function launchWithPictures(recognizeText = vi.fn(async () => [])) {
 	return launchTextApp({ ...createNodeDevice(createTestDevice()), recognizeText });
 }
 
-async function launchWithTesseract() {
+const recognizer = await startRecognizer("");
+afterAll(recognizer.stop);
+
+function launchWithTesseract() {
 	const device = createNodeDevice(createTestDevice());
-	const { recognizeText, stop } = await startRecognizer(device.rootDirectory);
-	onTestFinished(stop);
+	const recognizeText = (path) => recognizer.recognizeText(`${device.rootDirectory}/${path}`);
 	return launchTextApp({ ...device, recognizeText });
 }
 
@@ -59,6 +61,23 @@ describe("a PDF", () => {
 		const app = await launchWithPictures();
 		await saveAndRead(app, "Business/Locked", [await createFile()], PDF);
 		expect(await app.text.queue.getProgress("all")).toMatchObject({ readCount: 0, totalCount: 0 });
+	});
+
+	test("is read on after a page that keeps failing", async () => {
+		const app = await launchWithPictures();
+		app.device.writePdfPageImage = () => Promise.reject(new Error("RENDER_FAILED"));
+		const id = await saveAndRead(app, "Business/Bail", [await createPdf("", SENTENCE)], PDF, 2);
+		expect(await app.search.getDocumentText(id)).toBe(SENTENCE);
+	});
+
+	test("is given up on as a whole after it has ended the process three times", async () => {
+		const app = await launchWithPictures();
+		app.device.setForeground(false);
+		const id = await saveDocument(app, "Business/Book", [await createPdf("", SENTENCE)], PDF, 2);
+		const [{ sha256 }] = await app.library.queries.listStoredFiles(id);
+		for (let attempt = 0; attempt < 3; attempt++) await app.text.queue.recordAttempt(sha256);
+		await app.text.readDocument(id);
+		expect(await app.text.queue.getProgress("all")).toMatchObject({ failedCount: 2 });
 	});
 
 	test("that is made from read pages takes their text", async () => {

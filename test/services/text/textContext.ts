@@ -4,13 +4,14 @@ import path from "node:path";
 import { onTestFinished, vi } from "vitest";
 import { layOutText } from "../../../dev/seed/generateText";
 import { createNodeDevice } from "../../support/devices";
+import { createSynchronousDevice } from "../../support/devices/core";
 import { getLocation } from "../../support/library";
 import { launchApp } from "../lock/launchApp";
 import { createTestDevice } from "../testContext";
 
 /** A device on which a page file holds its text in place of a picture. */
 export function createTextFileDevice() {
-	const device = createNodeDevice(createTestDevice());
+	const device = createNodeDevice(createTestDevice(createSynchronousDevice()));
 	const { fileSystem } = device;
 	return {
 		...device,
@@ -39,7 +40,13 @@ export async function writeSource({ device }, content, mimeType = "image/jpeg") 
 }
 
 /** Saves "Category/Name" or "Category/Folder/Name" with a file for each of `contents`. */
-export async function saveDocument(app, documentPath, contents, mimeType = "image/jpeg") {
+export async function saveDocument(
+	app,
+	documentPath,
+	contents,
+	mimeType = "image/jpeg",
+	pageCount = contents.length,
+) {
 	const id = randomUUID();
 	await app.library.writer.addDocument({
 		id,
@@ -47,7 +54,7 @@ export async function saveDocument(app, documentPath, contents, mimeType = "imag
 		location: await getLocation(app, path.dirname(documentPath)),
 		source: "import",
 		kind: mimeType === "application/pdf" ? "pdf" : "images",
-		pageCount: contents.length,
+		pageCount,
 		pages: await Promise.all(contents.map((content) => writeSource(app, content, mimeType))),
 		thumbnailSourcePath: null,
 	});
@@ -59,8 +66,8 @@ export async function waitForText(app) {
 	await app.text.waitForBackgroundWork();
 }
 
-export async function saveAndRead(app, documentPath, contents, mimeType?) {
-	const id = await saveDocument(app, documentPath, contents, mimeType);
+export async function saveAndRead(app, documentPath, ...contentArguments) {
+	const id = await saveDocument(app, documentPath, ...contentArguments);
 	await waitForText(app);
 	return id;
 }

@@ -1,6 +1,6 @@
 import type { SqlConnection } from "@/device/core/types";
 import type { TextLine } from "@/device/text/types";
-import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
+import { TimeSlicer } from "@/utils/TimeSlicer";
 import type { LibraryDatabase } from "../library/LibraryDatabase";
 import { JSON_VALUES, selectValues } from "../library/sql";
 import { decodePageText } from "./pageText";
@@ -9,8 +9,6 @@ import type { FileText, PageText } from "./types";
 
 // Bounds the time for which one transaction keeps the screens' queries waiting.
 const PAGES_PER_TRANSACTION = 50;
-// About 20 ms of interpreted JavaScript.
-const PAGES_PER_TASK = 8;
 
 /** One page of the file that has the hash `sha256` and `pageCount` pages. */
 export interface FilePage extends PageText {
@@ -23,23 +21,52 @@ export interface FilePage extends PageText {
 
 type IndexedPage = FilePage & ReturnType<typeof getIndexColumns>;
 
-/** Does nothing unless `page` is the next unread page of a queued file. */
-async function appendPage(connection: SqlConnection, page: IndexedPage): Promise<void> {
-	const { sha256, pageIndex } = page;
-	const updatedRows = await connection.execute(
-		`UPDATE textFiles SET pageCount = ?, readPageCount = readPageCount + 1, attemptCount = 0,
-			failedPageCount = failedPageCount + ?
-		WHERE sha256 = ? AND readPageCount = ? RETURNING sha256`,
-		[page.pageCount, page.hasFailed ? 1 : 0, sha256, pageIndex],
+/** Returns the pages that continue their queued file, in order. */
+async function filterNextPages(
+	connection: SqlConnection,
+	pages: IndexedPage[],
+): Promise<IndexedPage[]> {
+	const nextIndexes = new Map(
+		await selectValues<[string, number]>(
+			connection,
+			"json_array(sha256, readPageCount)",
+			`textFiles WHERE sha256 IN ${JSON_VALUES}`,
+			[JSON.stringify(pages.map(({ sha256 }) => sha256))],
+		),
 	);
-	if (updatedRows.length === 0) return;
-	await connection.execute("INSERT INTO textPages VALUES (NULL, ?, ?)", [sha256, pageIndex]);
-	await connection.execute("INSERT INTO textContents VALUES (last_insert_rowid(), ?, ?, ?, ?)", [
-		page.text,
-		page.headingTerms,
-		page.terms,
-		page.boxes,
-	]);
+	const nextPages: IndexedPage[] = [];
+	for (const page of pages) {
+		if (page.pageIndex !== nextIndexes.get(page.sha256)) continue;
+		nextIndexes.set(page.sha256, page.pageIndex + 1);
+		nextPages.push(page);
+	}
+	return nextPages;
+}
+
+/** One statement inserts all the text, because FTS5 writes an index segment for each statement. */
+async function insertPages(connection: SqlConnection, pages: IndexedPage[]): Promise<void> {
+	if (pages.length === 0) return;
+	const listRows = (row: string): string => pages.map(() => row).join();
+	const [lastId] = await selectValues<number>(connection, "coalesce(max(id), 0)", "textPages");
+	await connection.execute(
+		`UPDATE textFiles SET pageCount = totalCount, readPageCount = readPageCount + readCount,
+			failedPageCount = failedPageCount + failedCount, attemptCount = 0
+		FROM (
+			SELECT column1 AS hash, max(column2) AS totalCount, sum(column3) AS failedCount,
+				count(*) AS readCount
+			FROM (VALUES ${listRows("(?, ?, ?)")}) GROUP BY hash
+		) WHERE sha256 = hash`,
+		pages.flatMap((page) => [page.sha256, page.pageCount, page.hasFailed ? 1 : 0]),
+	);
+	const rows = pages.map((page, index) => ({ ...page, id: lastId + 1 + index }));
+	await connection.execute(
+		`INSERT INTO textPages VALUES ${listRows("(?, ?, ?)")}`,
+		rows.flatMap((row) => [row.id, row.sha256, row.pageIndex]),
+	);
+	await connection.execute(
+		`INSERT INTO textContents VALUES ${listRows("(?, ?, ?, ?, ?)")}`,
+		rows.flatMap((row) => [row.id, row.text, row.headingTerms, row.terms, row.boxes]),
+	);
 }
 
 /** Stores the text of page files by their SHA-256. Text is derived, so it changes no revision. */
@@ -118,15 +145,16 @@ export class TextRepository {
 	}
 
 	async appendPages(pages: FilePage[]): Promise<void> {
+		const timeSlicer = new TimeSlicer(() => undefined);
 		for (let offset = 0; offset < pages.length; offset += PAGES_PER_TRANSACTION) {
 			const indexedPages: IndexedPage[] = [];
 			for (const page of pages.slice(offset, offset + PAGES_PER_TRANSACTION)) {
 				indexedPages.push({ ...page, ...getIndexColumns(page.text) });
-				if (indexedPages.length % PAGES_PER_TASK === 0) await yieldToEventLoop();
+				await timeSlicer.yieldIfElapsed();
 			}
-			await this.database.runInternalTransaction(async (connection) => {
-				for (const page of indexedPages) await appendPage(connection, page);
-			});
+			await this.database.runInternalTransaction(async (connection) =>
+				insertPages(connection, await filterNextPages(connection, indexedPages)),
+			);
 		}
 		this.notifyListeners();
 	}

@@ -28,11 +28,15 @@ test.each([
 	["electricite", "facture [d’électricité]"],
 	["ŒUVRE", "main [oeuvre]"],
 	["email", "by [e-mail] only"],
+	["remboursement", "le [rem- boursement] suit"],
+	["дагавор", "[Дагевор] аренды"],
+	["order", "your [0rder] ships"],
 	["договор", "[Договор] аренды"],
 	["東京", "住所 [日本国東京都]"],
 	["1234.50", "due [$1,234.50] now"],
 	["1,234.5", "soit [1 234,50] €"],
 	["1234", "due [1,234.50] now"],
+	["8.20", "Total [8€20]"],
 	["8,20", "Total [RM8.20]"],
 	["14/03/2026", "on [14 March 2026] at"],
 	["2026-03-14", "on [March 14th, 2026] at"],
@@ -121,6 +125,28 @@ describe("results", () => {
 		expect((await searchText(app, "deposit")).textMatches).toMatchObject([{ pageIndex: 2 }]);
 	});
 
+	test("with the words on different pages follow those with them on one", async () => {
+		const app = await launchTextApp();
+		await saveAndRead(app, "Business/Together", ["lease deposit"]);
+		await saveAndRead(app, "Business/Apart", ["lease", "the lease", "deposit"]);
+		await saveAndRead(app, "Business/Partial", ["a lease"]);
+		expect((await searchText(app, "lease deposit")).textMatches).toMatchObject([
+			{ document: { name: "Together" } },
+			{ document: { name: "Apart" }, pageIndex: 2 },
+		]);
+	});
+
+	test.each([
+		["flat deposit", ["Old flat"]],
+		["lat deposit", []],
+	])("of %j, with a word in the name and another on a page, are %j", async (text, expected) => {
+		const app = await launchTextApp();
+		const pages = Array.from({ length: 6 }, (_, index) => `deposit ${index}`);
+		await saveAndRead(app, "Business/Old flat", pages);
+		await saveAndRead(app, "Business/Car", ["deposit"]);
+		expect(await findNames(app, text)).toEqual(expected);
+	});
+
 	test("leave a document whose name matches to the name results", async () => {
 		const app = await launchTextApp();
 		const namedId = await saveAndRead(app, "Business/Lease", ["this lease"]);
@@ -142,6 +168,14 @@ describe("results", () => {
 		await saveAndRead(app, "Business/Car insurance", ["blank"]);
 		const { similarNames } = await searchText(app, "car insurence");
 		expect(similarNames.documents).toMatchObject([{ name: "Car insurance" }]);
+	});
+
+	test("correct a word by the name that has the other words", async () => {
+		const app = await launchTextApp();
+		await saveAndRead(app, "Business/Contrat auto", ["blank"]);
+		await saveAndRead(app, "Business/Phone contract", ["blank"]);
+		const { similarNames } = await searchText(app, "phone contrct");
+		expect(similarNames.documents).toMatchObject([{ name: "Phone contract" }]);
 	});
 
 	test.each([
@@ -184,7 +218,18 @@ test("folders and categories match by a part of their name", async () => {
 		folders: await app.library.folders.listFolders(),
 	};
 	expect(findLocations("MEDICA", lists)).toEqual([folder, await getLocation(app, "Medical")]);
-	expect(findLocations("MEDICA", lists, await getLocation(app, "Payments"))).toEqual([folder]);
+	const scope = await getLocation(app, "Payments");
+	expect(findLocations("MEDICA", lists, { scope })).toEqual([folder]);
+});
+
+test.each([
+	[false, []],
+	[true, [{ categoryId: "payments", folderId: "receipts" }]],
+])("with isApproximate %s, a misspelled folder name finds %j", (isApproximate, expected) => {
+	const folders = [{ id: "receipts", categoryId: "payments", name: "Receipts" }];
+	expect(findLocations("reciepts", { categories: [], folders }, { isApproximate })).toEqual(
+		expected,
+	);
 });
 
 test("a snippet shows the passage that has all the words", () => {
@@ -205,6 +250,13 @@ describe("within a document", () => {
 		expect(matches[1].boxes).toMatchObject([
 			{ x: expect.closeTo(6 / 140, 4), y: expect.closeTo(0.05, 4) },
 		]);
+	});
+
+	test("words that share no page match each on its own", async () => {
+		const app = await launchTextApp();
+		const id = await saveAndRead(app, "Business/Scan", ["lease", "none", "deposit"]);
+		const matches = await app.search.findInDocument(id, "deposit lease");
+		expect(matches.map(({ pageIndex }) => pageIndex)).toEqual([0, 2]);
 	});
 
 	test("the text has its lines and pages in order", async () => {

@@ -26,12 +26,6 @@ interface SearchState {
 	listAllIds(): Promise<string[]>;
 }
 
-function useMatchingLocations(searchText: string, scope?: DocumentLocation): DocumentLocation[] {
-	const categories = useCategories().data;
-	const folders = useFolders().data;
-	return categories && folders ? findLocations(searchText, { categories, folders }, scope) : [];
-}
-
 export function useSearchResults(inputText: string, scope?: DocumentLocation): SearchState {
 	const { library, search } = useServices();
 	const names = useDocumentList(JSON.stringify({ inputText, scope }), async (limit) => ({
@@ -41,8 +35,9 @@ export function useSearchResults(inputText: string, scope?: DocumentLocation): S
 
 	const nameList = names.query.data;
 	const searchText = nameList?.searchText ?? "";
-	const locations = useMatchingLocations(searchText, scope);
-	const canApproximate = nameList?.totalCount === 0 && locations.length === 0;
+	const lists = { categories: useCategories().data ?? [], folders: useFolders().data ?? [] };
+	const exactLocations = findLocations(searchText, lists, { scope });
+	const canApproximate = nameList?.totalCount === 0 && exactLocations.length === 0;
 	const request = { searchText, scope, canApproximate };
 	const texts = useDocumentList(JSON.stringify(request), (limit) =>
 		search.searchText(request, limit),
@@ -50,6 +45,10 @@ export function useSearchResults(inputText: string, scope?: DocumentLocation): S
 	useRefetchOnTextChange(texts.query);
 
 	const text = texts.query.data;
+	const isApproximate = canApproximate && Boolean(text?.similarNames);
+	const locations = isApproximate
+		? findLocations(searchText, lists, { scope, isApproximate })
+		: exactLocations;
 	const failedTextQuery = texts.query.isError ? texts.query : null;
 	return {
 		results: nameList && { searchText, names: nameList, locations, text },

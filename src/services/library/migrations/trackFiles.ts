@@ -2,7 +2,8 @@ export const TRACK_FILES = `
 	-- Set from the discovery that commits were lost until the rows are compared with the files.
 	ALTER TABLE library ADD COLUMN hasLostCommits INTEGER NOT NULL DEFAULT 0;
 
-	CREATE INDEX filesBySha256 ON files (sha256);
+	-- With documentId, a search finds the documents of a page without reading the table.
+	CREATE INDEX filesBySha256 ON files (sha256, documentId);
 
 	-- The only files that the sweep may delete: those whose row was deleted, and, with a null
 	-- documentId, those whose write is pending.

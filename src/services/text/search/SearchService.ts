@@ -1,3 +1,4 @@
+import type { SqlConnection } from "@/device/core/types";
 import type { TextBox } from "@/device/text/types";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import type { Library } from "../../library/Library";
@@ -5,17 +6,14 @@ import { getSearchTerms } from "../../library/searchTerms";
 import type { Document, DocumentList, DocumentLocation } from "../../library/types";
 import { decodePageText } from "../pageText";
 import { correctNameQuery, widenQuery } from "./misspellings";
-import {
-	findBestPages,
-	listDocumentPages,
-	listMatchingDocumentIds,
-	type TextFilter,
-} from "./pageMatches";
-import { parseTextQuery } from "./textQuery";
+import { findBestPages, type TextFilter } from "./pageMatches";
+import { type IndexedPageText, listDocumentPages, readPageMatches } from "./textPages";
+import { matchAnyClause, parseTextQuery, type TextQuery } from "./textQuery";
 import { findWordMatches } from "./wordMatches";
 
 // About 20 ms of interpreted JavaScript.
 const PAGES_PER_TASK = 8;
+const UNLIMITED_COUNT = 2 ** 30;
 
 export interface TextMatch {
 	document: Document;
@@ -47,6 +45,24 @@ export interface FindMatch {
 	boxes: TextBox[];
 }
 
+/** Relaxes `exactQuery` until a page of the document matches: to a wrong letter, then to any word. */
+async function findDocumentPages(
+	connection: SqlConnection,
+	documentId: string,
+	exactQuery: TextQuery,
+): Promise<{ query: TextQuery; pages: IndexedPageText[] }> {
+	const exactPages = await listDocumentPages(connection, documentId, exactQuery);
+	if (exactPages.length > 0) return { query: exactQuery, pages: exactPages };
+	const widenedQuery = (await widenQuery(connection, exactQuery)) ?? [];
+	const anyWordQueries =
+		exactQuery.length > 1 ? [exactQuery, widenedQuery].map(matchAnyClause) : [];
+	for (const query of [widenedQuery, ...anyWordQueries]) {
+		const pages = await listDocumentPages(connection, documentId, query);
+		if (pages.length > 0) return { query, pages };
+	}
+	return { query: exactQuery, pages: [] };
+}
+
 /** Finds documents by their text, and words within a document. */
 export class SearchService {
 	constructor(private readonly library: Library) {}
@@ -61,7 +77,7 @@ export class SearchService {
 
 		const filter = await database.runQuery(async (connection) => ({
 			query: (await widenQuery(connection, query)) ?? [],
-			nameQuery: await correctNameQuery(connection, searchText),
+			nameQuery: await correctNameQuery(connection, searchText, scope),
 			scope,
 		}));
 		const isCorrected = filter.nameQuery !== getSearchTerms(searchText).join(" ");
@@ -75,11 +91,11 @@ export class SearchService {
 	/** Returns the ids of all documents that match by name or by text. */
 	async listResultIds(filter: TextFilter): Promise<string[]> {
 		const { queries, database } = this.library;
-		const idLists = await Promise.all([
+		const [nameIds, pages] = await Promise.all([
 			queries.searchDocumentIds(filter.nameQuery, filter.scope),
-			database.runQuery((connection) => listMatchingDocumentIds(connection, filter)),
+			database.runQuery((connection) => findBestPages(connection, filter, UNLIMITED_COUNT)),
 		]);
-		return idLists.flat();
+		return nameIds.concat(pages.map(([documentId]) => documentId));
 	}
 
 	/** Returns the matches in reading order, by the rules of `searchText`. */
@@ -88,13 +104,9 @@ export class SearchService {
 		searchText: string,
 		signal?: AbortSignal,
 	): Promise<FindMatch[]> {
-		let query = parseTextQuery(searchText);
-		const pages = await this.library.database.runQuery(async (connection) => {
-			const exactPages = await listDocumentPages(connection, documentId, query);
-			if (exactPages.length > 0) return exactPages;
-			query = (await widenQuery(connection, query)) ?? [];
-			return listDocumentPages(connection, documentId, query);
-		});
+		const { query, pages } = await this.library.database.runQuery((connection) =>
+			findDocumentPages(connection, documentId, parseTextQuery(searchText)),
+		);
 
 		const matches: FindMatch[] = [];
 		for (const [index, page] of pages.entries()) {
@@ -118,15 +130,20 @@ export class SearchService {
 
 	private async findTextMatches(filter: TextFilter, limit: number): Promise<TextResults> {
 		const { queries, database } = this.library;
-		const pages = await database.runQuery((connection) =>
+		const bestPages = await database.runQuery((connection) =>
 			findBestPages(connection, filter, limit + 1),
 		);
-		const pagesById = new Map(pages.slice(0, limit).map((page) => [page.documentId, page]));
+		const totalCount = bestPages.length;
+		if (totalCount === 0) return { filter, textMatches: [], similarNames: null, totalCount };
+		const pages = await database.runQuery((connection) =>
+			readPageMatches(connection, bestPages.slice(0, limit)),
+		);
+		const pagesById = new Map(pages.map((page) => [page.documentId, page]));
 		const documents = await queries.listDocumentsByIds([...pagesById.keys()]);
 		const textMatches = documents.flatMap((document) => {
 			const page = pagesById.get(document.id);
 			return page ? [{ document, pageIndex: page.pageIndex, text: page.text }] : [];
 		});
-		return { filter, textMatches, similarNames: null, totalCount: pages.length };
+		return { filter, textMatches, similarNames: null, totalCount };
 	}
 }

@@ -1,12 +1,14 @@
 import type { SqlConnection } from "@/device/core/types";
+import { type DocumentFilter, getNameFilter } from "../../library/documentFilters";
 import { getSearchTerms } from "../../library/searchTerms";
 import { selectValues } from "../../library/sql";
+import type { DocumentLocation } from "../../library/types";
 import { createPhrase, type TextQuery } from "./textQuery";
 
 const WILDCARD = "?";
-// With the digits that a recognizer puts in place of a letter.
-const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz0158"];
-// Each corrected word costs a few hundred index lookups.
+// A wrong character is below this code point, from which on scripts have a token for each character.
+const END_CODE_POINT = 0x0e00;
+// Each corrected word costs about 200 index lookups.
 const MAX_CORRECTED_WORD_COUNT = 3;
 
 /** A shorter word has too many neighbours, and a number with a wrong digit is another number. */
@@ -29,26 +31,40 @@ function listEditPatterns(word: string): string[] {
 
 function findIndexedVariants(connection: SqlConnection, word: string): Promise<string[]> {
 	const edits = listEditPatterns(word).map((pattern) => pattern.split(WILDCARD));
-	const isIndexed = (prefix: string): string =>
-		`EXISTS (SELECT 1 FROM textTerms WHERE term BETWEEN ${prefix} AND ${prefix} || char(1114111))`;
-	// Lookups dominate the time. Letters are tried only after a head that the index has, and two
-	// edits share each stem. Nearly all short stems exist, so looking those up would gain nothing.
+	const seekTerm = (lowerBound: string): string =>
+		`(SELECT term FROM textTerms WHERE term >= ${lowerBound} LIMIT 1)`;
+	const letter = "substr(found, length(head) + 1, 1)";
+	const variant = `head || coalesce(${letter} || tail, '')`;
+	// Lookups dominate the time. Each finds the next term, which skips the letters that follow the
+	// head in no term.
 	return selectValues(
 		connection,
 		"variant",
-		`(WITH edits AS MATERIALIZED (
-			SELECT value ->> 0 AS head, value ->> 1 AS tail FROM json_each(?)
-		), heads AS MATERIALIZED (
-			SELECT DISTINCT head FROM edits WHERE tail IS NOT NULL
-		), stems AS MATERIALIZED (
-			SELECT head, head || value AS stem FROM heads CROSS JOIN json_each(?)
-			WHERE ${isIndexed("head")} AND (length(head) < 2 OR ${isIndexed("stem")})
+		`(WITH RECURSIVE lookups (head, tail, found) AS (
+			SELECT value ->> 0, value ->> 1, ${seekTerm("(value ->> 0) || coalesce('0' || (value ->> 1), '')")}
+			FROM json_each(?)
+			UNION ALL SELECT head, tail,
+				${seekTerm(`head || char(unicode(${letter}) + (found >= ${variant})) || tail`)}
+			FROM lookups
+			WHERE tail IS NOT NULL AND substr(found, 1, length(head)) = head
+				AND unicode(${letter}) < ${END_CODE_POINT}
 		)
-		SELECT head AS variant FROM edits WHERE tail IS NULL AND ${isIndexed("head")}
-		UNION SELECT stem || tail AS variant FROM stems CROSS JOIN edits USING (head)
-			WHERE tail IS NOT NULL AND ${isIndexed("variant")})`,
-		[JSON.stringify(edits), JSON.stringify([...new Set([...ALPHABET, ...word])])],
+		SELECT DISTINCT ${variant} AS variant FROM lookups WHERE instr(found, ${variant}) = 1)`,
+		[JSON.stringify(edits)],
 	);
+}
+
+/** Returns the words that start no term, or else all: the recognizer may have misread any. */
+async function listSuspectWords(connection: SqlConnection, words: string[]): Promise<string[]> {
+	if (words.length <= 1) return words;
+	const unknownWords = await selectValues<string>(
+		connection,
+		"value",
+		`json_each(?) WHERE NOT EXISTS (
+			SELECT 1 FROM textTerms WHERE term BETWEEN value AND value || char(1114111))`,
+		[JSON.stringify(words)],
+	);
+	return unknownWords.length > 0 ? unknownWords : words;
 }
 
 /** Lets the long words also match terms that differ by one letter. Null when there are none. */
@@ -58,7 +74,8 @@ export async function widenQuery(
 ): Promise<TextQuery | null> {
 	const variantsByWord = new Map<string, string[]>();
 	const longWords = query.map(({ word }) => word).filter(isLongWord);
-	for (const word of longWords.slice(0, MAX_CORRECTED_WORD_COUNT)) {
+	const suspectWords = await listSuspectWords(connection, longWords);
+	for (const word of suspectWords.slice(0, MAX_CORRECTED_WORD_COUNT)) {
 		const variants = await findIndexedVariants(connection, word);
 		if (variants.length > 0) variantsByWord.set(word, variants);
 	}
@@ -69,32 +86,49 @@ export async function widenQuery(
 	});
 }
 
-async function correctNameWord(connection: SqlConnection, word: string): Promise<string> {
-	const patterns = [word, ...listEditPatterns(word)];
-	// One edit leaves the letters before the middle one or those after it intact.
-	const middle = Math.floor(word.length / 2);
-	const [searchKey] = await selectValues<string>(
-		connection,
-		"searchKey",
-		`documents WHERE (instr(searchKey, ?) OR instr(searchKey, ?))
-			AND (${patterns.map(() => "searchKey GLOB ?").join(" OR ")}) LIMIT 1`,
-		[word.slice(0, middle), word.slice(middle + 1), ...patterns.map((pattern) => `*${pattern}*`)],
-	);
-	const regExp = new RegExp(patterns.join("|").replaceAll(WILDCARD, "."), "u");
-	return searchKey?.match(regExp)?.[0] ?? word;
+/** Returns the part of `searchKey` that is `word` or, for a long word, differs by one letter. */
+export function findSimilarWord(searchKey: string, word: string): string | undefined {
+	if (searchKey.includes(word)) return word;
+	if (!isLongWord(word)) return undefined;
+	const source = listEditPatterns(word).join("|").replaceAll(WILDCARD, ".");
+	return searchKey.match(new RegExp(source, "u"))?.[0];
 }
 
-/** Replaces each long word that is in no document's name with one that differs by one letter. */
+async function correctNameWord(
+	connection: SqlConnection,
+	word: string,
+	{ condition, parameters }: DocumentFilter,
+): Promise<string> {
+	const patterns = listEditPatterns(word);
+	// One edit leaves the letters before the middle one or those after it intact.
+	const middle = Math.floor(word.length / 2);
+	const [searchKey = ""] = await selectValues<string>(
+		connection,
+		"searchKey",
+		`documents WHERE ${condition} AND (instr(searchKey, ?) OR instr(searchKey, ?))
+			AND (${patterns.map(() => "searchKey GLOB ?").join(" OR ")}) LIMIT 1`,
+		[
+			...parameters,
+			word.slice(0, middle),
+			word.slice(middle + 1),
+			...patterns.map((pattern) => `*${pattern}*`),
+		],
+	);
+	return findSimilarWord(searchKey, word) ?? word;
+}
+
+/** Changes one letter of one long word so that a name in `scope` matches, if any then does. */
 export async function correctNameQuery(
 	connection: SqlConnection,
 	searchText: string,
+	scope?: DocumentLocation,
 ): Promise<string> {
-	const words: string[] = [];
-	for (const word of getSearchTerms(searchText)) {
-		const source = "documents WHERE instr(searchKey, ?) LIMIT 1";
-		const isMisspelled =
-			isLongWord(word) && (await selectValues(connection, "1", source, [word])).length === 0;
-		words.push(isMisspelled ? await correctNameWord(connection, word) : word);
+	const words = getSearchTerms(searchText);
+	for (const word of words.filter(isLongWord).slice(0, MAX_CORRECTED_WORD_COUNT)) {
+		const otherWords = words.filter((otherWord) => otherWord !== word);
+		const filter = getNameFilter(otherWords.join(" "), scope);
+		const correctedWord = await correctNameWord(connection, word, filter);
+		if (correctedWord !== word) return [...otherWords, correctedWord].join(" ");
 	}
 	return words.join(" ");
 }

@@ -18,8 +18,9 @@ const TOKEN_PATTERN = new RegExp(
 	`\\d+|[${UNSPACED}]|(?:[a-z]+|(?![${UNSPACED}\\d])[\\p{L}\\p{M}\\p{N}])+`,
 	"gu",
 );
-const AMOUNT_PATTERN = /(?<![\d.,])(\d{1,3}(?:[\n,.']\d{3}){1,4}|\d+)[.,](\d\d?)(?![.,/-]?\d)/g;
+const AMOUNT_PATTERN = /(?<![\d.,])(\d{1,3}(?:[\n,.']\d{3}){1,4}|\d+)[.,€](\d\d?)(?![.,/-]?\d)/g;
 const DIGIT_GROUPS_PATTERN = /\d+(?:[\n,.'/-]\d+){1,11}/g;
+const LINE_END_HYPHEN = `-${WORD_SEPARATOR}`;
 const HEADING_TERM_COUNT = 16;
 // Shorter groups, such as 8 and 20 of an amount, are not a reference number.
 const MIN_JOINED_DIGITS = 4;
@@ -79,10 +80,21 @@ function joinDigitGroups(foldedText: string): Term[] {
 	);
 }
 
+/** Returns "agreement" for "agree-" at the end of a line and "ment" at the start of the next. */
+function joinHyphenatedWords(foldedText: string, tokens: Term[]): Term[] {
+	if (!foldedText.includes(LINE_END_HYPHEN)) return [];
+	return tokens.flatMap(({ value, start, end }, index) => {
+		const next = tokens.at(index + 1);
+		if (!next || foldedText.slice(end, next.start) !== LINE_END_HYPHEN) return [];
+		return [{ value: value + next.value, start, end: next.end }];
+	});
+}
+
 /** Returns a form of each amount, date and reference that does not depend on how it is printed. */
 export function findAliases(foldedText: string, tokens: Term[]): Term[] {
 	return [
 		...joinWordTokens(foldedText, tokens),
+		...joinHyphenatedWords(foldedText, tokens),
 		...joinDigitGroups(foldedText),
 		...findAmounts(foldedText),
 		...findDates(foldedText),

@@ -57,6 +57,13 @@ export function parseTextQuery(searchText: string): TextQuery {
 	return clauses.slice(0, MAX_CLAUSE_COUNT);
 }
 
+/** Returns a query that a page matches when it satisfies any clause of `query`. */
+export function matchAnyClause(query: TextQuery): TextQuery {
+	return query.length > 1
+		? [{ word: "", phrases: query.flatMap(({ phrases }) => phrases) }]
+		: query;
+}
+
 export function formatMatchExpression(query: TextQuery): string {
 	const formatPhrase = ({ terms, isPrefix }: Phrase): string =>
 		`"${terms.join(" ")}"${isPrefix ? "*" : ""}`;

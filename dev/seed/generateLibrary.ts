@@ -6,10 +6,11 @@ import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
 import type { CoreDevice } from "@/device/core/types";
 import { formatDocumentDate } from "@/services/library/documentDates";
 import type { LibraryTables } from "@/services/library/LibrarySnapshots";
-import type { DocumentLocation } from "@/services/library/types";
+import type { DocumentLocation, StoredFile } from "@/services/library/types";
 import type { ServiceContext } from "@/services/types";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import { sumSizes } from "@/utils/sumSizes";
+import { createLinkName, parseLinkName, SAMPLE_DIRECTORY } from "./sampleLinks";
 
 const SUBJECTS = [
 	"Électricité",
@@ -59,33 +60,42 @@ interface GenerateOptions {
 	samplePages: SamplePage[];
 	/** Gives each document this many small pages, no two of which have the same hash. */
 	distinctPageCount?: number;
+	/** Creates the file at `path` in place of writing its bytes. See sampleLinks.ts. */
+	createLink?(path: string): Promise<unknown>;
 }
 
-function describeFile(bytes: Uint8Array): {
+interface Sample {
+	name: string;
 	bytes: Uint8Array;
-	sizeBytes: number;
-	sha256: string;
-	crc32: number;
-} {
+	/** Returns the checksums of `bytes` followed by `suffix`. */
+	describeFile(suffix: Uint8Array): Omit<StoredFile, "path" | "documentId">;
+}
+
+function createSample(name: string, bytes: Uint8Array): Sample {
+	const hash = sha256.create().update(bytes);
+	const crc32 = computeCrc32(bytes);
 	return {
+		name,
 		bytes,
-		sizeBytes: bytes.length,
-		sha256: bytesToHex(sha256(bytes)),
-		crc32: computeCrc32(bytes) >>> 0,
+		describeFile: (suffix) => ({
+			sizeBytes: bytes.length + suffix.length,
+			sha256: bytesToHex(hash.clone().update(suffix).digest()),
+			crc32: computeCrc32(suffix, crc32) >>> 0,
+		}),
 	};
 }
 
 /** Replaces the folders and documents of an open library with generated documents. */
 export async function generateLibrary(
 	{ library, device }: Pick<ServiceContext<CoreDevice>, "device" | "library">,
-	{ documentCount, seed, samplePages, distinctPageCount }: GenerateOptions,
+	{ documentCount, seed, samplePages, distinctPageCount, createLink }: GenerateOptions,
 ): Promise<void> {
 	const generator = xoroshiro128plus(seed);
 	const pickItem = <Item>(items: Item[]): Item => items[uniformInt(generator, 0, items.length - 1)];
-	const samples = samplePages.map(({ bytes, thumbnailBytes, ...size }) => ({
+	const samples = samplePages.map(({ bytes, thumbnailBytes, ...size }, index) => ({
 		size,
-		page: describeFile(bytes),
-		thumbnail: describeFile(thumbnailBytes),
+		page: createSample(`page${index}`, bytes),
+		thumbnail: createSample(`thumbnail${index}`, thumbnailBytes),
 	}));
 
 	const { categories } = await library.snapshots.runWithSnapshot(
@@ -100,33 +110,30 @@ export async function generateLibrary(
 		...categories.map(({ id }) => ({ categoryId: id, folderId: null })),
 	];
 	const tables: LibraryTables = { categories, folders, documents: [], pages: [], files: [] };
-	const fileContents = new Map<string, Uint8Array>();
+	const fileContents = new Map<string, Uint8Array[]>();
 
 	function pickLocation(documentIndex: number): DocumentLocation {
 		if (documentIndex % 2 === 0) return locations[0];
 		return documentIndex % 10 === 9 ? locations[1] : pickItem(locations.slice(2));
 	}
 
-	function addFile(
-		documentId: string,
-		{ bytes, ...checksums }: ReturnType<typeof describeFile>,
-	): string {
-		const path = `${device.createUuid()}.jpg`;
-		tables.files.push({ path, documentId, ...checksums });
-		fileContents.set(path, bytes);
-		return path;
+	function addFile(documentId: string, sample: Sample, kind: "copy" | "distinct"): StoredFile {
+		const uuid = device.createUuid();
+		const path = createLinkName(kind, sample.name, uuid);
+		const suffix = utf8ToBytes(parseLinkName(path)?.suffix ?? "");
+		const file = { path, documentId, ...sample.describeFile(suffix) };
+		tables.files.push(file);
+		fileContents.set(path, [sample.bytes, suffix]);
+		return file;
 	}
 
 	for (let index = 0; index < documentCount; index++) {
 		const id = device.createUuid();
 		const sample = pickItem(samples);
 		const createdAt = Date.now() - uniformInt(generator, 0, TWO_YEARS_MINUTES) * 60_000;
-		// A decoder ignores the bytes that follow a JPEG.
-		const createDistinctPage = (): ReturnType<typeof describeFile> =>
-			describeFile(concatBytes(sample.thumbnail.bytes, utf8ToBytes(device.createUuid())));
 		const pages = distinctPageCount
-			? Array.from({ length: distinctPageCount }, createDistinctPage)
-			: [sample.page];
+			? Array.from({ length: distinctPageCount }, () => addFile(id, sample.thumbnail, "distinct"))
+			: [addFile(id, sample.page, "copy")];
 		tables.documents.push({
 			id,
 			...pickLocation(index),
@@ -135,7 +142,7 @@ export async function generateLibrary(
 			kind: "images",
 			pageCount: pages.length,
 			sizeBytes: sumSizes(pages),
-			thumbnailPath: addFile(id, sample.thumbnail),
+			thumbnailPath: addFile(id, sample.thumbnail, "copy").path,
 			documentDate: formatDocumentDate(createdAt),
 			createdAt,
 			updatedAt: createdAt,
@@ -145,17 +152,26 @@ export async function generateLibrary(
 				id: device.createUuid(),
 				documentId: id,
 				index: pageIndex,
-				filePath: addFile(id, page),
+				filePath: page.path,
 				mimeType: "image/jpeg",
 				...sample.size,
 			});
 		}
 	}
 
-	await library.snapshots.replaceLibrary(async (directory) => {
-		await mapConcurrently([...fileContents], ([path, bytes]) =>
-			device.fileSystem.writeFile(`${directory}/${path}`, bytes),
+	const { fileSystem } = device;
+	if (createLink) {
+		await fileSystem.createDirectory(SAMPLE_DIRECTORY);
+		await mapConcurrently(
+			samples.flatMap(({ page, thumbnail }) => [page, thumbnail]),
+			({ name, bytes }) => fileSystem.writeFile(`${SAMPLE_DIRECTORY}/${name}`, bytes),
 		);
+	}
+	await library.snapshots.replaceLibrary(async (directory) => {
+		await mapConcurrently([...fileContents], ([name, parts]) => {
+			const path = `${directory}/${name}`;
+			return createLink ? createLink(path) : fileSystem.writeFile(path, concatBytes(...parts));
+		});
 		return tables;
 	});
 }

@@ -2,8 +2,11 @@ import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
 import type { TextLine } from "@/device/text/types";
 import type { Library } from "@/services/library/Library";
+import { selectValues } from "@/services/library/sql";
 import { encodePageText } from "@/services/text/pageText";
 import { toTextLines } from "@/services/text/toTextLines";
+import type { FileText } from "@/services/text/types";
+import { mapConcurrently } from "@/utils/mapConcurrently";
 
 const VOCABULARY_SIZE = 50_000;
 const WORDS_PER_LINE = 10;
@@ -23,6 +26,7 @@ export interface TextGenerator {
 	inventWord(): string;
 	/** Words follow Zipf's law, and one in ten is an amount, a date or a reference. */
 	generateLine(): string;
+	generatePage(): string;
 }
 
 export function createTextGenerator(seed: number): TextGenerator {
@@ -44,7 +48,9 @@ export function createTextGenerator(seed: number): TextGenerator {
 	}
 
 	const generateLine = (): string => Array.from({ length: WORDS_PER_LINE }, generateWord).join(" ");
-	return { pickInteger, pickItem, inventWord, generateLine };
+	const generatePage = (): string =>
+		Array.from({ length: LINES_PER_PAGE }, generateLine).join("\n");
+	return { pickInteger, pickItem, inventWord, generateLine, generatePage };
 }
 
 /** Lays out `text` in a fixed-width font. A line that starts with "# " is twice as large. */
@@ -66,17 +72,25 @@ export function layOutText(text: string): TextLine[] {
 	return toTextLines(runsByLine, { width: 140, height: Math.max(100, 2 * lines.length + 4) });
 }
 
-/** Gives each page of the library 300 generated words. */
+/** Gives each page of the library 300 generated words. All pages have the boxes of the first. */
 export async function generatePageTexts(library: Library, seed: number): Promise<void> {
-	const { generateLine } = createTextGenerator(seed);
-	const { pages, files } = await library.snapshots.runWithSnapshot(async ({ tables }) => tables);
-	const pagePaths = new Set(pages.map(({ filePath }) => filePath));
-	const pageFiles = files.filter(({ path }) => pagePaths.has(path));
-	for (let offset = 0; offset < pageFiles.length; offset += FILES_PER_IMPORT) {
-		const texts = pageFiles.slice(offset, offset + FILES_PER_IMPORT).map(({ sha256 }) => {
-			const text = Array.from({ length: LINES_PER_PAGE }, generateLine).join("\n");
-			return { sha256, pages: [encodePageText(layOutText(text))] };
-		});
-		await library.texts.importTexts(texts);
+	const { generatePage } = createTextGenerator(seed);
+	const hashes = await library.database.runQuery((connection) =>
+		selectValues<string>(connection, "sha256", "pages CROSS JOIN files ON path = filePath"),
+	);
+	const batches = Array.from({ length: Math.ceil(hashes.length / FILES_PER_IMPORT) }, (_, index) =>
+		hashes.slice(index * FILES_PER_IMPORT, (index + 1) * FILES_PER_IMPORT),
+	);
+	let boxes: string | undefined;
+	function generateFileText(sha256: string): FileText {
+		const text = generatePage();
+		boxes ??= encodePageText(layOutText(text)).boxes;
+		return { sha256, pages: [{ text, boxes }] };
 	}
+	// In the browser, one import extracts its terms while SQLite's worker indexes those of another.
+	await mapConcurrently(
+		batches,
+		(batch) => library.texts.importTexts(batch.map(generateFileText)),
+		2,
+	);
 }

@@ -6,6 +6,7 @@ import { Library } from "@/services/library/Library";
 import { encodePageText } from "@/services/text/pageText";
 import { createTextSettingsStore } from "@/services/text/textSettingsStore";
 import { drawPaper, getPaperLines, PAPER_COUNT } from "../papers/drawPaper";
+import { createEmptyFile } from "../standIns/core/opfs";
 import { URL_OPTIONS } from "../urlOptions";
 import { addNamedDocuments } from "./addNamedDocuments";
 import { generateLibrary, type SamplePage } from "./generateLibrary";
@@ -37,7 +38,7 @@ async function fillLibrary(library: Library, device: Device): Promise<void> {
 	);
 	if (documentCount) {
 		const options = { documentCount, seed, samplePages, distinctPageCount: seedPageCount };
-		await generateLibrary({ library, device }, options);
+		await generateLibrary({ library, device }, { ...options, createLink: createEmptyFile });
 	}
 	await addNamedDocuments({ library, device }, URL_OPTIONS.namedDocuments, samplePages[0]);
 

@@ -1,4 +1,5 @@
 // Resolves `FileSystem` paths in the browser's origin private file system.
+import { parseLinkName, SAMPLE_DIRECTORY } from "../../seed/sampleLinks";
 
 function splitPath(path: string): { parentPath: string; name: string } {
 	const separatorIndex = path.lastIndexOf("/");
@@ -32,8 +33,21 @@ async function getFileHandle(path: string, create: boolean): Promise<FileSystemF
 	return (await getParentHandle(path)).getFileHandle(splitPath(path).name, { create });
 }
 
+export async function createEmptyFile(path: string): Promise<void> {
+	await getFileHandle(path, true);
+}
+
+const sampleFiles = new Map<string, File>();
+
 export async function readBlob(path: string): Promise<File> {
-	return (await getFileHandle(path, false)).getFile();
+	const file = await (await getFileHandle(path, false)).getFile();
+	const link = file.size === 0 && parseLinkName(file.name);
+	if (!link) return file;
+	const { sampleName, suffix } = link;
+	const sample =
+		sampleFiles.get(sampleName) ?? (await readBlob(`${SAMPLE_DIRECTORY}/${sampleName}`));
+	sampleFiles.set(sampleName, sample);
+	return new File([sample, suffix], file.name, { lastModified: file.lastModified });
 }
 
 export async function openWritable(path: string): Promise<FileSystemWritableFileStream> {

@@ -20,7 +20,7 @@ const NAME = `(?<![a-z])(${MONTH_NAMES.flat().join("|")})`;
 const NUMBER = "(\\d\\d?)";
 const DAY = `${NUMBER}(?:st|nd|rd|th|er)?`;
 const YEAR = "(\\d{4}|\\d\\d)";
-const GAP = "[\\n,./-]{0,2}";
+const GAP = "[\\n,./'-]{0,2}";
 
 /** Each layout lists the orders of day, month and year in which its groups can be read. */
 const LAYOUTS = [

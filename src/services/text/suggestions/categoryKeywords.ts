@@ -11,7 +11,7 @@ const KEYWORDS: Record<Exclude<PredefinedKey, "other">, string> = {
 		eleve enseignant etudiante? exam examen faculty? grades homework lecture lesson lycee professor
 		professeur scolaire scolarite school semest(er|re) student syllabus teacher transcript tuition
 		universit[ey]`,
-	business: `agenda agreement board.of.directors bon.de.commande clause confidential
+	business: `agenda agreement board.of.directors bon.de.commande bon.pour.accord clause confidential
 		confidentialite contrac?t contractor deliverables devis employee employer employeur employment
 		meeting ordre.du.jour parties prestataire proposal purchase.order quotation reunion salarie
 		shareholders soussignes statuts`,
@@ -30,7 +30,7 @@ const KEYWORDS: Record<Exclude<PredefinedKey, "other">, string> = {
 		booking check.in check.out depart departure embarquement flight gare gate hotel itinera(ry|ire)
 		nights nuits passager passenger platform reservation seat sejour siege train vol voyageur?`,
 	identity: `acte.de.naissance birth.certificate carte.nationale citizenship date.de.naissance
-		date.of.birth driv(er.s|ing).licen[cs]e etat.civil given.names identit[ey] lieu.de.naissance
+		date.of.birth driv(er(.s)?|ing).licen[cs]e etat.civil given.names identit[ey] lieu.de.naissance
 		nationalit[ey] passe?port permis.de.conduire place.of.birth prenoms? residence.permit sexe?
 		surname titre.de.sejour`,
 };

@@ -16,16 +16,20 @@ const MIN_SENTENCE_WORD_COUNT = 7;
 const OTHER_DATE_PATTERN = new RegExp(
 	`${
 		createWordPattern(`
-			arriv\\w+ avant before birth born check.?(in|out) deadline delivery depart\\w* depuis d.?o.?b
-			due echeance effective effet end(s|ing)? exp expir\\w+ fin jusqu last limite livraison naissance
-			next periode? precedente? prelev\\w+ previous prochaine? renewal since start(s|ing)? until valable
-			valid\\w*`).source
+			appointment arriv\\w+ avant before birth\\w* born check.?(in|out) compter ddn deadline debut delivery
+			depart\\w* depuis d.?o.?b due echeances? effective effet embauche end(s|ing)? entree exigib\\w+ exp
+			expir\\w* fin hired? joined jusqu last limite livraison naiss\\w* next partir payable payer periode?
+			precedente? prelev\\w+ previous prochaine? rdv recouvrement regler rendez.vous renew\\w* since
+			start(s|ing)? tard until valable valid\\w*`).source
 	}|\\b(code|by|from|to|through|au|nee?(\\(e\\))? le)\\W*$`,
 );
 const ISSUE_DATE_PATTERN = createWordPattern(`
-	dated delivr\\w+ edit\\w+ emis\\w* etablie? fait issued? (bill|invoice|receipt|statement)\\Wdate
+	dated delivr\\w+ edit\\w+ emis\\w* entered.into etabli\\w* fait iss(ued?)? sign(ed|ee?)
+	(bill|invoice|receipt|statement)\\Wdate
 	date\\W(de\\W(la\\W)?factur\\w+|du\\Wreleve) facture.*du`);
-const DATE_LABEL_PATTERN = /\bdate\b|\ble\W*$/;
+/** Includes the town, and any weekday, before the date of a letter. */
+const DATE_LABEL_PATTERN = /\bdate\b|\ble\W*$|^[a-z -]+,( [a-z]+)?$/;
+const SALUTATION_PATTERN = /^(dear|hello|bonjour|chere?s?|madame|monsieur)\b.*[,:]$|^dear /;
 const TIME_PATTERN = /\d[:h]\d\d/;
 
 interface DateMention {
@@ -39,7 +43,7 @@ interface DateMention {
 function parseDate(text: string, parsers: Chrono[]): Date | null {
 	// The parsers expect a space on each side of a month's name.
 	const spacedText = /[a-z]{3}/.test(text)
-		? text.replace(/[./-]?([a-z]{3,})[./-]?/, " $1 ").replace(/ +/g, " ")
+		? text.replace(/[./-]?([a-z]{3,})['./-]?/, " $1 ").replace(/ +/g, " ")
 		: text;
 	for (const parser of parsers) {
 		const start = parser.parse(spacedText)[0]?.start;
@@ -87,10 +91,15 @@ function findLabel({ segment, before }: DateMention, segments: Segment[]): strin
 function scoreMention(mention: DateMention, segments: Segment[]): number {
 	const label = findLabel(mention, segments);
 	if (OTHER_DATE_PATTERN.test(label)) return 0;
-	if (ISSUE_DATE_PATTERN.test(label)) return 3;
+	if (ISSUE_DATE_PATTERN.test(label)) return 4;
 	const context = `${mention.before} ${mention.after}`;
 	if ((context.match(/[a-z]{2,}/g) ?? []).length >= MIN_SENTENCE_WORD_COUNT) return 0;
-	return DATE_LABEL_PATTERN.test(label) || TIME_PATTERN.test(context) ? 2 : 1;
+	// A letter has its own date above the salutation, and those that it speaks of below.
+	const salutation = segments.find(({ key }) => SALUTATION_PATTERN.test(key));
+	if (salutation && mention.segment.top < salutation.top) return 3;
+	if (DATE_LABEL_PATTERN.test(label) || TIME_PATTERN.test(context)) return 2;
+	// The date ends a sentence that began on the previous line.
+	return /^[\w ,]+\.$/.test(mention.segment.key) && mention.after === "." ? 0 : 1;
 }
 
 /** Returns the date of issue as `yyyy-MM-dd`, or null when none or several are likely. */

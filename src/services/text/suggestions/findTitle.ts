@@ -1,7 +1,8 @@
 import type { TextLine } from "@/device/text/types";
+import { getSearchKey } from "../../library/textKeys";
 import { findDates } from "../search/dateTerms";
 import { foldText } from "../search/terms";
-import { formatTitle, LEGAL_FORM_PATTERN } from "./formatTitle";
+import { formatTitle, LEGAL_FORM_PATTERN, SUBJECT_PATTERN } from "./formatTitle";
 import { createWordPattern, type Segment } from "./segments";
 
 // A letterhead or a title is among this many segments from the top.
@@ -14,10 +15,14 @@ const MAX_SIZE_DEVIATION = 0.12;
 /** What each property adds to a score whose unit is a doubling of the type size. */
 const WEIGHTS = {
 	legalForm: 1.2,
+	subject: 1.7,
 	trade: 0.5,
 	aboveContactDetails: 0.5,
 	capitalized: 0.2,
-	documentType: -0.5,
+	documentType: -0.9,
+	streetName: -0.6,
+	addressee: -1.2,
+	besideAmount: -1.2,
 	singleShortWord: -0.5,
 	endsWithNumber: -0.5,
 	belowContactDetails: -0.2,
@@ -40,10 +45,17 @@ const CONTACT_PATTERNS = [
 ];
 const ADDRESSEE_PATTERN =
 	/^(dear|hello|bonjour|chere?|mrs?|ms|mme|m\.|madame|monsieur|page|thank|merci|(bill|ship|sold) to)(?![a-z])/;
+const ADDRESSEE_LABEL_PATTERN =
+	/^((bill|invoice|ship|sold|deliver)(ed|ped|d)? to|(facture|livre|adresse)r? a|client|customer|destinataire)\W*$/;
+const STREET_NAME_PATTERN = new RegExp(
+	`^[d ,]*${STREET_PATTERN.source}|${STREET_PATTERN.source}W*$`,
+);
 /** Words that say what kind of document this is, but not which one. */
 const DOCUMENT_TYPE_PATTERN = createWordPattern(
-	`bill caisse cash client copy customer de duplicat[ae] facture invoice official original receipt
-	recu releve sales? simplified statement tax ticket your votre`,
+	`a.emporter bienvenue bill caisse cardholder carte.bancaire cash cb client commande comptant copy
+	customer de devis (dine|eat).in duplicat[ae] facture invoice merchant official order original quote
+	receipt recu releve republique.francaise sales? sans.contact simplified statement sur.place table
+	take.?(away|out) tax ticket welcome your votre`,
 	"g",
 );
 
@@ -62,12 +74,17 @@ function hasContactDetails(key: string): boolean {
 	return CONTACT_PATTERNS.some((pattern) => pattern.test(key));
 }
 
+/** False for a bare number. */
+function isContactLine(key: string): boolean {
+	return hasContactDetails(key) && /[a-z].* /.test(key);
+}
+
 function isCandidate({ text, key }: Segment): boolean {
 	const title = formatTitle(text);
 	if (title === "" || title.split(" ").length > MAX_TITLE_WORD_COUNT) return false;
-	if (LEGAL_FORM_PATTERN.test(text)) return true;
+	if (LEGAL_FORM_PATTERN.test(text) || SUBJECT_PATTERN.test(text)) return true;
 	if (/:|\d[.,]\d\d/.test(key) || findDates(foldText(text)).length > 0) return false;
-	return !hasContactDetails(title.toLowerCase()) && !ADDRESSEE_PATTERN.test(key);
+	return !hasContactDetails(getSearchKey(title)) && !ADDRESSEE_PATTERN.test(key);
 }
 
 /** Returns the segments that are above or below `segment`, and `segment` itself. */
@@ -75,13 +92,29 @@ function getColumn(segment: Segment, header: Segment[]): Segment[] {
 	return header.filter(({ left, right }) => left <= segment.right && right >= segment.left);
 }
 
+function isAmountBeside({ top, bottom }: Segment, other: Segment): boolean {
+	const middle = (top + bottom) / 2;
+	return (
+		other.top < middle && other.bottom > middle && /^\W?[\d ,]*\d[.,]\d\d\D{0,4}$/.test(other.key)
+	);
+}
+
 /** An issuer's name comes before its contact details, and what follows them is mostly address. */
 function scorePosition(segment: Segment, header: Segment[]): number {
 	const column = getColumn(segment, header);
 	const index = column.indexOf(segment);
-	const isContact = column.map(({ key }) => hasContactDetails(key) && /[a-z].* /.test(key));
-	const rankScore = header.indexOf(segment) * WEIGHTS.eachSegmentAbove;
-	if (isContact[index - 1]) return rankScore + WEIGHTS.belowContactDetails;
+	const rank = header.indexOf(segment);
+	const rankScore = rank * WEIGHTS.eachSegmentAbove;
+	const previousKey = column[index - 1]?.key ?? "";
+	// A company below the letterhead's address is the customer.
+	const isSecondCompany =
+		LEGAL_FORM_PATTERN.test(segment.text) &&
+		header.slice(0, rank).some(({ key }) => isContactLine(key) && STREET_PATTERN.test(key));
+	if (isSecondCompany || ADDRESSEE_LABEL_PATTERN.test(previousKey))
+		return rankScore + WEIGHTS.addressee;
+	if (header.some((other) => isAmountBeside(segment, other)))
+		return rankScore + WEIGHTS.besideAmount;
+	if (isContactLine(previousKey)) return rankScore + WEIGHTS.belowContactDetails;
 	const precedesContact = column
 		.slice(index + 1, index + 3)
 		.some(({ key }) => hasContactDetails(key));
@@ -92,6 +125,8 @@ function scoreWording({ text, key }: Segment): number {
 	const words = text.match(/\p{L}{4,}/gu) ?? [];
 	const features = {
 		legalForm: LEGAL_FORM_PATTERN.test(text),
+		subject: SUBJECT_PATTERN.test(text),
+		streetName: STREET_NAME_PATTERN.test(key),
 		trade: TRADE_PATTERN.test(key),
 		capitalized: words.every((word) => !/^\p{Ll}/u.test(word)),
 		documentType: !/\p{L}{2}/u.test(key.replace(DOCUMENT_TYPE_PATTERN, "")),

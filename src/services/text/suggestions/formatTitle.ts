@@ -1,7 +1,13 @@
+import { getSearchKey } from "../../library/textKeys";
+
 /** A company's legal form in the countries that write English or French, and what follows it. */
 export const LEGAL_FORM_PATTERN =
 	/[\s,]+(ltd|limited|llc|llp|inc|corp|plc|pty|pte|pvt|sdn|bhd|gmbh|sarl|sas|sasu|eurl|s\.a|ltée)(?![a-z]).{0,24}$/i;
-const GREETING_PATTERN = /^(welcome to|bienvenue (chez|au|à|a)|thank you for \S+ at)\s+/i;
+export const SUBJECT_PATTERN = /^(subject|re|objet) ?: ?/i;
+/** A greeting, or a French legal form that precedes the name. */
+const PREFIX_PATTERN =
+	/^(welcome to|bienvenue (chez|au|à|a|dans votre)|thank(s| you) for \S+ (at|with)|sarl|sasu?|eurl)\s+/i;
+const INITIALS_PATTERN = /^[A-Z]{1,2} ?& ?[A-Z]$/;
 const TRAILING_NUMBER_PATTERN = /\s*\(?\S*\d{4}\S*\).*$|\s+\S*\d{5}.*$/;
 const MINOR_WORD_PATTERN = /^(a|à|an|and|au|aux|de|des|du|en|et|for|in|la|le|les|of|on|the|to)$/;
 
@@ -13,19 +19,21 @@ function isPlausibleWord(word: string): boolean {
 /** Converts a word in capitals to title case, unless it looks like initials. */
 function formatWord(word: string, index: number): string {
 	const lowerCase = word.toLowerCase();
-	if (word !== word.toUpperCase() || /\d/.test(word)) return word;
+	if (word !== word.toUpperCase() || /\d\p{L}|\p{L}[\d&]/u.test(word)) return word;
 	if (index > 0 && MINOR_WORD_PATTERN.test(lowerCase)) return lowerCase;
-	const vowelPattern = word.length > 3 ? /[aeiouyéè]/ : /^.[aeiouy]./;
-	if (!vowelPattern.test(lowerCase) && !MINOR_WORD_PATTERN.test(lowerCase)) return word;
+	const vowelPattern = word.length > 3 ? /[aeiouy]/ : /^.[aeiouy]./;
+	if (!vowelPattern.test(getSearchKey(word)) && !MINOR_WORD_PATTERN.test(lowerCase)) return word;
 	return lowerCase.replace(/(?:^[dl]['’]|^|[(./-])\p{L}/gu, (start) => start.toUpperCase());
 }
 
 /** Returns `text` as a person would write it in a name, or "" when it is not made of words. */
 export function formatTitle(text: string): string {
+	if (INITIALS_PATTERN.test(text)) return text;
 	const words = text
 		.replace(LEGAL_FORM_PATTERN, "")
 		.replace(TRAILING_NUMBER_PATTERN, "")
-		.replace(GREETING_PATTERN, "")
+		.replace(SUBJECT_PATTERN, "")
+		.replace(PREFIX_PATTERN, "")
 		.split(" ");
 	// A name can start with an initial.
 	const isPlausible = words.map(

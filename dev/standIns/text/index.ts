@@ -1,4 +1,5 @@
 import type { Worker } from "tesseract.js";
+import { getCMapArchiveUri } from "@/device/text/getCMapArchiveUri";
 import { portableAdapters } from "@/device/text/portableAdapters";
 import type { TextDevice } from "@/device/text/types";
 import { createTextSettingsStore } from "@/services/text/textSettingsStore";
@@ -28,6 +29,7 @@ if (createTextSettingsStore(coreDevice.keyValueStore).getState().isEnabled) {
 
 export const textDevice: TextDevice = {
 	...portableAdapters,
+	readCMapArchive: async () => (await fetch(await getCMapArchiveUri())).bytes(),
 	async recognizeText(path) {
 		const { recognizeImage } = await import("./tesseract");
 		return recognizeImage(await getWorker(), await readBlob(path));

@@ -1,3 +1,5 @@
+import type { Bytes } from "../core/types";
+
 export interface TextBox {
 	/** Of the top left corner. */
 	x: number;
@@ -22,6 +24,8 @@ export interface TextRun extends TextBox {
 export interface TextDevice {
 	/** Reads an upright JPEG in English and French, offline. Returns the runs of each line. */
 	recognizeText(path: string): Promise<TextRun[][]>;
+	/** Reads `assets/cmaps.zip`, which is part of the app. */
+	readCMapArchive(): Promise<Bytes>;
 	/** The ISO 3166 code of the region in the phone's settings. */
 	getRegionCode(): string | null;
 	copyToClipboard(text: string): Promise<void>;

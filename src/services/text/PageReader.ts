@@ -1,6 +1,6 @@
 import type { CoreDevice } from "@/device/core/types";
 import type { MediaDevice } from "@/device/media/types";
-import type { TextDevice, TextLine } from "@/device/text/types";
+import type { TextDevice, TextLine, TextWord } from "@/device/text/types";
 import { type Size, scaleSize } from "@/utils/size";
 import { CACHE_DIRECTORIES } from "../cacheDirectories";
 import type { PdfText } from "./openPdfText";
@@ -13,8 +13,14 @@ const MAX_IMAGE_PIXEL_COUNT = 6_000_000;
 // A4 at 200 dpi.
 const PDF_PAGE_PIXEL_COUNT = 3_900_000;
 const JPEG_QUALITY = 0.95;
-// A PDF page with fewer words is taken for a picture, which may bear a stamp or a page number.
-const MIN_OWN_WORD_COUNT = 8;
+// A PDF page with less text is taken for a picture, which may bear a stamp.
+const MIN_OWN_CHARACTER_COUNT = 40;
+// Text in this part of the height, at the top and the bottom, may be a fax header or a page number.
+const MARGIN_FRACTION = 0.08;
+
+function countCharacters(words: TextWord[]): number {
+	return words.reduce((count, { text }) => count + text.length, 0);
+}
 
 export type ReaderDevice = TextDevice &
 	Pick<CoreDevice, "fileSystem" | "createUuid"> &
@@ -52,7 +58,7 @@ export class PageReader {
 		if (this.openPdf?.path === path) return this.openPdf.pdf;
 		this.closePdf();
 		const { openPdfText } = await import("./openPdfText");
-		const pdf = await openPdfText(await this.device.fileSystem.readFile(path));
+		const pdf = await openPdfText(await this.device.fileSystem.readFile(path), this.device);
 		this.openPdf = { path, pdf };
 		return pdf;
 	}
@@ -68,8 +74,9 @@ export class PageReader {
 		pageIndex: number,
 	): Promise<TextLine[]> {
 		const { lines: ownLines, size: pageSize } = await pdf.readPage(pageIndex);
-		const ownWordCount = ownLines.flat().length;
-		if (ownWordCount >= MIN_OWN_WORD_COUNT) return ownLines;
+		const ownWords = ownLines.flat();
+		const bodyWords = ownWords.filter(({ y }) => y > MARGIN_FRACTION && y < 1 - MARGIN_FRACTION);
+		if (countCharacters(bodyWords) >= MIN_OWN_CHARACTER_COUNT) return ownLines;
 
 		const scale = Math.sqrt(PDF_PAGE_PIXEL_COUNT / (pageSize.width * pageSize.height));
 		const size = scaleSize(pageSize, scale);
@@ -78,9 +85,10 @@ export class PageReader {
 				await this.device.writePdfPageImage({ sourcePath, pageIndex, targetPath, size });
 				return size;
 			});
-			return recognizedLines.flat().length > ownWordCount ? recognizedLines : ownLines;
+			const hasMoreText = countCharacters(recognizedLines.flat()) > countCharacters(ownWords);
+			return hasMoreText ? recognizedLines : ownLines;
 		} catch (error) {
-			if (ownWordCount > 0) return ownLines;
+			if (ownWords.length > 0) return ownLines;
 			throw error;
 		}
 	}

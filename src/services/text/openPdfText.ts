@@ -4,14 +4,17 @@ import "core-js/modules/es.iterator.filter.js";
 import "core-js/modules/es.iterator.find.js";
 import "core-js/modules/es.iterator.some.js";
 import "core-js/modules/es.iterator.to-array.js";
+import { unzipSync } from "fflate";
 import { getDocument, type PDFPageProxy, PDFWorker, Util, VerbosityLevel } from "unpdf/pdfjs";
 import type { Bytes } from "@/device/core/types";
-import type { TextLine, TextRun } from "@/device/text/types";
+import type { TextDevice, TextLine, TextRun } from "@/device/text/types";
 import type { Size } from "@/utils/size";
 import { toTextLines } from "./toTextLines";
 
 // The part of the font size that lies above the baseline.
 const ASCENT = 0.8;
+// In font sizes.
+const MAX_LETTER_GAP = 0.25;
 const UNREADABLE_ERROR_NAMES = ["PasswordException", "InvalidPDFException"];
 
 // It runs on the JavaScript thread, because Hermes has no workers.
@@ -29,36 +32,66 @@ export interface PdfText {
 	close(): Promise<void>;
 }
 
+/** A change of font starts a new run, even inside a word. Either may be to the left of the other. */
+function isWordContinued(first: TextRun, second: TextRun): boolean {
+	const gap = Math.max(second.x - first.x - first.width, first.x - second.x - second.width);
+	return gap < MAX_LETTER_GAP * second.height && /\S$/.test(first.text) && /^\S/.test(second.text);
+}
+
+function appendRun(runsByLine: TextRun[][], run: TextRun): void {
+	const runs = runsByLine[runsByLine.length - 1];
+	const lastRun = runs.at(-1);
+	// pdf.js does not end a line at the border of a form object.
+	if (lastRun && Math.abs(run.y - lastRun.y) > Math.max(run.height, lastRun.height)) {
+		runsByLine.push([run]);
+	} else if (lastRun && isWordContinued(lastRun, run)) {
+		lastRun.text += run.text;
+		lastRun.x = Math.min(lastRun.x, run.x);
+		lastRun.width += run.width;
+	} else {
+		runs.push(run);
+	}
+}
+
 async function readPageText(page: PDFPageProxy): Promise<PdfPageText> {
 	const { width, height, transform } = page.getViewport({ scale: 1 });
 	const { items } = await page.getTextContent();
 	page.cleanup();
-	let runs: TextRun[] = [];
-	const runsByLine = [runs];
+	const runsByLine: TextRun[][] = [[]];
 	for (const item of items.filter((candidate) => "str" in candidate)) {
 		const [, , skew, scale, x, baselineY] = Util.transform(transform, item.transform);
 		const fontSize = Math.hypot(skew, scale);
-		const lastRun = runs.at(-1);
-		// A change of font starts a new item, even inside a word.
-		if (lastRun && /\S$/.test(lastRun.text) && /^\S/.test(item.str)) {
-			lastRun.text += item.str;
-			lastRun.width += item.width;
-		} else {
-			const y = baselineY - ASCENT * fontSize;
-			runs.push({ text: item.str, x, y, width: item.width, height: fontSize });
-		}
-		if (item.hasEOL) {
-			runs = [];
-			runsByLine.push(runs);
-		}
+		const y = baselineY - ASCENT * fontSize;
+		appendRun(runsByLine, { text: item.str, x, y, width: item.width, height: fontSize });
+		if (item.hasEOL) runsByLine.push([]);
 	}
 	const size = { width, height };
 	return { lines: toTextLines(runsByLine, size), size };
 }
 
 /** Returns null for a file that needs a password or is no PDF. Takes ownership of `data`. */
-export async function openPdfText(data: Bytes): Promise<PdfText | null> {
-	const task = getDocument({ data, worker, verbosity: VerbosityLevel.ERRORS, useWasm: false });
+export async function openPdfText(
+	data: Bytes,
+	device: Pick<TextDevice, "readCMapArchive">,
+): Promise<PdfText | null> {
+	/** pdf.js also asks for standard fonts, but needs them only to draw. */
+	class BinaryDataFactory {
+		async fetch({ kind, filename }: { kind: string; filename: string }): Promise<Uint8Array> {
+			if (kind !== "cMapUrl") throw new Error(`No data of kind ${kind} is bundled`);
+			const files = unzipSync(await device.readCMapArchive(), {
+				filter: ({ name }) => name === filename,
+			});
+			if (!files[filename]) throw new Error(`cmaps.zip has no entry ${filename}`);
+			return files[filename];
+		}
+	}
+	const task = getDocument({
+		data,
+		worker,
+		verbosity: VerbosityLevel.ERRORS,
+		useWasm: false,
+		BinaryDataFactory,
+	});
 	try {
 		const pdf = await task.promise;
 		return {

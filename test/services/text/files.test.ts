@@ -1,4 +1,4 @@
-import { PDFDocument } from "@cantoo/pdf-lib";
+import { PDFDocument, PDFString } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 import { afterAll, describe, expect, test, vi } from "vitest";
 import { createNodeDevice } from "../../support/devices";
@@ -26,8 +26,12 @@ async function createPdf(...contents) {
 	return document.save();
 }
 
-function launchWithPictures(recognizeText = vi.fn(async () => [])) {
-	return launchTextApp({ ...createNodeDevice(createTestDevice()), recognizeText });
+function launchWithoutRecognizer() {
+	return launchTextApp({
+		...createNodeDevice(createTestDevice()),
+		async writePdfPageImage() {},
+		recognizeText: vi.fn(async () => []),
+	});
 }
 
 const recognizer = await startRecognizer("");
@@ -41,10 +45,47 @@ function launchWithTesseract() {
 
 describe("a PDF", () => {
 	test("gives its own text without recognition", async () => {
-		const app = await launchWithPictures();
+		const app = await launchWithoutRecognizer();
 		const id = await saveAndRead(app, "Business/Bail", [await createPdf(SENTENCE)], PDF);
 		expect(await app.search.getDocumentText(id)).toBe(SENTENCE);
 		expect(app.device.recognizeText).not.toHaveBeenCalled();
+	});
+
+	test("gives text whose font has a predefined character map", async () => {
+		const document = await PDFDocument.create();
+		const { context } = document;
+		const CIDSystemInfo = { Registry: PDFString.of("Adobe"), Ordering: PDFString.of("Japan1") };
+		const FontDescriptor = { FontName: "HeiseiMin-W3", Flags: 4 };
+		const font = context.obj({
+			Subtype: "Type0",
+			Encoding: "90ms-RKSJ-H",
+			DescendantFonts: [{ Subtype: "CIDFontType0", CIDSystemInfo, FontDescriptor }],
+		});
+		const { node } = document.addPage([800, 400]);
+		const shiftJisText = "90bf8b818f91";
+		const content = `BT ${node.newFontDictionary("F", font)} 20 Tf 80 300 Td <${shiftJisText}> Tj ET`;
+		node.addContentStream(context.register(context.stream(content)));
+		const app = await launchWithoutRecognizer();
+		const id = await saveAndRead(app, "Business/Invoice", [await document.save()], PDF);
+		expect(await app.search.getDocumentText(id)).toBe("請求書");
+	});
+
+	test("keeps apart two columns that are drawn from right to left", async () => {
+		const document = await PDFDocument.create();
+		const page = document.addPage([800, 400]);
+		page.drawText("31.20", { x: 600, y: 200 });
+		page.drawText("Total", { x: 80, y: 200 });
+		const app = await launchWithoutRecognizer();
+		const id = await saveAndRead(app, "Business/Bill", [await document.save()], PDF);
+		expect(await app.search.getDocumentText(id)).toBe("31.20 Total");
+	});
+
+	test("has a page recognized whose only text is a header", async () => {
+		const document = await PDFDocument.create();
+		document.addPage([800, 400]).drawText(SENTENCE, { x: 20, y: 385, size: 10 });
+		const app = await launchWithoutRecognizer();
+		await saveAndRead(app, "Business/Fax", [await document.save()], PDF);
+		expect(app.device.recognizeText).toHaveBeenCalledOnce();
 	});
 
 	test("has its picture-only page recognized", async () => {
@@ -58,20 +99,20 @@ describe("a PDF", () => {
 		["needs a password", () => createLockedPdf(2, "secret")],
 		["cannot be parsed", async () => "%PDF-1.7\n%%EOF\n"],
 	])("that %s leaves the queue without text", async (_description, createFile) => {
-		const app = await launchWithPictures();
+		const app = await launchWithoutRecognizer();
 		await saveAndRead(app, "Business/Locked", [await createFile()], PDF);
 		expect(await app.text.queue.getProgress("all")).toMatchObject({ readCount: 0, totalCount: 0 });
 	});
 
 	test("is read on after a page that keeps failing", async () => {
-		const app = await launchWithPictures();
+		const app = await launchWithoutRecognizer();
 		app.device.writePdfPageImage = () => Promise.reject(new Error("RENDER_FAILED"));
 		const id = await saveAndRead(app, "Business/Bail", [await createPdf("", SENTENCE)], PDF, 2);
 		expect(await app.search.getDocumentText(id)).toBe(SENTENCE);
 	});
 
 	test("is given up on as a whole after it has ended the process three times", async () => {
-		const app = await launchWithPictures();
+		const app = await launchWithoutRecognizer();
 		app.device.setForeground(false);
 		const id = await saveDocument(app, "Business/Book", [await createPdf("", SENTENCE)], PDF, 2);
 		const [{ sha256 }] = await app.library.queries.listStoredFiles(id);

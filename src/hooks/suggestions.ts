@@ -9,6 +9,18 @@ export interface SuggestionState {
 	suggestion: Suggestion | null;
 }
 
+/** Removes the location and the date from `suggestion` where the user has chosen one. */
+export function omitChosenFields(
+	suggestion: Suggestion | null,
+	choices: Partial<Omit<Suggestion, "name">>,
+): Suggestion | null {
+	if (!suggestion) return null;
+	const { name } = suggestion;
+	const location = choices.location ? null : suggestion.location;
+	const documentDate = choices.documentDate ? null : suggestion.documentDate;
+	return name || location || documentDate ? { name, location, documentDate } : null;
+}
+
 /** Reads the first page of each file, one at a time and in order. */
 export function useSuggestions(files: (TextSource | null)[]): SuggestionState[] {
 	const { text } = useServices();

@@ -12,7 +12,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
 import { useDefaultDestination } from "@/hooks/folders";
-import { useSuggestions } from "@/hooks/suggestions";
+import { omitChosenFields, useSuggestions } from "@/hooks/suggestions";
 import { useLeaveConfirmation } from "@/hooks/ui/useLeaveConfirmation";
 import type { PreparedImport } from "@/services/import/types";
 import { NAME_SCHEMAS } from "@/services/library/names";
@@ -85,14 +85,16 @@ export function ImportForm({
 	}
 
 	function renderNameField(index: number, accessibleName: string): ReactElement {
-		const { id } = entries[index];
+		const { id, ownDestination, documentDate } = entries[index];
+		const choices = { location: ownDestination ?? chosenDestination, documentDate };
+		const suggestion = omitChosenFields(suggestions[index].suggestion, choices);
 		return (
 			<>
 				<form.Field name={`names.${id}`} validators={{ onSubmit: NAME_SCHEMAS.document }}>
 					{(field) => <NameField kind="document" field={field} aria-label={accessibleName} />}
 				</form.Field>
 				<SuggestionButton
-					state={suggestions[index]}
+					state={{ ...suggestions[index], suggestion }}
 					onApply={(suggestion) => applySuggestion(id, suggestion)}
 				/>
 			</>

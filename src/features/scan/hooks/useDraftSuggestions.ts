@@ -1,15 +1,7 @@
-import { type SuggestionState, useSuggestions } from "@/hooks/suggestions";
+import { omitChosenFields, type SuggestionState, useSuggestions } from "@/hooks/suggestions";
 import { useIsReadingEnabled } from "@/hooks/texts";
 import { getCurrentImage } from "@/services/scan/draftPages";
 import type { Draft, DraftPage } from "@/services/scan/types";
-import type { Suggestion } from "@/services/text/types";
-
-function omitChosenFields(suggestion: Suggestion, draft: Draft): Suggestion | null {
-	const { name } = suggestion;
-	const location = draft.location ? null : suggestion.location;
-	const documentDate = draft.documentDate ? null : suggestion.documentDate;
-	return name || location || documentDate ? { name, location, documentDate } : null;
-}
 
 /**
  * Returns what each of `firstPages` suggests for its document, less the place and the date that
@@ -28,6 +20,6 @@ export function useDraftSuggestions(
 		isPending: images[index]
 			? isPending
 			: isReadingEnabled && firstPages[index]?.hasFailed === false,
-		suggestion: suggestion && omitChosenFields(suggestion, draft),
+		suggestion: omitChosenFields(suggestion, draft),
 	}));
 }

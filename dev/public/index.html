@@ -17,6 +17,12 @@
 				/* biome-ignore lint/complexity/noImportantStyles: It overrides an inline style. */
 				background-color: #ffffff !important;
 			}
+			/* As on a phone, a list scrolls under a row whose gesture is horizontal. In a browser,
+			   Gesture Handler would take every touch. */
+			[data-testid="swipeableRow"] {
+				/* biome-ignore lint/complexity/noImportantStyles: It overrides an inline style. */
+				touch-action: pan-y !important;
+			}
 			/* A field shows its focus with its own border. */
 			input {
 				outline: none;

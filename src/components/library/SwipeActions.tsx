@@ -115,8 +115,10 @@ export function SwipeActions({
 	return (
 		<View>
 			{isSwiped && <ActionButtons rowId={rowId} onRename={onRename} onDelete={onDelete} />}
-			<GestureDetector gesture={gesture} touchAction="pan-y">
-				<Animated.View style={[styles.content, offsetStyle]}>{children(isSwiped)}</Animated.View>
+			<GestureDetector gesture={gesture}>
+				<Animated.View testID="swipeableRow" style={[styles.content, offsetStyle]}>
+					{children(isSwiped)}
+				</Animated.View>
 			</GestureDetector>
 		</View>
 	);

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 import { SPACING } from "@/theme/tokens";
 
-const MAX_PHONE_WIDTH = 440;
+export const MAX_PHONE_WIDTH = 440;
 
 /**
  * Returns how many columns fit between the margins of a full-width view, and that view's `onLayout`

@@ -2,6 +2,7 @@ import { splitWords } from "../pageText";
 import { extractTerms, foldText, type Term, WORD_SEPARATOR } from "./terms";
 import type { Phrase, TextQuery } from "./textQuery";
 
+const PUNCTUATION = "[\\n -/:-@\\[-`{-\\xbf\\u2000-\\u2bff\\u3000-\\u3004]*";
 const SNIPPET_WORD_COUNT = 16;
 // Few, so that the first match shows on a narrow screen with large text.
 const LEADING_WORD_COUNT = 2;
@@ -26,10 +27,23 @@ function startsPhrase(terms: Term[], startIndex: number, phrase: Phrase): boolea
 	});
 }
 
+/** Unless `query` has a digit, only the words that spell a phrase are worth the extraction. */
+function extractRelevantTerms(foldedText: string, query: TextQuery): Term[] {
+	const spellings = query.flatMap(({ phrases }) => phrases.map(({ terms }) => terms.join("")));
+	if (/\d/.test(spellings.join())) return extractTerms(foldedText);
+	const source = spellings.map((spelling) => [...spelling].join(PUNCTUATION)).join("|");
+	return [...foldedText.matchAll(new RegExp(`(?:${source}).*`, "g"))].flatMap((match) => {
+		const offset = foldedText.lastIndexOf(WORD_SEPARATOR, match.index) + 1;
+		return extractTerms(foldedText.slice(offset, match.index + match[0].length)).map(
+			({ value, start, end }) => ({ value, start: offset + start, end: offset + end }),
+		);
+	});
+}
+
 /** Returns the ranges of `text` that satisfy each clause, by the rules of the index. */
 function matchClauses(text: string, query: TextQuery): WordRange[][] {
 	const foldedText = foldText(text);
-	const terms = extractTerms(foldedText);
+	const terms = extractRelevantTerms(foldedText, query);
 	const countWords = (endOffset: number): number =>
 		foldedText.slice(0, endOffset).split(WORD_SEPARATOR).length;
 	return query.map(({ phrases }) => {

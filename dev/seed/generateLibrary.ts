@@ -60,8 +60,8 @@ interface GenerateOptions {
 	samplePages: SamplePage[];
 	/** Gives each document this many small pages, no two of which have the same hash. */
 	distinctPageCount?: number;
-	/** Creates the file at `path` in place of writing its bytes. See sampleLinks.ts. */
-	createLink?(path: string): Promise<unknown>;
+	/** When given, no document file is written: the caller creates a link (sampleLinks.ts) at `path`. */
+	onLink?(path: string): unknown;
 }
 
 interface Sample {
@@ -88,7 +88,7 @@ function createSample(name: string, bytes: Uint8Array): Sample {
 /** Replaces the folders and documents of an open library with generated documents. */
 export async function generateLibrary(
 	{ library, device }: Pick<ServiceContext<CoreDevice>, "device" | "library">,
-	{ documentCount, seed, samplePages, distinctPageCount, createLink }: GenerateOptions,
+	{ documentCount, seed, samplePages, distinctPageCount, onLink }: GenerateOptions,
 ): Promise<void> {
 	const generator = xoroshiro128plus(seed);
 	const pickItem = <Item>(items: Item[]): Item => items[uniformInt(generator, 0, items.length - 1)];
@@ -160,7 +160,7 @@ export async function generateLibrary(
 	}
 
 	const { fileSystem } = device;
-	if (createLink) {
+	if (onLink) {
 		await fileSystem.createDirectory(SAMPLE_DIRECTORY);
 		await mapConcurrently(
 			samples.flatMap(({ page, thumbnail }) => [page, thumbnail]),
@@ -168,9 +168,10 @@ export async function generateLibrary(
 		);
 	}
 	await library.snapshots.replaceLibrary(async (directory) => {
-		await mapConcurrently([...fileContents], ([name, parts]) => {
+		await mapConcurrently([...fileContents], async ([name, parts]) => {
 			const path = `${directory}/${name}`;
-			return createLink ? createLink(path) : fileSystem.writeFile(path, concatBytes(...parts));
+			if (onLink) onLink(path);
+			else await fileSystem.writeFile(path, concatBytes(...parts));
 		});
 		return tables;
 	});

@@ -6,12 +6,13 @@ import { selectValues } from "@/services/library/sql";
 import { encodePageText } from "@/services/text/pageText";
 import { toTextLines } from "@/services/text/toTextLines";
 import type { FileText } from "@/services/text/types";
-import { mapConcurrently } from "@/utils/mapConcurrently";
 
 const VOCABULARY_SIZE = 50_000;
 const WORDS_PER_LINE = 10;
 const LINES_PER_PAGE = 30;
 const FILES_PER_IMPORT = 500;
+const BULK_PRAGMAS =
+	"PRAGMA journal_mode = TRUNCATE; PRAGMA synchronous = OFF; PRAGMA secure_delete = OFF";
 const COMMON_WORDS = `the of and to de la total for your date account le payment is amount et
 	invoice number tax les service please customer balance facture reference period address`.split(
 	/\s+/,
@@ -72,14 +73,15 @@ export function layOutText(text: string): TextLine[] {
 	return toTextLines(runsByLine, { width: 140, height: Math.max(100, 2 * lines.length + 4) });
 }
 
-/** Gives each page of the library 300 generated words. All pages have the boxes of the first. */
+/**
+ * Gives each page of the library 300 generated words, with the boxes of the first page. Close the
+ * library afterwards, which restores its pragmas.
+ */
 export async function generatePageTexts(library: Library, seed: number): Promise<void> {
 	const { generatePage } = createTextGenerator(seed);
+	await library.database.runQuery((connection) => connection.executeScript(BULK_PRAGMAS));
 	const hashes = await library.database.runQuery((connection) =>
 		selectValues<string>(connection, "sha256", "pages CROSS JOIN files ON path = filePath"),
-	);
-	const batches = Array.from({ length: Math.ceil(hashes.length / FILES_PER_IMPORT) }, (_, index) =>
-		hashes.slice(index * FILES_PER_IMPORT, (index + 1) * FILES_PER_IMPORT),
 	);
 	let boxes: string | undefined;
 	function generateFileText(sha256: string): FileText {
@@ -87,10 +89,8 @@ export async function generatePageTexts(library: Library, seed: number): Promise
 		boxes ??= encodePageText(layOutText(text)).boxes;
 		return { sha256, pages: [{ text, boxes }] };
 	}
-	// In the browser, one import extracts its terms while SQLite's worker indexes those of another.
-	await mapConcurrently(
-		batches,
-		(batch) => library.texts.importTexts(batch.map(generateFileText)),
-		2,
-	);
+	for (let offset = 0; offset < hashes.length; offset += FILES_PER_IMPORT) {
+		const batch = hashes.slice(offset, offset + FILES_PER_IMPORT);
+		await library.texts.importTexts(batch.map(generateFileText));
+	}
 }

@@ -5,6 +5,7 @@ import { library as english } from "@/i18n/en/library";
 import { Library } from "@/services/library/Library";
 import { encodePageText } from "@/services/text/pageText";
 import { createTextSettingsStore } from "@/services/text/textSettingsStore";
+import { mapConcurrently } from "@/utils/mapConcurrently";
 import { drawPaper, getPaperLines, PAPER_COUNT } from "../papers/drawPaper";
 import { createEmptyFile } from "../standIns/core/opfs";
 import { URL_OPTIONS } from "../urlOptions";
@@ -15,6 +16,8 @@ import { generatePageTexts } from "./generateText";
 // Small pages keep 10,000 documents within the storage quota of a browser.
 const PAGE_WIDTH = 420;
 const THUMBNAIL_WIDTH = 132;
+// Keeps the browser's storage process busy while this thread generates text.
+const LINK_CONCURRENCY = 64;
 
 async function encodeJpeg(canvas: OffscreenCanvas): Promise<Uint8Array> {
 	const blob = await canvas.convertToBlob({ type: "image/jpeg", quality: 0.5 });
@@ -31,26 +34,36 @@ async function createSamplePage(paperIndex: number): Promise<SamplePage> {
 	};
 }
 
-async function fillLibrary(library: Library, device: Device): Promise<void> {
-	const { seedDocumentCount: documentCount, seedPageCount, randomSeed: seed } = URL_OPTIONS;
-	const samplePages = await Promise.all(
-		Array.from({ length: documentCount ? PAPER_COUNT : 1 }, (_, index) => createSamplePage(index)),
-	);
-	if (documentCount) {
-		const options = { documentCount, seed, samplePages, distinctPageCount: seedPageCount };
-		await generateLibrary({ library, device }, { ...options, createLink: createEmptyFile });
-	}
-	await addNamedDocuments({ library, device }, URL_OPTIONS.namedDocuments, samplePages[0]);
-
-	// With their text in place, the recognizer has nothing to read.
-	if (!createTextSettingsStore(device.keyValueStore).getState().isEnabled) return;
+/** With their text in place, the recognizer has nothing to read. */
+async function addTexts(library: Library, samplePages: SamplePage[]): Promise<void> {
 	await library.texts.importTexts(
 		samplePages.map(({ bytes }, index) => ({
 			sha256: bytesToHex(sha256(bytes)),
 			pages: [encodePageText(getPaperLines(index))],
 		})),
 	);
-	if (seedPageCount) await generatePageTexts(library, seed);
+	if (URL_OPTIONS.seedPageCount) await generatePageTexts(library, URL_OPTIONS.randomSeed);
+}
+
+async function fillLibrary(library: Library, device: Device): Promise<void> {
+	const { seedDocumentCount: documentCount, seedPageCount, randomSeed: seed } = URL_OPTIONS;
+	const samplePages = await Promise.all(
+		Array.from({ length: documentCount ? PAPER_COUNT : 1 }, (_, index) => createSamplePage(index)),
+	);
+	const linkPaths: string[] = [];
+	if (documentCount) {
+		const options = { documentCount, seed, samplePages, distinctPageCount: seedPageCount };
+		await generateLibrary(
+			{ library, device },
+			{ ...options, onLink: (path) => linkPaths.push(path) },
+		);
+	}
+	await addNamedDocuments({ library, device }, URL_OPTIONS.namedDocuments, samplePages[0]);
+	const { isEnabled } = createTextSettingsStore(device.keyValueStore).getState();
+	await Promise.all([
+		mapConcurrently(linkPaths, createEmptyFile, LINK_CONCURRENCY),
+		isEnabled && addTexts(library, samplePages),
+	]);
 }
 
 /** Fills the library as the URL options ask, unless it has documents. */

@@ -47,7 +47,7 @@ export async function readBlob(path: string): Promise<File> {
 	const sample =
 		sampleFiles.get(sampleName) ?? (await readBlob(`${SAMPLE_DIRECTORY}/${sampleName}`));
 	sampleFiles.set(sampleName, sample);
-	return new File([sample, suffix], file.name, { lastModified: file.lastModified });
+	return suffix ? new File([sample, suffix], file.name) : sample;
 }
 
 export async function openWritable(path: string): Promise<FileSystemWritableFileStream> {

@@ -16,6 +16,8 @@ import { generatePageTexts } from "./generateText";
 // Small pages keep 10,000 documents within the storage quota of a browser.
 const PAGE_WIDTH = 420;
 const THUMBNAIL_WIDTH = 132;
+// A smaller library has ordinary files, which tests read directly.
+const MIN_LINKED_DOCUMENT_COUNT = 500;
 // Keeps the browser's storage process busy while this thread generates text.
 const LINK_CONCURRENCY = 64;
 
@@ -52,11 +54,12 @@ async function fillLibrary(library: Library, device: Device): Promise<void> {
 	);
 	const linkPaths: string[] = [];
 	if (documentCount) {
-		const options = { documentCount, seed, samplePages, distinctPageCount: seedPageCount };
-		await generateLibrary(
-			{ library, device },
-			{ ...options, onLink: (path) => linkPaths.push(path) },
-		);
+		const onLink =
+			documentCount >= MIN_LINKED_DOCUMENT_COUNT
+				? (path: string) => linkPaths.push(path)
+				: undefined;
+		const options = { documentCount, seed, samplePages, distinctPageCount: seedPageCount, onLink };
+		await generateLibrary({ library, device }, options);
 	}
 	await addNamedDocuments({ library, device }, URL_OPTIONS.namedDocuments, samplePages[0]);
 	const { isEnabled } = createTextSettingsStore(device.keyValueStore).getState();

@@ -77,6 +77,17 @@ test("a swipe closes the row that was swiped before", async ({ page }) => {
 	await expect(getItem(page, "Lease")).toBeInViewport({ ratio: 0.99 });
 });
 
+test("a finger on a row scrolls the list", async ({ page }) => {
+	await openLongList(page);
+	await getDocumentRows(page).first().hover();
+	const session = await page.context().newCDPSession(page);
+	for (const y of [600, 500, 400, 300]) {
+		const type = y === 600 ? "touchStart" : "touchMove";
+		await session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x: 200, y }] });
+	}
+	await expect(getButton(page, "Search in Receipts")).not.toBeInViewport();
+});
+
 test("the sort order survives a reload", async ({ page }) => {
 	await openBusiness(page, "Bill 2", "Bill 10", "Bill 3");
 	await pressButtons(page, "Sort", "Name, A to Z");

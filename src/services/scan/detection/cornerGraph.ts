@@ -20,6 +20,8 @@ export interface Corner {
 	outgoingOvershoot: number;
 	/** The sides that start at this corner. */
 	sides: Side[];
+	/** `sides` by the index of the border that follows each. */
+	sidesByNextBorder: (Side | undefined)[];
 }
 
 /** The part of a border between two corners. */
@@ -82,6 +84,7 @@ function findCorners(borders: Border[], { width, height }: Size): Corner[][] {
 				incomingOvershoot: getAdjacentEvidence(incoming, incomingSample, 1),
 				outgoingOvershoot: getAdjacentEvidence(outgoing, outgoingSample, -1),
 				sides: [],
+				sidesByNextBorder: [],
 			});
 		}
 		return corners;
@@ -132,6 +135,7 @@ export function buildCornerGraph(borders: Border[], size: Size): Corner[] {
 	for (const corner of corners) {
 		const index = corner.outgoingIndex;
 		corner.sides = findSides(borders[index], corner, cornersByBorder[index], minLength);
+		for (const side of corner.sides) corner.sidesByNextBorder[side.end.outgoingIndex] = side;
 	}
 	return corners;
 }

@@ -19,17 +19,33 @@ interface Activations {
 	logit: number;
 }
 
-/** A `minOutput` of 0 makes the units rectified linear. */
+/**
+ * A `minOutput` of 0 makes the units rectified linear. Four units share each read of an input,
+ * because reads take most of the time without a JIT.
+ */
 export function applyLayer(layer: Layer, inputs: number[], minOutput: number): number[] {
 	const inputCount = inputs.length;
-	const outputs: number[] = [];
-	for (let unit = 0; unit < layer.length; unit++) {
-		const weights = layer[unit];
-		let sum = weights[inputCount];
-		for (let index = 0; index < inputCount; index++) sum += weights[index] * inputs[index];
-		outputs.push(Math.max(minOutput, sum));
+	const sums: number[] = [];
+	for (let unit = 0; unit < layer.length; unit += 4) {
+		const first = layer[unit];
+		const second = layer[unit + 1] ?? first;
+		const third = layer[unit + 2] ?? first;
+		const fourth = layer[unit + 3] ?? first;
+		let firstSum = 0;
+		let secondSum = 0;
+		let thirdSum = 0;
+		let fourthSum = 0;
+		for (let index = 0; index < inputCount; index++) {
+			const input = inputs[index];
+			if (input === 0) continue;
+			firstSum += first[index] * input;
+			secondSum += second[index] * input;
+			thirdSum += third[index] * input;
+			fourthSum += fourth[index] * input;
+		}
+		sums.push(firstSum, secondSum, thirdSum, fourthSum);
 	}
-	return outputs;
+	return layer.map((weights, unit) => Math.max(minOutput, sums[unit] + weights[inputCount]));
 }
 
 export function evaluateModel(model: Model, features: OutlineFeatures): Activations {

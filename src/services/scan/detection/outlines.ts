@@ -15,18 +15,15 @@ const MAX_FRAME_SIDE_COUNT = 2;
 
 /** Appends the cycles of four sides from `start` in which its border has the lowest index. */
 function collectCycles(start: Corner, outlines: Outline[]): void {
-	const firstIndex = start.outgoingIndex;
+	const { outgoingIndex: firstIndex, incomingIndex: lastIndex } = start;
 	for (const first of start.sides) {
 		if (first.end.outgoingIndex < firstIndex) continue;
 		for (const second of first.end.sides) {
-			if (second.end.outgoingIndex < firstIndex) continue;
-			for (const third of second.end.sides) {
-				if (third.end.outgoingIndex !== start.incomingIndex) continue;
-				const fourth = third.end.sides.find((side) => side.end === start);
-				if (!fourth) continue;
-				const score = first.score + second.score + third.score + fourth.score;
-				outlines.push({ sides: [first, second, third, fourth], score });
-			}
+			const third = second.end.sidesByNextBorder[lastIndex];
+			const fourth = third?.end.sidesByNextBorder[firstIndex];
+			if (!third || !fourth || second.end.outgoingIndex < firstIndex) continue;
+			const score = first.score + second.score + third.score + fourth.score;
+			outlines.push({ sides: [first, second, third, fourth], score });
 		}
 	}
 }

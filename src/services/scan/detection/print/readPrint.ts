@@ -3,7 +3,6 @@ import type { RgbaImage } from "../planes";
 import { getSum } from "../statistics";
 import { findPrintLines, type PrintLine } from "./printLines";
 import { rateWindow, readStripWindows } from "./printModel";
-import printWeights from "./printWeights.json";
 
 /** A small, flat copy of a part of the photo, in which lines of print are looked for. */
 export interface PrintSample {
@@ -41,7 +40,7 @@ export function filterTextLines(sample: PrintSample, lines: PrintLine[]): PrintL
 	const strips = sample.readStrips(longLines, windowCount);
 	return longLines.filter((_, row) => {
 		const probabilities = readStripWindows(strips, row, windowCount).map(
-			(window) => rateWindow(printWeights, window).textProbability,
+			(window) => rateWindow(window).textProbability,
 		);
 		return getSum(probabilities) > minProbabilitySum;
 	});
@@ -57,7 +56,7 @@ function rateLines(sample: PrintSample, lines: PrintLine[]): Reading {
 	let variance = 1;
 	for (let row = 0; row < longLines.length && Math.abs(reading.lead) < DECISIVE_LEAD; row++) {
 		for (const window of readStripWindows(strips, row, windowCount)) {
-			const { vote, textProbability } = rateWindow(printWeights, window);
+			const { vote, textProbability } = rateWindow(window);
 			sum += vote;
 			variance += vote * vote + VARIANCE_FLOOR_PER_VOTE;
 			reading.letterCount += textProbability;

@@ -96,8 +96,26 @@ describe("the paper size", () => {
 		expect(getMillimeters(page)).toEqual({ width: 88, height: 125 });
 	});
 
+	test("of a passport page is the same in the original look", async () => {
+		const page = await scanScene(greenPass, "original");
+		expect(getMillimeters(page)).toEqual(PASSPORT_PAGE);
+	});
+
+	test("of a saved sheet that is cropped to the shape of a card is not that of a card", async () => {
+		const photo = await createPlainImage(210, 297).jpeg().toBuffer();
+		const { bytes } = await renderPage(skia, photo, UNEDITED, "standard");
+		const corners = getRectangleCorners({ width: 210, height: 132 });
+		const page = await renderPage(skia, bytes, { ...UNEDITED, corners }, "source");
+		expect(getMillimeters(page).width).toBeGreaterThanOrEqual(210);
+	});
+
 	test("ignores a density of the photo that happens to fit the crop", async () => {
-		const { bytes } = await scanScene({ content: "" }, "original");
+		const { bytes } = await renderPage(
+			skia,
+			await createPlainImage(500, 400).jpeg().toBuffer(),
+			UNEDITED,
+			"source",
+		);
 		const photo = bytes.slice();
 		writeJpegDensity(photo, 72);
 		const corners = getRectangleCorners(scaleSize(PASSPORT_PAGE, 72 / 25.4));
@@ -136,6 +154,12 @@ describe("a card page", () => {
 			.toBuffer({ resolveWithObject: true });
 		expect(scaleSize(info, A4_MILLIMETERS.width / page.width)).toEqual({ width: 86, height: 54 });
 	});
+});
+
+test("a long ticket on a card page stays within its half", async () => {
+	const photoBytes = await createPlainImage(50, 250, "black").jpeg().toBuffer();
+	const page = await renderCardPage(skia, [{ photoBytes, edit: UNEDITED }], "thumbnail");
+	expect((await measureArea(page, [0, 148, 210, 148])).minLevel).toBeGreaterThan(240);
 });
 
 test("a long screenshot keeps a legible width", async () => {

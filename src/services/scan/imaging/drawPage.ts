@@ -18,6 +18,8 @@ interface PageOptions {
 	getScale(layout: PageLayout): number;
 	/** Whether the user said that the page is a card. */
 	isCard?: boolean;
+	/** Whether the paper is analyzed in the original look too, which does not need that itself. */
+	needsClues?: boolean;
 }
 
 interface DrawnPage {
@@ -72,14 +74,15 @@ export async function drawPage(
 	const layout = getPageLayout(photoSize, edit);
 	const pageScale = options.getScale(layout);
 	const size = scaleSize(layout.fullSize, pageScale);
-	const sampleScale = edit.look === "original" ? 0 : getPageScale(layout, SAMPLE_DPI);
+	const analyzesPaper = edit.look !== "original" || options.needsClues;
+	const sampleScale = analyzesPaper ? getPageScale(layout, SAMPLE_DPI) : 0;
 	const source = decodePhoto(scope, photo, getPhotoScale(Math.max(pageScale, sampleScale)));
 	await yieldToEventLoop();
 
 	const corners = scaleQuad(layout.corners, photoSize, getImageSize(source));
 	const shader = createWarpShader(scope, source, corners, size);
 	const createStyle = async (): Promise<PageStyle> => {
-		if (edit.look === "original") return createPlainStyle(scope, shader, edit.look);
+		if (!analyzesPaper) return createPlainStyle(scope, shader, edit.look);
 		const sample = drawFlattened(scope, source, corners, getSampleSize(layout));
 		const isCard = options.isCard ?? hasCardShape(size);
 		const isCropped = edit.corners !== null;

@@ -71,6 +71,12 @@ export async function createCleanStyle(
 		isCropped,
 		keepsPaper: keptTint !== null,
 	});
+	const clues = {
+		printHeight: contentMap.printHeight,
+		isTinted: tint !== null,
+		hasPassportPortrait: paper.pictures.some((picture) => isPassportPortrait(picture, paper)),
+	};
+	if (look === "original") return { ...createPlainStyle(scope, shader, look), clues };
 
 	const dodgeSource = drawDodgeSource(scope, blankPage, tint);
 	const light = createWarpShader(scope, dodgeSource, getRectangleCorners(getImageSize(page)), size);
@@ -87,10 +93,6 @@ export async function createCleanStyle(
 		grid: contentMap,
 		paints,
 		blankColor: keptTint ? Float32Array.of(...getPaperRatios(keptTint), 1) : WHITE,
-		clues: {
-			printHeight: contentMap.printHeight,
-			isTinted: tint !== null,
-			hasPassportPortrait: paper.pictures.some((picture) => isPassportPortrait(picture, paper)),
-		},
+		clues,
 	};
 }

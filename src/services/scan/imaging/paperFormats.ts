@@ -101,6 +101,14 @@ export function estimatePaperSize(image: Size, clues?: PaperClues): Size {
 	return isReceipt ? scaleToShortSide(image, RECEIPT_WIDTH) : fitToA4(image);
 }
 
+function listPossibleSizes(image: Size): Size[] {
+	return [
+		...listMatchingFormats([...SHEET_FORMATS, ...CARD_FORMATS], image),
+		scaleToShortSide(image, RECEIPT_WIDTH),
+		fitToA4(image),
+	];
+}
+
 /**
  * Returns the paper size that the density of a JPEG records, if it is one that a page of this
  * shape can have. Cameras and editors write arbitrary densities.
@@ -109,9 +117,15 @@ export function findRecordedPaperSize(image: Size, jpegBytes: Uint8Array): Size 
 	const dpi = readJpegDensity(jpegBytes);
 	if (!dpi) return undefined;
 	const recordedLongSide = (getLongSide(image) / dpi) * MILLIMETERS_PER_INCH;
-	return [
-		...listMatchingFormats([...SHEET_FORMATS, ...CARD_FORMATS], image),
-		scaleToShortSide(image, RECEIPT_WIDTH),
-		fitToA4(image),
-	].find((paper) => isNear(recordedLongSide, getLongSide(paper)));
+	return listPossibleSizes(image).find((paper) => isNear(recordedLongSide, getLongSide(paper)));
+}
+
+/** Returns the size, among those that a page can have, that is nearest to the true one of `image`. */
+export function getNearestPaperSize(image: Size, millimetersPerPixel: number): Size {
+	const longSide = getLongSide(image) * millimetersPerPixel;
+	const getError = (paper: Size): number =>
+		isNear(longSide, getLongSide(paper)) ? 0 : Math.abs(Math.log(getLongSide(paper) / longSide));
+	return listPossibleSizes(image).reduce((nearest, paper) =>
+		getError(paper) < getError(nearest) ? paper : nearest,
+	);
 }

@@ -20,6 +20,16 @@ const CARD_OUTPUTS: Partial<Record<PageOutput, PageOutput>> = {
 	source: "high",
 };
 
+/** In millimeters: half of the page, less a margin that printers need. */
+const MAX_SIDE_SIZE: Size = { width: A4.width - 10, height: A4.height / 2 - 10 };
+
+/** A long ticket is scaled down, so that it is neither cut off nor drawn over the other side. */
+function getSideSize({ fullSize }: PageLayout, pixelsPerMillimeter: number): Size {
+	const size = estimateCardSize(fullSize);
+	const scale = Math.min(1, MAX_SIDE_SIZE.width / size.width, MAX_SIDE_SIZE.height / size.height);
+	return scaleSize(size, scale * pixelsPerMillimeter);
+}
+
 /** Draws `side` at true size, centered on the canvas's origin. */
 async function drawCardSide(
 	api: SkiaApi,
@@ -27,15 +37,14 @@ async function drawCardSide(
 	{ photoBytes, edit }: CardSide,
 	pixelsPerMillimeter: number,
 ): Promise<void> {
-	const getCardSize = ({ fullSize }: PageLayout): Size =>
-		scaleSize(estimateCardSize(fullSize), pixelsPerMillimeter);
 	const scope = new SkiaScope(api);
 	try {
 		const { image, layout } = await drawPage(scope, photoBytes, edit, {
-			getScale: (side) => Math.min(1, getCardSize(side).width / side.fullSize.width),
+			getScale: (side) =>
+				Math.min(1, getSideSize(side, pixelsPerMillimeter).width / side.fullSize.width),
 			isCard: true,
 		});
-		const size = getCardSize(layout);
+		const size = getSideSize(layout, pixelsPerMillimeter);
 		canvas.translate(-Math.round(size.width / 2), -Math.round(size.height / 2));
 		drawStretched(scope, canvas, image, size, api.BlendMode.Src);
 	} finally {

@@ -1,7 +1,7 @@
 import { drawPage } from "./drawPage";
 import { encodePage, OUTPUT_SETTINGS } from "./pageEncoding";
 import { getPageScale } from "./pageLayout";
-import { estimatePaperSize, findRecordedPaperSize } from "./paperFormats";
+import { estimatePaperSize, findRecordedPaperSize, getNearestPaperSize } from "./paperFormats";
 import { SkiaScope } from "./SkiaScope";
 import type { OutputSettings, PageEdit, PageOutput, RenderedPage, SkiaApi } from "./types";
 
@@ -29,11 +29,13 @@ export async function renderPage(
 	try {
 		const { image, photoSize, layout, clues } = await drawPage(scope, photoBytes, edit, {
 			getScale: (pageLayout) => getPageScale(pageLayout, dpi),
+			needsClues: edit.corners !== null && output !== "preview" && output !== "thumbnail",
 		});
 		// The arbitrary density of a camera's photo could match the size of a crop by chance.
-		const isSavedPage = findRecordedPaperSize(photoSize, photoBytes) !== undefined;
-		const recordedSize = isSavedPage ? findRecordedPaperSize(layout.fullSize, photoBytes) : null;
-		const paperSize = recordedSize ?? estimatePaperSize(layout.fullSize, clues);
+		const savedPaperSize = findRecordedPaperSize(photoSize, photoBytes);
+		const paperSize = savedPaperSize
+			? getNearestPaperSize(layout.fullSize, savedPaperSize.width / photoSize.width)
+			: estimatePaperSize(layout.fullSize, clues);
 		return encodePage(api, image, getJpegQuality(output, layout.fullDpi), paperSize);
 	} finally {
 		scope.releaseAll();

@@ -88,6 +88,11 @@ test.each([
 	expect(isCrop(analysis.corners, analysis)).toBe(false);
 });
 
+test("a band without text on a nearly straight close-up is not taken for the desk", async () => {
+	const content = TEXT + drawRectangle([0, 0, 210, 85], "#538");
+	expect((await analyzeScene({ content, roll: 0.5, zoom: 1.7 })).corners).toBeNull();
+});
+
 test("a straight page that fills the photo is left as it is", async () => {
 	const analysis = await analyzeScene({ content: TEXT, zoom: 1.5 });
 	expect(analysis).toMatchObject({ corners: null, certainty: "certain", rotation: 0 });

@@ -146,11 +146,15 @@ async function applyCameraProcessing(
 	return { data: await sharp(jpeg).ensureAlpha().raw().toBuffer(), width, height };
 }
 
-/** Renders the scene of `seed`. Its layout does not depend on `longSide`, which is in pixels. */
+/**
+ * Renders the scene of `seed`. Its layout does not depend on `longSide`, which is in pixels. With
+ * `isDownscaled`, it resembles a small copy of a large photo, in which noise has averaged out.
+ */
 export async function generateScene(
 	seed: number,
 	longSide: number,
 	kind: SceneKind = SCENE_KINDS[seed % SCENE_KINDS.length],
+	isDownscaled = false,
 ): Promise<Scene> {
 	const random = new Random(seed);
 	const isLandscape = !isBoundPage(kind) && random.getBoolean(kind === "spread" ? 0.7 : 0.25);
@@ -179,6 +183,10 @@ export async function generateScene(
 		.raw()
 		.toBuffer();
 	const image = { data: blurred, ...size };
-	if (random.getBoolean(0.95)) applyLighting(random, image);
-	return { kind, image: await applyCameraProcessing(random, image), corners };
+	if (random.getBoolean(0.95)) applyLighting(random, image, isDownscaled ? 0.8 : 2.2);
+	return {
+		kind,
+		image: isDownscaled ? image : await applyCameraProcessing(random, image),
+		corners,
+	};
 }

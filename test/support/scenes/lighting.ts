@@ -32,7 +32,11 @@ function createShadow(random: Random): Shadow {
 }
 
 /** Applies exposure, a color cast, falloff, cast shadows and sensor noise in place. */
-export function applyLighting(random: Random, { data, width, height }: RgbaImage): void {
+export function applyLighting(
+	random: Random,
+	{ data, width, height }: RgbaImage,
+	maxNoise: number,
+): void {
 	const exposure = random.getBoolean(0.12)
 		? random.getFloat(0.28, 0.7)
 		: random.getFloat(0.72, 1.2);
@@ -44,7 +48,7 @@ export function applyLighting(random: Random, { data, width, height }: RgbaImage
 	const slope = { x: random.getDeviation(0.6), y: random.getDeviation(0.6) };
 	const vignette = random.getFloat(0, 0.6);
 	const mottling = random.pickItem([0, 0.04, 0.14]);
-	const noise = random.getFloat(0.3, 2.2);
+	const noise = random.getFloat(0.3, maxNoise);
 	const shadows = Array.from({ length: random.pickItem([0, 0, 1, 1, 2]) }, () =>
 		createShadow(random),
 	);

@@ -86,6 +86,23 @@ const drawPanel: DrawBlock = (random, drawing, box, style) => {
 	drawText(random, drawing, expandBox(box, -random.getFloat(0.01, 0.05)), style);
 };
 
+/** Rows of pictures with captions, as in a catalog or a schoolbook. */
+const drawGallery: DrawBlock = (random, drawing, box, style) => {
+	const columnCount = random.getInteger(2, 3);
+	const rowCount = Math.ceil((box.bottom - box.top) / 0.3);
+	const width = (box.right - box.left) / columnCount;
+	const height = (box.bottom - box.top) / rowCount;
+	const tint = pickColor(random, 170, 245);
+	for (let index = 0; index < columnCount * rowCount; index++) {
+		const left = box.left + (index % columnCount) * width;
+		const top = box.top + Math.floor(index / columnCount) * height;
+		const frame = createBox(left, top, 0.94 * width, 0.75 * height);
+		drawPicture(random, drawing, frame);
+		drawing.fillBox(frame, tint, { opacity: 0.5 });
+		drawText(random, drawing, { ...frame, top: frame.bottom + 0.01, bottom: top + height }, style);
+	}
+};
+
 const BLOCKS: DrawBlock[] = [
 	drawText,
 	drawText,
@@ -94,6 +111,7 @@ const BLOCKS: DrawBlock[] = [
 	drawPicture,
 	drawTable,
 	drawPanel,
+	drawGallery,
 ];
 
 /** A colored header or footer that reaches the edge of the paper. */

@@ -1,9 +1,8 @@
 import type { Point } from "../geometry";
-import { COARSE_SCALE, type ImageAnalysis } from "./imageAnalysis";
+import type { ImageAnalysis } from "./imageAnalysis";
 import { getOffset, getPosition, type Line, reverseLine } from "./lineGeometry";
 import { selectLines } from "./lines";
 import { measureProfile, type Profile, SAMPLE_SPACING } from "./profiles";
-import { traceSegments } from "./segments";
 
 /** A line that may bound the page, directed so that the page is on its right. */
 export interface Border {
@@ -39,8 +38,7 @@ export function getAdjacentEvidence(
 }
 
 export function findBorders(analysis: ImageAnalysis): Border[] {
-	const { planes, fineEdges, coarseEdges } = analysis;
-	const segments = [...traceSegments(fineEdges, 1), ...traceSegments(coarseEdges, COARSE_SCALE)];
+	const { planes, segments } = analysis;
 	const edgeBorders = selectLines(planes, segments).flatMap((line): Border[] => {
 		const profile = measureProfile(analysis, line);
 		return [

@@ -1,3 +1,4 @@
+import { selectLongSegments } from "./alignment";
 import type { Border } from "./borders";
 import { buildCornerGraph } from "./cornerGraph";
 import { describeOutline, type OutlineFeatures } from "./features";
@@ -14,12 +15,16 @@ export interface Candidate {
 	features: OutlineFeatures;
 }
 
-export function findCandidates({ planes, cells }: ImageAnalysis, borders: Border[]): Candidate[] {
+export function findCandidates(
+	{ planes, cells, segments }: ImageAnalysis,
+	borders: Border[],
+): Candidate[] {
 	const regionIndex = indexRegions(cells);
+	const longSegments = selectLongSegments(segments);
 	const outlines = findOutlines(buildCornerGraph(borders, planes));
 	return outlines.map((outline) => ({
 		polygon: outline.sides.map(({ start }) => start.point),
 		borders: outline.sides.map(({ border }) => border),
-		features: describeOutline(outline, outlines[0].score, regionIndex, planes),
+		features: describeOutline(outline, outlines[0].score, regionIndex, longSegments, planes),
 	}));
 }

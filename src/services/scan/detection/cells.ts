@@ -12,6 +12,8 @@ export interface CellGrid extends Size {
 	chroma: Float32Array;
 	/** From 0 to 1: the amount of thin dark strokes, as in print and handwriting. */
 	ink: Float32Array;
+	/** The same for light strokes, as on a dark card, where they outweigh the dark ones. */
+	lightInk: Float32Array;
 }
 
 /** A stroke pixel is darker than the pixels this far away on both sides. */
@@ -32,6 +34,7 @@ export function summarizeCells(planes: Planes): CellGrid {
 		luma: new Float32Array(cellCount),
 		chroma: new Float32Array(cellCount),
 		ink: new Float32Array(cellCount),
+		lightInk: new Float32Array(cellCount),
 	};
 	// One diagonal comparison crosses both horizontal and vertical strokes.
 	const strokeStride = STROKE_RADIUS * (imageWidth + 1);
@@ -42,6 +45,7 @@ export function summarizeCells(planes: Planes): CellGrid {
 		let maxLuma = -1;
 		let brightest = 0;
 		let depthSum = 0;
+		let heightSum = 0;
 		for (let y = Math.max(top, STROKE_RADIUS + 1); y < bottom; y++) {
 			const start = y * imageWidth + left;
 			// Sampling in a checkerboard halves the work and still meets every stroke.
@@ -52,15 +56,21 @@ export function summarizeCells(planes: Planes): CellGrid {
 					brightest = index;
 				}
 				const depthBefore = luma[index - strokeStride] - value;
-				if (depthBefore < MIN_STROKE_DEPTH) continue;
+				if (depthBefore < MIN_STROKE_DEPTH && depthBefore > -MIN_STROKE_DEPTH) continue;
 				const depthAfter = luma[index + strokeStride] - value;
-				if (depthAfter < MIN_STROKE_DEPTH) continue;
-				depthSum += Math.min(depthBefore, depthAfter);
+				if (depthBefore > 0 && depthAfter >= MIN_STROKE_DEPTH) {
+					depthSum += Math.min(depthBefore, depthAfter);
+				} else if (depthBefore < 0 && depthAfter <= -MIN_STROKE_DEPTH) {
+					heightSum -= Math.max(depthBefore, depthAfter);
+				}
 			}
 		}
 		cells.luma[cell] = maxLuma;
 		cells.chroma[cell] = chroma[brightest];
-		cells.ink[cell] = applySoftsign(depthSum, HALF_INK_DEPTH * (maxLuma + 1));
+		const halfDepth = HALF_INK_DEPTH * (maxLuma + 1);
+		cells.ink[cell] = applySoftsign(depthSum, halfDepth);
+		cells.lightInk[cell] =
+			heightSum > depthSum ? applySoftsign(heightSum - depthSum, halfDepth) : 0;
 	}
 	return cells;
 }

@@ -16,6 +16,8 @@ export interface PageOutline {
 	edges: Line[];
 	/** The model's probability that the page has about this outline. */
 	probability: number;
+	/** The model's probability that the photo has nothing to crop. */
+	noPageProbability: number;
 	/** Whether it may well be a keyboard, a phone or a box on a page that fills the photo. */
 	isTentative: boolean;
 }
@@ -31,7 +33,10 @@ export const DETECTION_LONG_SIDE = 384;
 
 /** A narrower image, such as a long screenshot, has no room for a page and its surroundings. */
 const MIN_SHORT_SIDE = 48;
-const TENTATIVE_NO_PAGE_PROBABILITY = 0.15;
+/** Below this probability, other outlines contest the chosen one. */
+export const MIN_CERTAIN_PROBABILITY = 0.6;
+/** The probabilities of no page above which an outline is tentative. */
+const TENTATIVE_LIMITS = { uncontested: 0.15, contested: 0.05 };
 
 /** Finds a page of which at least two edges show. */
 export function detectOutline(image: RgbaImage): Detection {
@@ -40,12 +45,14 @@ export function detectOutline(image: RgbaImage): Detection {
 	const borders = findBorders(analysis);
 	const crop = chooseCrop(modelWeights, findCandidates(analysis, borders), image);
 	if (!crop) return { outline: null, borders };
-	const { candidate, probability } = crop;
+	const { candidate, probability, noPageProbability } = crop;
 	const sides = refineOutline(analysis, candidate.polygon);
 	const corners = getOrderedCorners(sides);
 	const edges = sides.filter((_, index) => !candidate.borders[index].isFrame);
-	const isTentative = crop.noPageProbability > TENTATIVE_NO_PAGE_PROBABILITY;
+	const isContested = probability < MIN_CERTAIN_PROBABILITY;
+	const isTentative =
+		noPageProbability > TENTATIVE_LIMITS[isContested ? "contested" : "uncontested"];
 	const isUsable = isConvexQuad(corners) && isCrop(corners, image);
-	const outline = isUsable ? { corners, edges, probability, isTentative } : null;
+	const outline = isUsable ? { corners, edges, probability, noPageProbability, isTentative } : null;
 	return { outline, borders };
 }

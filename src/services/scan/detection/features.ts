@@ -1,4 +1,5 @@
 import type { Size } from "@/utils/size";
+import { describeAlignment, type SegmentAxis } from "./alignment";
 import { getAdjacentEvidence } from "./borders";
 import { applySoftsign } from "./contrast";
 import { getSideLength, type Side } from "./cornerGraph";
@@ -101,6 +102,7 @@ function describeRegion(region: Region, whiteLevel: number): number[] {
 		scaleChroma(region.chromaDeviation),
 		Math.sqrt(Math.max(0, region.ink)),
 		Math.sqrt(Math.max(0, region.print)),
+		Math.sqrt(Math.max(0, region.lightInk)),
 	];
 }
 
@@ -108,13 +110,12 @@ export function describeOutline(
 	{ sides, score }: Outline,
 	bestScore: number,
 	regionIndex: RegionIndex,
+	segments: SegmentAxis[],
 	size: Size,
 ): OutlineFeatures {
 	const { whiteLevel } = regionIndex;
-	const { inside, outside } = measureRegions(
-		regionIndex,
-		sides.map(({ border }) => border.line),
-	);
+	const lines = sides.map(({ border }) => border.line);
+	const { inside, outside } = measureRegions(regionIndex, lines);
 	const insidePrint = inside.print * inside.area;
 	return {
 		sides: sides.map((side) => describeSide(side, inside, size)),
@@ -127,6 +128,7 @@ export function describeOutline(
 			applySoftsign(bestScore - score, HALF_SCORE_DEFICIT),
 		].concat(
 			describeShape(sides, size),
+			describeAlignment(segments, lines),
 			describeRegion(inside, whiteLevel),
 			describeRegion(outside, whiteLevel),
 		),

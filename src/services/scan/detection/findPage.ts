@@ -1,9 +1,14 @@
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import { getRectangleCorners, type Quad } from "../geometry";
 import type { OutlineCertainty, Rotation } from "../imaging/types";
-import { detectOutline, type PageOutline } from "./detectOutline";
+import {
+	type Detection,
+	detectOutline,
+	MIN_CERTAIN_PROBABILITY,
+	type PageOutline,
+} from "./detectOutline";
 import { createLine, getTurnCosine, getTurnSine, type Line } from "./lineGeometry";
-import { findPageByText } from "./partial/findPageByText";
+import { findPageByText, isPrintedBox } from "./partial/findPageByText";
 import type { RgbaImage } from "./planes";
 import { measureOverlap } from "./polygons";
 import { type PrintSample, readPrint } from "./print/readPrint";
@@ -14,7 +19,8 @@ export interface FoundPage {
 	rotation: Rotation;
 }
 
-const MIN_CERTAIN_PROBABILITY = 0.6;
+/** Above this probability of no page, the text around an outline is worth reading. */
+const MAX_UNCHECKED_PROBABILITY = 0.02;
 /** A crop that keeps this much of a photo of text is not worth a warning. */
 const MIN_CLOSE_UP_FRACTION = 0.75;
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];
@@ -44,21 +50,38 @@ export async function findPage(
 	image: RgbaImage,
 	samplePrint: (corners: Quad | null) => PrintSample,
 ): Promise<FoundPage> {
-	const detection = detectOutline(image);
+	const { outline, borders } = detectOutline(image);
 	await yieldToEventLoop();
-	if (detection.outline?.edges.length === 4 && !detection.outline.isTentative) {
-		const { corners } = detection.outline;
-		const rotation = findUprightRotation(samplePrint(corners));
-		return { corners, certainty: getCertainty(detection.outline), rotation };
+	if (!outline || outline.edges.length < 4 || outline.isTentative) {
+		return findUnclearPage({ outline, borders }, image, samplePrint(null));
 	}
+	if (outline.noPageProbability > MAX_UNCHECKED_PROBABILITY) {
+		const sample = samplePrint(null);
+		if (isPrintedBox(outline, image, sample)) {
+			const page = await findUnclearPage({ outline: null, borders }, image, sample);
+			return { ...page, certainty: "doubtful" };
+		}
+	}
+	const rotation = findUprightRotation(samplePrint(outline.corners));
+	return { corners: outline.corners, certainty: getCertainty(outline), rotation };
+}
+
+/** `sample` shows the whole photo. */
+async function findUnclearPage(
+	detection: Detection,
+	image: RgbaImage,
+	sample: PrintSample,
+): Promise<FoundPage> {
 	const { corners, outline, hasText, readingDirection } = await findPageByText(
 		detection,
 		image,
-		samplePrint(null),
+		sample,
 	);
 	const { retainedFraction } = measureOverlap(corners, getRectangleCorners(image), image);
 	const isCloseUp = hasText && retainedFraction > MIN_CLOSE_UP_FRACTION;
-	const certaintyByText = hasText ? "certain" : "notFound";
+	const isOutlineRejected = detection.outline !== null && outline === null;
+	const certaintyWithText = isOutlineRejected ? "doubtful" : "certain";
+	const certaintyByText = hasText ? certaintyWithText : "notFound";
 	return {
 		corners,
 		certainty: outline && !isCloseUp ? getCertainty(outline) : certaintyByText,

@@ -1,6 +1,7 @@
 import { type CellGrid, summarizeCells } from "./cells";
 import { type EdgeMap, findEdges } from "./edges";
 import { downsamplePlanes, extractPlanes, type Planes, type RgbaImage } from "./planes";
+import { type Segment, traceSegments } from "./segments";
 
 /** At a quarter of the size, a spiral binding, a book's gutter or a torn edge is one straight edge. */
 export const COARSE_SCALE = 4;
@@ -10,15 +11,14 @@ export interface ImageAnalysis {
 	planes: Planes;
 	fineEdges: EdgeMap;
 	coarseEdges: EdgeMap;
+	segments: Segment[];
 	cells: CellGrid;
 }
 
 export function analyzeImage(image: RgbaImage): ImageAnalysis {
 	const planes = extractPlanes(image);
-	return {
-		planes,
-		fineEdges: findEdges(planes),
-		coarseEdges: findEdges(downsamplePlanes(planes, COARSE_SCALE)),
-		cells: summarizeCells(planes),
-	};
+	const fineEdges = findEdges(planes);
+	const coarseEdges = findEdges(downsamplePlanes(planes, COARSE_SCALE));
+	const segments = [...traceSegments(fineEdges, 1), ...traceSegments(coarseEdges, COARSE_SCALE)];
+	return { planes, fineEdges, coarseEdges, segments, cells: summarizeCells(planes) };
 }

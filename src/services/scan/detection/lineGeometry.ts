@@ -77,6 +77,11 @@ export function getTurnCosine(first: Line, second: Line): number {
 	return first.directionX * second.directionX + first.directionY * second.directionY;
 }
 
+/** Returns about the angle, in radians, between `line` and the nearer axis of the image. */
+export function getTilt({ directionX, directionY }: Line): number {
+	return Math.abs(directionX * directionY);
+}
+
 /** Returns `line` or its reverse, whichever points more like `reference`. */
 export function alignLine(line: Line, reference: Line): Line {
 	return getTurnCosine(line, reference) < 0 ? reverseLine(line) : line;

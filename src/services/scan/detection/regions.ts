@@ -13,6 +13,7 @@ export interface Region {
 	ink: number;
 	/** Ink on a bright, even surface, which excludes most wood grain, carpets and keyboards. */
 	print: number;
+	lightInk: number;
 }
 
 /** Prefix sums over the cells in row-major order, so that a run of cells costs two reads. */
@@ -27,14 +28,15 @@ export interface RegionIndex {
 const WHITE_LEVEL_QUANTILE = 0.96;
 /** The relative change in luma between neighboring cells at which a surface counts as half even. */
 const HALF_EVEN_VARIATION = 0.12;
-const CHANNEL_COUNT = 6;
+const CHANNEL_COUNT = 7;
 
 export function indexRegions(cells: CellGrid): RegionIndex {
-	const { luma, chroma, ink, width } = cells;
+	const { luma, chroma, ink, lightInk, width } = cells;
 	const cellCount = luma.length;
 	const whiteLevel = luma.slice().sort()[Math.floor(WHITE_LEVEL_QUANTILE * cellCount)] + 1;
 	const sums = Array.from({ length: CHANNEL_COUNT }, () => new Float64Array(cellCount + 1));
-	const [lumaSums, lumaSquareSums, chromaSums, chromaSquareSums, inkSums, printSums] = sums;
+	const [lumaSums, lumaSquareSums, chromaSums, chromaSquareSums, inkSums, printSums, lightInkSums] =
+		sums;
 	for (let cell = 0; cell < cellCount; cell++) {
 		const diagonalNeighbor = cell > width ? cell - width - 1 : cell;
 		const variation = Math.abs(luma[cell] - luma[diagonalNeighbor]) / whiteLevel;
@@ -47,12 +49,13 @@ export function indexRegions(cells: CellGrid): RegionIndex {
 		chromaSquareSums[cell + 1] = chromaSquareSums[cell] + chroma[cell] * chroma[cell];
 		inkSums[cell + 1] = inkSums[cell] + ink[cell];
 		printSums[cell + 1] = printSums[cell] + print;
+		lightInkSums[cell + 1] = lightInkSums[cell] + lightInk[cell];
 	}
 	return { cells, whiteLevel, sums };
 }
 
 function createRegion(totals: number[], cellCount: number, imageCellCount: number): Region {
-	const [luma, lumaSquare, chroma, chromaSquare, ink, print] = totals.map(
+	const [luma, lumaSquare, chroma, chromaSquare, ink, print, lightInk] = totals.map(
 		(total) => total / Math.max(1, cellCount),
 	);
 	return {
@@ -63,6 +66,7 @@ function createRegion(totals: number[], cellCount: number, imageCellCount: numbe
 		chromaDeviation: Math.sqrt(Math.max(0, chromaSquare - chroma * chroma)),
 		ink,
 		print,
+		lightInk,
 	};
 }
 

@@ -1,7 +1,7 @@
 import type { Size } from "@/utils/size";
 import { getBounds, getRectangleCorners, isConvexQuad, type Quad } from "../../geometry";
 import type { Detection } from "../detectOutline";
-import { getOffset, getTurnCosine, type Line, reverseLine } from "../lineGeometry";
+import { getOffset, getTilt, getTurnCosine, type Line, reverseLine } from "../lineGeometry";
 import { clipPolygon, getOrderedCorners, type Polygon } from "../polygons";
 import { getLineEnds, type PrintLine } from "../print/printLines";
 import {
@@ -38,10 +38,7 @@ function measureLines(printLines: PrintLine[], edges: Line[]): MeasuredLine[] {
 /** Whether the page is visibly tilted where any of `lines` lies. */
 function isTilted(directions: LineFamily[], lines: MeasuredLine[]): boolean {
 	return directions.some((family) =>
-		lines.some(({ line }) => {
-			const { directionX, directionY } = getFamilyLine(family, line);
-			return Math.abs(directionX * directionY) > MIN_TILT;
-		}),
+		lines.some(({ line }) => getTilt(getFamilyLine(family, line)) > MIN_TILT),
 	);
 }
 

@@ -1,7 +1,7 @@
 import type { Size } from "@/utils/size";
 import { getRectangleCorners, type Point } from "../../geometry";
 import { type Border, getSampleIndex } from "../borders";
-import { getOffset, getTurnCosine, getTurnSine, type Line } from "../lineGeometry";
+import { getOffset, getTilt, getTurnCosine, getTurnSine, type Line } from "../lineGeometry";
 import { clipPolygon, getArea, type Polygon } from "../polygons";
 import { getFamilyLine, type LineFamily } from "./convergence";
 
@@ -19,7 +19,11 @@ interface EdgeSearch {
 const MAX_TURN_SINES = [0.1, 0.25];
 /** A straighter line belongs to a screenshot or a flatbed scan. */
 const MIN_TILT = 0.002;
-const MIN_SAMPLE_COUNT = 8;
+/** A straighter line with no other edge beside it is as likely to be that of a printed band. */
+const MIN_SOLE_EDGE_TILT = 0.02;
+const MIN_SAMPLE_COUNT = 5;
+/** An edge this short cuts off only a corner of the photo, where the desk may also be lighter. */
+const MAX_CORNER_SAMPLE_COUNT = 14;
 const MAX_CANDIDATE_COUNT = 7;
 const MIN_VISIBLE_FRACTION = 0.5;
 /** Limits on the means of the profile's channels along an edge. */
@@ -38,10 +42,14 @@ function isPaperEdge({ line, profile, direction }: Border, page: Polygon): boole
 	if (end - start < MIN_SAMPLE_COUNT) return false;
 	const getMean = (sums: Float32Array): number => (sums[end] - sums[start]) / (end - start);
 	const desk = direction > 0 ? profile.left : profile.right;
+	const lumaStep =
+		end - start > MAX_CORNER_SAMPLE_COUNT
+			? getMean(profile.edge.lumaStep) * direction
+			: getMean(profile.edge.absoluteLumaStep);
 	return (
 		getMean(profile.edge.exactEdge) > MIN_EXACT_EDGE &&
 		getMean(profile.edge.centering) > MIN_CENTERING &&
-		getMean(profile.edge.lumaStep) * direction > MIN_LUMA_STEP &&
+		lumaStep > MIN_LUMA_STEP &&
 		getMean(desk.distantInk) < MAX_DESK_INK
 	);
 }
@@ -59,7 +67,7 @@ function listCandidates({ borders, directions, printPoints }: EdgeSearch): Borde
 				Math.abs(getTurnSine(getFamilyLine(family, line), line)) < MAX_TURN_SINES[index],
 		);
 	return borders
-		.filter(({ line }) => Math.abs(line.directionX * line.directionY) > MIN_TILT)
+		.filter(({ line }) => getTilt(line) > MIN_TILT)
 		.filter(({ line }) => followsPage(line))
 		.filter(({ line }) => printPoints.every((point) => getOffset(line, point) > 0))
 		.sort((first, second) => getStrength(second) - getStrength(first))
@@ -84,6 +92,7 @@ export function findVisibleEdges(search: EdgeSearch): Line[] {
 	let best = { edges: knownEdges, area: Number.POSITIVE_INFINITY };
 	for (const borders of combinations) {
 		const edges = listEdges(borders);
+		if (edges.length === 1 && getTilt(edges[0]) < MIN_SOLE_EDGE_TILT) continue;
 		const page = edges.reduce(clipPolygon, frame);
 		const area = getArea(page);
 		const isBetter = area < best.area && area > MIN_VISIBLE_FRACTION * getArea(frame);

@@ -58,6 +58,15 @@ function createInkMask({ data, width, height }: RgbaImage): Uint8Array {
 	return mask;
 }
 
+/** Appends to `seeds` one pixel of each run of ink from `first` to `last`. */
+function collectSeeds(mask: Uint8Array, first: number, last: number, seeds: number[]): void {
+	for (let pixel = first, wasInk = 0; pixel <= last; pixel++) {
+		const isInk = mask[pixel];
+		if (isInk && !wasInk) seeds.push(pixel);
+		wasInk = isInk;
+	}
+}
+
 /** Clears the ink that is connected to `seed`, one horizontal run at a time, and measures it. */
 function traceBlob(mask: Uint8Array, width: number, seed: number): Moments {
 	const moments = { count: 0, x: 0, y: 0, xx: 0, xy: 0, yy: 0 };
@@ -68,10 +77,8 @@ function traceBlob(mask: Uint8Array, width: number, seed: number): Moments {
 		let end = pixel;
 		while (mask[start - 1]) mask[--start] = 0;
 		while (mask[end]) mask[end++] = 0;
-		for (let neighbor = start - 1; neighbor <= end; neighbor++) {
-			if (mask[neighbor - width]) seeds.push(neighbor - width);
-			if (mask[neighbor + width]) seeds.push(neighbor + width);
-		}
+		collectSeeds(mask, start - 1 - width, end - width, seeds);
+		collectSeeds(mask, start - 1 + width, end + width, seeds);
 		const count = end - start;
 		const x = (start % width) + count / 2;
 		const y = Math.floor(start / width) + 0.5;

@@ -28,7 +28,9 @@ const TEXT_CHECK = { maxLineCount: 60, windowCount: 3, minProbabilitySum: 1.1 };
 const DIRECTION_CHECK = { maxLineCount: 24, windowCount: 9 };
 /** The leads at which a page is turned, and at which counting stops. */
 const MIN_LEAD = 2.6;
-const DECISIVE_LEAD = 4.5;
+const DECISIVE_LEAD = 4;
+/** Counting also stops at a tie after this many votes, as on handwriting. */
+const TIE = { minVoteCount: 64, maxLead: 1 };
 /** Blurred print gives many weak votes, whose errors agree. This keeps them from adding up. */
 const VARIANCE_FLOOR_PER_VOTE = 0.08;
 
@@ -54,14 +56,18 @@ function rateLines(sample: PrintSample, lines: PrintLine[]): Reading {
 	const strips = sample.readStrips(longLines, windowCount);
 	let sum = 0;
 	let variance = 1;
-	for (let row = 0; row < longLines.length && Math.abs(reading.lead) < DECISIVE_LEAD; row++) {
+	let voteCount = 0;
+	for (let row = 0; row < longLines.length; row++) {
 		for (const window of readStripWindows(strips, row, windowCount)) {
 			const { vote, textProbability } = rateWindow(window);
+			voteCount++;
 			sum += vote;
 			variance += vote * vote + VARIANCE_FLOOR_PER_VOTE;
 			reading.letterCount += textProbability;
 		}
 		reading.lead = sum / Math.sqrt(variance);
+		const isTied = voteCount >= TIE.minVoteCount && Math.abs(reading.lead) < TIE.maxLead;
+		if (isTied || Math.abs(reading.lead) >= DECISIVE_LEAD) break;
 	}
 	return reading;
 }

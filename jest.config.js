@@ -1,28 +1,24 @@
-// Packages that publish only untranspiled or ES module code.
-const TRANSFORMED_PACKAGES = [
-	"@?react-native",
+// Packages with Flow types or worklets, which only Babel compiles.
+const BABEL_PACKAGES = ["@?react-native", "@gorhom"];
+// Other packages that publish only untranspiled or ES module code. esbuild is many times faster.
+const ESBUILD_PACKAGES = [
 	"@?expo",
-	"@react-navigation",
-	"@shopify/flash-list",
-	"@gorhom",
-	"@rn-primitives",
 	"@noble",
+	"@react-navigation",
+	"@rn-primitives",
 	"@scure",
-	"image-meta",
+	"@shopify/flash-list",
 	"chrono-node",
+	"image-meta",
 	"lucide",
 	"p-map",
 	"react-freeze",
+	"react-native-(screens|svg)/",
 	"standard-navigation",
 	"unpdf",
 ];
 
 function createProject(platform) {
-	const babelOptions = {
-		caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true },
-		// Jest's CommonJS runtime has no `import()`.
-		plugins: ["@babel/plugin-transform-dynamic-import"],
-	};
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
@@ -31,18 +27,21 @@ function createProject(platform) {
 		testMatch: ["**/*.test.{ts,tsx}"],
 		moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
 		transform: {
-			// Babel needs minutes for this one file.
-			"/unpdf/dist/pdfjs\\.mjs$": "<rootDir>/test/screens/support/transformWithEsbuild.js",
-			"\\.[jt]sx?$": ["babel-jest", babelOptions],
-			"\\.mjs$": ["babel-jest", babelOptions],
+			[`/node_modules/(${ESBUILD_PACKAGES.join("|")}).*\\.(m?js|tsx?)$`]: [
+				"<rootDir>/test/screens/support/transformWithEsbuild.js",
+				{ platform },
+			],
+			"\\.[jt]sx?$": "<rootDir>/test/screens/support/transformWithBabel.js",
 		},
-		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+		transformIgnorePatterns: [
+			`/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join("|")})`,
+		],
 	};
 }
 
 module.exports = {
-	// One for each platform. The default is a single worker on two cores.
-	maxWorkers: 2,
+	// In one process, the platforms share the results of Babel.
+	maxWorkers: 1,
 	testTimeout: 120_000,
 	projects: ["ios", "android"].map(createProject),
 };

@@ -116,6 +116,8 @@ Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(REACT_NA
 deleteMissingFeatures();
 Object.assign(globalThis, {
 	fetch,
+	// The preset's mock function records each call, and React calls it for every component.
+	performance: { now: Date.now },
 	requestIdleCallback: defineAsync((callback) => callback()),
 	// The app's cache timers run for minutes and must not keep the test process alive.
 	setTimeout: (...args) => setTimeout(...args).unref(),

@@ -28,7 +28,7 @@ function waitForPendingEffects() {
 /** Polls until `getValue` returns a truthy value, and returns that value. */
 export async function waitUntil<Value>(description: string, getValue: () => Value) {
 	const deadline = process.uptime() + TIMEOUT_MS / 1000;
-	// With a cold cache, transforming pdf.js can block the process until after the deadline.
+	// With a cold cache, transforming a lazy module can block the process until after the deadline.
 	let latePollCount = 0;
 	while (process.uptime() < deadline || latePollCount++ < MAX_LATE_POLL_COUNT) {
 		await waitForPendingEffects();

@@ -1,5 +1,15 @@
 const { transformSync } = require("esbuild");
 
-const OPTIONS = { format: "cjs", supported: { "dynamic-import": false }, logLevel: "error" };
-
-module.exports = { process: (source) => ({ code: transformSync(source, OPTIONS).code }) };
+module.exports = {
+	process: (source, filePath, { transformerConfig: { platform } }) =>
+		transformSync(source, {
+			loader: filePath.match(/\.(tsx?)$/)?.[1] ?? "jsx",
+			jsx: "automatic",
+			format: "cjs",
+			define: { "process.env.EXPO_OS": JSON.stringify(platform) },
+			supported: { "dynamic-import": false },
+			// As in Babel's preset, a field without a value does not hide that of a native base class.
+			tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+			logLevel: "error",
+		}),
+};

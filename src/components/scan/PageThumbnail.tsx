@@ -1,11 +1,12 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { PageFrame } from "@/components/pages/PageFrame";
 import { useDevice } from "@/hooks/useDevice";
 import { getCurrentImage, getScreenImage } from "@/services/scan/draftPages";
 import type { DraftPage } from "@/services/scan/types";
-import { createThemedStyles, useColors } from "@/theme/colorScheme";
-import { ICON_SIZE, RADIUS } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE } from "@/theme/tokens";
 import type { Size } from "@/utils/size";
 
 /** In a wider frame, the thumbnail image looks blurred. */
@@ -24,7 +25,6 @@ export function PageThumbnail({
 	showsPhotoFirst = false,
 }: PageThumbnailProps): ReactElement {
 	const colors = useColors();
-	const styles = useStyles();
 	const { FileImage } = useDevice();
 	const thumbnail = width <= MAX_THUMBNAIL_WIDTH ? getCurrentImage(page, "thumbnail") : undefined;
 	const image = thumbnail ?? getScreenImage(page);
@@ -42,21 +42,5 @@ export function PageThumbnail({
 		);
 	}
 
-	return (
-		<View aria-hidden style={[styles.frame, { width, height }]}>
-			{renderContent()}
-		</View>
-	);
+	return <PageFrame size={{ width, height }}>{renderContent()}</PageFrame>;
 }
-
-const useStyles = createThemedStyles((colors) => ({
-	frame: {
-		alignItems: "center",
-		justifyContent: "center",
-		overflow: "hidden",
-		borderRadius: RADIUS.page,
-		borderWidth: StyleSheet.hairlineWidth,
-		borderColor: colors.paperEdge,
-		backgroundColor: colors.panel,
-	},
-}));

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
-import { createThemedStyles } from "@/theme/colorScheme";
-import { RADIUS, SPACING } from "@/theme/tokens";
+import { Panel } from "./Panel";
 import { Text } from "./Text";
 
 interface PromptCardProps extends PropsWithChildren {
@@ -9,11 +8,10 @@ interface PromptCardProps extends PropsWithChildren {
 	detail: string;
 }
 
-/** A raised card that suggests the actions in `children`. */
+/** A panel that suggests the actions in `children`. */
 export function PromptCard({ title, detail, children }: PromptCardProps): ReactElement {
-	const styles = useStyles();
 	return (
-		<View style={styles.card}>
+		<Panel>
 			<View>
 				<Text variant="strong">{title}</Text>
 				<Text variant="caption" tone="muted">
@@ -21,15 +19,6 @@ export function PromptCard({ title, detail, children }: PromptCardProps): ReactE
 				</Text>
 			</View>
 			{children}
-		</View>
+		</Panel>
 	);
 }
-
-const useStyles = createThemedStyles((colors) => ({
-	card: {
-		gap: SPACING.md,
-		padding: SPACING.md,
-		borderRadius: RADIUS.control,
-		backgroundColor: colors.panel,
-	},
-}));

@@ -4,10 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
-import { Overlay } from "./OverlayHost";
+import { ModalLayer } from "./ModalLayer";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -38,49 +37,40 @@ export function Sheet({
 	// -1 when closed, 0 when open.
 	const snapIndex = useSharedValue(-1);
 	const scrimStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }));
-	useHardwareBack(onClose);
 	useEffect(() => Keyboard.dismiss(), []);
 
 	return (
-		<Overlay>
-			<View
-				role="dialog"
-				aria-modal
-				aria-label={title}
-				onAccessibilityEscape={onClose}
-				style={styles.fill}
+		<ModalLayer label={title} onClose={onClose}>
+			<Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+				<Touchable aria-label={t("common.close")} onPress={onClose} style={styles.fill} />
+			</Animated.View>
+			<BottomSheet
+				accessible={false}
+				accessibilityRole={null}
+				accessibilityLabel={null}
+				animatedIndex={snapIndex}
+				animationConfigs={ANIMATION}
+				enablePanDownToClose
+				onClose={onClose}
+				topInset={insets.top + TOUCH_SIZE}
+				backgroundComponent={null}
+				handleComponent={SheetHandle}
+				style={styles.sheet}
 			>
-				<Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-					<Touchable aria-label={t("common.close")} onPress={onClose} style={styles.fill} />
-				</Animated.View>
-				<BottomSheet
-					accessible={false}
-					accessibilityRole={null}
-					accessibilityLabel={null}
-					animatedIndex={snapIndex}
-					animationConfigs={ANIMATION}
-					enablePanDownToClose
-					onClose={onClose}
-					topInset={insets.top + TOUCH_SIZE}
-					backgroundComponent={null}
-					handleComponent={SheetHandle}
-					style={styles.sheet}
+				<BottomSheetScrollView
+					contentContainerStyle={{ paddingLeft: insets.left, paddingRight: insets.right }}
 				>
-					<BottomSheetScrollView
-						contentContainerStyle={{ paddingLeft: insets.left, paddingRight: insets.right }}
-					>
-						<View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
-							{!isTitleHidden && (
-								<Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-									{title}
-								</Text>
-							)}
-							{children}
-						</View>
-					</BottomSheetScrollView>
-				</BottomSheet>
-			</View>
-		</Overlay>
+					<View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
+						{!isTitleHidden && (
+							<Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+								{title}
+							</Text>
+						)}
+						{children}
+					</View>
+				</BottomSheetScrollView>
+			</BottomSheet>
+		</ModalLayer>
 	);
 }
 

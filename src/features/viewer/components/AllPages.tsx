@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
-import { Overlay } from "@/components/ui/OverlayHost";
+import { ModalLayer } from "@/components/ui/ModalLayer";
 import { Screen } from "@/components/ui/Screen";
 import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
-import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import { SPACING } from "@/theme/tokens";
@@ -30,7 +29,6 @@ export function AllPages({
 	const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
 	const previewWidth = Math.floor(gridWidth / columnCount) - 2 * PAGE_BUTTON_INSET;
 	const previewSize = { width: previewWidth, height: Math.round(previewWidth * Math.SQRT2) };
-	useHardwareBack(onClose);
 
 	function selectPage(pageIndex: number): void {
 		onClose();
@@ -61,35 +59,27 @@ export function AllPages({
 	}
 
 	return (
-		<Overlay>
-			<View
-				role="dialog"
-				aria-modal
-				aria-label={title}
-				onAccessibilityEscape={onClose}
-				style={styles.fill}
-			>
-				<Screen>
-					<Header
-						title={title}
-						leading={<IconButton label={t("common.close")} Icon={X} onPress={onClose} />}
-					/>
-					<View onLayout={updateSize} style={styles.fill}>
-						{columnCount > 0 && (
-							<FlashList
-								data={Array.from({ length: pageCount }, (_, index) => index)}
-								numColumns={columnCount}
-								initialScrollIndex={currentIndex}
-								keyExtractor={String}
-								renderItem={renderCell}
-								maintainVisibleContentPosition={{ disabled: true }}
-								contentContainerStyle={styles.content}
-							/>
-						)}
-					</View>
-				</Screen>
-			</View>
-		</Overlay>
+		<ModalLayer label={title} onClose={onClose}>
+			<Screen>
+				<Header
+					title={title}
+					leading={<IconButton label={t("common.close")} Icon={X} onPress={onClose} />}
+				/>
+				<View onLayout={updateSize} style={styles.fill}>
+					{columnCount > 0 && (
+						<FlashList
+							data={Array.from({ length: pageCount }, (_, index) => index)}
+							numColumns={columnCount}
+							initialScrollIndex={currentIndex}
+							keyExtractor={String}
+							renderItem={renderCell}
+							maintainVisibleContentPosition={{ disabled: true }}
+							contentContainerStyle={styles.content}
+						/>
+					)}
+				</View>
+			</Screen>
+		</ModalLayer>
 	);
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { PageFrame } from "@/components/pages/PageFrame";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { createThemedStyles } from "@/theme/colorScheme";
@@ -42,14 +43,14 @@ export function PageButton({
 			onPress={() => onSelect(pageIndex)}
 			style={isCurrent ? styles.currentButton : styles.button}
 		>
-			<View aria-hidden style={[styles.centered, styles.preview, previewSize]}>
+			<PageFrame size={previewSize}>
 				<Text variant="caption" tone="muted" maxFontSizeMultiplier={1}>
 					{pageIndex + 1}
 				</Text>
 				<View style={[StyleSheet.absoluteFill, styles.centered]}>
 					{renderPreview(pageIndex, previewSize)}
 				</View>
-			</View>
+			</PageFrame>
 		</Touchable>
 	);
 }
@@ -62,12 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
 		borderWidth: OUTLINE_WIDTH,
 		borderColor: colors.link,
 		borderRadius: RADIUS.page + PAGE_BUTTON_INSET,
-	},
-	preview: {
-		overflow: "hidden",
-		borderRadius: RADIUS.page,
-		borderWidth: StyleSheet.hairlineWidth,
-		borderColor: colors.paperEdge,
-		backgroundColor: colors.panel,
 	},
 }));

@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { createThemedStyles } from "@/theme/colorScheme";
+import { RADIUS } from "@/theme/tokens";
+import type { Size } from "@/utils/size";
+
+/** The frame of a page's thumbnail. The control around it provides the accessible name. */
+export function PageFrame({ size, children }: PropsWithChildren<{ size: Size }>): ReactElement {
+	const styles = useStyles();
+	return (
+		<View aria-hidden style={[styles.frame, size]}>
+			{children}
+		</View>
+	);
+}
+
+const useStyles = createThemedStyles((colors) => ({
+	frame: {
+		alignItems: "center",
+		justifyContent: "center",
+		overflow: "hidden",
+		borderRadius: RADIUS.page,
+		borderWidth: StyleSheet.hairlineWidth,
+		borderColor: colors.paperEdge,
+		backgroundColor: colors.panel,
+	},
+}));

@@ -53,6 +53,7 @@ function App({ services, queryClient }: AppProps): ReactElement | null {
 	}, [isReady]);
 
 	if (!isReady) return null;
+	const toasts = <ToastHost isScreenReaderEnabled={services.device.isScreenReaderEnabled} />;
 	return (
 		<ServicesContext value={services}>
 			<QueryClientProvider client={queryClient}>
@@ -65,11 +66,10 @@ function App({ services, queryClient }: AppProps): ReactElement | null {
 								<LockGate>
 									<services.device.PdfThumbnailHost />
 									<CrashBoundary>
-										<OverlayHost>
+										<OverlayHost foreground={toasts}>
 											<LibraryGate />
 										</OverlayHost>
 									</CrashBoundary>
-									<ToastHost isScreenReaderEnabled={services.device.isScreenReaderEnabled} />
 								</LockGate>
 							</KeyboardProvider>
 						</SafeAreaProvider>

@@ -1,6 +1,12 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import {
+	DarkTheme,
+	DefaultTheme,
+	NavigationContainer,
+	type Theme,
+	useIsFocused,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Fragment, type PropsWithChildren, type ReactElement, use } from "react";
+import { type PropsWithChildren, type ReactElement, use } from "react";
 import { useTranslation } from "react-i18next";
 import { CompareBackupScreen } from "@/features/backup/CompareBackupScreen";
 import { RecoveryKeyScreen } from "@/features/backup/RecoveryKeyScreen";
@@ -21,6 +27,7 @@ import { EditPdfScreen } from "@/features/share/EditPdfScreen";
 import { ShareAsScreen } from "@/features/share/ShareAsScreen";
 import { SplitScreen } from "@/features/share/SplitScreen";
 import { ViewerScreen } from "@/features/viewer/ViewerScreen";
+import { ScreenCoveredContext } from "@/hooks/ui/useIsScreenCovered";
 import { ColorSchemeContext } from "@/theme/colorScheme";
 import { type ColorScheme, PALETTES } from "@/theme/palettes";
 import type { Routes } from "./routes";
@@ -36,9 +43,15 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** Mounts a screen again in a new language, because its formatted dates and sizes are memoized. */
-function LanguageBoundary({ children }: PropsWithChildren): ReactElement {
-	return <Fragment key={useTranslation().i18n.language}>{children}</Fragment>;
+function ScreenLayout({ children }: PropsWithChildren): ReactElement {
+	const { i18n } = useTranslation();
+	const isFocused = useIsFocused();
+	return (
+		// A screen mounts again in a new language, because its formatted dates and sizes are memoized.
+		<ScreenCoveredContext key={i18n.language} value={!isFocused}>
+			{children}
+		</ScreenCoveredContext>
+	);
 }
 
 interface AppNavigatorProps {
@@ -61,7 +74,7 @@ export function AppNavigator({
 		>
 			<Stack.Navigator
 				screenOptions={SCREEN_OPTIONS}
-				screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
+				screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
 			>
 				<Stack.Screen name="Home" component={HomeScreen} />
 				<Stack.Screen name="Location" component={LocationScreen} />

@@ -13,6 +13,8 @@ const DARK_PALETTE = {
 	page: "#020617",
 	card: "#0f172a",
 	sheet: "#1d293d",
+	/** A card on `sheet`. */
+	inset: "#0f172a",
 	/** A block that stands out from `page` and from `card`, such as a key or a prompt. */
 	panel: "#1d293d",
 	divider: "#1e293b",
@@ -52,6 +54,7 @@ const LIGHT_PALETTE: Palette = {
 	page: "#f4f6fa",
 	card: "#ffffff",
 	sheet: "#ffffff",
+	inset: "#f1f4f9",
 	panel: "#e6ecf6",
 	divider: "#dde3ec",
 	control: "#d5deea",
@@ -70,7 +73,7 @@ const LIGHT_PALETTE: Palette = {
 
 	violet: "#7c3aed",
 	blue: "#2563eb",
-	amber: "#b45309",
+	amber: "#a16207",
 	emerald: "#047857",
 	rose: "#e11d48",
 	cyan: "#0e7490",

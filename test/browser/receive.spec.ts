@@ -51,6 +51,14 @@ test("a file that arrives during a scan leaves the scan open", async ({ page }) 
 	await expect(getButton(page, "Keep")).toBeVisible();
 });
 
+test("a dialog waits below the screen of a received file", async ({ page }) => {
+	await openApp(page);
+	await pressButtons(page, "Edit categories", "Travel", "Delete");
+	await dropImage(page, "Visa.webp");
+	await expect(getNameField(page)).toHaveValue("Visa");
+	await expect(page.getByRole("dialog")).toBeHidden();
+});
+
 test.describe("with text reading", () => {
 	test.use({ readsText: true });
 

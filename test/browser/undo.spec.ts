@@ -32,6 +32,15 @@ test("Undo brings back a deleted document with its page", async ({ page }) => {
 	await captureViewerPage(page);
 });
 
+test("Undo does not cover an open sheet, and returns when the sheet closes", async ({ page }) => {
+	await openLibrary(page, "Business/Lease");
+	await openItems(page, "Business");
+	await pressButtons(page, "More actions for Lease", "Move", "Education", "Add");
+	await expect(getButton(page, "Undo")).toBeHidden();
+	await pressButtons(page, "Close", "Undo");
+	await expect(getItem(page, "Lease")).toBeVisible();
+});
+
 test("Undo brings back a deleted folder", async ({ page }) => {
 	await openLibrary(page, "Business/Invoices/A", "Business/Invoices/B");
 	await openItems(page, "Business");

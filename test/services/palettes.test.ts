@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { PALETTES } from "@/theme/palettes";
 
-const SURFACES = ["page", "card", "sheet", "panel"];
+const SURFACES = ["page", "card", "sheet", "inset", "panel"];
 const TEXT_COLORS = ["text", "muted", "link", "error", "warning", "success"];
 const TINTS = [
 	"violet",

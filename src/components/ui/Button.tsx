@@ -7,6 +7,7 @@ import Animated, {
 	useSharedValue,
 	withTiming,
 } from "react-native-reanimated";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { createThemedStyles, useColors } from "@/theme/colorScheme";
 import { ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { Text } from "./Text";
@@ -37,6 +38,7 @@ export function Button({
 }: ButtonProps): ReactElement {
 	const colors = useColors();
 	const styles = useStyles();
+	const hasLargeText = useHasLargeText();
 	const isMotionReduced = useReducedMotion();
 	const scale = useSharedValue(1);
 	const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -57,7 +59,7 @@ export function Button({
 		>
 			<Animated.View style={[styles.pill, styles[variant], scaleStyle]}>
 				{isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
-				{!isBusy && Icon && <Icon size={ICON_SIZE.small} color={colors[tone]} />}
+				{!isBusy && !hasLargeText && Icon && <Icon size={ICON_SIZE.small} color={colors[tone]} />}
 				<Text
 					variant={variant === "link" ? "body" : "strong"}
 					tone={tone}

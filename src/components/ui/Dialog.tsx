@@ -13,13 +13,19 @@ import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 import { Overlay } from "./OverlayHost";
-import { Text } from "./Text";
+import { OverlayTitle } from "./OverlayTitle";
+import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext, Text } from "./Text";
 
 const TitleIdContext = createContext("");
+
+export function useIsInDialog(): boolean {
+	return use(TitleIdContext) !== "";
+}
 
 interface DialogFrameProps extends PropsWithChildren {
 	onClose(): void;
@@ -44,11 +50,12 @@ export function DialogFrame({ onClose, children }: DialogFrameProps): ReactEleme
 	const styles = useStyles();
 	const [maxHeight, setMaxHeight] = useState<number>();
 	const titleId = useId();
+	const hasLargeText = useHasLargeText();
 	useHardwareBack(onClose);
 	return (
 		<Overlay>
 			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-				<SafeAreaView style={styles.safeArea}>
+				<SafeAreaView style={[styles.safeArea, hasLargeText && styles.narrowMargins]}>
 					<View
 						onLayout={({ nativeEvent }) => setMaxHeight(nativeEvent.layout.height)}
 						style={styles.availableArea}
@@ -104,9 +111,7 @@ export function DialogContent({
 				contentContainerStyle={styles.content}
 			>
 				<View style={styles.heading}>
-					<Text id={titleId} role="heading" variant="heading">
-						{title}
-					</Text>
+					<OverlayTitle id={titleId} title={title} />
 					{message !== undefined && <Text tone="muted">{message}</Text>}
 				</View>
 				{textField && (
@@ -118,7 +123,9 @@ export function DialogContent({
 				)}
 				{children}
 			</ScrollView>
-			<View style={[styles.buttons, isScrollable && styles.divided]}>{buttons}</View>
+			<View style={[styles.buttons, isScrollable && styles.divided]}>
+				<MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>{buttons}</MaxFontScaleContext>
+			</View>
 		</>
 	);
 }
@@ -138,6 +145,7 @@ export function Dialog({ onClose, ...contentProps }: DialogProps): ReactElement 
 const useStyles = createThemedStyles((colors) => ({
 	scrim: { flex: 1, backgroundColor: colors.scrim },
 	safeArea: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+	narrowMargins: { paddingHorizontal: SPACING.xs },
 	availableArea: { flex: 1, alignItems: "center", justifyContent: "center" },
 	dialog: {
 		width: "100%",
@@ -147,12 +155,12 @@ const useStyles = createThemedStyles((colors) => ({
 		backgroundColor: colors.sheet,
 	},
 	scrollView: { flexGrow: 0 },
-	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+	content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.sm },
 	heading: { gap: SPACING.sm },
 	buttons: {
 		gap: SPACING.sm,
 		padding: SPACING.lg,
-		paddingTop: SPACING.md,
+		paddingTop: 12,
 		borderTopWidth: 1,
 		borderTopColor: colors.sheet,
 	},

@@ -3,6 +3,7 @@ import {
 	createContext,
 	type PropsWithChildren,
 	type ReactElement,
+	type ReactNode,
 	use,
 	useEffect,
 	useId,
@@ -10,6 +11,7 @@ import {
 } from "react";
 import { StyleSheet } from "react-native";
 import { useIsContentHidden } from "@/hooks/ui/useIsContentHidden";
+import { useIsScreenCovered } from "@/hooks/ui/useIsScreenCovered";
 import { ColorSchemeContext } from "@/theme/colorScheme";
 import { InertView } from "./InertView";
 
@@ -21,8 +23,13 @@ interface OverlayStack {
 
 const OverlayStackContext = createContext<OverlayStack | null>(null);
 
+interface OverlayHostProps extends PropsWithChildren {
+	/** Drawn above the sheets and dialogs, and always accessible. */
+	foreground?: ReactNode;
+}
+
 /** Draws the sheets and dialogs of its descendants above them. Only the top layer is accessible. */
-export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+export function OverlayHost({ children, foreground }: OverlayHostProps): ReactElement {
 	const hostName = useId();
 	const [overlayIds, setOverlayIds] = useState<string[]>([]);
 	return (
@@ -31,12 +38,16 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
 				{children}
 			</InertView>
 			<PortalHost name={hostName} />
+			{foreground}
 		</OverlayStackContext>
 	);
 }
 
-/** Renders `children` in the nearest `OverlayHost`, outside the navigation context. */
-export function Overlay({ children }: PropsWithChildren): ReactElement {
+export function useIsOverlayOpen(): boolean {
+	return Boolean(use(OverlayStackContext)?.overlayIds.length);
+}
+
+function OverlayPortal({ children }: PropsWithChildren): ReactElement {
 	const stack = use(OverlayStackContext);
 	if (!stack) throw new Error("Overlay must be rendered inside an OverlayHost");
 	const { hostName, overlayIds, setOverlayIds } = stack;
@@ -60,6 +71,14 @@ export function Overlay({ children }: PropsWithChildren): ReactElement {
 			</InertView>
 		</Portal>
 	);
+}
+
+/**
+ * Renders `children` in the nearest `OverlayHost`, outside the navigation context. Renders nothing
+ * while another screen, such as that of a received file, covers the caller's screen.
+ */
+export function Overlay({ children }: PropsWithChildren): ReactElement | null {
+	return useIsScreenCovered() ? null : <OverlayPortal>{children}</OverlayPortal>;
 }
 
 const styles = StyleSheet.create({

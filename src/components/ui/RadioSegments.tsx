@@ -33,7 +33,8 @@ export function RadioSegments<Value extends string>({
 				>
 					<Text
 						variant="label"
-						tone={option === value ? "text" : "muted"}
+						tone="muted"
+						style={option === value && styles.selectedLabel}
 						isCentered
 						maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
 					>
@@ -64,5 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
 		borderColor: colors.panel,
 		borderRadius: RADIUS.control,
 	},
-	selectedSegment: { backgroundColor: colors.control },
+	selectedSegment: { backgroundColor: colors.text },
+	selectedLabel: { color: colors.page },
 }));

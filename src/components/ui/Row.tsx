@@ -5,7 +5,9 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { useColors } from "@/theme/colorScheme";
+import type { ColorName } from "@/theme/palettes";
 import { ICON_SIZE, SPACING } from "@/theme/tokens";
+import { IconBadge } from "./IconBadge";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -13,8 +15,11 @@ export interface RowProps extends Omit<TouchableProps, "children"> {
 	label: string;
 	detail?: string;
 	Icon?: LucideIcon;
-	/** Takes the position of `Icon`. */
+	/** Shows `Icon` in a badge of this color. */
+	tint?: ColorName;
+	/** Takes the position of `Icon`, and also shows with large text. */
 	leading?: ReactNode;
+	/** With large text, it is below the label, whose words need the whole width. */
 	trailing?: ReactNode;
 	hasChevron?: boolean;
 	isSelected?: boolean;
@@ -26,6 +31,7 @@ export function Row({
 	label,
 	detail,
 	Icon,
+	tint,
 	leading,
 	trailing,
 	hasChevron,
@@ -37,6 +43,15 @@ export function Row({
 	const colors = useColors();
 	const hasLargeText = useHasLargeText();
 	const tone = isDestructive ? "error" : "text";
+
+	function renderIcon(): ReactNode {
+		if (!Icon) return null;
+		if (tint) return <IconBadge Icon={Icon} tint={tint} />;
+		return (
+			<Icon size={ICON_SIZE.regular} color={hasChevron || trailing ? colors.muted : colors[tone]} />
+		);
+	}
+
 	return (
 		<Touchable
 			aria-label={label}
@@ -46,9 +61,7 @@ export function Row({
 			{...touchableProps}
 		>
 			{leading}
-			{Icon && !hasLargeText && (
-				<Icon size={ICON_SIZE.regular} color={hasChevron ? colors.muted : colors[tone]} />
-			)}
+			{!hasLargeText && renderIcon()}
 			<View style={styles.text}>
 				<Text tone={tone}>{label}</Text>
 				{detail !== undefined && (
@@ -56,8 +69,9 @@ export function Row({
 						{detail}
 					</Text>
 				)}
+				{hasLargeText && trailing}
 			</View>
-			{trailing}
+			{!hasLargeText && trailing}
 			{isSelected && <Check size={ICON_SIZE.small} color={colors.link} />}
 			{hasChevron && <ChevronRight size={ICON_SIZE.small} color={colors.muted} />}
 		</Touchable>

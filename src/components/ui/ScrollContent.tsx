@@ -10,9 +10,10 @@ import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { InvalidFieldContext, useScrollToError } from "@/hooks/ui/useScrollToError";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { SPACING } from "@/theme/tokens";
+import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext } from "./Text";
 
 interface ScrollContentProps extends PropsWithChildren {
-	/** Stays below the scrolling content and above the keyboard. */
+	/** Stays below the scrolling content and above the keyboard. Its text grows less. */
 	footer?: ReactNode;
 	/** The height below a focused field that the keyboard must also leave visible. */
 	keyboardClearance?: number;
@@ -59,7 +60,7 @@ export function ScrollContent({
 					onStartShouldSetResponderCapture={observeFooterPress}
 					style={styles.footer}
 				>
-					{footer}
+					<MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>{footer}</MaxFontScaleContext>
 				</KeyboardStickyView>
 			)}
 		</>

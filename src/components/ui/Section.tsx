@@ -2,11 +2,13 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
+import { useIsInDialog } from "./Dialog";
 import { Text } from "./Text";
 
 /** A card with an optional heading above it. */
 export function Section({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
 	const styles = useStyles();
+	const isInDialog = useIsInDialog();
 	return (
 		<View style={styles.section}>
 			{title !== undefined && (
@@ -14,7 +16,7 @@ export function Section({ title, children }: PropsWithChildren<{ title?: string 
 					{title}
 				</Text>
 			)}
-			<View style={styles.card}>{children}</View>
+			<View style={[styles.card, isInDialog && styles.inset]}>{children}</View>
 		</View>
 	);
 }
@@ -27,4 +29,5 @@ const useStyles = createThemedStyles((colors) => ({
 		borderRadius: RADIUS.control,
 		backgroundColor: colors.card,
 	},
+	inset: { backgroundColor: colors.inset },
 }));

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { useColors } from "@/theme/colorScheme";
 import type { ColorName } from "@/theme/palettes";
 import { ICON_SIZE } from "@/theme/tokens";
@@ -28,6 +29,7 @@ export function SelectField({
 	...fieldProps
 }: SelectFieldProps): ReactElement {
 	const colors = useColors();
+	const hasLargeText = useHasLargeText();
 	const fieldStyles = useFieldStyles();
 	return (
 		<Field {...fieldProps}>
@@ -38,10 +40,10 @@ export function SelectField({
 				onPress={onPress}
 				style={[fieldStyles.control, fieldProps.errorMessage !== undefined && fieldStyles.invalid]}
 			>
-				{Icon && <Icon size={ICON_SIZE.small} color={colors[tint]} />}
+				{Icon && !hasLargeText && <Icon size={ICON_SIZE.small} color={colors[tint]} />}
 				<Text
 					tone={value === undefined ? "muted" : "text"}
-					numberOfLines={1}
+					numberOfLines={hasLargeText ? 3 : 1}
 					style={fieldStyles.value}
 				>
 					{value ?? placeholder}

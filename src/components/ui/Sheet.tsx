@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import { ModalLayer } from "./ModalLayer";
-import { Text } from "./Text";
+import { OverlayTitle } from "./OverlayTitle";
 import { Touchable } from "./Touchable";
 
 const ANIMATION = { duration: 180, easing: Easing.out(Easing.cubic) };
@@ -62,9 +62,9 @@ export function Sheet({
 				>
 					<View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
 						{!isTitleHidden && (
-							<Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-								{title}
-							</Text>
+							<View style={styles.title}>
+								<OverlayTitle title={title} />
+							</View>
 						)}
 						{children}
 					</View>

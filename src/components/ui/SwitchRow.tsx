@@ -1,9 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, Switch } from "react-native";
-import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { useColors } from "@/theme/colorScheme";
-import { ICON_SIZE } from "@/theme/tokens";
+import { SPACING } from "@/theme/tokens";
 import { InertView } from "./InertView";
 import { Row } from "./Row";
 
@@ -26,7 +25,6 @@ export function SwitchRow({
 	onChange,
 }: SwitchRowProps): ReactElement {
 	const colors = useColors();
-	const hasLargeText = useHasLargeText();
 	return (
 		<Row
 			role="switch"
@@ -34,7 +32,7 @@ export function SwitchRow({
 			disabled={disabled}
 			label={label}
 			detail={detail}
-			leading={!hasLargeText && <Icon size={ICON_SIZE.regular} color={colors.muted} />}
+			Icon={Icon}
 			trailing={
 				<InertView isInert style={styles.indicator}>
 					<Switch
@@ -51,5 +49,5 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-	indicator: { pointerEvents: "none" },
+	indicator: { alignItems: "flex-start", paddingVertical: SPACING.xs },
 });

@@ -51,7 +51,7 @@ export function TextInput({ label, Icon, isInvalid, ...inputProps }: TextInputPr
 				cursorColor={colors.link}
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}
-				style={styles.input}
+				style={[styles.input, inputProps.multiline && styles.multiline]}
 				{...inputProps}
 			/>
 			{inputProps.value !== "" && (
@@ -79,5 +79,6 @@ const useStyles = createThemedStyles((colors) => ({
 		fontFamily: FONTS.regular,
 		fontSize: 16,
 	},
+	multiline: { paddingVertical: 14 },
 	clearButton: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },
 }));

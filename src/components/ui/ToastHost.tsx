@@ -6,8 +6,9 @@ import { AccessibilityInfo, ActivityIndicator, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { useIsContentHidden } from "@/hooks/ui/useIsContentHidden";
-import { createThemedStyles, useColors } from "@/theme/colorScheme";
+import { ColorSchemeContext, createThemedStyles, useColors } from "@/theme/colorScheme";
 import { ICON_SIZE, RADIUS, SPACING, TOUCH_SIZE } from "@/theme/tokens";
 import {
 	acceptUndoOffer,
@@ -16,13 +17,13 @@ import {
 	type Toast,
 	toastStore,
 } from "@/utils/toastStore";
-import { Text } from "./Text";
+import { useIsOverlayOpen } from "./OverlayHost";
+import { MAX_CHROME_FONT_SCALE, Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const DURATIONS_MS = { success: 2500, error: 6000, undo: 8000, undoWithScreenReader: 30_000 };
-// Clears the add button, toolbars and footer buttons.
-const BOTTOM_OFFSET = 104;
-const MAX_FONT_SCALE = 1.5;
+// Clears the add button, a toolbar, and two rows of tools or buttons.
+const BOTTOM_OFFSET = 128;
 
 interface ToastHostProps {
 	isScreenReaderEnabled(): Promise<boolean>;
@@ -31,21 +32,33 @@ interface ToastHostProps {
 function ToastCard({ message, tone, action }: Toast): ReactElement {
 	const colors = useColors();
 	const styles = useStyles();
+	const hasLargeText = useHasLargeText();
 	return (
-		<View role={tone === "error" ? "alert" : "status"} style={styles.toast}>
-			<View style={styles.content}>
+		<View
+			role={tone === "error" ? "alert" : "status"}
+			style={[styles.toast, !hasLargeText && styles.row]}
+		>
+			<View style={[styles.row, styles.content]}>
 				<View aria-hidden>
 					{tone === "success" && <CircleCheck size={ICON_SIZE.small} color={colors.success} />}
 					{tone === "error" && <CircleAlert size={ICON_SIZE.small} color={colors.error} />}
 					{tone === "progress" && <ActivityIndicator color={colors.text} />}
 				</View>
-				<Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
+				<Text maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.message}>
 					{message}
 				</Text>
 			</View>
 			{action && (
-				<Touchable aria-label={action.label} onPress={action.onPress} style={styles.actionButton}>
-					<Text variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.actionLabel}>
+				<Touchable
+					aria-label={action.label}
+					onPress={action.onPress}
+					style={[styles.actionButton, hasLargeText && styles.stackedActionButton]}
+				>
+					<Text
+						variant="strong"
+						maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+						style={styles.actionLabel}
+					>
 						{action.label}
 					</Text>
 				</Touchable>
@@ -69,6 +82,7 @@ function UndoToast({ isScreenReaderEnabled }: ToastHostProps): ReactElement | nu
 	const { t } = useTranslation();
 	const undoToast = useStore(toastStore, (state) => state.undoToast);
 	const undoLabel = t("common.undo");
+	const isOverlayOpen = useIsOverlayOpen();
 
 	useEffect(() => {
 		if (!undoToast) return;
@@ -79,7 +93,8 @@ function UndoToast({ isScreenReaderEnabled }: ToastHostProps): ReactElement | nu
 		return () => void timer.then(clearTimeout);
 	}, [undoToast, undoLabel, isScreenReaderEnabled]);
 
-	if (!undoToast) return null;
+	// It would cover the buttons of a sheet or a dialog, and in French, Undo reads like their Cancel.
+	if (!undoToast || isOverlayOpen) return null;
 	const action = { label: undoLabel, onPress: acceptUndoOffer };
 	return <ToastCard message={undoToast.message} tone="success" action={action} />;
 }
@@ -87,12 +102,18 @@ function UndoToast({ isScreenReaderEnabled }: ToastHostProps): ReactElement | nu
 export function ToastHost(props: ToastHostProps): ReactElement | null {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
+	const isOverlayOpen = useIsOverlayOpen();
 	// A message can contain a document name, so its display and its announcement wait for the unlock.
 	if (useIsContentHidden()) return null;
+	const position = isOverlayOpen
+		? { top: insets.top + SPACING.sm }
+		: { bottom: insets.bottom + BOTTOM_OFFSET };
 	return (
-		<KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-			<MessageToast />
-			<UndoToast {...props} />
+		<KeyboardStickyView enabled={!isOverlayOpen} style={[styles.container, position]}>
+			<ColorSchemeContext value="dark">
+				<MessageToast />
+				<UndoToast {...props} />
+			</ColorSchemeContext>
 		</KeyboardStickyView>
 	);
 }
@@ -100,16 +121,15 @@ export function ToastHost(props: ToastHostProps): ReactElement | null {
 const useStyles = createThemedStyles((colors) => ({
 	container: {
 		position: "absolute",
-		left: SPACING.lg,
-		right: SPACING.lg,
+		left: SPACING.md,
+		right: SPACING.md,
 		alignItems: "center",
 		gap: SPACING.sm,
 		pointerEvents: "box-none",
 	},
+	row: { flexDirection: "row", alignItems: "center" },
 	toast: {
 		maxWidth: "100%",
-		flexDirection: "row",
-		alignItems: "center",
 		pointerEvents: "box-none",
 		borderWidth: 1,
 		borderColor: colors.outline,
@@ -118,8 +138,6 @@ const useStyles = createThemedStyles((colors) => ({
 	},
 	content: {
 		flexShrink: 1,
-		flexDirection: "row",
-		alignItems: "center",
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.md,
 		paddingVertical: 10,
@@ -129,9 +147,11 @@ const useStyles = createThemedStyles((colors) => ({
 	actionButton: {
 		alignSelf: "stretch",
 		minHeight: TOUCH_SIZE,
+		alignItems: "flex-end",
 		justifyContent: "center",
 		paddingLeft: SPACING.sm,
 		paddingRight: SPACING.md,
 	},
+	stackedActionButton: { marginTop: -SPACING.md },
 	actionLabel: { color: colors.linkOnControl },
 }));

@@ -59,8 +59,9 @@ export const library: typeof english = {
 		searchIn: "Rechercher dans {{name}}",
 		showAs: { grid: "Afficher en grille", list: "Afficher en liste" },
 		changeDate: "Changer la date",
+		dateChanged: "Document daté du {{date}}",
 		combine: "Fusionner",
-		shareAs: "Partager en…",
+		shareAs: "Exporter…",
 		empty: "Aucun document pour l’instant",
 		moreActions: "Plus d’actions pour {{name}}",
 		uncountedPdf: "PDF",
@@ -120,6 +121,7 @@ export const library: typeof english = {
 	},
 	search: {
 		label: "Rechercher des documents",
+		shortLabel: "Rechercher",
 		placeholder: "Rechercher par nom",
 		recent: "Documents récents",
 		noMatch: "Aucun document ne correspond à « {{query}} ».",

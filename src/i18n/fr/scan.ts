@@ -79,7 +79,7 @@ export const scan: typeof english = {
 		preparing: "Préparation de la page",
 		previewImage: "Aperçu de la page",
 		failedTitle: "Cette page n’a pas pu être préparée",
-		keepPhoto: "Utiliser la photo telle quelle",
+		keepPhoto: "Garder la photo brute",
 	},
 	looks: {
 		color: "Couleur",

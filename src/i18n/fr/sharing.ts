@@ -6,7 +6,7 @@ export const sharing: typeof english = {
 	recognizing: "Lecture du texte : page {{position, number}} sur {{count, number}}…",
 	skip: "Passer",
 	shareAs: {
-		title: "Partager en",
+		title: "Exporter",
 		format: "Format",
 		pdf: "PDF",
 		pictures: "Images",

@@ -62,14 +62,15 @@ export function useIsAutomaticBackupRunning(): boolean {
 	return useStore(useServices().backup.jobs.state, ({ job }) => job?.isAutomatic === true);
 }
 
-/** Undefined until it has been read. */
-export function useBackupCoverage(): Coverage | undefined {
+/** Undefined until it has been read. Without `isEnabled`, it keeps its last value. */
+export function useBackupCoverage({ isEnabled = true } = {}): Coverage | undefined {
 	const { backup, device } = useServices();
 	const { version } = useStore(backup.coverage.state);
 	return useQuery({
 		queryKey: [LIBRARY_QUERY_KEY, "backupCoverage", version],
 		// It reads every page row, so the screen's other queries go first.
 		queryFn: () => device.waitForIdle().then(() => backup.coverage.getCoverage()),
+		enabled: isEnabled,
 		placeholderData: keepPreviousData,
 	}).data;
 }

@@ -78,8 +78,13 @@ export function useDefaultDestination(origin: DocumentLocation | null): Document
 	return categoryId ? { categoryId, folderId: folder?.id ?? null } : null;
 }
 
-/** Returns a function that replaces the stack with Home, the category and, if any, the folder. */
-export function useShowLocation(): (location: DocumentLocation) => void {
+/**
+ * Returns a function that replaces the stack with Home, the category and, if any, the folder. With
+ * `resetsLists`, a list that is already open loses its selection and its scroll position.
+ */
+export function useShowLocation({
+	resetsLists = false,
+} = {}): (location: DocumentLocation) => void {
 	const navigation = useNavigation();
 	return ({ categoryId, folderId }) => {
 		const locations: DocumentLocation[] = [{ categoryId, folderId: null }];
@@ -91,6 +96,7 @@ export function useShowLocation(): (location: DocumentLocation) => void {
 				(params) =>
 					state.routes.find(
 						(route) =>
+							!resetsLists &&
 							route.name === "Location" &&
 							getParentId(route.params as DocumentLocation) === getParentId(params),
 					) ?? { name: "Location", params },

@@ -1,7 +1,7 @@
-import { getButton, getItem, openItems, pressButtons } from "./support/app";
+import { getButton, getItem, openApp, openItems, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { pressSortableItem } from "./support/gestures";
-import { getDocumentRows, openLibrary } from "./support/library";
+import { createFolder, getDocumentRows, openLibrary } from "./support/library";
 
 test("Home lists the recent documents, and a tap opens one", async ({ page }) => {
 	await openLibrary(page, "Business/Lease", "Travel/Tickets/Train");
@@ -26,4 +26,16 @@ test("a dragged category keeps its new position", async ({ page }) => {
 
 	await pressButtons(page, "Edit categories");
 	await expect(page.getByRole("dialog")).toContainText("FinancialEducationBusinessPayments");
+});
+
+test("after a change, Home shows its backup reminder before it is read again", async ({ page }) => {
+	await openApp(page, "seed=3");
+	await getButton(page, /^Set up backup/).waitFor();
+	await openItems(page, "Travel");
+	await page.evaluate(() => {
+		window.requestIdleCallback = () => 0;
+	});
+	await createFolder(page, "Visas");
+	await pressButtons(page, "Back");
+	await expect(getButton(page, /^Set up backup/)).toBeVisible();
 });

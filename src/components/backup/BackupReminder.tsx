@@ -16,6 +16,7 @@ import {
 	useIsAutomaticBackupRunning,
 	useRunningJobKind,
 } from "@/hooks/backups";
+import type { Coverage } from "@/services/backup/BackupCoverage";
 import type { DismissibleReminder } from "@/services/backup/backupSettingsStore";
 import { type BackupStatus, hasFailedRestore } from "@/services/backup/backupStatusStore";
 import { type ReminderAction, ReminderLine } from "./ReminderLine";
@@ -76,16 +77,8 @@ function useBackupAction(): ReminderAction {
 	};
 }
 
-/** A component of its own, so that Home reads the coverage only when it may show. */
-function OverdueLine(props: { action: ReminderAction; onDismiss(): void }): ReactElement | null {
-	const { t } = useTranslation();
-	const coverage = useBackupCoverage();
-	if (!coverage?.isOverdue) return null;
-	const count = coverage.unprotectedCount;
-	const message = count
-		? t("backup.status.unprotected", { count })
-		: t("backup.status.changedDetail");
-	return <ReminderLine message={message} {...props} />;
+function describeOverdue({ unprotectedCount: count }: Coverage): string {
+	return count ? t("backup.status.unprotected", { count }) : t("backup.status.changedDetail");
 }
 
 /** Home's one line about backups. It shows only what needs the user. */
@@ -99,6 +92,9 @@ export function BackupReminder(): ReactElement | null {
 	const dismissRestoreOffer = useDismissRestoreOffer();
 	const clearFailure = useClearFailure();
 	const action = useBackupAction();
+	const isOverdueDismissed = dismissedReminders.includes("unprotected");
+	// After Back, the last value shows at once. A line that came later would move Home under the finger.
+	const coverage = useBackupCoverage({ isEnabled: isFocused && !isOverdueDismissed });
 
 	function dismissReminder(reminder: DismissibleReminder): void {
 		updateSettings({ dismissedReminders: [...dismissedReminders, reminder] });
@@ -132,6 +128,12 @@ export function BackupReminder(): ReactElement | null {
 			/>
 		);
 	}
-	if (dismissedReminders.includes("unprotected")) return null;
-	return <OverdueLine action={action} onDismiss={() => dismissReminder("unprotected")} />;
+	if (isOverdueDismissed || !coverage?.isOverdue) return null;
+	return (
+		<ReminderLine
+			message={describeOverdue(coverage)}
+			action={action}
+			onDismiss={() => dismissReminder("unprotected")}
+		/>
+	);
 }

@@ -31,8 +31,8 @@ export function ReminderLine({ message, action, onDismiss }: ReminderLineProps):
 		<View style={styles.line}>
 			<Touchable
 				aria-label={`${action.label}, ${message}`}
-				disabled={action.isBusy}
-				onPress={() => action.onPress()}
+				aria-busy={action.isBusy}
+				onPress={() => !action.isBusy && action.onPress()}
 				style={styles.action}
 			>
 				{!hasLargeText && <CloudAlert size={ICON_SIZE.small} color={colors.warning} />}
@@ -40,7 +40,7 @@ export function ReminderLine({ message, action, onDismiss }: ReminderLineProps):
 					<Text variant="caption" tone="muted">
 						{message}
 					</Text>
-					<Text variant="label" tone="link">
+					<Text variant="label" tone={action.isBusy ? "muted" : "link"}>
 						{action.label}
 					</Text>
 				</View>

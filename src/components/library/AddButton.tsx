@@ -88,5 +88,5 @@ const useStyles = createThemedStyles((colors) => ({
 	},
 	button: { width: BUTTON_SIZE, height: BUTTON_SIZE },
 	primary: { backgroundColor: colors.primary },
-	secondary: { backgroundColor: colors.control },
+	secondary: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.control },
 }));

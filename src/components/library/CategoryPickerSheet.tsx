@@ -1,7 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconBadge } from "@/components/ui/IconBadge";
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import { useCategories } from "@/hooks/categories";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
@@ -27,13 +26,14 @@ export function CategoryPickerSheet({
 		...categories.map((category) => ({
 			id: category.id,
 			label: category.name,
-			leading: <IconBadge {...getCategoryAppearance(category.icon)} />,
+			...getCategoryAppearance(category.icon),
 			isSelected: category.id === selectedId,
 			onPress: () => onSelect(category),
 		})),
 		{
 			label: t("library.add.newCategory"),
-			leading: <IconBadge Icon={Plus} tint="text" />,
+			Icon: Plus,
+			tint: "text",
 			onPress: onCreate,
 		},
 	];

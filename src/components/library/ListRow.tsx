@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { ICON_BUTTON_MARGIN, ICON_SIZE, SPACING } from "@/theme/tokens";
 import { ItemName } from "./ItemName";
@@ -36,6 +37,7 @@ export function ListRow<Item extends { id: string; name: string }>({
 }: ListRowProps<Item>): ReactElement {
 	const { t } = useTranslation();
 	const styles = useStyles();
+	const hasLargeText = useHasLargeText();
 	const isSelecting = isSelected !== undefined;
 	const pressProps = getPressProps({ item, actions, isSelected });
 
@@ -56,8 +58,8 @@ export function ListRow<Item extends { id: string; name: string }>({
 						{leading}
 						<View style={styles.text}>
 							<ItemName name={item.name} searchText={searchText} />
-							<Text variant="caption" tone="muted" numberOfLines={2}>
-								{details.join(" · ")}
+							<Text variant="caption" tone="muted" numberOfLines={hasLargeText ? undefined : 2}>
+								{details.join(hasLargeText ? "\n" : " · ")}
 							</Text>
 							{snippet}
 						</View>

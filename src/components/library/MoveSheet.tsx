@@ -3,13 +3,13 @@ import FolderPlus from "lucide-react-native/icons/folder-plus";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { IconBadge } from "@/components/ui/IconBadge";
 import { Row, type RowProps } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useCategories } from "@/hooks/categories";
 import { useMoveDocuments } from "@/hooks/documents";
 import { useFolders } from "@/hooks/folders";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { useOverlay } from "@/hooks/ui/useOverlay";
 import { getParentId } from "@/services/library/locations";
 import type { DocumentLocation } from "@/services/library/types";
@@ -33,6 +33,7 @@ export function MoveSheet({
 	onClose,
 }: MoveSheetProps): ReactElement {
 	const { t } = useTranslation();
+	const hasLargeText = useHasLargeText();
 	const colors = useColors();
 	const [overlay, openOverlay] = useOverlay();
 	const { data: categories = [] } = useCategories();
@@ -83,7 +84,7 @@ export function MoveSheet({
 					<Fragment key={categoryId}>
 						<Row
 							label={categoryName}
-							leading={<IconBadge {...getCategoryAppearance(icon)} />}
+							{...getCategoryAppearance(icon)}
 							{...getTargetProps({ categoryId, folderId: null })}
 						/>
 						{folders
@@ -93,7 +94,7 @@ export function MoveSheet({
 									key={folder.id}
 									label={folder.name}
 									leading={<FolderIcon size={ICON_SIZE.small} color={colors.muted} />}
-									style={styles.folderRow}
+									style={!hasLargeText && styles.folderRow}
 									{...getTargetProps({ categoryId, folderId: folder.id })}
 								/>
 							))}
@@ -101,7 +102,8 @@ export function MoveSheet({
 				))}
 				<Row
 					label={t("library.add.newFolder")}
-					leading={<IconBadge Icon={FolderPlus} tint="text" />}
+					Icon={FolderPlus}
+					tint="text"
 					onPress={openParentPicker}
 				/>
 			</Sheet>

@@ -34,6 +34,11 @@ function NameForm({
 		defaultValues: { name: initialName },
 		onSubmit: ({ value }) => onSubmit(value.name),
 	});
+
+	function submitOnce(): void {
+		if (!form.state.isSubmitting && !submission.isPending) void form.handleSubmit();
+	}
+
 	const nameField = (
 		<form.Field
 			name="name"
@@ -46,7 +51,7 @@ function NameForm({
 					field={field}
 					errorMessage={submission.error ? getErrorMessage(submission.error) : undefined}
 					autoFocus={autoFocus}
-					onSubmitEditing={() => form.handleSubmit()}
+					onSubmitEditing={submitOnce}
 				/>
 			)}
 		</form.Field>
@@ -55,7 +60,7 @@ function NameForm({
 		<ConfirmButtons
 			confirmLabel={submitLabel}
 			isBusy={submission.isPending}
-			onConfirm={form.handleSubmit}
+			onConfirm={submitOnce}
 			onClose={onClose}
 		/>
 	);

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import FileOutput from "lucide-react-native/icons/file-output";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Merge from "lucide-react-native/icons/merge";
@@ -44,7 +43,7 @@ export function SelectionHeader({
 	const { t } = useTranslation();
 	const documentIds = [...(selection.selectedIds ?? [])];
 	const sizeBytes = useTotalSize(documentIds);
-	useHardwareBack(selection.endSelection, useIsFocused());
+	useHardwareBack(selection.endSelection);
 	return (
 		<View style={styles.header}>
 			<IconButton
@@ -84,11 +83,6 @@ export function SelectionToolbar({ selection, location }: SelectionToolbarProps)
 	const actionProps = { documentIds, onCompleted: selection.endSelection };
 	const isEmpty = documentIds.length === 0;
 
-	function combineSelection(): void {
-		openCombine(documentIds);
-		selection.endSelection();
-	}
-
 	return (
 		<Toolbar>
 			<ToolbarButton
@@ -101,7 +95,7 @@ export function SelectionToolbar({ selection, location }: SelectionToolbarProps)
 				label={t("library.list.combine")}
 				Icon={Merge}
 				disabled={documentIds.length < 2}
-				onPress={combineSelection}
+				onPress={() => openCombine(documentIds)}
 			/>
 			<ToolbarButton
 				label={t("common.share")}

@@ -14,7 +14,8 @@ import type { OpenOverlay } from "@/hooks/ui/useOverlay";
 import type { Selection } from "@/hooks/ui/useSelection";
 import type { DateField } from "@/services/library/documentFilters";
 import type { Document, FolderSummary } from "@/services/library/types";
-import { formatMonth } from "@/utils/format";
+import { formatDay, formatMonth } from "@/utils/format";
+import { showToast } from "@/utils/toastStore";
 import { DocumentDateDialog } from "./DocumentDateDialog";
 import { DeleteDocumentsDialog, RenameDocumentDialog } from "./DocumentDialogs";
 import { getDocumentMonth } from "./documentDetails";
@@ -75,6 +76,12 @@ export function useDocumentRowActions(
 			openOverlay(DeleteDocumentsDialog, { documentIds: [id], name }),
 	};
 
+	/** Most orders show the modified date, so the row itself may not change. */
+	function changeDate(id: string, documentDate: string): void {
+		const message = t("library.list.dateChanged", { date: formatDay(documentDate) });
+		setDocumentDate({ id, documentDate }, { onSuccess: () => showToast(message) });
+	}
+
 	function getMonthMenuItem(document: Document, dateField: DateField): MenuItem {
 		const month = getDocumentMonth(document, dateField);
 		return {
@@ -103,7 +110,7 @@ export function useDocumentRowActions(
 				onPress: () =>
 					openOverlay(DocumentDateDialog, {
 						value: document.documentDate,
-						onChange: (documentDate) => setDocumentDate({ id, documentDate }),
+						onChange: (documentDate) => changeDate(id, documentDate),
 					}),
 			},
 			...getSwipeMenuItems(swipeActions, document),

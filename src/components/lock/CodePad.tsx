@@ -2,7 +2,7 @@ import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { type LayoutRectangle, ScrollView, View, type ViewStyle } from "react-native";
 import Animated, { type AnimatedStyle } from "react-native-reanimated";
-import { Text } from "@/components/ui/Text";
+import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext, Text } from "@/components/ui/Text";
 import { createThemedStyles, useColors } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 import { CodeDots } from "./CodeDots";
@@ -40,7 +40,11 @@ function CodePadContent({
 	const colors = useColors();
 	const styles = useStyles();
 	const { hasTwoColumns, hasBadge, gap, keySize } = getCodePadLayout(size.width, size.height);
-	const actionSlot = <View style={styles.action}>{action}</View>;
+	const actionSlot = (
+		<View style={styles.action}>
+			<MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>{action}</MaxFontScaleContext>
+		</View>
+	);
 
 	return (
 		<View style={[styles.content, hasTwoColumns && styles.twoColumns]}>
@@ -54,7 +58,7 @@ function CodePadContent({
 					role="heading"
 					variant={isStandalone ? "title" : "heading"}
 					isCentered
-					maxFontSizeMultiplier={1.3}
+					maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
 				>
 					{title}
 				</Text>
@@ -94,7 +98,7 @@ export function CodePad(props: CodePadProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
 	scrollContent: { flexGrow: 1, justifyContent: "center" },
-	content: { alignItems: "center", paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+	content: { alignItems: "center", paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm },
 	twoColumns: { flexDirection: "row", gap: SPACING.lg },
 	prompt: { maxWidth: "100%", alignItems: "center" },
 	promptColumn: { flex: 1 },

@@ -7,6 +7,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import { SPACING } from "@/theme/tokens";
 
 const ERROR_AND_BUTTON_HEIGHT = 96;
@@ -23,11 +24,12 @@ export function PasswordForm({
 	onSubmit,
 }: PasswordFormProps): ReactElement {
 	const { t } = useTranslation();
+	const hasLargeText = useHasLargeText();
 	const [password, setPassword] = useState("");
 	return (
 		<ScrollContent keyboardClearance={ERROR_AND_BUTTON_HEIGHT}>
 			<View style={styles.heading}>
-				<IconBadge Icon={FileLock} tint="link" size={48} />
+				{!hasLargeText && <IconBadge Icon={FileLock} tint="link" size={48} />}
 				<Text variant="strong" style={styles.title}>
 					{title ?? t("viewer.password.title")}
 				</Text>

@@ -95,7 +95,11 @@ export function ScannerScreen({ navigation, route }: ScreenProps<"Scanner">): Re
 							onPress={() => editor.discardPage(draftId, reviewedPage.id)}
 						/>
 						{addPageButton}
-						<Button label={t("scan.review.keep")} onPress={() => showStep("overview")} />
+						<Button
+							label={t("scan.review.keep")}
+							variant={reviewedPage.hasFailed ? "secondary" : "primary"}
+							onPress={() => showStep("overview")}
+						/>
 					</PageReview>
 				)}
 				{step.name === "overview" && (

@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Text } from "@/components/ui/Text";
 import { useBackupStatus, useCancelConnect, useConnectDrive } from "@/hooks/backups";
+import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import type { BackupSummary } from "@/services/backup/apiContract";
 import { useColors } from "@/theme/colorScheme";
@@ -28,6 +29,7 @@ interface ConnectDialogProps extends OverlayProps {
 export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): ReactElement {
 	const { t } = useTranslation();
 	const colors = useColors();
+	const hasLargeText = useHasLargeText();
 	const cancelConnect = useCancelConnect();
 	// Read once, because the flag is cleared shortly before the dialog closes.
 	const [{ isReconnectRequired }] = useState(useBackupStatus());
@@ -58,7 +60,7 @@ export function ConnectDialog({ onConnect, onClose }: ConnectDialogProps): React
 			{!isReconnectRequired &&
 				TOPICS.map(({ key, Icon }) => (
 					<View key={key} style={styles.topic}>
-						<Icon size={ICON_SIZE.regular} color={colors.link} />
+						{!hasLargeText && <Icon size={ICON_SIZE.regular} color={colors.link} />}
 						<Text tone="muted" style={styles.text}>
 							{t(`backup.drive.explanation.${key}`)}
 						</Text>

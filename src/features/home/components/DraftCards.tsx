@@ -20,7 +20,7 @@ function DraftCard({ draft }: { draft: Draft }): ReactElement | null {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { resumeDraft, discardDraft } = useDraftActions();
-	const description = [name, t("common.pageCount", { count: pages.length })]
+	const description = [name.trim(), t("common.pageCount", { count: pages.length })]
 		.filter(Boolean)
 		.join(" · ");
 

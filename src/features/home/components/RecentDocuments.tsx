@@ -34,8 +34,8 @@ function RecentDocumentCard({ document }: { document: Document }): ReactElement 
 			<DocumentThumbnail path={document.thumbnailPath} />
 			<View style={styles.text}>
 				<ItemName name={document.name} variant="label" />
-				<Text variant="caption" tone="muted" numberOfLines={1}>
-					{details.join(" · ")}
+				<Text variant="caption" tone="muted" numberOfLines={hasLargeText ? 2 : 1}>
+					{details.join(hasLargeText ? "\n" : " · ")}
 				</Text>
 			</View>
 		</Touchable>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DocumentThumbnail } from "@/components/library/DocumentThumbnail";
 import { formatFileType } from "@/components/library/formatFileType";
+import { ItemName } from "@/components/library/ItemName";
 import { Text } from "@/components/ui/Text";
 import type { ImportEntry } from "@/services/import/types";
 import { SPACING } from "@/theme/tokens";
@@ -24,7 +25,7 @@ export function EntrySummary({
 		<View style={styles.row}>
 			<DocumentThumbnail path={thumbnailPath} />
 			<View style={styles.text}>
-				<Text numberOfLines={2}>{fileName}</Text>
+				<ItemName name={fileName} />
 				<Text variant="caption" tone="muted">
 					{details.filter(Boolean).join(" · ")}
 				</Text>

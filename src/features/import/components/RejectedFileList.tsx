@@ -2,6 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ItemName } from "@/components/library/ItemName";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import type { RejectedFile } from "@/services/import/types";
@@ -20,7 +21,7 @@ export function RejectedFileList({ files }: { files: RejectedFile[] }): ReactEle
 					<View key={id} accessible style={styles.row}>
 						<CircleAlert size={ICON_SIZE.regular} color={colors.error} />
 						<View style={styles.text}>
-							<Text numberOfLines={2}>{fileName}</Text>
+							<ItemName name={fileName} />
 							<Text variant="caption" tone="error">
 								{getErrorMessage(error)}
 							</Text>

@@ -10,12 +10,9 @@ import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useCodeLength, useLockActions } from "@/hooks/lock";
 import { usePreference } from "@/hooks/preferences";
 import { BACKGROUND_TIMEOUT_SECONDS } from "@/services/lock/backgroundTimeout";
-import { useColors } from "@/theme/colorScheme";
-import { ICON_SIZE } from "@/theme/tokens";
 
 export function PrivacySettingsSection(): ReactElement {
 	const { t } = useTranslation();
-	const colors = useColors();
 	const navigation = useNavigation();
 	const lock = useLockActions();
 	const hasCode = useCodeLength() !== null;
@@ -32,13 +29,7 @@ export function PrivacySettingsSection(): ReactElement {
 				hasChevron
 				onPress={() => navigation.navigate("PrivacyCode")}
 			/>
-			{hasCode && (
-				<Row
-					label={t("lock.lockNow")}
-					leading={<KeyRound size={ICON_SIZE.regular} color={colors.muted} />}
-					onPress={() => lock.lockApp()}
-				/>
-			)}
+			{hasCode && <Row label={t("lock.lockNow")} Icon={KeyRound} onPress={() => lock.lockApp()} />}
 			<SwitchRow
 				label={t("lock.crashReports")}
 				detail={t("lock.crashReportsDetail")}

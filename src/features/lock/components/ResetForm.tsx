@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { useResetApp, useResetDocumentCount } from "../hooks/useReset";
@@ -24,7 +24,7 @@ export function ResetForm({ onClose }: { onClose(): void }): ReactElement {
 	useHardwareBack(onClose);
 
 	const footer = (
-		<MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>
+		<>
 			<TextField
 				label={t("lock.reset.confirmationLabel", { word: CONFIRMATION_WORD })}
 				errorMessage={
@@ -41,7 +41,7 @@ export function ResetForm({ onClose }: { onClose(): void }): ReactElement {
 				disabled={!isConfirmed || documentCount.isPending}
 				onPress={resetApp}
 			/>
-		</MaxFontScaleContext>
+		</>
 	);
 	return (
 		<>

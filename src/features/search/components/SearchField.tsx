@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BackButton } from "@/components/ui/BackButton";
+import { MAX_CHROME_FONT_SCALE } from "@/components/ui/Text";
 import { TextInput } from "@/components/ui/TextInput";
 import { useDescribeLocation } from "@/hooks/folders";
 import type { DocumentLocation } from "@/services/library/types";
@@ -33,6 +34,7 @@ export function SearchField({ value, scope, onChangeText }: SearchFieldProps): R
 					value={value}
 					onChangeText={onChangeText}
 					maxLength={MAX_SEARCH_LENGTH}
+					maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
 					autoFocus={value === ""}
 					autoCapitalize="none"
 					autoCorrect={false}

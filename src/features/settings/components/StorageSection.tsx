@@ -39,10 +39,8 @@ export function StorageSection(): ReactElement | null {
 	return (
 		<Section title={t("settings.storageUsed")}>
 			<View role="group" aria-label={t("settings.storageUsed")} style={styles.content}>
-				<View style={styles.line}>
-					<Text variant="strong" style={styles.name}>
-						{formatBytes(usage.libraryBytes + usage.unsavedBytes)}
-					</Text>
+				<View style={styles.nameAndValue}>
+					<Text variant="strong">{formatBytes(usage.libraryBytes + usage.unsavedBytes)}</Text>
 					<Text variant="caption" tone="muted">
 						{t("common.documentCount", { count: totals.documentCount })}
 					</Text>
@@ -59,12 +57,14 @@ export function StorageSection(): ReactElement | null {
 				{parts.map(({ id, name, sizeBytes, tint }) => (
 					<View key={id} accessible style={styles.line}>
 						<View style={[styles.dot, { backgroundColor: tint }]} />
-						<Text variant="caption" style={styles.name}>
-							{name}
-						</Text>
-						<Text variant="caption" tone="muted">
-							{formatBytes(sizeBytes)}
-						</Text>
+						<View style={[styles.nameAndValue, styles.part]}>
+							<Text variant="caption" style={styles.name}>
+								{name}
+							</Text>
+							<Text variant="caption" tone="muted">
+								{formatBytes(sizeBytes)}
+							</Text>
+						</View>
 					</View>
 				))}
 			</View>
@@ -74,8 +74,16 @@ export function StorageSection(): ReactElement | null {
 
 const styles = StyleSheet.create({
 	content: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+	nameAndValue: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		columnGap: SPACING.sm,
+	},
 	line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-	name: { flex: 1 },
+	part: { flex: 1 },
+	name: { flexShrink: 1 },
 	bar: { height: 8, flexDirection: "row", gap: 2, overflow: "hidden", borderRadius: RADIUS.circle },
 	segment: { minWidth: 2 },
 	dot: { width: 8, height: 8, borderRadius: RADIUS.circle },

@@ -32,7 +32,7 @@ interface CombineFormProps {
 
 export function CombineForm({ workspace, initialDocuments }: CombineFormProps): ReactElement {
 	const { t } = useTranslation();
-	const showLocation = useShowLocation();
+	const showLocation = useShowLocation({ resetsLists: true });
 	const combining = useCombineDocuments(workspace);
 	const [documents, setDocuments] = useState(initialDocuments);
 	const [deletesOriginals, setDeletesOriginals] = useState(false);

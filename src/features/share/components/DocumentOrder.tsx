@@ -4,10 +4,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DocumentThumbnail } from "@/components/library/DocumentThumbnail";
+import { ItemName } from "@/components/library/ItemName";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Section } from "@/components/ui/Section";
-import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
 import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import type { OpenedDocument } from "@/services/pdf/openDocuments";
 import { SPACING } from "@/theme/tokens";
@@ -37,9 +38,7 @@ export function DocumentOrder({ documents, onChange }: DocumentOrderProps): Reac
 				<View key={id} style={styles.row}>
 					{!hasLargeText && <DocumentThumbnail path={thumbnailPath} />}
 					<View style={[styles.text, !hasLargeText && styles.indented]}>
-						<Text numberOfLines={2} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-							{name}
-						</Text>
+						<ItemName name={name} variant={hasLargeText ? "caption" : "body"} />
 						<Text variant="caption" tone="muted">
 							{t("common.pageCount", { count: pageCount })}
 						</Text>

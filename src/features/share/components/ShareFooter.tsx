@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
 import type { PdfWorkspace } from "@/services/pdf/PdfWorkspace";
 import type { PreparedShare } from "@/services/share/types";
 import { SPACING, TOUCH_SIZE } from "@/theme/tokens";
@@ -65,7 +65,7 @@ export function ShareFooter({
 	}
 
 	return (
-		<MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>
+		<>
 			<View aria-live={query.isPending ? "off" : "polite"} style={styles.status}>
 				{query.isPending && <JobProgress store={progressStore} />}
 				{error && <Note message={getErrorMessage(error)} />}
@@ -73,7 +73,7 @@ export function ShareFooter({
 				{share && <ShareSummary {...share} />}
 			</View>
 			{renderButton()}
-		</MaxFontScaleContext>
+		</>
 	);
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Text } from "@/components/ui/Text";
+import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 
@@ -11,10 +11,10 @@ export function DamageWarning({ message }: { message: string }): ReactElement {
 	const styles = useStyles();
 	return (
 		<View role="alert" style={styles.warning}>
-			<Text variant="label" tone="error" maxFontSizeMultiplier={1.5}>
+			<Text variant="label" tone="error" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
 				{message}
 			</Text>
-			<Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
+			<Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
 				{t("viewer.damageAdvice")}
 			</Text>
 		</View>

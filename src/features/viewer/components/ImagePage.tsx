@@ -16,6 +16,8 @@ import { scaleSize } from "@/utils/size";
 const OVERSAMPLING = 2;
 // Android cannot draw a bitmap of over 100 MB, at 4 bytes a pixel.
 const MAX_DECODED_PIXEL_COUNT = 22_000_000;
+// A smaller placeholder has room for its icon only.
+const MIN_SIDE_WITH_MESSAGE = 180;
 
 function getOversampling({ width, height }: Size): number {
 	const maxScale = Math.sqrt(MAX_DECODED_PIXEL_COUNT / (width * height));
@@ -34,9 +36,11 @@ export function ImagePage({ page, size }: { page: Page; size: Size }): ReactElem
 		return (
 			<View style={[styles.page, styles.placeholder, { maxHeight: size.width * Math.SQRT2 }]}>
 				<ImageOff size={40} color={colors.muted} />
-				<Text tone="muted" isCentered maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-					{t("viewer.cannotShowPage")}
-				</Text>
+				{Math.min(size.width, size.height) >= MIN_SIDE_WITH_MESSAGE && (
+					<Text tone="muted" isCentered maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+						{t("viewer.cannotShowPage")}
+					</Text>
+				)}
 			</View>
 		);
 	}
@@ -73,6 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
 		borderColor: colors.paperEdge,
 		backgroundColor: colors.paper,
 	},
-	placeholder: { gap: SPACING.md, padding: SPACING.lg },
+	placeholder: { gap: SPACING.md, padding: SPACING.sm },
 	image: { position: "absolute" },
 }));

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext } from "@/components/ui/Text";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { SPACING } from "@/theme/tokens";
 
@@ -29,7 +30,9 @@ export function ActionList<Item>({
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={<View style={styles.header}>{header}</View>}
 			/>
-			<View style={styles.actions}>{actions}</View>
+			<View style={styles.actions}>
+				<MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>{actions}</MaxFontScaleContext>
+			</View>
 		</>
 	);
 }

@@ -25,6 +25,7 @@ export function OpeningFailure({ error, onRetry }: OpeningFailureProps): ReactEl
 	const isPermanent =
 		isDamageError(error) ||
 		hasErrorCode(error, "archive.errors.tooNew") ||
+		hasErrorCode(error, "backup.errors.backupNotFound") ||
 		hasErrorCode(error, "backup.errors.reconnectRequired");
 	return (
 		<EmptyState

@@ -49,6 +49,9 @@ export function RecoveryKeyForm({ keyId, onAccept }: RecoveryKeyFormProps): Reac
 				label={t("archive.encryption.key")}
 				value={text}
 				errorMessage={acceptance.error ? getErrorMessage(acceptance.error) : undefined}
+				// One line cannot show the whole key.
+				multiline
+				blurOnSubmit
 				autoFocus
 				autoCapitalize="characters"
 				autoCorrect={false}

@@ -7,7 +7,6 @@ import { Dialog } from "@/components/ui/Dialog";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useCodeLength } from "@/hooks/lock";
-import { useHasLargeText } from "@/hooks/ui/useHasLargeText";
 import type { OverlayProps } from "@/hooks/ui/useOverlay";
 import type { ComparedDocument } from "@/services/backup/restore/types";
 import type { SafetyBackupOutcome } from "../../hooks/restores";
@@ -33,7 +32,6 @@ export function ReplaceDialog({
 }: ReplaceDialogProps): ReactElement {
 	const { t } = useTranslation();
 	const hasCode = useCodeLength() !== null;
-	const hasLargeText = useHasLargeText();
 	const count = discardedDocuments.length;
 
 	function closeAndCall(callback: () => void): void {
@@ -41,16 +39,18 @@ export function ReplaceDialog({
 		callback();
 	}
 
-	const backUpButton = count > 0 && !backupOutcome && (
-		<Button label={t("archive.replace.backUpFirst")} onPress={() => closeAndCall(onBackUp)} />
-	);
 	return (
 		<Dialog
 			title={t("archive.replace.title")}
 			message={t("archive.replace.loses", { count })}
 			buttons={
 				<>
-					{!hasLargeText && backUpButton}
+					{count > 0 && !backupOutcome && (
+						<Button
+							label={t("archive.replace.backUpFirst")}
+							onPress={() => closeAndCall(onBackUp)}
+						/>
+					)}
 					<ConfirmButtons
 						confirmLabel={t("archive.compare.replace")}
 						isDestructive={count > 0}
@@ -64,7 +64,6 @@ export function ReplaceDialog({
 			{backupOutcome && (
 				<Notice Icon={CircleCheck} tone="success" title={t(`archive.replace.${backupOutcome}`)} />
 			)}
-			{hasLargeText && backUpButton}
 			{count > 0 && (
 				<Section>
 					{discardedDocuments.slice(0, MAX_NAME_COUNT).map(({ id, name }) => (

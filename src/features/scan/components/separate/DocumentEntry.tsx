@@ -90,13 +90,13 @@ export function DocumentEntry({
 			{isOpen && (
 				<View style={styles.fields}>
 					<NameField kind="document" field={nameField} />
-					<DocumentDateField
-						value={details.documentDate}
-						onChange={(documentDate) => setDetails({ documentDate })}
-					/>
 					<DestinationFields
 						value={details.location}
 						onChange={(location) => setDetails({ location })}
+					/>
+					<DocumentDateField
+						value={details.documentDate}
+						onChange={(documentDate) => setDetails({ documentDate })}
 					/>
 					<View>
 						<Button

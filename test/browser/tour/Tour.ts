@@ -64,6 +64,20 @@ export class Tour {
 		await this.page.getByText(this.t(key, values)).filter({ visible: true }).first().waitFor();
 	}
 
+	/** Changes a persisted store. The app reads it at its next launch. */
+	updateStore(name: string, changes: object) {
+		return this.page.evaluate(
+			({ key, changes }) => {
+				const stored = JSON.parse(localStorage.getItem(key) ?? "{}");
+				localStorage.setItem(
+					key,
+					JSON.stringify({ ...stored, state: { ...stored.state, ...changes } }),
+				);
+			},
+			{ key: `settings\\${name}`, changes },
+		);
+	}
+
 	async submitName(name: string) {
 		const field = this.getField("library.fields.name");
 		await field.fill(name);

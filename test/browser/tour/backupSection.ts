@@ -5,13 +5,13 @@ import { deleteStoredFile, listStoredFiles, pressButtons, writeSetting } from ".
 import { CHUNK_URL_PATTERN } from "../support/backup";
 import { LONG_NAMES, type Tour } from "./Tour";
 
-async function reportSettings(tour: Tour, stateName: string) {
+export async function reportSettings(tour: Tour, stateName: string) {
 	const heading = tour.page.getByRole("heading", { name: tour.t("backup.title"), exact: true });
 	await heading.evaluate((element) => element.scrollIntoView());
 	await tour.reportState(stateName);
 }
 
-async function grantDriveAccess(tour: Tour) {
+export async function grantDriveAccess(tour: Tour) {
 	const popup = tour.page.waitForEvent("popup");
 	await tour.pressButtons("backup.drive.continue");
 	await pressButtons(await popup, "Allow");
@@ -121,6 +121,9 @@ async function visitQuestions(tour: Tour) {
 	await grantDriveAccess(tour);
 	await tour.waitForText("backup.offer.title");
 	await tour.reportState("restore offer");
+	await tour.openApp();
+	await tour.waitForText("backup.reminder.offer");
+	await tour.reportState("Home with a restore offer");
 }
 
 export async function visitBackup(tour: Tour) {

@@ -1,9 +1,11 @@
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { runInBrowser, setSafeAreaInsets } from "./runInBrowser";
-import { TOUR_SECTIONS } from "./sections";
+import { FAILURE_SECTIONS, TOUR_SECTIONS } from "./sections";
 import { simulateFontScale } from "./simulateFontScale";
 import { LOCALES, Tour } from "./Tour";
+
+const SECTIONS = { ...TOUR_SECTIONS, ...FAILURE_SECTIONS };
 
 const DEVICES = {
 	small: { viewport: { width: 320, height: 568 }, insets: { top: 20 } },
@@ -38,14 +40,14 @@ function captureSection(sectionName: string) {
 			await setSafeAreaInsets(page, insets);
 			await simulateFontScale(page, Number(options["font-scale"]));
 			const tour = new Tour({ page, backend, language: options.language, onState: captureState });
-			await TOUR_SECTIONS[sectionName](tour);
+			await SECTIONS[sectionName](tour);
 		},
 	);
 }
 
 /** Saves a screenshot of each state in the sections named on the command line, or in all. */
 async function captureTour() {
-	for (const sectionName of sectionNames.length > 0 ? sectionNames : Object.keys(TOUR_SECTIONS)) {
+	for (const sectionName of sectionNames.length > 0 ? sectionNames : Object.keys(SECTIONS)) {
 		await captureSection(sectionName);
 	}
 }

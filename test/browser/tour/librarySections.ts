@@ -54,6 +54,12 @@ export async function visitLists(tour: Tour) {
 		await tour.submitName(name);
 	}
 	await tour.reportState("category");
+	await tour.pressButtons("common.add", "library.add.newFolder");
+	await tour.getField("library.fields.name").fill("Receipts");
+	await tour.pressButtons("common.create");
+	await tour.waitForText("library.errors.folderNameTaken");
+	await tour.reportState("folder name in use");
+	await tour.pressButtons("common.cancel");
 	await swipeRow(page, LONG_NAMES.folder);
 	await tour.reportState("swiped row");
 	await tour.visitDialog("common.delete", "delete folder");
@@ -85,6 +91,10 @@ export async function visitLists(tour: Tour) {
 	await tour.pressButtons("common.close", "viewer.info.title");
 	await tour.visitDialog("library.fields.documentDate", "document date");
 	await tour.closeSheet();
+	await tour.pressButtons("common.move");
+	await pressButtons(page, LONG_NAMES.folder);
+	await tour.getButton("common.undo").waitFor();
+	await tour.reportState("moved");
 	await tour.pressButtons("common.back");
 
 	await tour.pressButtons("library.search.label");

@@ -43,7 +43,9 @@ async function visitEditor(tour: Tour) {
 	await tour.reportState("choose a position");
 	await tour.pressButtons("common.cancel", "pdf.edit.remove");
 	await tour.reportState("page removed");
-	await tour.pressButtons("common.back", "pdf.edit.discard");
+	await tour.pressButtons("common.back");
+	await tour.reportState("discard changes");
+	await tour.pressButtons("pdf.edit.discard");
 }
 
 async function visitShareAs(tour: Tour) {

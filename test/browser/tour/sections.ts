@@ -1,4 +1,5 @@
 import { visitBackup } from "./backupSection";
+import { visitDriveFailures, visitFailures } from "./failureSections";
 import { visitImportAndViewer } from "./importSection";
 import { visitHome, visitLists } from "./librarySections";
 import { visitPageTools } from "./pagesSection";
@@ -21,3 +22,6 @@ export const TOUR_SECTIONS = {
 	backup: visitBackup,
 	restore: visitRestore,
 };
+
+/** For screenshots only. They break the app's requests, and an uncaught error would fail a test. */
+export const FAILURE_SECTIONS = { failures: visitFailures, drive: visitDriveFailures };

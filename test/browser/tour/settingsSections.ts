@@ -8,6 +8,7 @@ export async function visitSettings(tour: Tour) {
 	await tour.pressButtons("settings.title");
 	await tour.reportState("settings without a server");
 	await tour.visitSheet("scan.settings.quality", "scan quality");
+	await tour.visitSheet("settings.theme", "theme");
 	await tour.visitSheet("settings.language", "language");
 	await tour.reportState("end of settings");
 	await tour.pressButtons("settings.about.title");
@@ -23,6 +24,9 @@ export async function visitSettings(tour: Tour) {
 	await tour.waitForText("library.recovery.title");
 	await tour.reportState("recovery");
 	await tour.visitDialog("common.restore", "confirm recovery");
+	await tour.pressButtons("library.recovery.recover");
+	await tour.waitForText("library.recovery.recovered", { count: 12 });
+	await tour.reportState("recovered");
 }
 
 async function enterWrongCode(tour: Tour) {
@@ -54,6 +58,8 @@ export async function visitLock(tour: Tour) {
 	await tour.pressButtons("lock.forgotCode");
 	await tour.waitForText("lock.reset.documentCount", { count: 3 });
 	await tour.reportState("reset");
+	await page.getByRole("textbox").fill("delete");
+	await tour.reportState("reset in lower case");
 
 	await page.evaluate((key) => localStorage.removeItem(key), SECRET_KEY);
 	await page.goto("/");

@@ -22,8 +22,8 @@ const MIN_TILT = 0.002;
 /** A straighter line with no other edge beside it is as likely to be that of a printed band. */
 const MIN_SOLE_EDGE_TILT = 0.02;
 const MIN_SAMPLE_COUNT = 5;
-/** An edge this short cuts off only a corner of the photo, where the desk may also be lighter. */
-const MAX_CORNER_SAMPLE_COUNT = 14;
+/** An edge this short cuts off only a corner of the photo, so any desk will do. */
+const MAX_CORNER_SAMPLE_COUNT = 12;
 const MAX_CANDIDATE_COUNT = 7;
 const MIN_VISIBLE_FRACTION = 0.5;
 /** Limits on the means of the profile's channels along an edge. */
@@ -42,16 +42,10 @@ function isPaperEdge({ line, profile, direction }: Border, page: Polygon): boole
 	if (end - start < MIN_SAMPLE_COUNT) return false;
 	const getMean = (sums: Float32Array): number => (sums[end] - sums[start]) / (end - start);
 	const desk = direction > 0 ? profile.left : profile.right;
-	const lumaStep =
-		end - start > MAX_CORNER_SAMPLE_COUNT
-			? getMean(profile.edge.lumaStep) * direction
-			: getMean(profile.edge.absoluteLumaStep);
-	return (
-		getMean(profile.edge.exactEdge) > MIN_EXACT_EDGE &&
-		getMean(profile.edge.centering) > MIN_CENTERING &&
-		lumaStep > MIN_LUMA_STEP &&
-		getMean(desk.distantInk) < MAX_DESK_INK
-	);
+	const { exactEdge, centering, lumaStep, absoluteLumaStep } = profile.edge;
+	if (getMean(exactEdge) <= MIN_EXACT_EDGE || getMean(centering) <= MIN_CENTERING) return false;
+	if (end - start <= MAX_CORNER_SAMPLE_COUNT) return getMean(absoluteLumaStep) > MIN_LUMA_STEP;
+	return getMean(lumaStep) * direction > MIN_LUMA_STEP && getMean(desk.distantInk) < MAX_DESK_INK;
 }
 
 function isSameSide(first: Line, second: Line): boolean {

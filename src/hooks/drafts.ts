@@ -44,16 +44,13 @@ export function useDraft(draftId: string): Draft {
 	return draft;
 }
 
-/** Keeps the preview of the page current while the screen has the focus. */
-export function useVisiblePage(
-	pageId: string | undefined,
-	{ isEditing }: { isEditing: boolean },
-): void {
+/** Renders the page ahead of the others while the screen has the focus. */
+export function useVisiblePage(pageId: string | undefined): void {
 	const { renderQueue } = useServices().scan;
 	useFocusEffect(
 		useCallback(
-			() => (pageId === undefined ? undefined : renderQueue.showPage({ pageId, isEditing })),
-			[renderQueue, pageId, isEditing],
+			() => (pageId === undefined ? undefined : renderQueue.showPage(pageId)),
+			[renderQueue, pageId],
 		),
 	);
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { PageFrame } from "@/components/pages/PageFrame";
 import { useDevice } from "@/hooks/useDevice";
-import { getCurrentImage, getScreenImage } from "@/services/scan/draftPages";
+import { getCurrentImage } from "@/services/scan/draftPages";
 import type { DraftPage } from "@/services/scan/types";
 import { useColors } from "@/theme/colorScheme";
 import { ICON_SIZE } from "@/theme/tokens";
@@ -27,7 +27,7 @@ export function PageThumbnail({
 	const colors = useColors();
 	const { FileImage } = useDevice();
 	const thumbnail = width <= MAX_THUMBNAIL_WIDTH ? getCurrentImage(page, "thumbnail") : undefined;
-	const image = thumbnail ?? getScreenImage(page);
+	const image = thumbnail ?? getCurrentImage(page, "full");
 
 	function renderContent(): ReactElement {
 		if (page.hasFailed) return <TriangleAlert size={ICON_SIZE.regular} color={colors.warning} />;

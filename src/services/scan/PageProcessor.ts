@@ -3,8 +3,8 @@ import type { Size } from "@/utils/size";
 import type { DraftRepository } from "./DraftRepository";
 import {
 	createPage,
+	getCurrentImage,
 	getPhoto,
-	getScreenImage,
 	IDENTITY_EDIT,
 	isIdentityEdit,
 	isSavedPageCopy,
@@ -95,9 +95,9 @@ export class PageProcessor {
 			return this.describeFile(page.photoPath, page.analysis);
 		}
 		// Scaling a finished image is several times faster than processing the photo again.
-		const screenImage = getScreenImage(page);
-		if (!screenImage) return this.renderPhotos(page, kind);
-		const bytes = await device.fileSystem.readFile(screenImage.path);
+		const fullImage = getCurrentImage(page, "full");
+		if (!fullImage) return this.renderPhotos(page, kind);
+		const bytes = await device.fileSystem.readFile(fullImage.path);
 		return this.writeImage(await renderPage(await device.loadSkia(), bytes, IDENTITY_EDIT, kind));
 	}
 

@@ -1,32 +1,25 @@
 import { Mutex } from "async-mutex";
 import type { DraftRepository } from "./DraftRepository";
 import type { PageProcessor } from "./PageProcessor";
-import {
-	getJobKey,
-	type Job,
-	listFullSizeJobs,
-	listPreviewJobs,
-	type VisiblePage,
-} from "./renderJobs";
+import { getJobKey, listJobs } from "./renderJobs";
 import type { DraftPage } from "./types";
 
 interface Worker {
 	mutex: Mutex;
-	/** Returns the pending jobs of the worker, the most urgent first. */
-	listJobs(pages: DraftPage[]): Job[];
+	rendersPage(page: DraftPage): boolean;
 }
 
 /**
- * Keeps the images of the open draft current. One worker previews the page on screen and another
- * renders the pages at full size, so at most two photos are decoded at a time.
+ * Keeps the images of the open draft current. One worker is reserved for the page on screen and
+ * another takes the other pages in turn, so at most two photos are decoded at a time.
  */
 export class RenderQueue {
 	private draftId: string | null = null;
-	private visiblePage: VisiblePage | null = null;
+	private visiblePage: { pageId: string } | null = null;
 	private readonly runningJobKeys = new Set<string>();
 	private readonly workers: Worker[] = [
-		{ mutex: new Mutex(), listJobs: (pages) => listPreviewJobs(pages, this.visiblePage) },
-		{ mutex: new Mutex(), listJobs: (pages) => listFullSizeJobs(pages, this.visiblePage) },
+		{ mutex: new Mutex(), rendersPage: ({ id }) => id === this.visiblePage?.pageId },
+		{ mutex: new Mutex(), rendersPage: ({ id }) => id !== this.visiblePage?.pageId },
 	];
 
 	constructor(
@@ -44,8 +37,10 @@ export class RenderQueue {
 		}));
 	}
 
-	/** Keeps the preview of the page current until the returned function is called. */
-	showPage(visiblePage: VisiblePage): () => void {
+	/** Gives the page its own worker until the returned function is called. */
+	showPage(pageId: string): () => void {
+		// The next screen can show the same page before this one ends, so each call has an identity.
+		const visiblePage = { pageId };
 		this.visiblePage = visiblePage;
 		this.startWorkers();
 		return () => {
@@ -88,10 +83,12 @@ export class RenderQueue {
 	}
 
 	/** Each job ends with a change of the drafts, which starts the workers again. */
-	private async runNextJob({ listJobs }: Worker): Promise<void> {
+	private async runNextJob({ rendersPage }: Worker): Promise<void> {
 		const draft = this.draftId === null ? undefined : this.drafts.getDraft(this.draftId);
 		if (!draft) return;
-		const job = listJobs(draft.pages).find((job) => !this.runningJobKeys.has(getJobKey(job)));
+		const job = listJobs(draft.pages).find(
+			(job) => rendersPage(job.page) && !this.runningJobKeys.has(getJobKey(job)),
+		);
 		if (!job) return;
 		this.runningJobKeys.add(getJobKey(job));
 		try {

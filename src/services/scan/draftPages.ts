@@ -58,11 +58,6 @@ export function getCurrentImage(page: DraftPage, kind: ImageKind): PageImage | u
 	return image?.revision === page.revision ? image : undefined;
 }
 
-/** Returns the smallest current image that is sharp at screen size. */
-export function getScreenImage(page: DraftPage): PageImage | undefined {
-	return getCurrentImage(page, "preview") ?? getCurrentImage(page, "full");
-}
-
 /** Returns the current full-size images. A page that is not rendered yet has none. */
 export function listFullImages(pages: DraftPage[]): PageImage[] {
 	return pages.flatMap((page) => getCurrentImage(page, "full") ?? []);

@@ -1,10 +1,4 @@
-import {
-	getCurrentImage,
-	getScreenImage,
-	isReadyToSave,
-	isSavedPageCopy,
-	listPhotos,
-} from "./draftPages";
+import { getCurrentImage, isReadyToSave, isSavedPageCopy, listPhotos } from "./draftPages";
 import type { PageTask } from "./PageProcessor";
 import type { DraftPage } from "./types";
 
@@ -13,19 +7,11 @@ export interface Job {
 	task: PageTask;
 }
 
-/** The page that is on screen. */
-export interface VisiblePage {
-	pageId: string;
-	/** Defers the full-size image, which the next edit would make obsolete. */
-	isEditing: boolean;
-}
-
-/** Returns the next job of `page`, if any. `imageKind` is the image that it needs. */
-function listNextJob(page: DraftPage, imageKind: "preview" | "full"): Job[] {
+/** Returns the next job of `page`, if any. */
+function listNextJob(page: DraftPage): Job[] {
 	if (page.hasFailed) return [];
 	if (listPhotos(page).some((photo) => !photo.analysis)) return [{ page, task: "analysis" }];
-	const image = imageKind === "preview" ? getScreenImage(page) : getCurrentImage(page, "full");
-	if (!image) return [{ page, task: imageKind }];
+	if (!getCurrentImage(page, "full")) return [{ page, task: "full" }];
 	return getCurrentImage(page, "thumbnail") ? [] : [{ page, task: "thumbnail" }];
 }
 
@@ -33,16 +19,11 @@ export function getJobKey({ page, task }: Job): string {
 	return `${page.id} ${page.revision} ${task}`;
 }
 
-export function listPreviewJobs(pages: DraftPage[], visiblePage: VisiblePage | null): Job[] {
-	const page = pages.find(({ id }) => id === visiblePage?.pageId);
-	return page ? listNextJob(page, "preview") : [];
-}
-
-export function listFullSizeJobs(pages: DraftPage[], visiblePage: VisiblePage | null): Job[] {
+/** Returns the next job of each of `pages`, the most urgent first. */
+export function listJobs(pages: DraftPage[]): Job[] {
 	// An unchanged saved page lacks only its thumbnail, which must not delay a save.
 	const isUrgent = (page: DraftPage, index: number): boolean =>
 		!isSavedPageCopy(page) || !isReadyToSave(page, index);
-	return [...pages.filter(isUrgent), ...pages.filter((page, index) => !isUrgent(page, index))]
-		.filter(({ id }) => !(visiblePage?.isEditing && id === visiblePage.pageId))
-		.flatMap((page) => listNextJob(page, "full"));
+	const otherPages = pages.filter((page, index) => !isUrgent(page, index));
+	return [...pages.filter(isUrgent), ...otherPages].flatMap(listNextJob);
 }

@@ -11,7 +11,7 @@ import type { PageEdit, PageLook, PhotoAnalysis } from "./imaging/types";
 export type ScanContext = ServiceContext<CoreDevice & ScanDevice & MediaDevice>;
 
 /** `full` is the image that the library stores. */
-export type ImageKind = "preview" | "full" | "thumbnail";
+export type ImageKind = "full" | "thumbnail";
 
 /** The content of a file when it was written. */
 export interface FileChecksum {

@@ -134,7 +134,7 @@ describe("a card page", () => {
 	beforeAll(async () => {
 		const { bytes: photoBytes, corners } = await getScenePhoto(blueCard);
 		const side = { photoBytes, edit: { ...UNEDITED, corners } };
-		page = await renderCardPage(skia, [side, side], "preview");
+		page = await renderCardPage(skia, [side, side], "small");
 	});
 
 	test("is A4", () => {

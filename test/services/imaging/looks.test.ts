@@ -92,10 +92,10 @@ describe("the color look", () => {
 		expect(await getColorError(page, [20, 230, 170, 50], [255, 240, 144])).toBeLessThan(40);
 	});
 
-	test.each(["preview", "thumbnail"] as const)("looks the same in a %s", async (output) => {
+	test("looks the same in a thumbnail", async () => {
 		const scene = { content: drawRectangle(BOX, "#6a9") + drawShadow(LOWER_HALF, 10) };
 		const expected = await measureArea(await scanScene(scene, "color"), INSIDE_BOX);
-		const page = await scanScene(scene, "color", output);
+		const page = await scanScene(scene, "color", "thumbnail");
 		expect(await getColorError(page, INSIDE_BOX, expected.color)).toBeLessThan(5);
 	});
 });

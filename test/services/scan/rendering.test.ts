@@ -6,24 +6,40 @@ import {
 	getPages,
 	launchScan,
 	readSavedWidths,
+	runBeforeNextCall,
 	waitForBackgroundWork,
 	writeScannerFiles,
 } from "./scanContext";
 
-test("a page that is being edited gets a preview but no full-size image", async () => {
+test("the page on screen does not wait for the rendering of another", async () => {
 	const context = await launchScan();
-	const {
-		draftId,
-		pageIds: [pageId],
-	} = await createRenderedDraft(context, [30]);
-	context.scan.renderQueue.showPage({ pageId, isEditing: true });
-	context.scan.editor.rotatePage(draftId, pageId);
+	const { editor, renderQueue } = context.scan;
+	const { draftId, pageIds } = await createRenderedDraft(context, [30, 31]);
+	const listRevisions = () => getPages(context, draftId).map(({ images }) => images.full.revision);
+	let revisionsDuringFirstRender = [];
+	runBeforeNextCall(context.device, "loadSkia", async () => {
+		editor.rotatePage(draftId, pageIds[1]);
+		await renderQueue.waitUntil(() => listRevisions()[1] === 1, undefined);
+		revisionsDuringFirstRender = listRevisions();
+	});
+	renderQueue.showPage(pageIds[1]);
+	editor.rotatePage(draftId, pageIds[0]);
 	await waitForBackgroundWork(context);
 
-	expect(getPages(context, draftId)[0].images).toMatchObject({
-		preview: { width: 40, revision: 1 },
-		full: { width: 30, revision: 0 },
-	});
+	expect(revisionsDuringFirstRender).toEqual([0, 1]);
+});
+
+test("a save stores the image that was on screen, without rendering again", async () => {
+	const context = await launchScan();
+	const { draftId, pageIds } = await createRenderedDraft(context, [30]);
+	const hidePage = context.scan.renderQueue.showPage(pageIds[0]);
+	context.scan.editor.rotatePage(draftId, pageIds[0]);
+	await waitForBackgroundWork(context);
+	const runTask = vi.spyOn(context.scan.processor, "runTask");
+	hidePage();
+	await context.scan.saver.saveDraft(draftId, context.details);
+
+	expect(runTask).not.toHaveBeenCalled();
 });
 
 test("an edit during a render makes its result obsolete", async () => {
@@ -56,7 +72,7 @@ test.each([
 	const draftId = context.scan.startDraft(null);
 	await context.device.writeCapturedFile(
 		"scanner",
-		await createImage("jpeg", { width: 2100, height: 2970 }),
+		await createImage("jpeg", { width: 1680, height: 2376 }),
 	);
 	await context.scan.capture.addScannerPages(draftId);
 	await context.scan.saver.saveDraft(draftId, context.details);

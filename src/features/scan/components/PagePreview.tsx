@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useDraftActions, useKeepUnprocessedPhoto } from "@/hooks/drafts";
 import { useDevice } from "@/hooks/useDevice";
-import { getScreenImage } from "@/services/scan/draftPages";
+import { getCurrentImage } from "@/services/scan/draftPages";
 import type { DraftPage } from "@/services/scan/types";
 import { SPACING } from "@/theme/tokens";
 import { BusyBadge } from "./BusyBadge";
@@ -51,19 +51,17 @@ export function PagePreview({ draftId, page }: PagePreviewProps): ReactElement {
 	const { FileImage } = useDevice();
 	if (page.hasFailed) return <PageFailure draftId={draftId} page={page} />;
 
-	const currentImage = getScreenImage(page);
-	const image = currentImage ?? page.images.preview ?? page.images.full;
 	return (
 		<View style={styles.frame}>
 			<FileImage
 				accessible
 				accessibilityLabel={t("scan.review.previewImage")}
-				path={image?.path ?? page.photoPath}
+				path={page.images.full?.path ?? page.photoPath}
 				cachePolicy="none"
 				contentFit="contain"
 				style={styles.image}
 			/>
-			{!currentImage && (
+			{!getCurrentImage(page, "full") && (
 				<BusyBadge label={t(page.analysis ? "scan.review.preparing" : "scan.review.findingPage")} />
 			)}
 		</View>

@@ -39,7 +39,7 @@ export function PageReview({ draft, page, leading, children }: PageReviewProps):
 	const setCorners = (corners: Quad | null): void =>
 		editor.cropPage(draft.id, page.id, corners, side);
 	const crop = useCrop(photo, setCorners);
-	useVisiblePage(page.id, { isEditing: true });
+	useVisiblePage(page.id);
 
 	const { corners, look } = photo.edit;
 	const { selectedIndex } = crop;

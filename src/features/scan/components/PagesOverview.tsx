@@ -39,7 +39,7 @@ export function PagesOverview({
 	const editor = useDraftEditor();
 	const { overlay, editPage, openMenu } = usePageActions(draft);
 	const [page, selectPage] = usePageSelection(draft.pages, initialPage);
-	useVisiblePage(page?.id, { isEditing: false });
+	useVisiblePage(page?.id);
 	const warning = getPagesWarning(draft.pages);
 
 	function pressPage(pressedPage: DraftPage): void {

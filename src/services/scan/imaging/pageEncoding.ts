@@ -7,7 +7,6 @@ import type { OutputSettings, PageOutput, RenderedPage, SkiaApi } from "./types"
 
 export const OUTPUT_SETTINGS: Record<PageOutput, OutputSettings> = {
 	thumbnail: { dpi: 33, jpegQuality: 80 },
-	preview: { dpi: 100, jpegQuality: 85 },
 	small: { dpi: 150, jpegQuality: 45 },
 	standard: { dpi: 200, jpegQuality: 55 },
 	high: { dpi: 300, jpegQuality: 85 },

@@ -29,7 +29,7 @@ export async function renderPage(
 	try {
 		const { image, photoSize, layout, clues } = await drawPage(scope, photoBytes, edit, {
 			getScale: (pageLayout) => getPageScale(pageLayout, dpi),
-			needsClues: edit.corners !== null && output !== "preview" && output !== "thumbnail",
+			needsClues: edit.corners !== null && output !== "thumbnail",
 		});
 		// The arbitrary density of a camera's photo could match the size of a crop by chance.
 		const savedPaperSize = findRecordedPaperSize(photoSize, photoBytes);

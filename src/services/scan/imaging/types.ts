@@ -20,8 +20,8 @@ export type PageLook = "color" | "gray" | "blackWhite" | "original";
 
 export type PageQuality = "small" | "standard" | "high";
 
-/** A quality for a stored page, one of the two sizes for the screen, or the source's resolution. */
-export type PageOutput = PageQuality | "preview" | "thumbnail" | "source";
+/** A quality for a stored page, the size for lists, or the source's resolution. */
+export type PageOutput = PageQuality | "thumbnail" | "source";
 
 export interface OutputSettings {
 	/** The resolution of an A4 page with as many pixels. A page is never upscaled. */

@@ -85,6 +85,11 @@ describe("an irregular file", () => {
 		expect(await readPageTexts(part)).toEqual(["upstream"]);
 	});
 
+	test("is read without an unfinished update", async () => {
+		const sections = [createFile(formatContents("saved")), Buffer.from(formatContents("unsaved"))];
+		expect(await readPageTexts(await extractPages(Buffer.concat(sections), [0]))).toEqual(["saved"]);
+	});
+
 	test("is refused when a page needs an unparsable object", async () => {
 		await expect(extractPages(createFile("4 0 obj <</A ] endobj"), [0])).rejects.toMatchObject({
 			code: "pdf.errors.malformedPage",

@@ -14,11 +14,12 @@ import { TokenParser } from "./TokenParser";
 const LOOKAHEAD_BYTES = 40;
 const OBJECT_HEADER_PATTERN = /^(?:endobj\s*)?(\d+)\s+(\d+)\s*obj\s*(endobj)?/;
 const XREF_TABLE_PATTERN = /^xref\s+\d+\s+\d+\s+\d{10}/;
-const KEYWORD_START_PATTERN = /\d|trailer|xref|%/;
+const REVISION_END_PATTERN = /^(trailer|startxref)/;
+const KEYWORD_START_PATTERN = /\d|trailer|startxref|xref|%/;
 
 export interface FileBody {
 	context: PDFContext;
-	/** In file order, so a later object supersedes an earlier one with the same reference. */
+	/** A later object supersedes an earlier one with the same reference. */
 	objects: [PDFRef, PDFObject][];
 	trailers: PDFDict[];
 }
@@ -29,6 +30,8 @@ export interface FileBody {
  */
 export class FileParser extends TokenParser {
 	private readonly body: FileBody = { context: this.context, objects: [], trailers: [] };
+	/** The number of objects before the end of the last complete revision. */
+	private committedCount = 0;
 
 	async parseBody(task: PdfTask): Promise<FileBody> {
 		let reportedOffset = 0;
@@ -38,7 +41,10 @@ export class FileParser extends TokenParser {
 			await task.runCheckpoint(this.bytes.offset() - reportedOffset);
 			reportedOffset = this.bytes.offset();
 		}
-		return this.body;
+		// Readers ignore an unfinished update, so its objects supersede no other.
+		const { objects } = this.body;
+		const uncommittedObjects = objects.splice(this.committedCount);
+		return { ...this.body, objects: uncommittedObjects.concat(objects) };
 	}
 
 	/** The result includes the line break before `endstream`, because the length is not yet known. */
@@ -67,6 +73,7 @@ export class FileParser extends TokenParser {
 		this.skipWhitespaceAndComments();
 		const offset = this.bytes.offset();
 		const text = this.readText(offset);
+		if (REVISION_END_PATTERN.test(text)) this.committedCount = this.body.objects.length;
 		const header = OBJECT_HEADER_PATTERN.exec(text);
 		if (header) {
 			const [headerText, objectNumber, generation, endKeyword] = header;

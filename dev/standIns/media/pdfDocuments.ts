@@ -18,6 +18,8 @@ export async function openPdf(path: string, password?: string): Promise<PDFDocum
 		data: await (await readBlob(path)).arrayBuffer(),
 		password,
 		worker,
+		// By default, pdf.js decodes each JPEG in JavaScript in Chromium.
+		isImageDecoderSupported: true,
 		cMapUrl: `${PDFJS_URL}/cmaps/`,
 		iccUrl: `${PDFJS_URL}/iccs/`,
 		standardFontDataUrl: `${PDFJS_URL}/standard_fonts/`,

@@ -1,6 +1,9 @@
 import { AppError } from "@/utils/AppError";
 import { TimeSlicer } from "@/utils/TimeSlicer";
 
+/** Each report renders the progress bar. */
+const MIN_REPORT_INTERVAL_MS = 100;
+
 export interface PdfProgress {
 	phase: "opening" | "recognizing" | "preparing" | "shrinking" | "writing" | "saving";
 	/** Pages, pictures or bytes, depending on the phase. */
@@ -17,8 +20,9 @@ export interface TaskOptions {
 
 /** Cancellation, progress and time slicing of one operation. */
 export class PdfTask {
-	private readonly slicer = new TimeSlicer(() => this.reportProgress());
+	private readonly slicer = new TimeSlicer(() => this.reportProgressIfDue());
 	private progress: PdfProgress = { phase: "opening", completedUnits: 0, totalUnits: 1 };
+	private lastReportTime = 0;
 
 	constructor(
 		readonly signal: AbortSignal,
@@ -44,6 +48,12 @@ export class PdfTask {
 		this.reportProgress();
 	}
 
+	/** Changes the progress of the current phase. */
+	updateProgress(completedUnits: number, totalUnits: number): void {
+		this.progress = { ...this.progress, completedUnits, totalUnits };
+		this.reportProgressIfDue();
+	}
+
 	/** Adds to the progress, yields when the time slice has elapsed, and throws after an abort. */
 	async runCheckpoint(completedUnits = 0): Promise<void> {
 		this.progress.completedUnits += completedUnits;
@@ -51,7 +61,12 @@ export class PdfTask {
 		if (this.signal.aborted) throw new AppError("library.errors.cancelled", "signal is aborted");
 	}
 
+	private reportProgressIfDue(): void {
+		if (performance.now() - this.lastReportTime >= MIN_REPORT_INTERVAL_MS) this.reportProgress();
+	}
+
 	private reportProgress(): void {
+		this.lastReportTime = performance.now();
 		if (!this.signal.aborted) this.onProgress?.({ ...this.progress });
 	}
 }

@@ -73,7 +73,6 @@ export function commitChanges(job: PdfJob, changes: DocumentChanges): Promise<Un
 	return library.writer.applyChanges(changes, {
 		adoptSources: true,
 		signal: task.signal,
-		onProgress: (completedUnits, totalUnits) =>
-			task.setProgress({ phase: "saving", completedUnits, totalUnits }),
+		onProgress: (completedUnits, totalUnits) => task.updateProgress(completedUnits, totalUnits),
 	});
 }

@@ -87,7 +87,9 @@ describe("an irregular file", () => {
 
 	test("is read without an unfinished update", async () => {
 		const sections = [createFile(formatContents("saved")), Buffer.from(formatContents("unsaved"))];
-		expect(await readPageTexts(await extractPages(Buffer.concat(sections), [0]))).toEqual(["saved"]);
+		expect(await readPageTexts(await extractPages(Buffer.concat(sections), [0]))).toEqual([
+			"saved",
+		]);
 	});
 
 	test("is refused when a page needs an unparsable object", async () => {

@@ -57,7 +57,8 @@ async function createPhoneWithLargeLibrary(megabytes = 13) {
 async function killDuring(phone: Phone, meter: TransferMeter, operation: () => Promise<unknown>) {
 	await new Promise((reportKill) => {
 		meter.observeClient(phone.device.httpClient, () => new Promise(reportKill));
-		void operation();
+		// Its stall timeout rejects it after the test has ended.
+		operation().catch(() => undefined);
 	});
 	phone.device.closeDatabases();
 	const relaunched = await launchPhone(phone.device, {

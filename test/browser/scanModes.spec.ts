@@ -1,42 +1,9 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import sharp from "sharp";
-import { getLaunchOptions } from "../support/chromium";
 import { getButton, getItem, getNameField, openApp, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { openScanner, scanPages, selectRadio } from "./support/scan";
 
-const RECEIPT_SVG = `<svg width="400" height="520" font-family="sans-serif" font-size="22">
-	<rect width="400" height="520" fill="#443322"/>
-	<rect x="40" y="40" width="320" height="440" fill="white"/>
-	<text x="70" y="120" font-size="36" font-weight="bold">Acme Water</text>
-	<text x="70" y="200">Receipt</text>
-	<text x="70" y="250">Date: 14 March 2026</text>
-	<text x="70" y="300">Total paid 42.00</text>
-</svg>`;
+// For the receipt that the fake webcam films.
 const SUGGESTED_NAME = "Acme Water 2026-03-14";
-
-// The camera films a small receipt, which renders many times faster than the sample papers.
-test.use({
-	permissions: ["camera"],
-	launchOptions: [
-		// biome-ignore lint/correctness/noEmptyPattern: Playwright requires a destructuring pattern.
-		async ({}, use) => {
-			const directory = await mkdtemp(path.join(tmpdir(), "leafkeep-"));
-			const videoPath = path.join(directory, "receipt.mjpeg");
-			await sharp(Buffer.from(RECEIPT_SVG)).jpeg({ quality: 85 }).toFile(videoPath);
-			await use(
-				getLaunchOptions([
-					"--use-fake-device-for-media-stream",
-					`--use-file-for-fake-video-capture=${videoPath}`,
-				]),
-			);
-			await rm(directory, { recursive: true });
-		},
-		{ scope: "worker" },
-	],
-});
 
 function getTapCount(page) {
 	return page.evaluate(() => window.tapCount);

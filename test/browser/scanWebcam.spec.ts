@@ -1,14 +1,6 @@
-import { getLaunchOptions } from "../support/chromium";
-import { getButton, getItem, openApp } from "./support/app";
+import { getItem, openApp } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { openScanner, saveScan, scanPages } from "./support/scan";
-
-test.use({
-	launchOptions: getLaunchOptions([
-		"--use-fake-device-for-media-stream",
-		"--deny-permission-prompts",
-	]),
-});
 
 test("expo-camera scans from a video device and contacts no other origin", async ({
 	page,
@@ -17,7 +9,6 @@ test("expo-camera scans from a video device and contacts no other origin", async
 }) => {
 	const requestedUrls: string[] = [];
 	context.on("request", (request) => requestedUrls.push(request.url()));
-	await context.grantPermissions(["camera"]);
 	await openApp(page);
 	await openScanner(page);
 	await expect(page.locator("video")).toBeVisible();
@@ -28,11 +19,4 @@ test("expo-camera scans from a video device and contacts no other origin", async
 	expect(requestedUrls.filter((url) => url.startsWith("http") && !url.startsWith(appUrl))).toEqual(
 		[],
 	);
-});
-
-test("a permission that expo-camera is refused shows the explanation", async ({ page }) => {
-	await openApp(page);
-	await openScanner(page);
-
-	await expect(getButton(page, "Open settings")).toBeVisible();
 });

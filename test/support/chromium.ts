@@ -1,6 +1,12 @@
 import which from "which";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first, because it draws no browser window and so is faster.
+const EXECUTABLE_NAMES = [
+	"chromium-headless-shell",
+	"chromium",
+	"chromium-browser",
+	"google-chrome",
+];
 
 function findChromium() {
 	const executablePath =

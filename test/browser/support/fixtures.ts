@@ -1,6 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 import { startWebServer } from "../../support/webServer";
 import { seedLocalStorage } from "./app";
+import { createFakeWebcam } from "./fakeWebcam";
 import { SharedProfile } from "./SharedProfile";
 
 export { expect };
@@ -22,12 +23,14 @@ interface AppOptions {
 interface WorkerFixtures {
 	appUrl: string;
 	sharedProfile: SharedProfile;
+	webcamPermission: "allow" | "deny";
 }
 
 export const test = base.extend<AppOptions, WorkerFixtures>({
 	preloadsLibraries: [false, { option: true }],
 	readsText: [false, { option: true }],
 	hasOwnContext: [false, { option: true }],
+	webcamPermission: ["allow", { option: true, scope: "worker" }],
 	appUrl: [
 		// biome-ignore lint/correctness/noEmptyPattern: Playwright requires a destructuring pattern.
 		async ({}, use) => {
@@ -38,12 +41,21 @@ export const test = base.extend<AppOptions, WorkerFixtures>({
 		{ scope: "worker" },
 	],
 	sharedProfile: [
-		async ({ appUrl, launchOptions, headless }, use, { project }) => {
-			const { contextOptions } = project.use;
+		async (
+			{ appUrl, launchOptions, headless, webcamPermission },
+			use,
+			{ project, workerIndex },
+		) => {
+			const webcamArguments = await createFakeWebcam(`${project.outputDir}/${workerIndex}.mjpeg`);
 			const profile = await SharedProfile.launch(appUrl, {
-				...contextOptions,
+				...project.use.contextOptions,
 				...launchOptions,
 				headless,
+				args: [
+					...(launchOptions.args ?? []),
+					...webcamArguments,
+					`--use-fake-ui-for-media-stream=${webcamPermission}`,
+				],
 			});
 			await use(profile);
 			await profile.context.close();

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { DateField } from "@/services/library/documentFilters";
 import type { Document } from "@/services/library/types";
 import { DocumentThumbnail } from "./DocumentThumbnail";
@@ -37,7 +37,7 @@ export function DocumentRow({
 	onOpen,
 	...rowProps
 }: DocumentRowProps): ReactElement {
-	const { t } = useTranslation();
+	// `useTranslation` is costly for each row, and a screen is mounted again in a new language.
 	const { pages, date } = describeDocument(document, dateField, t);
 	return (
 		<ListRow

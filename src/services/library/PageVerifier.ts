@@ -69,7 +69,8 @@ export class PageVerifier {
 				`json_object('path', path, 'sourcePath', sourcePath, 'fallback', json(fallback),
 					'originalPaths', json(originalPaths), 'writtenAt', writtenAt,
 					'documentId', documentId, 'sha256', sha256)`,
-				"unverifiedFiles JOIN files USING (path)",
+				// Without CROSS, SQLite scans all files, and the launch waits for this query.
+				"unverifiedFiles CROSS JOIN files USING (path)",
 			),
 		);
 	}

@@ -147,6 +147,18 @@ describe("results", () => {
 		expect(await findNames(app, text)).toEqual(expected);
 	});
 
+	test("with frequent words on different pages stay within their scope", async () => {
+		const app = await launchTextApp();
+		const pages = Array.from(
+			{ length: 20 },
+			(_, index) => `${index % 2 ? "rent" : "flat"} ${index}`,
+		);
+		await saveAndRead(app, "Business/Outside", pages);
+		await saveAndRead(app, "Medical/Inside", ["rent", "flat"]);
+		const scope = await getLocation(app, "Medical");
+		expect(await findNames(app, "flat rent", { scope })).toEqual(["Inside"]);
+	});
+
 	test("leave a document whose name matches to the name results", async () => {
 		const app = await launchTextApp();
 		const namedId = await saveAndRead(app, "Business/Lease", ["this lease"]);
@@ -257,6 +269,12 @@ describe("within a document", () => {
 		const id = await saveAndRead(app, "Business/Scan", ["lease", "none", "deposit"]);
 		const matches = await app.search.findInDocument(id, "deposit lease");
 		expect(matches.map(({ pageIndex }) => pageIndex)).toEqual([0, 2]);
+	});
+
+	test("nothing matches when one of the words is missing", async () => {
+		const app = await launchTextApp();
+		const id = await saveAndRead(app, "Business/Scan", ["the lease"]);
+		expect(await app.search.findInDocument(id, "the zebra")).toEqual([]);
 	});
 
 	test("the text has its lines and pages in order", async () => {

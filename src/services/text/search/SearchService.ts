@@ -3,6 +3,7 @@ import type { TextBox } from "@/device/text/types";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import type { Library } from "../../library/Library";
 import { getSearchTerms } from "../../library/searchTerms";
+import { countRows } from "../../library/sql";
 import type { Document, DocumentList, DocumentLocation } from "../../library/types";
 import { decodePageText } from "../pageText";
 import { correctNameQuery, widenQuery } from "./misspellings";
@@ -45,22 +46,29 @@ export interface FindMatch {
 	boxes: TextBox[];
 }
 
-/** Relaxes `exactQuery` until a page of the document matches: to a wrong letter, then to any word. */
+async function hasEveryWord(
+	connection: SqlConnection,
+	documentId: string,
+	query: TextQuery,
+): Promise<boolean> {
+	for (const clause of query) {
+		const parameters = [documentId, clause.word];
+		if (await countRows(connection, "documents", "id = ? AND instr(searchKey, ?)", parameters))
+			continue;
+		if ((await listDocumentPages(connection, documentId, [clause])).length === 0) return false;
+	}
+	return true;
+}
+
+/** Returns the pages that have all words or, when the words share no page, those that have any. */
 async function findDocumentPages(
 	connection: SqlConnection,
 	documentId: string,
-	exactQuery: TextQuery,
-): Promise<{ query: TextQuery; pages: IndexedPageText[] }> {
-	const exactPages = await listDocumentPages(connection, documentId, exactQuery);
-	if (exactPages.length > 0) return { query: exactQuery, pages: exactPages };
-	const widenedQuery = (await widenQuery(connection, exactQuery)) ?? [];
-	const anyWordQueries =
-		exactQuery.length > 1 ? [exactQuery, widenedQuery].map(matchAnyClause) : [];
-	for (const query of [widenedQuery, ...anyWordQueries]) {
-		const pages = await listDocumentPages(connection, documentId, query);
-		if (pages.length > 0) return { query, pages };
-	}
-	return { query: exactQuery, pages: [] };
+	query: TextQuery,
+): Promise<IndexedPageText[]> {
+	const pages = await listDocumentPages(connection, documentId, query);
+	if (pages.length > 0 || !(await hasEveryWord(connection, documentId, query))) return pages;
+	return listDocumentPages(connection, documentId, matchAnyClause(query));
 }
 
 /** Finds documents by their text, and words within a document. */
@@ -104,9 +112,13 @@ export class SearchService {
 		searchText: string,
 		signal?: AbortSignal,
 	): Promise<FindMatch[]> {
-		const { query, pages } = await this.library.database.runQuery((connection) =>
-			findDocumentPages(connection, documentId, parseTextQuery(searchText)),
-		);
+		let query = parseTextQuery(searchText);
+		const pages = await this.library.database.runQuery(async (connection) => {
+			const exactPages = await findDocumentPages(connection, documentId, query);
+			if (exactPages.length > 0) return exactPages;
+			query = (await widenQuery(connection, query)) ?? [];
+			return findDocumentPages(connection, documentId, query);
+		});
 
 		const matches: FindMatch[] = [];
 		for (const [index, page] of pages.entries()) {

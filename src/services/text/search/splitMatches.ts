@@ -71,7 +71,11 @@ export async function findSplitMatches(
 ): Promise<DocumentPage[]> {
 	const [rarestClause, ...otherClauses] = await sortByRarity(connection, query);
 	if (!otherClauses.at(-1)?.pageCount) return [];
-	let matches = await matchClause(connection, rarestClause);
+	// In a small folder, the documents are fewer than the pages of even the rarest word.
+	const idLimit = Math.floor(rarestClause.pageCount / PAGES_PER_DOCUMENT_LOOKUP);
+	const source = `documents WHERE ${condition} LIMIT ${idLimit}`;
+	const ids = await selectValues<string>(connection, "id", source, parameters);
+	let matches = await matchClause(connection, rarestClause, ids.length < idLimit ? ids : undefined);
 	for (const clause of otherClauses) {
 		if (matches.length === 0) return [];
 		const pageIds = new Map(matches);

@@ -66,9 +66,7 @@ async function readPdfBytes(job: PdfJob, { files: [file] }: SourceDocument): Pro
 	return bytes;
 }
 
-/** Rejects with `pdf.errors.passwordRequired` until the workspace has the right password. */
-export function openPdf(job: PdfJob, document: SourceDocument): Promise<SourcePdf> {
-	const { workspace, task } = job;
+async function parseDocument(job: PdfJob, document: SourceDocument): Promise<SourcePdf> {
 	const values = { name: document.name, documentId: document.id };
 
 	function rejectAsUnreadable(cause: unknown): never {
@@ -76,23 +74,30 @@ export function openPdf(job: PdfJob, document: SourceDocument): Promise<SourcePd
 		throw new AppError("pdf.errors.unreadable", "Cannot parse the PDF", { cause, values });
 	}
 
-	return workspace.memoize(`pdf ${document.files[0].path}`, async () => {
-		task.startPhase("opening", document.sizeBytes);
-		const [{ parsePdf }] = await Promise.all([
-			import("./engine"),
-			assertDocumentIntact(job, document),
-		]);
-		const bytes = await readPdfBytes(job, document);
-		const password = workspace.passwords.get(document.id) ?? "";
-		const pdf = await parsePdf(bytes, password, task).catch(rejectAsUnreadable);
-		if (!pdf) {
-			throw new AppError("pdf.errors.passwordRequired", "password is missing or wrong", { values });
-		}
-		// The system's reader has repaired the file, and rewriting it would lose pages.
-		if (pdf.pages.length < document.pageCount) {
-			rejectAsUnreadable(new Error(`Found ${pdf.pages.length} of ${document.pageCount} pages`));
-		}
-		return pdf;
+	const { parsePdf } = await import("./engine");
+	const bytes = await readPdfBytes(job, document);
+	const password = job.workspace.passwords.get(document.id) ?? "";
+	const pdf = await parsePdf(bytes, password, job.task).catch(rejectAsUnreadable);
+	if (!pdf) {
+		throw new AppError("pdf.errors.passwordRequired", "password is missing or wrong", { values });
+	}
+	// The system's reader has repaired the file, and rewriting it would lose pages.
+	if (pdf.pages.length < document.pageCount) {
+		rejectAsUnreadable(new Error(`Found ${pdf.pages.length} of ${document.pageCount} pages`));
+	}
+	return pdf;
+}
+
+/** Rejects with `pdf.errors.passwordRequired` until the workspace has the right password. */
+export function openPdf(job: PdfJob, document: SourceDocument): Promise<SourcePdf> {
+	return job.workspace.memoize(`pdf ${document.files[0].path}`, async () => {
+		job.task.startPhase("opening", document.sizeBytes);
+		// A native thread hashes the file during the parsing. Damage is reported before a parse error.
+		const verification = assertDocumentIntact(job, document);
+		const parsing = parseDocument(job, document);
+		await Promise.allSettled([verification, parsing]);
+		await verification;
+		return parsing;
 	});
 }
 

@@ -150,13 +150,16 @@ test("refuses a result over the limit before it reads a file", async () => {
 	expect(hashFile).not.toHaveBeenCalled();
 });
 
-test("names a damaged document, and gives its page no new checksum", async () => {
+test.each([
+	["Scan", 0],
+	["Form", 1],
+])("names the damaged %s, and gives its file no new checksum", async (name, index) => {
 	const context = await openTestContext();
 	const documents = await addScanAndPdf(context);
-	await context.device.fileSystem.writeFile(documents[0].pages[0].filePath, otherJpeg);
+	await context.device.fileSystem.writeFile(documents[index].pages[0].filePath, otherJpeg);
 	await expect(combineAll(context, documents)).rejects.toMatchObject({
 		code: "pdf.errors.damaged",
-		values: { name: "Scan" },
+		values: { name },
 	});
 	expect((await readTables(context)).documents).toHaveLength(2);
 });

@@ -1,3 +1,4 @@
+import { createSynchronousDevice } from "../../support/devices/core";
 import { buildPdf } from "../../support/generatedPdfs";
 import {
 	addPdf,
@@ -9,7 +10,7 @@ import {
 import { createTestDevice } from "../testContext";
 
 export function openTestContext() {
-	return openPdfContext(createTestDevice());
+	return openPdfContext(createTestDevice(createSynchronousDevice()));
 }
 
 /** Returns the combination of a page with the text "Cover" and `pdfs`. */

@@ -1,4 +1,6 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
+import * as detection from "@/services/scan/detection/detectOutline";
+import { findPage } from "@/services/scan/detection/findPage";
 import { findPageByText, isPrintedBox } from "@/services/scan/detection/partial/findPageByText";
 import { getSideLines } from "@/services/scan/detection/polygons";
 import { withDecodedPhoto } from "@/services/scan/imaging/analyzePhoto";
@@ -41,4 +43,16 @@ test.each([
 		findPageByText({ outline, borders: [] }, PHOTO_SIZE, sample),
 	);
 	expect(page.outline !== null).toBe(expected);
+});
+
+test.each([
+	["tentative", true],
+	["likely", false],
+])("a %s outline that leaves out the text is dropped as doubtful", async (_name, isTentative) => {
+	const outline = { ...createOutline(ABOVE_TEXT), noPageProbability: 0.1, isTentative };
+	vi.spyOn(detection, "detectOutline").mockReturnValueOnce({ outline, borders: [] });
+	const page = await withTextSample("white", "black", (sample) =>
+		findPage(PHOTO_SIZE, () => sample),
+	);
+	expect(page).toMatchObject({ corners: null, certainty: "doubtful" });
 });

@@ -20,7 +20,7 @@ export interface FoundPage {
 }
 
 /** Above this probability of no page, the text around an outline is worth reading. */
-const MAX_UNCHECKED_PROBABILITY = 0.02;
+const MAX_UNCHECKED_PROBABILITY = 0.025;
 /** A crop that keeps this much of a photo of text is not worth a warning. */
 const MIN_CLOSE_UP_FRACTION = 0.75;
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];

@@ -23,6 +23,7 @@ const MIN_TEXT_LINE_COUNT = 2;
 /** In heights of the print: the least text that gives a page's tilt, and that refutes an outline. */
 const MIN_TEXT_LENGTH = 50;
 const MIN_SURROUNDING_TEXT_LENGTH = 100;
+const MIN_SURROUNDING_TEXT_RATIO = 1.5;
 const MAX_PARALLEL_SINE = 0.06;
 /** Perspective turns a heading by less than this from the nearest direction of the other text. */
 const MAX_HEADING_SINE = 0.25;
@@ -46,14 +47,15 @@ export function isPrintedBox({ edges }: PageOutline, size: Size, sample: PrintSa
 	const isInside = createInsideTest(size, sample);
 	const isParallel = ({ axis }: PrintLine): boolean =>
 		edges.some((edge) => Math.abs(getTurnSine(edge, axis)) < MAX_PARALLEL_SINE);
-	return [...findPrintLines(sample.pixels)].some((lines) => {
-		const innerLines = lines.filter((line) => isInside(line, edges));
-		const outerLines = lines.filter((line) => !isInside(line, edges) && isParallel(line));
-		return (
-			getTextLength(outerLines) > getTextLength(innerLines) &&
-			getTextLength(filterTextLines(sample, outerLines)) > MIN_SURROUNDING_TEXT_LENGTH
-		);
-	});
+	const lines = [...findPrintLines(sample.pixels)]
+		.flat()
+		.sort((first, second) => second.length - first.length);
+	const innerLines = lines.filter((line) => isInside(line, edges));
+	const outerLines = lines.filter((line) => !isInside(line, edges) && isParallel(line));
+	return (
+		getTextLength(outerLines) > MIN_SURROUNDING_TEXT_RATIO * getTextLength(innerLines) &&
+		getTextLength(filterTextLines(sample, outerLines)) > MIN_SURROUNDING_TEXT_LENGTH
+	);
 }
 
 /** Whether `outline` encloses all of the photo's text. A dark card has only light text. */

@@ -98,7 +98,7 @@ export function CodePad(props: CodePadProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
 	scrollContent: { flexGrow: 1, justifyContent: "center" },
-	content: { alignItems: "center", paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm },
+	content: { alignItems: "center", paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 	twoColumns: { flexDirection: "row", gap: SPACING.lg },
 	prompt: { maxWidth: "100%", alignItems: "center" },
 	promptColumn: { flex: 1 },

@@ -122,7 +122,7 @@ export const library: typeof english = {
 	search: {
 		label: "Rechercher des documents",
 		shortLabel: "Rechercher",
-		placeholder: "Rechercher par nom",
+		placeholder: "Rechercher",
 		recent: "Documents récents",
 		noMatch: "Aucun document ne correspond à « {{query}} ».",
 	},

@@ -33,7 +33,7 @@ export const lock: typeof english = {
 	triesLeft_other: "Code incorrect. Il reste {{count}} essais.",
 	blockedSeconds: "Trop de tentatives. Réessayez dans {{seconds}} s.",
 	blockedMinutes: "Trop de tentatives. Réessayez dans {{minutes}} min {{seconds}} s.",
-	blockedHint: "Le décompte s’arrête pendant la veille.",
+	blockedHint: "La veille suspend le décompte.",
 	forgotCode: "Code oublié ?",
 	unreadable: {
 		title: "Impossible de vérifier votre code",

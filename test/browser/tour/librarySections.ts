@@ -91,10 +91,6 @@ export async function visitLists(tour: Tour) {
 	await tour.pressButtons("common.close", "viewer.info.title");
 	await tour.visitDialog("library.fields.documentDate", "document date");
 	await tour.closeSheet();
-	await tour.pressButtons("common.move");
-	await pressButtons(page, LONG_NAMES.folder);
-	await tour.getButton("common.undo").waitFor();
-	await tour.reportState("moved");
 	await tour.pressButtons("common.back");
 
 	await tour.pressButtons("library.search.label");
@@ -116,4 +112,11 @@ export async function visitLists(tour: Tour) {
 	await tour.pickFiles("library.add.import", [{ name: "Week 3.pdf", buffer: await createPdf() }]);
 	await page.getByText(tour.t("library.fields.recent")).scrollIntoViewIfNeeded();
 	await tour.reportState("recent destinations");
+	await tour.pressButtons("common.save");
+	await tour.getButton("library.sort.title").waitFor();
+	await openItems(page, "Lease");
+	await tour.pressButtons("common.move");
+	await pressButtons(page, LONG_NAMES.folder);
+	await tour.getButton("common.undo").waitFor();
+	await tour.reportState("moved");
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Text } from "@/components/ui/Text";
 import type { Job } from "@/services/backup/JobRunner";
 import { SPACING } from "@/theme/tokens";
 import { CancelJobButton } from "./CancelJobButton";
@@ -17,11 +18,13 @@ export function RunningJobState({ kind }: Pick<Job, "kind">): ReactElement {
 		<EmptyState
 			Icon={isBackup ? CloudUpload : ArchiveRestore}
 			title={t(`archive.restore.running.${kind}`)}
-			message={t(isBackup ? "archive.restore.waitForBackup" : "archive.restore.runningDetail")}
 		>
 			<View style={styles.controls}>
 				<JobProgressBar />
 				<CancelJobButton />
+				<Text tone="muted" isCentered>
+					{t(isBackup ? "archive.restore.waitForBackup" : "archive.restore.runningDetail")}
+				</Text>
 			</View>
 		</EmptyState>
 	);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import { Text } from "@/components/ui/Text";
+import { MAX_CHROME_FONT_SCALE, Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 import { useAcceptRecoveryKey, useEncryptionState } from "../../hooks/encryption";
@@ -52,6 +52,7 @@ export function RecoveryKeyForm({ keyId, onAccept }: RecoveryKeyFormProps): Reac
 				// One line cannot show the whole key.
 				multiline
 				blurOnSubmit
+				maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
 				autoFocus
 				autoCapitalize="characters"
 				autoCorrect={false}

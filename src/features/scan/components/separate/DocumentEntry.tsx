@@ -46,7 +46,7 @@ export function DocumentEntry({
 	const summary = isPending ? t("scan.separate.reading") : `${date} · ${path}`;
 	const hasLargeText = useHasLargeText();
 	const isOneRow = pages.length === 1 && !hasLargeText;
-	const maxLineCount = isOneRow || hasLargeText ? 2 : 1;
+	const maxLineCount = hasLargeText ? 4 : 2;
 	const Chevron = isOpen ? ChevronUp : ChevronDown;
 	if (!isOpen && nameIssues.length > 0) setIsOpen(true);
 

@@ -8,6 +8,7 @@ const ESBUILD_PACKAGES = [
 	"@rn-primitives",
 	"@scure",
 	"@shopify/flash-list",
+	"@zip.js",
 	"chrono-node",
 	"image-meta",
 	"lucide",

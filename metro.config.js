@@ -12,7 +12,7 @@ config.cacheVersion = JSON.stringify(
 
 // Expo's own module transform adds a getter for each export; Babel's makes smaller bytecode.
 // Do not enable Expo's tree shaking: it removes modules that have side effects, such as the
-// set-up of i18next.
+// set-up of i18next and the inflate codec of zip.js.
 config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: false, inlineRequires: false },
 });

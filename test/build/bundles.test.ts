@@ -25,6 +25,10 @@ describe.each(PLATFORMS)("the %s bundle", (platform) => {
 		expect(modulePaths.map(getPackageName)).toContain("@sentry/react-native");
 	});
 
+	test("contains the inflate codec that zip.js registers by a side effect", () => {
+		expect(modulePaths).toContain("node_modules/@zip.js/zip.js/lib/zip-module-native.js");
+	});
+
 	test("contains nothing from dev, test, bench or server", () => {
 		expect(modulePaths.filter((path) => /^(dev|test|bench|server)\//.test(path))).toEqual([]);
 	});

@@ -25,7 +25,7 @@ test("a launch evaluates no PDF, zip or recognition library", async () => {
 	expect(paths).toContain("src/services/createServices.ts");
 	expect(
 		paths.filter((path) =>
-			/^(leafkeep-libraries|@cantoo|unpdf|fflate|expo-mlkit-ocr|chrono-node)/.test(path),
+			/^(leafkeep-libraries|@cantoo|unpdf|@zip\.js|fflate|expo-mlkit-ocr|chrono-node)/.test(path),
 		),
 	).toEqual([]);
 });

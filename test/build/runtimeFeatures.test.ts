@@ -23,6 +23,7 @@ const REVIEWED_FEATURES = {
 	// Its native module installs `SkiaApi` and `SkiaViewApi`.
 	"@shopify/react-native-skia": `HTMLCanvasElement HTMLImageElement HTMLVideoElement ImageBitmap
 		OffscreenCanvas SVGImageElement SkiaApi SkiaViewApi Symbol.dispose`,
+	"@zip.js/zip.js": "Symbol.asyncDispose Worker crypto location",
 	expo: "Worker document",
 	"expo-asset": "Image",
 	fflate: "Worker postMessage",

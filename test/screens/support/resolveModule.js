@@ -18,4 +18,6 @@ module.exports = (request, options) =>
 	resolveWithPreset(expandChronoLocale(request), {
 		...options,
 		packageFilter: preferReactNativeEntry,
+		// zip.js exports its core only as an ES module.
+		conditions: request.startsWith("@zip.js/") ? ["import"] : options.conditions,
 	});

@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+import { readFileSync } from "node:fs";
 import { crc32 } from "node:zlib";
 import fc from "fast-check";
 import JSZip from "jszip";
@@ -7,6 +9,7 @@ import { TaskMonitor } from "@/services/backup/archive/TaskMonitor";
 import { ZipFile } from "@/services/backup/zip/ZipFile";
 import { ZipWriter } from "@/services/backup/zip/ZipWriter";
 import { updateCrc32 } from "@/utils/updateCrc32";
+import { createMemorySource } from "./chains";
 
 test("updateCrc32 agrees with zlib, wherever the bytes are split", () => {
 	const property = fc.property(
@@ -101,4 +104,16 @@ describe("ZipWriter", () => {
 		await writer.close();
 		expect(Object.keys((await JSZip.loadAsync(Buffer.concat(chunks))).files)).toHaveLength(65_540);
 	});
+});
+
+test("ZipFile reads a Deflate64 entry with distances over 32 KB", async () => {
+	const source = createMemorySource(readFileSync("test/fixtures/deflate64.zip"));
+	const zipFile = new ZipFile(source, new TaskMonitor({}));
+	const [entry] = await zipFile.listEntries();
+	const chunks: Uint8Array[] = [];
+	await zipFile.readEntry(entry, async (chunk) => void chunks.push(chunk));
+
+	const block = createHash("shake256", { outputLength: 500 }).update("0").digest();
+	const expected = Buffer.concat([block, Buffer.alloc(40_000), block, Buffer.alloc(60_000), block]);
+	expect(Buffer.concat(chunks).equals(expected)).toBe(true);
 });

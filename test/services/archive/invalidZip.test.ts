@@ -115,7 +115,7 @@ test("stops at an entry that inflates past its declared size", async () => {
 
 	await expect(restoreArchive(countingTarget, ARCHIVE_PATH)).rejects.toMatchObject({
 		code: "archive.errors.damaged",
-		message: "An entry inflates past its sizeBytes",
+		cause: { message: "Invalid uncompressed size" },
 	});
 	expect(writtenBytes).toBeLessThan(100_000);
 });
@@ -136,7 +136,7 @@ test("refuses a central directory that declares more than 128 MB, without readin
 	const sparseFilePath = join(target.device.rootDirectory, ARCHIVE_PATH);
 	truncateSync(sparseFilePath, 129 * MEGABYTE);
 	appendFileSync(sparseFilePath, endRecord);
-	await expect(restoreArchive(target, ARCHIVE_PATH)).rejects.toThrow("MAX_DIRECTORY_BYTES");
+	await expect(restoreArchive(target, ARCHIVE_PATH)).rejects.toThrow("MAX_READ_BYTES");
 });
 
 test("refuses a password-protected zip as unsupported", async () => {

@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { createContext, runInContext } from "node:vm";
 import { buildSync } from "esbuild";
 import { beforeAll, expect, test } from "vitest";
@@ -74,6 +75,7 @@ beforeAll(() => {
 	realm.TextEncoder = class {
 		encode = (text: string) => copyToRealm(Buffer.from(text));
 	};
+	runInContext(readFileSync("node_modules/expo/virtual/streams.js", "utf8"), realm);
 	evaluateModule(POLYFILL_SOURCE);
 	evaluateModule(`globalThis.archive = {
 		...require("./src/services/backup/archive"),

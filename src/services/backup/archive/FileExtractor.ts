@@ -64,7 +64,7 @@ export class FileExtractor {
 			const ranges: ByteRange[] = [];
 			await monitor.forEachRow(paths.concat(textPaths), (path) => {
 				const entry = archive.findEntry(path);
-				if (entry) ranges.push(archive.zipFile.getEntryRange(entry));
+				if (entry) ranges.push(entry);
 				totalBytes += entry?.sizeBytes ?? 0;
 			});
 			if (ranges.length > 0) rangesByArchive.set(archive, ranges);

@@ -1,4 +1,4 @@
-// Load this module with `import()`, so that a launch does not evaluate it.
+// Load this module with `import()`: it evaluates zip.js.
 
 export { compareBackup, readBackupFilePaths, restoreBackup } from "../restore/restoreBackup";
 export { sortSources } from "./openBackup";

@@ -1,7 +1,6 @@
 import { AppError } from "@/utils/AppError";
 import { updateCrc32 } from "@/utils/updateCrc32";
-import type { DirectoryEntry } from "../zip/centralDirectory";
-import type { ZipFile } from "../zip/ZipFile";
+import type { DirectoryEntry, ZipFile } from "../zip/ZipFile";
 import { assertIntact } from "./errors";
 import { MAX_MANIFEST_BYTES } from "./format";
 import { SlicedJsonParser } from "./SlicedJsonParser";

@@ -1,3 +1,11 @@
+import {
+	configure,
+	ERR_ENCRYPTED,
+	ERR_UNSUPPORTED_COMPRESSION,
+	type FileEntry,
+	Reader,
+	ZipReader,
+} from "@zip.js/zip.js/lib/zip-core-native.js";
 import type { Bytes } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
 import { MEGABYTE } from "@/utils/limits";
@@ -5,101 +13,143 @@ import { assertIntact } from "../archive/errors";
 import { CHUNK_BYTES, type WriteChunk } from "../archive/fileStreams";
 import type { TaskMonitor } from "../archive/TaskMonitor";
 import type { ArchiveSource, ByteRange } from "../archive/types";
-import {
-	createView,
-	type DirectoryEntry,
-	locateDirectory,
-	MAX_TAIL_BYTES,
-	parseDirectory,
-} from "./centralDirectory";
-import { Inflater, MAX_STEP_INPUT_BYTES } from "./Inflater";
-import { LOCAL_HEADER_BYTES, METHODS } from "./zipFormat";
 
 const ZIP_SIGNATURE = "PK";
-// The central directory is read in one piece.
-const MAX_DIRECTORY_BYTES = 128 * MEGABYTE;
+// zip.js reads the central directory in one piece, and trusts the size that the archive declares.
+const MAX_READ_BYTES = 128 * MEGABYTE;
+const UNSUPPORTED_MESSAGES = [ERR_ENCRYPTED, ERR_UNSUPPORTED_COMPRESSION];
+const COMPRESSION_METHOD_STORE = 0;
+// Inflating runs in JavaScript and cannot be interrupted within a chunk.
+const COMPRESSED_CHUNK_BYTES = 32 * 1024;
+// zip.js queues the entries above this count, and starts a timer for them.
+const MAX_CONCURRENT_ENTRIES = 16;
+
+const LOCAL_HEADER = { bytes: 30, nameLengthOffset: 26, extraLengthOffset: 28 };
 // Other zip tools add fields to a local header that the central directory does not declare.
 const EXTRA_FIELD_BYTES = 64;
 
+/** The range covers the local header and the content. */
+export interface DirectoryEntry extends ByteRange {
+	name: string;
+	sizeBytes: number;
+	crc32: number | undefined;
+	/** Null for a stored entry, because an entry of zip.js occupies kilobytes of memory. */
+	encodedEntry: FileEntry | null;
+}
+
+class SourceReader extends Reader<void> {
+	constructor(
+		private readonly source: ArchiveSource,
+		private readonly monitor: TaskMonitor,
+	) {
+		super();
+		this.size = source.sizeBytes;
+	}
+
+	override async readUint8Array(offset: number, requestedLength: number): Promise<Bytes> {
+		const length = Math.min(requestedLength, this.size - offset);
+		if (offset < 0 || length <= 0) return new Uint8Array();
+		assertIntact(length <= MAX_READ_BYTES, `length ${length} is above MAX_READ_BYTES`);
+		await this.monitor.runCheckpoint();
+		return this.source.readRange(offset, length).catch((cause) => {
+			if (cause instanceof AppError) throw cause;
+			throw new AppError("archive.errors.storageFailed", "source.readRange failed", { cause });
+		});
+	}
+}
+
 /** Reads a zip through its central directory. */
 export class ZipFile {
+	private readonly reader: SourceReader;
+
 	constructor(
 		readonly source: ArchiveSource,
 		private readonly monitor: TaskMonitor,
-	) {}
-
-	async listEntries(): Promise<DirectoryEntry[]> {
-		const { sizeBytes } = this.source;
-		const tailOffset = Math.max(sizeBytes - MAX_TAIL_BYTES, 0);
-		const tail = await this.readRange(tailOffset, sizeBytes - tailOffset);
-		const location = locateDirectory(tail, tailOffset);
-		if (!location && !(await this.hasZipSignature())) {
-			throw new AppError("archive.errors.notABackup", "The file has no zip signature");
-		}
-		assertIntact(location, "The zip has no end record");
-		const { offset, length, prefixBytes } = location;
-		assertIntact(length <= MAX_DIRECTORY_BYTES, `length ${length} is above MAX_DIRECTORY_BYTES`);
-		return parseDirectory(await this.readRange(offset, length), prefixBytes, this.monitor);
+	) {
+		this.reader = new SourceReader(source, monitor);
 	}
 
-	/** The local header and the content of `entry`. */
-	getEntryRange({ name, offset, compressedBytes }: DirectoryEntry): ByteRange {
-		const entryBytes = LOCAL_HEADER_BYTES + name.length + EXTRA_FIELD_BYTES + compressedBytes;
-		assertIntact(offset < this.source.sizeBytes, "An entry starts after the end of the archive");
-		return { offset, length: Math.min(entryBytes, this.source.sizeBytes - offset) };
+	async listEntries(): Promise<DirectoryEntry[]> {
+		const entries: DirectoryEntry[] = [];
+		const generator = new ZipReader(this.reader).getEntriesGenerator({
+			// Names are validated later, because a newer schemaVersion takes precedence.
+			filenameValidation: "tolerant",
+			// Windows PowerShell separates path segments with backslashes.
+			normalizeFilename: (filename) => filename.replaceAll("\\", "/"),
+		});
+		try {
+			for await (const entry of generator) {
+				await this.monitor.runCheckpoint();
+				if (!entry.directory) entries.push(this.describeEntry(entry));
+			}
+		} catch (error) {
+			throw await this.convertError(error);
+		}
+		return entries;
 	}
 
 	/** Passes on at most `entry.sizeBytes` bytes, and checks no checksum. */
 	async readEntry(entry: DirectoryEntry, writeChunk: WriteChunk): Promise<void> {
-		if (!Object.values<number | null>(METHODS).includes(entry.method)) {
-			throw new AppError("archive.errors.unsupported", `An entry has method ${entry.method}`);
-		}
-		const header = createView(await this.readRange(entry.offset, LOCAL_HEADER_BYTES));
-		const [nameBytes, extraBytes] = [header.getUint16(26, true), header.getUint16(28, true)];
-		const start = entry.offset + LOCAL_HEADER_BYTES + nameBytes + extraBytes;
-		if (entry.method !== METHODS.store) return this.inflateEntry(entry, start, writeChunk);
-
+		if (entry.encodedEntry) return this.decodeEntry(entry.encodedEntry, writeChunk);
+		const header = await this.readExactRange(entry.offset, LOCAL_HEADER.bytes);
+		const view = new DataView(header.buffer, header.byteOffset);
+		const start =
+			entry.offset +
+			LOCAL_HEADER.bytes +
+			view.getUint16(LOCAL_HEADER.nameLengthOffset, true) +
+			view.getUint16(LOCAL_HEADER.extraLengthOffset, true);
 		for (let offset = 0; offset < entry.sizeBytes; offset += CHUNK_BYTES) {
 			const length = Math.min(CHUNK_BYTES, entry.sizeBytes - offset);
-			await writeChunk(await this.readRange(start + offset, length));
-		}
-	}
-
-	private async inflateEntry(
-		{ method, compressedBytes, sizeBytes }: DirectoryEntry,
-		start: number,
-		writeChunk: WriteChunk,
-	): Promise<void> {
-		const inflater = new Inflater(method === METHODS.deflate64);
-		let inputBytes = 0;
-		let outputBytes = 0;
-		while (!inflater.isFinished) {
-			if (inflater.input.remainingBytes < MAX_STEP_INPUT_BYTES && inputBytes < compressedBytes) {
-				const length = Math.min(CHUNK_BYTES, compressedBytes - inputBytes);
-				inflater.input.appendBytes(await this.readRange(start + inputBytes, length));
-				inputBytes += length;
-			}
-			const chunk = inflater.runStep();
-			outputBytes += chunk.length;
-			assertIntact(outputBytes <= sizeBytes, "An entry inflates past its sizeBytes");
+			const chunk = await this.readExactRange(start + offset, length);
 			await this.monitor.runCheckpoint();
-			if (chunk.length > 0) await writeChunk(chunk);
+			await writeChunk(chunk);
 		}
 	}
 
-	private async hasZipSignature(): Promise<boolean> {
-		const length = Math.min(ZIP_SIGNATURE.length, this.source.sizeBytes);
-		return String.fromCharCode(...(await this.readRange(0, length))) === ZIP_SIGNATURE;
+	private describeEntry(entry: FileEntry): DirectoryEntry {
+		const { filename: name, offset, uncompressedSize: sizeBytes, crc32 } = entry;
+		const headerBytes = LOCAL_HEADER.bytes + entry.rawFilename.length + EXTRA_FIELD_BYTES;
+		const length = Math.min(headerBytes + entry.compressedSize, this.source.sizeBytes - offset);
+		assertIntact(length > 0, "An entry starts after the end of the archive");
+		const isStored = entry.compressionMethod === COMPRESSION_METHOD_STORE && !entry.encrypted;
+		return { name, offset, length, sizeBytes, crc32, encodedEntry: isStored ? null : entry };
 	}
 
-	private async readRange(offset: number, length: number): Promise<Bytes> {
-		if (length === 0) return new Uint8Array();
-		assertIntact(offset + length <= this.source.sizeBytes, "A range ends after the archive");
-		const bytes = await this.source.readRange(offset, length).catch((cause) => {
-			if (cause instanceof AppError) throw cause;
-			throw new AppError("archive.errors.storageFailed", "source.readRange failed", { cause });
-		});
-		await this.monitor.runCheckpoint();
+	private async readExactRange(offset: number, length: number): Promise<Bytes> {
+		const bytes = await this.reader.readUint8Array(offset, length);
+		assertIntact(bytes.length === length, "An entry ends after the end of the archive");
 		return bytes;
+	}
+
+	private async decodeEntry(entry: FileEntry, writeChunk: WriteChunk): Promise<void> {
+		const destination = new WritableStream<Uint8Array>({
+			write: async (chunk) => {
+				await this.monitor.runCheckpoint();
+				await writeChunk(chunk);
+			},
+		});
+		configure({
+			useWebWorkers: false,
+			maxWorkers: MAX_CONCURRENT_ENTRIES,
+			chunkSize: COMPRESSED_CHUNK_BYTES,
+		});
+		try {
+			// The overlap check retains every entry. The manifest already bounds the total output.
+			await entry.getData(destination, { checkCrc32: false, checkOverlappingEntry: false });
+		} catch (error) {
+			throw await this.convertError(error);
+		}
+	}
+
+	/** Callbacks throw only `AppError`, so any other error is zip.js rejecting the data. */
+	private async convertError(cause: unknown): Promise<AppError> {
+		if (cause instanceof AppError) return cause;
+		const signature = await this.reader.readUint8Array(0, ZIP_SIGNATURE.length);
+		if (String.fromCharCode(...signature) !== ZIP_SIGNATURE) {
+			return new AppError("archive.errors.notABackup", "The file has no zip signature");
+		}
+		const isUnsupported = cause instanceof Error && UNSUPPORTED_MESSAGES.includes(cause.message);
+		const code = isUnsupported ? "archive.errors.unsupported" : "archive.errors.damaged";
+		return new AppError(code, "zip.js cannot read the archive", { cause });
 	}
 }

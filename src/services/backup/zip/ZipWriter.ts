@@ -1,7 +1,19 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 import type { WriteChunk } from "../archive/fileStreams";
-import { MAX_UINT16, MAX_UINT32, METHODS, SIGNATURES, ZIP64_FIELD_ID } from "./zipFormat";
 
+// The records are those of PKWARE's APPNOTE.TXT, sections 4.3 and 4.5.3.
+const SIGNATURES = {
+	localHeader: 0x04034b50,
+	directoryHeader: 0x02014b50,
+	zip64End: 0x06064b50,
+	zip64Locator: 0x07064b50,
+	end: 0x06054b50,
+};
+const METHODS = { store: 0, deflate: 8 };
+const ZIP64_FIELD_ID = 1;
+/** In a count, a size or an offset, these mean that a ZIP64 record holds the value. */
+const MAX_UINT16 = 0xffff;
+const MAX_UINT32 = 0xffffffff;
 const VERSION = 20;
 const ZIP64_VERSION = 45;
 const UTF8_FLAG = 0x800;

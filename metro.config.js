@@ -10,11 +10,4 @@ config.cacheVersion = JSON.stringify(
 		.sort(),
 );
 
-// Expo's own module transform adds a getter for each export; Babel's makes smaller bytecode.
-// Do not enable Expo's tree shaking: it removes modules that have side effects, such as the
-// set-up of i18next and the inflate codec of zip.js.
-config.transformer.getTransformOptions = async () => ({
-	transform: { experimentalImportSupport: false, inlineRequires: false },
-});
-
 module.exports = config;

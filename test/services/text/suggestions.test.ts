@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { omitChosenFields } from "@/hooks/suggestions";
 import { findDocumentDate } from "@/services/text/suggestions/findDocumentDate";
 import { findTitle } from "@/services/text/suggestions/findTitle";
 import { splitSegments } from "@/services/text/suggestions/segments";
@@ -104,6 +105,15 @@ describe("a suggestion", () => {
 	])("in a new library puts %j in %s", async (text, path) => {
 		const app = await launchTextApp();
 		expect((await suggest(app, text)).location).toEqual(await getLocation(app, path));
+	});
+
+	test("leaves out the location and the date that the user has chosen", () => {
+		const details = { location: { categoryId: "a", folderId: null }, documentDate: "2024-03-14" };
+		expect(omitChosenFields({ name: "Acme", ...details }, details)).toEqual({
+			name: "Acme",
+			location: null,
+			documentDate: null,
+		});
 	});
 
 	test("names no category that was deleted", async () => {

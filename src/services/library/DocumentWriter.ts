@@ -22,6 +22,8 @@ import type {
 import type { UndoOffers } from "./UndoOffers";
 import { type FileCopy, WritePlan } from "./WritePlan";
 
+/** A copy of a page spends most of its time waiting for the native calls to return. */
+const COPY_CONCURRENCY = 32;
 const EMPTY_HANDLE: UndoHandle = { undo: async () => undefined, finalize: () => undefined };
 
 function parseNewDocument(document: NewDocument): NewDocument {
@@ -133,12 +135,13 @@ export class DocumentWriter {
 		{ signal, onProgress }: WriteOptions,
 	): Promise<StoredFile[]> {
 		let copiedCount = 0;
-		return mapConcurrently(copies, async (copy) => {
+		const copyWithProgress = async (copy: FileCopy): Promise<StoredFile> => {
 			assertNotAborted(signal);
 			const file = await this.copyIntoLibrary(copy);
 			onProgress?.(++copiedCount, copies.length);
 			return file;
-		});
+		};
+		return mapConcurrently(copies, copyWithProgress, COPY_CONCURRENCY);
 	}
 
 	private async copyIntoLibrary({

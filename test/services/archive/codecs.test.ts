@@ -1,11 +1,12 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
-import { crc32 } from "node:zlib";
+import { crc32, deflateRawSync } from "node:zlib";
 import fc from "fast-check";
 import JSZip from "jszip";
 import { describe, expect, test, vi } from "vitest";
 import { SlicedJsonParser } from "@/services/backup/archive/SlicedJsonParser";
 import { TaskMonitor } from "@/services/backup/archive/TaskMonitor";
+import { createInflater } from "@/services/backup/zip/createInflater";
 import { ZipFile } from "@/services/backup/zip/ZipFile";
 import { ZipWriter } from "@/services/backup/zip/ZipWriter";
 import { updateCrc32 } from "@/utils/updateCrc32";
@@ -116,4 +117,28 @@ test("ZipFile reads a Deflate64 entry with distances over 32 KB", async () => {
 	const block = createHash("shake256", { outputLength: 500 }).update("0").digest();
 	const expected = Buffer.concat([block, Buffer.alloc(40_000), block, Buffer.alloc(60_000), block]);
 	expect(Buffer.concat(chunks).equals(expected)).toBe(true);
+});
+
+test("createInflater reads what zlib deflates, at any level and in chunks of any size", async () => {
+	const runArbitrary = fc
+		.tuple(fc.constantFrom(1, 300, 32_000, 70_000), fc.nat(80_000))
+		.map(([outputLength, length]) =>
+			Buffer.alloc(length, createHash("shake256", { outputLength }).digest()),
+		);
+	const property = fc.asyncProperty(
+		fc.array(runArbitrary, { maxLength: 4 }),
+		fc.nat(9),
+		fc.integer({ min: 100, max: 20_000 }),
+		async (runs, level, chunkBytes) => {
+			const content = Buffer.concat(runs);
+			const deflated = deflateRawSync(content, { level });
+			const chunks: Uint8Array[] = [];
+			const inflateChunk = createInflater(content.length, async (chunk) => void chunks.push(chunk));
+			for (let offset = 0; offset < deflated.length; offset += chunkBytes) {
+				await inflateChunk(deflated.subarray(offset, offset + chunkBytes));
+			}
+			expect(Buffer.concat(chunks).equals(content)).toBe(true);
+		},
+	);
+	await fc.assert(property, { seed: 1, numRuns: 200 });
 });

@@ -115,7 +115,7 @@ test("stops at an entry that inflates past its declared size", async () => {
 
 	await expect(restoreArchive(countingTarget, ARCHIVE_PATH)).rejects.toMatchObject({
 		code: "archive.errors.damaged",
-		cause: { message: "Invalid uncompressed size" },
+		message: "An entry inflates past its sizeBytes",
 	});
 	expect(writtenBytes).toBeLessThan(100_000);
 });

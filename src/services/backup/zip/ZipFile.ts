@@ -1,11 +1,10 @@
 import {
-	configure,
 	ERR_ENCRYPTED,
 	ERR_UNSUPPORTED_COMPRESSION,
 	type FileEntry,
 	Reader,
 	ZipReader,
-} from "@zip.js/zip.js/lib/zip-core-native.js";
+} from "@zip.js/zip.js/lib/zip-core-custom.js";
 import type { Bytes } from "@/device/core/types";
 import { AppError } from "@/utils/AppError";
 import { MEGABYTE } from "@/utils/limits";
@@ -13,14 +12,15 @@ import { assertIntact } from "../archive/errors";
 import { CHUNK_BYTES, type WriteChunk } from "../archive/fileStreams";
 import type { TaskMonitor } from "../archive/TaskMonitor";
 import type { ArchiveSource, ByteRange } from "../archive/types";
+import { createInflater } from "./createInflater";
+import { METHODS } from "./ZipWriter";
 
 const ZIP_SIGNATURE = "PK";
 // zip.js reads the central directory in one piece, and trusts the size that the archive declares.
 const MAX_READ_BYTES = 128 * MEGABYTE;
 const UNSUPPORTED_MESSAGES = [ERR_ENCRYPTED, ERR_UNSUPPORTED_COMPRESSION];
-const COMPRESSION_METHOD_STORE = 0;
 // Inflating runs in JavaScript and cannot be interrupted within a chunk.
-const COMPRESSED_CHUNK_BYTES = 32 * 1024;
+const COMPRESSED_CHUNK_BYTES = 16 * 1024;
 // zip.js queues the entries above this count, and starts a timer for them.
 const MAX_CONCURRENT_ENTRIES = 16;
 
@@ -33,7 +33,9 @@ export interface DirectoryEntry extends ByteRange {
 	name: string;
 	sizeBytes: number;
 	crc32: number | undefined;
-	/** Null for a stored entry, because an entry of zip.js occupies kilobytes of memory. */
+	/** Undefined for a stored entry. */
+	deflatedBytes: number | undefined;
+	/** Only for a method that the app does not write, because it occupies kilobytes of memory. */
 	encodedEntry: FileEntry | null;
 }
 
@@ -98,9 +100,24 @@ export class ZipFile {
 			LOCAL_HEADER.bytes +
 			view.getUint16(LOCAL_HEADER.nameLengthOffset, true) +
 			view.getUint16(LOCAL_HEADER.extraLengthOffset, true);
-		for (let offset = 0; offset < entry.sizeBytes; offset += CHUNK_BYTES) {
-			const length = Math.min(CHUNK_BYTES, entry.sizeBytes - offset);
-			const chunk = await this.readExactRange(start + offset, length);
+		if (entry.deflatedBytes === undefined) {
+			return this.readChunks({ offset: start, length: entry.sizeBytes }, CHUNK_BYTES, writeChunk);
+		}
+		return this.readChunks(
+			{ offset: start, length: entry.deflatedBytes },
+			COMPRESSED_CHUNK_BYTES,
+			createInflater(entry.sizeBytes, writeChunk),
+		);
+	}
+
+	private async readChunks(
+		range: ByteRange,
+		chunkBytes: number,
+		writeChunk: WriteChunk,
+	): Promise<void> {
+		for (let offset = 0; offset < range.length; offset += chunkBytes) {
+			const length = Math.min(chunkBytes, range.length - offset);
+			const chunk = await this.readExactRange(range.offset + offset, length);
 			await this.monitor.runCheckpoint();
 			await writeChunk(chunk);
 		}
@@ -111,8 +128,11 @@ export class ZipFile {
 		const headerBytes = LOCAL_HEADER.bytes + entry.rawFilename.length + EXTRA_FIELD_BYTES;
 		const length = Math.min(headerBytes + entry.compressedSize, this.source.sizeBytes - offset);
 		assertIntact(length > 0, "An entry starts after the end of the archive");
-		const isStored = entry.compressionMethod === COMPRESSION_METHOD_STORE && !entry.encrypted;
-		return { name, offset, length, sizeBytes, crc32, encodedEntry: isStored ? null : entry };
+		const deflatedBytes =
+			entry.compressionMethod === METHODS.deflate ? entry.compressedSize : undefined;
+		const hasAppMethod = Object.values(METHODS).includes(entry.compressionMethod);
+		const encodedEntry = hasAppMethod && !entry.encrypted ? null : entry;
+		return { name, offset, length, sizeBytes, crc32, deflatedBytes, encodedEntry };
 	}
 
 	private async readExactRange(offset: number, length: number): Promise<Bytes> {
@@ -128,6 +148,8 @@ export class ZipFile {
 				await writeChunk(chunk);
 			},
 		});
+		// Evaluating the codecs of zip.js blocks an interpreter for over 100 ms.
+		const { configure } = await import("@zip.js/zip.js/lib/zip-core-native.js");
 		configure({
 			useWebWorkers: false,
 			maxWorkers: MAX_CONCURRENT_ENTRIES,

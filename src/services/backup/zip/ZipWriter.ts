@@ -9,7 +9,7 @@ const SIGNATURES = {
 	zip64Locator: 0x07064b50,
 	end: 0x06054b50,
 };
-const METHODS = { store: 0, deflate: 8 };
+export const METHODS = { store: 0, deflate: 8 };
 const ZIP64_FIELD_ID = 1;
 /** In a count, a size or an offset, these mean that a ZIP64 record holds the value. */
 const MAX_UINT16 = 0xffff;

@@ -34,25 +34,34 @@ function getStandardText({ name, license, author }: Manifest): string {
 	return `Copyright (c) ${holder.replace(/ [<(].*/, "")}\n\n${terms}`;
 }
 
-function readLicenseParagraphs(directory: string, manifest: Manifest): string[] {
+function readLicenseTexts(directory: string, manifest: Manifest): string[] {
 	// The text of the WTFPL is profane.
 	const files = manifest.license.includes("WTFPL") ? [] : readLicenseFiles(directory);
-	return (files.length > 0 ? files : [getStandardText(manifest)])
-		.flatMap((text) => text.split(/\n\s*\n/))
-		.map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
-		.filter(Boolean);
+	return files.length > 0 ? files : [getStandardText(manifest)];
 }
 
 const packagesByName = new Map<string, object>();
+
+function addPackage({ name, license }: Manifest, licenseTexts: string[]): void {
+	const paragraphIndexes = licenseTexts
+		.flatMap((text) => text.split(/\n\s*\n/))
+		.map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
+		.filter(Boolean)
+		.map(internParagraph);
+	packagesByName.set(name, { name, license, paragraphIndexes });
+}
+
 for (const directory of listBundledPackageDirectories().sort()) {
 	const manifest: Manifest = JSON.parse(readFileSync(path.join(directory, "package.json"), "utf8"));
-	const { name, license } = manifest;
-	packagesByName.set(name, {
-		name,
-		license,
-		paragraphIndexes: readLicenseParagraphs(directory, manifest).map(internParagraph),
-	});
+	addPackage(manifest, readLicenseTexts(directory, manifest));
 }
+// The content of assets/cmaps.zip.
+addPackage(
+	{ name: "cmap-resources", license: "BSD-3-Clause" },
+	readLicenseFiles("node_modules/pdfjs-dist/cmaps").map((text) =>
+		text.replace(/^%%Copyright: ?-*/gm, ""),
+	),
+);
 const packages = [...packagesByName.keys()].sort().map((name) => packagesByName.get(name));
 writeFileSync(
 	"src/features/settings/licenses.json",

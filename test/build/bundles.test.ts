@@ -43,7 +43,7 @@ test("the Licenses screen lists every bundled package", () => {
 	expect(
 		new Set(licenses.packages.map(({ name }) => name)),
 		"Run npm run generate:licenses",
-	).toEqual(new Set(bundledNames));
+	).toEqual(new Set([...bundledNames, "cmap-resources"]));
 });
 
 test("every entry of the Licenses screen has a text", () => {

@@ -59,10 +59,10 @@ export function useDocument(id: string): UseQueryResult<DocumentWithPages | null
 export function useDocumentList<List extends { totalCount: number }>(
 	listKey: string,
 	readList: (limit: number) => Promise<List>,
-	dependency = dependOnResources("documents"),
+	{ dependency = dependOnResources("documents"), initialLimit = INITIAL_ROW_LIMIT },
 ): DocumentListResult<List> {
-	const [extension, setExtension] = useState({ listKey, limit: INITIAL_ROW_LIMIT });
-	const limit = extension.listKey === listKey ? extension.limit : INITIAL_ROW_LIMIT;
+	const [extension, setExtension] = useState({ listKey, limit: initialLimit });
+	const limit = extension.listKey === listKey ? extension.limit : initialLimit;
 	const query = useQuery({
 		queryKey: [LIBRARY_QUERY_KEY, "list", listKey, limit],
 		queryFn: () => readList(limit),
@@ -88,7 +88,7 @@ export function useLocationDocuments(
 	const result = useDocumentList(
 		JSON.stringify({ location, sort }),
 		async (limit) => ({ ...(await queries.listDocuments(location, sort, limit)), sort }),
-		dependOnLocation(location),
+		{ dependency: dependOnLocation(location) },
 	);
 	return { ...result, listAllIds: () => queries.listDocumentIds(location, sort) };
 }

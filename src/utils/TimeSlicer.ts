@@ -1,7 +1,7 @@
 import { yieldToEventLoop } from "./yieldToEventLoop";
 
 // A yield lasts until the next frame on a phone, so a shorter time slice costs throughput.
-const TIME_SLICE_MS = 30;
+const TIME_SLICE_MS = 20;
 
 /**
  * Divides a long operation into tasks. Awaiting a `FileSystem` call does not release the thread on

@@ -84,7 +84,7 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
 				drawDistance={DRAW_DISTANCE}
 				onScroll={handleScroll}
 				onEndReached={loadMoreText}
-				onEndReachedThreshold={2}
+				onEndReachedThreshold={1}
 				maintainVisibleContentPosition={{ disabled: true }}
 				keyboardShouldPersistTaps="handled"
 				onScrollBeginDrag={Keyboard.dismiss}

@@ -6,7 +6,9 @@ import { useRefetchOnTextChange } from "@/hooks/texts";
 import { useServices } from "@/hooks/useServices";
 import type { DocumentList, DocumentLocation } from "@/services/library/types";
 import { findLocations } from "@/services/text/search/findLocations";
-import type { TextResults } from "@/services/text/search/SearchService";
+import { INITIAL_RESULT_LIMIT, type TextResults } from "@/services/text/search/SearchService";
+
+const LIST_OPTIONS = { initialLimit: INITIAL_RESULT_LIMIT };
 
 export interface SearchResults {
 	/** What the results answer, which lags behind the field during a read. */
@@ -28,10 +30,14 @@ interface SearchState {
 
 export function useSearchResults(inputText: string, scope?: DocumentLocation): SearchState {
 	const { library, search } = useServices();
-	const names = useDocumentList(JSON.stringify({ inputText, scope }), async (limit) => ({
-		...(await library.queries.searchDocuments(inputText, limit, scope)),
-		searchText: inputText,
-	}));
+	const names = useDocumentList(
+		JSON.stringify({ inputText, scope }),
+		async (limit) => ({
+			...(await library.queries.searchDocuments(inputText, limit, scope)),
+			searchText: inputText,
+		}),
+		LIST_OPTIONS,
+	);
 
 	const nameList = names.query.data;
 	const searchText = nameList?.searchText ?? "";
@@ -39,8 +45,10 @@ export function useSearchResults(inputText: string, scope?: DocumentLocation): S
 	const exactLocations = findLocations(searchText, lists, { scope });
 	const canApproximate = nameList?.totalCount === 0 && exactLocations.length === 0;
 	const request = { searchText, scope, canApproximate };
-	const texts = useDocumentList(JSON.stringify(request), (limit) =>
-		search.searchText(request, limit),
+	const texts = useDocumentList(
+		JSON.stringify(request),
+		(limit) => search.searchText(request, limit),
+		LIST_OPTIONS,
 	);
 	useRefetchOnTextChange(texts.query);
 

@@ -12,6 +12,8 @@ import { type IndexedPageText, listDocumentPages, readPageMatches } from "./text
 import { matchAnyClause, parseTextQuery, type TextQuery } from "./textQuery";
 import { findWordMatches } from "./wordMatches";
 
+/** The limit of the query that a keystroke starts. Its results fill about three screens. */
+export const INITIAL_RESULT_LIMIT = 24;
 // About 20 ms of interpreted JavaScript.
 const PAGES_PER_TASK = 8;
 const UNLIMITED_COUNT = 2 ** 30;

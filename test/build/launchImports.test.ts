@@ -7,6 +7,7 @@ async function listStaticImports() {
 		entryPoints: ["index.ts"],
 		bundle: true,
 		packages: "external",
+		external: ["*.zip"],
 		format: "esm",
 		metafile: true,
 		write: false,

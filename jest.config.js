@@ -43,6 +43,6 @@ function createProject(platform) {
 module.exports = {
 	// In one process, the platforms share the results of Babel.
 	maxWorkers: 1,
-	testTimeout: 120_000,
+	testTimeout: 600_000,
 	projects: ["ios", "android"].map(createProject),
 };

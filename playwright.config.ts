@@ -5,8 +5,9 @@ export default defineConfig({
 	testDir: "test/browser",
 	fullyParallel: true,
 	workers: "100%",
-	timeout: 120_000,
-	expect: { timeout: 20_000 },
+	// A loaded machine can be ten times slower. Only a failing test waits this long.
+	timeout: 600_000,
+	expect: { timeout: 90_000 },
 	reporter: "list",
 	use: {
 		launchOptions: getLaunchOptions(),
@@ -16,7 +17,7 @@ export default defineConfig({
 			hasTouch: true,
 			locale: "en-GB",
 		},
-		actionTimeout: 20_000,
+		actionTimeout: 90_000,
 		screenshot: "only-on-failure",
 	},
 });

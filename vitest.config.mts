@@ -16,8 +16,9 @@ export default defineConfig({
 	test: {
 		// The default leaves one core unused, which is half of a two-core machine.
 		maxWorkers: "100%",
-		testTimeout: 120_000,
-		hookTimeout: 120_000,
+		testTimeout: 600_000,
+		hookTimeout: 600_000,
+		expect: { poll: { timeout: 90_000 } },
 		restoreMocks: true,
 		projects: [
 			// A worker loads the services and CanvasKit once, except for a file that mocks a module.

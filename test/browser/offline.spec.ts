@@ -9,7 +9,7 @@ import { scanDocument } from "./support/scan";
 test.use({ preloadsLibraries: true });
 
 async function goOffline(page: Page) {
-	await page.locator("body[data-preloaded]").waitFor({ timeout: 90_000 });
+	await page.locator("body[data-preloaded]").waitFor();
 	await page.context().setOffline(true);
 }
 

@@ -75,7 +75,7 @@ test("a scan in progress survives the lock", async ({ page }) => {
 	await simulateBackground(page, 60);
 	await enterCode(page);
 	await pressButtons(page, "Save");
-	await expect(getButton(page, /^Lease, 2 pages/)).toBeVisible({ timeout: 90_000 });
+	await expect(getButton(page, /^Lease, 2 pages/)).toBeVisible();
 });
 
 test("Restore after a reset needs a new sign-in", async ({ connectedPage: page }) => {

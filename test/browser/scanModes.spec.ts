@@ -35,7 +35,6 @@ test("the first scan takes at most 6 taps", async ({ page }) => {
 });
 
 test("a stack of 30 pages takes at most 36 taps", async ({ page }) => {
-	test.slow();
 	await selectRadio(page, "Stack");
 	await takePhotos(page, 30);
 	await pressButtons(page, "Done");
@@ -76,7 +75,7 @@ test.describe("with text recognition", () => {
 
 	test("one tap takes the suggested name, date and place", async ({ page }) => {
 		await scanPages(page, 1);
-		await getButton(page, `Use suggestion: ${SUGGESTED_NAME}`).click({ timeout: 90_000 });
+		await getButton(page, `Use suggestion: ${SUGGESTED_NAME}`).click();
 		await pressButtons(page, "Back", "Keep for later", "Resume");
 
 		await expect(getNameField(page)).toHaveValue(SUGGESTED_NAME);

@@ -17,7 +17,7 @@ async function scanPhotos(page, widths) {
 	await openApp(page, "camera=samples");
 	await openScanner(page);
 	await addSmallPhotos(page, widths);
-	await getButton(page, "More actions").waitFor({ timeout: 90_000 });
+	await getButton(page, "More actions").waitFor();
 }
 
 /** The name of a cell may end in a warning. */

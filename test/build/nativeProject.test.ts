@@ -70,7 +70,7 @@ beforeAll(() => {
 		cwd: projectDirectory,
 		stdio: "pipe",
 	});
-}, 180_000);
+});
 
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
 

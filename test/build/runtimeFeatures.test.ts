@@ -84,4 +84,4 @@ test("the libraries refer only to missing features that were reviewed", () => {
 				.map((name) => `${module.path}: ${name}`);
 		});
 	expect(uses).toEqual([]);
-}, 180_000);
+});

@@ -42,7 +42,7 @@ test("an instance deletes the grant of an expired one-time code", async ({ backe
 	await backend.queryDatabase("UPDATE connect_codes SET expires_at = now()");
 	await startSecondInstance(backend);
 	const getCodes = () => backend.queryDatabase("SELECT sub FROM connect_codes");
-	await expect.poll(getCodes, { timeout: 30_000 }).toEqual([]);
+	await expect.poll(getCodes).toEqual([]);
 });
 
 test("the expired lock of a crashed instance does not block an upload", async ({

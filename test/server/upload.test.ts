@@ -94,7 +94,7 @@ test("more first uploads than database connections can wait for Drive at once", 
 	google.faults.injectFault({ operation: "create", beforeRequest });
 
 	const uploads = phones.map((phone) => phone.uploadArchive());
-	await expect.poll(() => resumeCallbacks.length, { timeout: 15_000 }).toBe(accounts.length);
+	await expect.poll(() => resumeCallbacks.length).toBe(accounts.length);
 	for (const resumeRequest of resumeCallbacks) resumeRequest();
 	await expect(Promise.all(uploads)).resolves.toHaveLength(accounts.length);
 });

@@ -55,13 +55,7 @@ export async function captureViewerPage(page: Page, pageNumber = 1) {
 	const viewerPage = getViewerPage(page, pageNumber);
 	await viewerPage
 		.locator("canvas, img")
-		.evaluate(
-			(element) => (element instanceof HTMLImageElement ? element.decode() : undefined),
-			null,
-			{
-				timeout: 60_000,
-			},
-		);
+		.evaluate((element) => (element instanceof HTMLImageElement ? element.decode() : undefined));
 	return viewerPage.screenshot();
 }
 

@@ -59,7 +59,7 @@ export async function waitForRenderedPages(page: Page) {
 	await page
 		.getByText(/^\d+ pages? · [\d.]+ [KM]B/)
 		.filter({ visible: true })
-		.waitFor({ timeout: 90_000 });
+		.waitFor();
 }
 
 /** Fills Save Document, saves and waits until the target list shows. */
@@ -68,7 +68,7 @@ export async function saveScan(page: Page, { name, category, folder }: SaveOptio
 	if (category) await pressButtons(page, "Category", category);
 	if (folder) await pressButtons(page, "Folder", folder);
 	await pressButtons(page, "Save");
-	await getButton(page, "Save").waitFor({ state: "detached", timeout: 90_000 });
+	await getButton(page, "Save").waitFor({ state: "detached" });
 }
 
 /** From Home or a list, scans sample papers and saves them. Ends on the target list. */

@@ -5,7 +5,7 @@ import { selectRadio } from "../support/scan";
 import { LONG_NAMES, type Tour } from "./Tour";
 
 async function waitUntilIdle({ page }: Tour) {
-	await page.getByRole("progressbar").first().waitFor({ state: "hidden", timeout: 90_000 });
+	await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
 }
 
 export async function takePhoto(tour: Tour) {
@@ -53,7 +53,7 @@ export async function visitScanner(tour: Tour) {
 	await tour.reportState("unsaved scan");
 	await tour.visitDialog("scan.drafts.discard", "discard scan");
 	await tour.pressButtons("scan.drafts.resume", "common.save");
-	await tour.getButton("common.save").waitFor({ state: "detached", timeout: 90_000 });
+	await tour.getButton("common.save").waitFor({ state: "detached" });
 	await tour.reportState("saved");
 
 	await openItems(page, LONG_NAMES.document);
@@ -99,10 +99,7 @@ export async function visitScanModes(tour: Tour) {
 	await tour.pressButtons("common.done");
 	await tour.reportState("save twelve pages");
 	await tour.pressButtons("scan.separate.open");
-	await page
-		.getByText(tour.t("scan.separate.reading"))
-		.first()
-		.waitFor({ state: "hidden", timeout: 90_000 });
+	await page.getByText(tour.t("scan.separate.reading")).first().waitFor({ state: "hidden" });
 	await tour.reportState("separate documents");
 	await selectRadio(page, tour.t("scan.separate.chosen"));
 	await tour.getButton("scan.separate.cutAfter", { number: 2 }).click();

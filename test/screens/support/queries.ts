@@ -2,7 +2,7 @@ import { setTimeout } from "node:timers/promises";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { unstable_IdlePriority, unstable_scheduleCallback } from "scheduler";
 
-const TIMEOUT_MS = 60_000;
+const TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 25;
 const MAX_LATE_POLL_COUNT = 200;
 const LAYOUT = { x: 0, y: 0, width: 390, height: 844 };

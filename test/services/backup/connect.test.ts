@@ -137,7 +137,7 @@ test("connecting another account deletes the first one's grant from the server",
 	device.openAuthSession = (url) => completeBrowserFlow(url, { account: createAccount() });
 	await backup.connectDrive();
 	const sql = `SELECT sub FROM accounts WHERE sub = '${account.sub}'`;
-	await expect.poll(() => backend.queryDatabase(sql), { timeout: 20_000 }).toEqual([]);
+	await expect.poll(() => backend.queryDatabase(sql)).toEqual([]);
 });
 
 test("connecting succeeds when the list fails after consent", async () => {
@@ -170,7 +170,7 @@ test("disconnecting ends the session on the server", async () => {
 	const headers = { authorization: `Bearer ${await device.secretStore.getSecret("backupToken")}` };
 	await backup.disconnectDrive();
 	await expect
-		.poll(() => fetch(backend.serverUrl + API_ROUTES.list, { headers }), { timeout: 20_000 })
+		.poll(() => fetch(backend.serverUrl + API_ROUTES.list, { headers }))
 		.toHaveProperty("status", 401);
 });
 

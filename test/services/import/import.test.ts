@@ -163,7 +163,6 @@ test("saving an entry twice creates one document", async () => {
 
 test.each(["error", "kill", "diskFull"] as const)(
 	"an import interrupted by %s leaves a whole document or none, and no stray file",
-	{ timeout: 60_000 },
 	async (mode) => {
 		const image = await createImage("jpeg", { width: 30, height: 40 });
 		const template = await openTestContext();

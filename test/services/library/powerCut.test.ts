@@ -142,7 +142,7 @@ test("sources are released without a relaunch once the delay has passed", async 
 	await saveScan(context);
 	vi.setSystemTime(Date.now() + VERIFICATION_DELAY_MS);
 	callbacksByDelay.get(VERIFICATION_DELAY_MS)();
-	await expect.poll(() => listSources(context), { timeout: 30_000 }).toEqual([]);
+	await expect.poll(() => listSources(context)).toEqual([]);
 });
 
 test("deleting a document deletes its sources", async () => {

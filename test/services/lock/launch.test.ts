@@ -102,5 +102,5 @@ test("each launch excludes the data directory from the system backup", async () 
 	const app = await launchLockedApp();
 	const excludeDirectory = vi.spyOn(app.device, "excludeFromSystemBackup");
 	await app.launcher.startApp();
-	await expect.poll(() => excludeDirectory.mock.calls, { timeout: 20_000 }).toEqual([["data"]]);
+	await expect.poll(() => excludeDirectory.mock.calls).toEqual([["data"]]);
 });

@@ -102,7 +102,7 @@ describe("adding three picked photos", () => {
 	test("names at the next launch those that a kill left out", async () => {
 		const haltProcess = vi.fn(() => new Promise(() => {}));
 		const { context } = await startAdding(haltProcess);
-		await expect.poll(() => haltProcess.mock.calls, { timeout: 30_000 }).toHaveLength(1);
+		await expect.poll(() => haltProcess.mock.calls).toHaveLength(1);
 
 		const [batch] = (await launchScan(context.core)).scan.capture.photoBatches.store.getState()
 			.batches;

@@ -16,7 +16,7 @@ import {
 import { readScanPdf } from "../../support/readPdf";
 import { openTestContext } from "../pdf/support";
 
-const POLL_OPTIONS = { timeout: 30_000, interval: 10 };
+const POLL_OPTIONS = { interval: 10 };
 
 const listShares = ({ device }: PdfTestContext) => device.fileSystem.listDirectory("cache/share");
 

@@ -1,9 +1,13 @@
 import FileText from "lucide-react-native/icons/file-text";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { PageFrame } from "@/components/pages/PageFrame";
 import { useDevice } from "@/hooks/useDevice";
-import { createThemedStyles, useColors } from "@/theme/colorScheme";
-import { ICON_SIZE, RADIUS } from "@/theme/tokens";
+import { useColors } from "@/theme/colorScheme";
+import { ICON_SIZE } from "@/theme/tokens";
+
+const SMALL_SIZE = { width: 44, height: 60 };
+const LARGE_SIZE = { width: "100%", aspectRatio: SMALL_SIZE.width / SMALL_SIZE.height } as const;
 
 interface DocumentThumbnailProps {
 	path: string | null;
@@ -14,11 +18,10 @@ interface DocumentThumbnailProps {
 /** Shows an icon when `path` is null or its image does not load. */
 export function DocumentThumbnail({ path, isLarge }: DocumentThumbnailProps): ReactElement {
 	const colors = useColors();
-	const styles = useStyles();
 	const { FileImage } = useDevice();
 	const [failedPath, setFailedPath] = useState<string | null>(null);
 	return (
-		<View aria-hidden style={[styles.frame, isLarge ? styles.large : styles.small]}>
+		<PageFrame size={isLarge ? LARGE_SIZE : SMALL_SIZE}>
 			{path !== null && path !== failedPath ? (
 				<FileImage
 					path={path}
@@ -29,20 +32,6 @@ export function DocumentThumbnail({ path, isLarge }: DocumentThumbnailProps): Re
 			) : (
 				<FileText size={ICON_SIZE.regular} color={colors.muted} />
 			)}
-		</View>
+		</PageFrame>
 	);
 }
-
-const useStyles = createThemedStyles((colors) => ({
-	small: { width: 44, height: 60 },
-	large: { width: "100%", aspectRatio: 44 / 60 },
-	frame: {
-		alignItems: "center",
-		justifyContent: "center",
-		overflow: "hidden",
-		borderRadius: RADIUS.page,
-		borderWidth: StyleSheet.hairlineWidth,
-		borderColor: colors.paperEdge,
-		backgroundColor: colors.panel,
-	},
-}));

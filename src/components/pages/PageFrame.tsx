@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { createThemedStyles } from "@/theme/colorScheme";
 import { RADIUS } from "@/theme/tokens";
-import type { Size } from "@/utils/size";
+
+interface PageFrameProps extends PropsWithChildren {
+	size: Pick<ViewStyle, "width" | "height" | "aspectRatio">;
+}
 
 /** The frame of a page's thumbnail. The control around it provides the accessible name. */
-export function PageFrame({ size, children }: PropsWithChildren<{ size: Size }>): ReactElement {
+export function PageFrame({ size, children }: PageFrameProps): ReactElement {
 	const styles = useStyles();
 	return (
 		<View aria-hidden style={[styles.frame, size]}>

@@ -3,11 +3,10 @@ import baseConfig from "../../playwright.config";
 
 export default defineConfig(baseConfig, {
 	testDir: ".",
-	timeout: 300_000,
 	use: {
 		// Decoding a large HEIC photo in JavaScript takes longer than any step of the other tests.
-		actionTimeout: 120_000,
+		actionTimeout: 300_000,
 		// As on a phone. At 1, thin lines alias too much for a comparison of pixels.
-		deviceScaleFactor: 3,
+		contextOptions: { ...baseConfig.use.contextOptions, deviceScaleFactor: 3 },
 	},
 });

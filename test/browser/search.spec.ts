@@ -59,7 +59,8 @@ test.describe("with page text", () => {
 	}) => {
 		await openLibrary(page, { path: "Business/Scan", pageCount: 2 });
 		await searchFor(page, "plumbing");
-		await openItems(page, "Scan");
+		// Until the results arrive, the document is listed as a recent one.
+		await pressButtons(page, /^Scan, .*plumbing/);
 		await expect(page.getByTestId("highlight").first()).toBeInViewport();
 		await pressButtons(page, "Next match");
 		await expect(page.getByText("2 of 2 · page 2")).toBeVisible();

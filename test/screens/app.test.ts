@@ -5,6 +5,7 @@ import "./fakes/install";
 import "./flows/scan";
 import "./flows/import";
 import "./flows/receive";
+import "./flows/lists";
 import "./flows/viewer";
 import "./flows/text";
 import "./flows/share";

@@ -78,6 +78,13 @@ export function useDefaultDestination(origin: DocumentLocation | null): Document
 	return categoryId ? { categoryId, folderId: folder?.id ?? null } : null;
 }
 
+/** While this is true, the result of `useDefaultDestination` lacks its category or its folder. */
+export function useIsDestinationPending(): boolean {
+	const categories = useCategories();
+	const folders = useFolders();
+	return categories.isPending || folders.isPending;
+}
+
 /**
  * Returns a function that replaces the stack with Home, the category and, if any, the folder. With
  * `resetsLists`, a list that is already open loses its selection and its scroll position.

@@ -1,4 +1,6 @@
 import { pathToFileURL } from "node:url";
+import { screen } from "@testing-library/react-native";
+import { CategoryRepository } from "@/services/library/CategoryRepository";
 import { createImage, createPdf } from "../../support/generatedFiles";
 import { findFiles, IS_IOS } from "../fakes/phone";
 import { openUrl, openWithApp, shareToApp } from "../fakes/receiving";
@@ -32,6 +34,17 @@ describe("receiving", () => {
 		launchApp();
 		await saveFiles();
 		expect(await findButton(/^Lease 2027, 2 pages/)).toBeOnTheScreen();
+	});
+
+	test("Save waits for the categories when a file starts the app", async () => {
+		killApp();
+		jest
+			.spyOn(CategoryRepository.prototype, "listCategories")
+			.mockReturnValueOnce(new Promise(() => {}));
+		openWithApp({ name: "Lease.pdf", bytes: await createPdf() });
+		launchApp();
+		await findText("Save document");
+		expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 	});
 
 	test("offers an unsaved file once after a kill", async () => {

@@ -11,7 +11,7 @@ import { LoadingState } from "@/components/ui/PendingState";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
-import { useDefaultDestination } from "@/hooks/folders";
+import { useDefaultDestination, useIsDestinationPending } from "@/hooks/folders";
 import { omitChosenFields, useSuggestions } from "@/hooks/suggestions";
 import { useLeaveConfirmation } from "@/hooks/ui/useLeaveConfirmation";
 import type { PreparedImport } from "@/services/import/types";
@@ -44,6 +44,7 @@ export function ImportForm({
 	const { entries, isSaving, savingIndex, removeEntry, updateEntry, saveEntries } =
 		useImportEntries(batchId, initialEntries);
 	const defaultDestination = useDefaultDestination(origin);
+	const isDestinationPending = useIsDestinationPending();
 	const [chosenDestination, setChosenDestination] = useState<DocumentLocation>();
 	const [wasSubmitted, setWasSubmitted] = useState(false);
 	const commonDestination = chosenDestination ?? defaultDestination;
@@ -156,7 +157,11 @@ export function ImportForm({
 			fraction={savingIndex / entries.length}
 		/>
 	) : (
-		<Button label={t("common.save")} onPress={() => form.handleSubmit()} />
+		<Button
+			label={t("common.save")}
+			disabled={isDestinationPending}
+			onPress={() => form.handleSubmit()}
+		/>
 	);
 	return (
 		<>

@@ -15,7 +15,7 @@ import { LinkButton } from "@/components/ui/LinkButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { type SaveRequest, useDraftEditor } from "@/hooks/drafts";
-import { useDefaultDestination } from "@/hooks/folders";
+import { useDefaultDestination, useIsDestinationPending } from "@/hooks/folders";
 import type { DocumentDetails, Draft } from "@/services/scan/types";
 import type { Suggestion } from "@/services/text/types";
 import { SPACING } from "@/theme/tokens";
@@ -43,6 +43,7 @@ export function SaveScanForm({
 	const editor = useDraftEditor();
 	const [suggestionState] = useDraftSuggestions(draft, [pages.at(0)]);
 	const [separateDefaults, setSeparateDefaults] = useState<DocumentDetails | null>(null);
+	const isDestinationPending = useIsDestinationPending();
 	const form = useForm({
 		defaultValues: { name: draft.name, location: useDefaultDestination(draft.location) },
 		validators: { onSubmit: DOCUMENT_FORM_SCHEMA },
@@ -78,7 +79,7 @@ export function SaveScanForm({
 			<Button
 				label={t("common.save")}
 				isBusy={saveState.isSaving}
-				disabled={pages.length === 0}
+				disabled={pages.length === 0 || isDestinationPending}
 				onPress={() => form.handleSubmit()}
 			/>
 		</>

@@ -14,14 +14,25 @@ import {
 const LARGE_PAGE_BYTES = 500_000;
 
 /** A phone that holds "Receipt", whose Drive has a backup of "Lease" and "Passport". */
-async function createPhoneWithBackup() {
+async function createPhoneWithBackup(passportOptions: object = { pageBytes: LARGE_PAGE_BYTES }) {
 	const oldPhone = await createPhone(["Lease"]);
 	const { backup, drive } = oldPhone;
-	await addDocument(oldPhone, "Passport", { pageBytes: LARGE_PAGE_BYTES });
+	await addDocument(oldPhone, "Passport", passportOptions);
 	await backup.drive.backUpLibrary();
 	const phone = await createPhone(["Receipt"], { drive });
 	const [latest] = drive.listBackups();
 	return { ...phone, latest, restoreLatest: () => restoreFromDrive(phone, latest) };
+}
+
+/** Resolves when the first page is requested, with the function that lets that request continue. */
+function delayPageDownload({ backup, drive }) {
+	return new Promise<() => void>((resolve) => {
+		const unsubscribe = backup.jobs.state.subscribe(({ job }) => {
+			if (job?.phase !== "downloading") return;
+			unsubscribe();
+			resolve(drive.delayNextCall("download"));
+		});
+	});
 }
 
 test("replaces the library and leaves no other file", async () => {
@@ -49,15 +60,21 @@ test("publishes each phase", async () => {
 	expect([...progress.keys()]).toEqual(["preparing", "downloading", "unpacking"]);
 });
 
+test("a download is not shown as complete while a request is pending", async () => {
+	// All but the first few of these pages arrive with the manifest.
+	const phone = await createPhoneWithBackup({ pageCount: 30, pageBytes: 1420 });
+	const downloadStarted = delayPageDownload(phone);
+	const restore = phone.restoreLatest();
+	const resumeDownload = await downloadStarted;
+	const { processedBytes, totalBytes } = phone.backup.jobs.state.getState().job;
+	resumeDownload();
+	await restore;
+	expect(processedBytes).toBeLessThan(totalBytes);
+});
+
 test("refuses a save during the download of the pages", async () => {
 	const phone = await createPhoneWithBackup();
-	const downloadStarted = new Promise<() => void>((resolve) => {
-		const unsubscribe = phone.backup.jobs.state.subscribe(({ job }) => {
-			if (job?.phase !== "downloading") return;
-			unsubscribe();
-			resolve(phone.drive.delayNextCall("download"));
-		});
-	});
+	const downloadStarted = delayPageDownload(phone);
 	const restore = phone.restoreLatest();
 	const resumeDownload = await downloadStarted;
 	await expect(addDocument(phone, "Ticket")).rejects.toHaveProperty(

@@ -65,7 +65,7 @@ export class FileExtractor {
 			await monitor.forEachRow(paths.concat(textPaths), (path) => {
 				const entry = archive.findEntry(path);
 				if (entry) ranges.push(entry);
-				totalBytes += entry?.sizeBytes ?? 0;
+				totalBytes += entry?.length ?? 0;
 			});
 			if (ranges.length > 0) rangesByArchive.set(archive, ranges);
 		}

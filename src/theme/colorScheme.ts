@@ -9,13 +9,14 @@ export function useColors(): Palette {
 	return PALETTES[use(ColorSchemeContext)];
 }
 
-/** Returns a hook that selects the style sheet of the current scheme. Each is created once. */
+/** Returns a hook that selects the style sheet of the current scheme. Each is created on first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 	getStyles: (colors: Palette) => Styles,
 ): () => Styles {
-	const styleSheets = {
-		light: StyleSheet.create(getStyles(PALETTES.light)),
-		dark: StyleSheet.create(getStyles(PALETTES.dark)),
-	};
-	return () => styleSheets[use(ColorSchemeContext)];
+	const styleSheets: Partial<Record<ColorScheme, Styles>> = {};
+	function getStyleSheet(scheme: ColorScheme): Styles {
+		styleSheets[scheme] ??= StyleSheet.create(getStyles(PALETTES[scheme]));
+		return styleSheets[scheme];
+	}
+	return () => getStyleSheet(use(ColorSchemeContext));
 }

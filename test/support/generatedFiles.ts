@@ -42,7 +42,7 @@ export async function createLockedPdf(pageCount: number, password: string) {
 
 /** An image whose stored pixels are white with a red top left quarter. */
 export function createImage(
-	format: "jpeg" | "png" | "gif" | "avif" = "jpeg",
+	format: "jpeg" | "png" | "webp" | "gif" | "avif" = "jpeg",
 	{ width = 300, height = 400, orientation = 1 } = {},
 ) {
 	const svg = `<svg width="${width}" height="${height}"><rect width="50%" height="50%" fill="red"/></svg>`;

@@ -14,7 +14,7 @@ function createImageRef(pixels: Buffer, { width, height }) {
 	return {
 		width,
 		height,
-		saveAsync: defineAsync(async ({ format, compress }) => {
+		saveAsync: defineAsync(async ({ format, compress = 1 }) => {
 			assert(!isReleased, "Cannot use a shared object that was already released");
 			const quality = Math.round(compress * 100);
 			const flattening = format === "jpeg" && { background: IS_IOS ? "white" : "black" };

@@ -145,6 +145,16 @@ describe("Share as", () => {
 		expect(files.map(({ name }) => name)).toEqual(["Lease 1.jpg", "Lease 2.jpg"]);
 	});
 
+	test("puts a WebP picture into a PDF without loss", async () => {
+		await importFiles([{ name: "Ticket.webp", bytes: await createImage("webp") }]);
+		await selectDocument(/^Ticket, /);
+		await pressButtons("Share as…");
+		await findText(/^1 PDF, \d+ KB$/);
+		await pressButtons("Share");
+		const [{ bytes }] = await waitForSharedFiles();
+		expect(bytes.toString("latin1")).toMatch(/\/Subtype \/Image[^>]*\/FlateDecode/);
+	});
+
 	test("shrinks a photo into a PDF under the limit", async () => {
 		const bytes = await createNoise(1, 1000, 1400).jpeg({ quality: 100 }).toBuffer();
 		expect(bytes.length).toBeGreaterThan(1_000_000);

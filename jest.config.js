@@ -19,11 +19,18 @@ const ESBUILD_PACKAGES = [
 	"unpdf",
 ];
 
+// A read of a global is slow in Jest's sandbox. Each module receives these as parameters instead.
+const INJECTED_GLOBALS = [
+	...["Array", "Error", "JSON", "Map", "Math", "Number", "Object", "Reflect", "Set", "String"],
+	...["Symbol", "WeakMap", "Float32Array", "Int32Array", "Uint8Array", "Infinity"],
+];
+
 function createProject(platform) {
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
 		resolver: "<rootDir>/test/screens/support/resolveModule.js",
+		sandboxInjectedGlobals: INJECTED_GLOBALS,
 		roots: ["<rootDir>/test/screens"],
 		testMatch: ["**/*.test.{ts,tsx}"],
 		moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },

@@ -114,6 +114,8 @@ const REACT_NATIVE_MODULES = {
 
 Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(REACT_NATIVE_MODULES));
 deleteMissingFeatures();
+// React captures a stack for each element, and Jest raises its length to 100 frames.
+Error.stackTraceLimit = 10;
 Object.assign(globalThis, {
 	fetch,
 	// The preset's mock function records each call, and React calls it for every component.

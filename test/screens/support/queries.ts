@@ -1,7 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { unstable_IdlePriority, unstable_scheduleCallback } from "scheduler";
-import { hasLabelOrText } from "./hostViews";
 
 const TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 25;
@@ -44,15 +43,12 @@ export async function waitUntil<Value>(description: string, getValue: () => Valu
 }
 
 export function findText(text: string | RegExp) {
-	return waitUntil(
-		`the text ${text}`,
-		() => hasLabelOrText(text) && screen.queryAllByText(text)[0],
-	);
+	return waitUntil(`the text ${text}`, () => screen.queryAllByText(text)[0]);
 }
 
 export function queryButton(name: string | RegExp) {
-	// A query is slow enough to delay the app while it is polled, so a quick check goes first.
-	if (!hasLabelOrText(name)) return null;
+	// A role query is slow enough to delay the app while it is polled, so a quick query goes first.
+	if (!screen.queryAllByLabelText(name)[0] && !screen.queryAllByText(name)[0]) return null;
 	return screen.queryByRole(/^(button|checkbox)$/, { name, disabled: false });
 }
 

@@ -48,6 +48,12 @@
 				display: flex !important;
 				visibility: hidden;
 			}
+			/* react-native-web's spinner ignores this setting, and costs a new frame 60 times a second. */
+			@media (prefers-reduced-motion) {
+				[role="progressbar"] * {
+					animation-play-state: paused;
+				}
+			}
 			/* A desktop window shows the app at phone size. */
 			@media (min-width: 900px) and (pointer: fine) {
 				#root {

@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { test } from "./support/backup";
 import { expect } from "./support/fixtures";
@@ -8,15 +8,15 @@ import { Tour } from "./tour/Tour";
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR = "input, [role=button], [role=checkbox], [role=radio], [role=switch]";
 const WCAG_AA_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
+const AXE_SOURCE = readFileSync(require.resolve("axe-core/axe.min.js"), "utf8");
 
 /** The rules include accessible names and text contrast. */
 async function findAxeViolations(page: Page) {
-	// The default mode opens another page for each analysis, which only cross-origin frames need.
-	const { violations } = await new AxeBuilder({ page })
-		.setLegacyMode()
-		.options({ runOnly: WCAG_AA_TAGS, resultTypes: ["violations"] })
-		.analyze();
-	return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+	if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(AXE_SOURCE);
+	return page.evaluate(async (tags) => {
+		const { violations } = await window.axe.run({ runOnly: tags, resultTypes: ["violations"] });
+		return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+	}, WCAG_AA_TAGS);
 }
 
 /** Describes the reachable controls, and the other elements that respond to a press. */

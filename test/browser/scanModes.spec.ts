@@ -19,16 +19,18 @@ async function saveAndWaitForList(page) {
 	await getButton(page, "Sort").waitFor({ timeout: 0 });
 }
 
-test.beforeEach(async ({ page }) => {
-	await openApp(page);
+/** Opens the scanner from Home, and counts the taps from there on. */
+async function startScan(page, query = "") {
+	await openApp(page, query);
 	await page.evaluate(() => {
 		window.tapCount = 0;
 		window.addEventListener("pointerdown", () => window.tapCount++, true);
 	});
 	await openScanner(page);
-});
+}
 
 test("the first scan takes at most 6 taps", async ({ page }) => {
+	await startScan(page);
 	await scanPages(page, 1);
 	await saveAndWaitForList(page);
 
@@ -36,6 +38,7 @@ test("the first scan takes at most 6 taps", async ({ page }) => {
 });
 
 test("a stack of 30 pages takes at most 36 taps", async ({ page }) => {
+	await startScan(page, "camera=samples");
 	await selectRadio(page, "Stack");
 	await takePhotos(page, 30);
 	await pressButtons(page, "Done");
@@ -49,6 +52,7 @@ test.describe("with text recognition", () => {
 	test.use({ readsText: true });
 
 	test("12 receipts become 12 named documents in at most 20 taps", async ({ page }) => {
+		await startScan(page);
 		await selectRadio(page, "Stack");
 		await takePhotos(page, 12);
 		await pressButtons(page, "Done", "Save as separate documents");
@@ -60,6 +64,7 @@ test.describe("with text recognition", () => {
 	});
 
 	test("a stack is cut where the user chooses", async ({ page }) => {
+		await startScan(page);
 		await selectRadio(page, "Stack");
 		await takePhotos(page, 3);
 		await pressButtons(page, "Done", "Save as separate documents");
@@ -75,6 +80,7 @@ test.describe("with text recognition", () => {
 	});
 
 	test("one tap takes the suggested name, date and place", async ({ page }) => {
+		await startScan(page);
 		await scanPages(page, 1);
 		await getButton(page, `Use suggestion: ${SUGGESTED_NAME}`).click();
 		await pressButtons(page, "Back", "Keep for later", "Resume");
@@ -86,6 +92,7 @@ test.describe("with text recognition", () => {
 });
 
 test("the front and the back of a card are one page", async ({ page }) => {
+	await startScan(page);
 	await selectRadio(page, "Card");
 	await takePhotos(page, 1);
 	await expect(page.getByRole("heading", { name: "Back of the card" })).toBeVisible();
@@ -95,6 +102,7 @@ test("the front and the back of a card are one page", async ({ page }) => {
 });
 
 test("the mode is remembered", async ({ page }) => {
+	await startScan(page);
 	await selectRadio(page, "Stack");
 	await openApp(page);
 	await openScanner(page);

@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import {
 	type BrowserContext,
 	type BrowserContextOptions,
@@ -9,6 +10,13 @@ import {
 const WASM_URLS = [
 	"/vendor/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm",
 	"/vendor/canvaskit-wasm/bin/full/canvaskit.wasm",
+];
+
+/** Optimized code ends with its page, so V8 optimizes only the hottest functions. */
+const V8_FLAGS = [
+	"--invocation-count-for-maglev=10000",
+	"--invocation-count-for-turbofan=100000",
+	"--no-flush-bytecode",
 ];
 
 /** While one page refers to a module, the other pages of its process use its optimized code. */
@@ -34,7 +42,7 @@ export class SharedProfile {
 		const context = await chromium.launchPersistentContext("", {
 			...options,
 			baseURL: appUrl,
-			args: [...(options.args ?? []), "--process-per-site"],
+			args: [...(options.args ?? []), "--process-per-site", `--js-flags=${V8_FLAGS.join(" ")}`],
 		});
 		const [idlePage] = context.pages();
 		await idlePage.goto("/metadata.json");
@@ -46,6 +54,8 @@ export class SharedProfile {
 	async reset() {
 		const { context, idlePage } = this;
 		for (const page of context.pages()) if (page !== idlePage) await page.close();
+		const hasRealClock = await idlePage.evaluate(() => String(Date).includes("[native code]"));
+		assert(hasRealClock, "page.clock cannot be reset; set hasOwnContext with test.use");
 		await context.setOffline(false);
 		await context.clearPermissions();
 		// The SQLite worker holds this lock until it has ended.

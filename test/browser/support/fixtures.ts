@@ -6,7 +6,7 @@ import { SharedProfile } from "./SharedProfile";
 
 export { expect };
 
-const SMALL_PHOTOS = { samplePhotoScale: "0.35" };
+const SMALL_PHOTOS = { samplePhotoScale: "0.125" };
 const SKIP_PRELOAD = { skipPreload: "true" };
 const DISABLE_TEXT = {
 	"settings\\text": JSON.stringify({ state: { isEnabled: false }, version: 1 }),

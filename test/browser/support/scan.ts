@@ -40,13 +40,24 @@ export async function addSmallPhotos(page: Page, widths: number[]) {
 	await addPhotos(page, await Promise.all(files));
 }
 
+/** Exposed to the page by `pauseRendering`. */
+declare function waitForResumption(): Promise<void>;
+
 /** Holds back the download of Skia, and so all rendering, until the returned function is called. */
 export async function pauseRendering(page: Page) {
 	let resumeRendering = () => {};
 	const resumption = new Promise<void>((resolve) => {
 		resumeRendering = resolve;
 	});
-	await page.route("**/canvaskit.wasm", (route) => resumption.then(() => route.continue()));
+	// `page.route` would turn off the browser's cache, which holds the app's compiled code.
+	await page.exposeFunction("waitForResumption", () => resumption);
+	await page.addInitScript(() => {
+		const { fetch } = window;
+		window.fetch = async (url, options) => {
+			if (String(url).endsWith("/canvaskit.wasm")) await waitForResumption();
+			return fetch(url, options);
+		};
+	});
 	return resumeRendering;
 }
 

@@ -75,10 +75,12 @@ export class DriveSource implements ArchiveSource {
 	}
 
 	async prefetch(ranges: ByteRange[], onProgress: (addedBytes: number) => void): Promise<void> {
-		const missingRanges = mergeRanges(ranges, MIN_REQUEST_BYTES).flatMap((range) =>
+		// The files of an encrypted archive share segments, so their ranges overlap.
+		const distinctRanges = mergeRanges(ranges, 0);
+		const missingRanges = mergeRanges(distinctRanges, MIN_REQUEST_BYTES).flatMap((range) =>
 			this.findMissingRanges(range),
 		);
-		const requestedBytes = sumLengths(ranges);
+		const requestedBytes = sumLengths(distinctRanges);
 		const missingBytes = sumLengths(missingRanges);
 		// The downloaded ranges and their unpacked files exist side by side.
 		await assertArchiveSpace(this.context.device.fileSystem, missingBytes + requestedBytes);

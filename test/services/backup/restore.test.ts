@@ -3,6 +3,7 @@ import { MIN_FREE_BYTES } from "@/utils/limits";
 import { addDocument, assertFilesMatchRows } from "../../support/library";
 import {
 	createPhone,
+	enableEncryption,
 	listDocumentNames,
 	listRestoredNames,
 	listStagedFiles,
@@ -70,6 +71,17 @@ test("a download is not shown as complete while a request is pending", async () 
 	resumeDownload();
 	await restore;
 	expect(processedBytes).toBeLessThan(totalBytes);
+});
+
+test("an encrypted backup of many small files needs space for each segment once", async () => {
+	const phone = await createPhone([]);
+	await addDocument(phone, "Receipts", { pageCount: 100, pageBytes: 2000 });
+	await enableEncryption(phone);
+	await phone.backup.drive.backUpLibrary();
+	await addDocument(phone, "Ticket");
+	phone.device.fileSystem.getFreeBytes = async () => MIN_FREE_BYTES + 3_000_000;
+	await restoreFromDrive(phone, phone.drive.listBackups()[0]);
+	expect(await listDocumentNames(phone)).toEqual(["Receipts"]);
 });
 
 test("refuses a save during the download of the pages", async () => {

@@ -48,6 +48,14 @@ test("ten quick swipes turn ten pages", async ({ page }) => {
 	await expect(getViewerPage(page, 11)).toBeInViewport({ ratio: 0.99 });
 });
 
+test("a swipe that ends in a flick back stays on its page", async ({ page }) => {
+	await openScan(page, 4);
+	await dragFingers(page, 380, [370, 20]);
+	await dragFingers(page, 380, [370, 20, 250]);
+	await expect(getViewerPage(page, 2)).toBeInViewport({ ratio: 0.99 });
+	await expect(page.getByText("Page 2 of 4")).toBeVisible();
+});
+
 for (const [kind, createFile] of Object.entries({
 	picture: () => createImage("png", { width: 108, height: 2000 }),
 	"PDF page": () => createPdfWithPageSizes([[227, 1700]]),

@@ -1,25 +1,34 @@
 import assert from "node:assert/strict";
 import { expect, type Locator, type Page } from "@playwright/test";
 
-/** Moves one finger for each pair of x coordinates along the line at `y`. */
-export async function dragFingers(
-	page: Page,
-	y: number,
-	...ranges: [startX: number, endX: number][]
-) {
+const STEPS_PER_SEGMENT = 6;
+const STEP_SECONDS = 0.016;
+
+function interpolatePath(waypoints: number[]) {
+	const positions = [waypoints[0]];
+	for (const [index, end] of waypoints.slice(1).entries()) {
+		const start = waypoints[index];
+		for (let step = 1; step <= STEPS_PER_SEGMENT; step++)
+			positions.push(start + ((end - start) * step) / STEPS_PER_SEGMENT);
+	}
+	return positions;
+}
+
+/** Moves one finger through each list of x coordinates, along the line at `y`. */
+export async function dragFingers(page: Page, y: number, ...waypointLists: number[][]) {
 	const session = await page.context().newCDPSession(page);
-	const stepCount = 6;
-	for (let step = 0; step <= stepCount; step++) {
+	const paths = waypointLists.map(interpolatePath);
+	// Gesture Handler fits a curve to these times. Irregular ones can reverse the release velocity.
+	let timestamp = Date.now() / 1000;
+	for (const step of paths[0].keys()) {
 		await session.send("Input.dispatchTouchEvent", {
 			type: step === 0 ? "touchStart" : "touchMove",
-			touchPoints: ranges.map(([startX, endX], id) => ({
-				id,
-				x: startX + ((endX - startX) * step) / stepCount,
-				y,
-			})),
+			touchPoints: paths.map((path, id) => ({ id, x: path[step], y })),
+			timestamp,
 		});
+		timestamp += STEP_SECONDS;
 	}
-	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [], timestamp });
 }
 
 /** Presses twice before the app renders, as a double tap does during a screen transition. */

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import type { NamedDocument } from "../../../dev/seed/addNamedDocuments";
 import { createPdf } from "../../support/generatedFiles";
 import { getItem, openApp, pressButtons, submitName } from "./app";
+import { dragFingers } from "./gestures";
 import { importFiles } from "./media";
 
 /** Opens Home on a library of scans. A string is the `path` of a one-page document. */
@@ -38,8 +39,5 @@ export async function swipeRow(page: Page, name: string) {
 	const { x, y, width, height } = await getItem(page, name).evaluate((row) =>
 		row.getBoundingClientRect(),
 	);
-	await page.mouse.move(x + width - 10, y + height / 2);
-	await page.mouse.down();
-	await page.mouse.move(x + width - 210, y + height / 2, { steps: 10 });
-	await page.mouse.up();
+	await dragFingers(page, y + height / 2, [x + width - 10, x + width - 210]);
 }

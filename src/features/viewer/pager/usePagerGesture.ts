@@ -8,6 +8,14 @@ import { getOffsetRange, type PageLayout, zoomViewport } from "./viewport";
 const PROJECTION_SECONDS = 0.2;
 const MIN_SWIPE_DISTANCE = 100;
 
+/** Returns -1, 0 or 1. A flick against the direction of the drag cancels the swipe. */
+function getPageStep(dragDistance: number, velocity: number): number {
+	"worklet";
+	const direction = Math.sign(dragDistance);
+	const projectedDistance = direction * (dragDistance + velocity * PROJECTION_SECONDS);
+	return projectedDistance < MIN_SWIPE_DISTANCE ? 0 : -direction;
+}
+
 /** Swipes between pages, pans a zoomed or long page, and zooms by pinch or double tap. */
 export function usePagerGesture(
 	{ values, getViewport, setViewport, selectPage }: PagerState,
@@ -45,8 +53,7 @@ export function usePagerGesture(
 		})
 		.onEnd(({ absoluteX, velocityX, velocityY }) => {
 			if (isSwiping.get()) {
-				const distance = absoluteX - touchOrigin.get().x + velocityX * PROJECTION_SECONDS;
-				const step = Math.abs(distance) < MIN_SWIPE_DISTANCE ? 0 : -Math.sign(distance);
+				const step = getPageStep(absoluteX - touchOrigin.get().x, velocityX);
 				selectPage(pageIndex.get() + step, true);
 				return;
 			}

@@ -1,8 +1,8 @@
-// Packages with Flow types or worklets, which only Babel compiles.
-const BABEL_PACKAGES = ["@?react-native", "@gorhom"];
-// Other packages that publish only untranspiled or ES module code. esbuild is many times faster.
-const ESBUILD_PACKAGES = [
+// Packages that publish only untranspiled or ES module code.
+const TRANSFORMED_PACKAGES = [
 	"@?expo",
+	"@?react-native",
+	"@gorhom",
 	"@noble",
 	"@react-navigation",
 	"@rn-primitives",
@@ -14,7 +14,6 @@ const ESBUILD_PACKAGES = [
 	"lucide",
 	"p-map",
 	"react-freeze",
-	"react-native-(screens|svg)/",
 	"standard-navigation",
 	"unpdf",
 ];
@@ -22,7 +21,7 @@ const ESBUILD_PACKAGES = [
 // A read of a global is slow in Jest's sandbox. Each module receives these as parameters instead.
 const INJECTED_GLOBALS = [
 	...["Array", "Error", "JSON", "Map", "Math", "Number", "Object", "Reflect", "Set", "String"],
-	...["Symbol", "WeakMap", "Float32Array", "Int32Array", "Uint8Array", "Infinity"],
+	...["WeakMap", "Float32Array", "Int32Array", "Uint8Array", "Infinity"],
 ];
 
 function createProject(platform) {
@@ -35,15 +34,9 @@ function createProject(platform) {
 		testMatch: ["**/*.test.{ts,tsx}"],
 		moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
 		transform: {
-			[`/node_modules/(${ESBUILD_PACKAGES.join("|")}).*\\.(m?js|tsx?)$`]: [
-				"<rootDir>/test/screens/support/transformWithEsbuild.js",
-				{ platform },
-			],
-			"\\.[jt]sx?$": "<rootDir>/test/screens/support/transformWithBabel.js",
+			"\\.m?[jt]sx?$": ["<rootDir>/test/screens/support/transformModule.js", { platform }],
 		},
-		transformIgnorePatterns: [
-			`/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join("|")})`,
-		],
+		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
 	};
 }
 

@@ -9,8 +9,8 @@ import {
 	submitName,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { pressTwice } from "./support/gestures";
-import { confirmDeletion, getDocumentRows, openLibrary, swipeRow } from "./support/library";
+import { pressTwice, swipeRow } from "./support/gestures";
+import { confirmDeletion, getDocumentRows, openLibrary } from "./support/library";
 
 /** Opens Business with a document for each "Name" or "Folder/Name". */
 async function openBusiness(page: Page, ...paths: string[]) {

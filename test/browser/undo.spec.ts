@@ -1,7 +1,7 @@
 import { getButton, getItem, openItems, pressButtons } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { doubleTapAt, findOverlap } from "./support/gestures";
-import { confirmDeletion, getDocumentRows, openLibrary, swipeRow } from "./support/library";
+import { doubleTapAt, findOverlap, swipeRow } from "./support/gestures";
+import { confirmDeletion, getDocumentRows, openLibrary } from "./support/library";
 import { captureViewerPage } from "./support/media";
 
 test("a move says where the documents went, and Undo brings them back", async ({ page }) => {

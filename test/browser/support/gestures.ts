@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { expect, type Locator, type Page } from "@playwright/test";
+import { getItem } from "./app";
 
 const STEPS_PER_SEGMENT = 6;
 const STEP_SECONDS = 0.016;
@@ -29,6 +30,14 @@ export async function dragFingers(page: Page, y: number, ...waypointLists: numbe
 		timestamp += STEP_SECONDS;
 	}
 	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [], timestamp });
+}
+
+export async function swipeRow(page: Page, name: string) {
+	await getItem(page, name).hover();
+	const { x, y, width, height } = await getItem(page, name).evaluate((row) =>
+		row.getBoundingClientRect(),
+	);
+	await dragFingers(page, y + height / 2, [x + width - 10, x + width - 210]);
 }
 
 /** Presses twice before the app renders, as a double tap does during a screen transition. */

@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { NamedDocument } from "../../../dev/seed/addNamedDocuments";
 import { createPdf } from "../../support/generatedFiles";
-import { getItem, openApp, pressButtons, submitName } from "./app";
-import { dragFingers } from "./gestures";
+import { openApp, pressButtons, submitName } from "./app";
 import { importFiles } from "./media";
 
 /** Opens Home on a library of scans. A string is the `path` of a one-page document. */
@@ -32,12 +31,4 @@ export async function createFolder(page: Page, name: string) {
 
 export function getDocumentRows(page: Page) {
 	return page.getByRole("button", { name: /, \d+ pages?, / });
-}
-
-export async function swipeRow(page: Page, name: string) {
-	await getItem(page, name).hover();
-	const { x, y, width, height } = await getItem(page, name).evaluate((row) =>
-		row.getBoundingClientRect(),
-	);
-	await dragFingers(page, y + height / 2, [x + width - 10, x + width - 210]);
 }

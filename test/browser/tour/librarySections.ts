@@ -1,6 +1,6 @@
 import { createPdf } from "../../support/generatedFiles";
 import { getItem, openItems, pressButtons } from "../support/app";
-import { swipeRow } from "../support/library";
+import { swipeRow } from "../support/gestures";
 import { LONG_NAMES, type Tour } from "./Tour";
 
 export async function visitHome(tour: Tour) {

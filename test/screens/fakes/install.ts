@@ -22,9 +22,9 @@ jest.unmock("expo-file-system/legacy");
 jest.unmock("react-native/Libraries/AppState/AppState");
 jest.unmock("react-native/Libraries/Linking/Linking");
 jest.mock("react-native-mmkv", () => require("./storage"));
-jest.mock("react-native/Libraries/NativeComponent/NativeComponentRegistry", () => ({
-	get: (name: string) => require("./rendering")[name] ?? name,
-	setRuntimeConfigProvider: jest.fn(),
+jest.mock("react-native/Libraries/Utilities/codegenNativeComponent", () => ({
+	__esModule: true,
+	default: (name: string) => require("./rendering")[name] ?? name,
 }));
 jest.mock("react-native/Libraries/ReactNative/RendererProxy", () => ({
 	...jest.requireActual("react-native/Libraries/ReactNative/RendererImplementation"),

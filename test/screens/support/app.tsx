@@ -1,30 +1,33 @@
 import { act, render, screen } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 import { AppRegistry, DeviceEventEmitter } from "react-native";
-import * as appModule from "@/App";
+import { createApp } from "@/App";
 import type { Device } from "@/device/types";
 import { discardToasts } from "@/utils/toastStore";
 import { abandonNativeCalls, setAppState } from "../fakes/phone";
 import { closeDatabases } from "../fakes/storage";
+
+jest.mock("@/App", () => ({ createApp: jest.fn(jest.requireActual("@/App").createApp) }));
+jest.mock("react-native/Libraries/ReactNative/AppRegistry", () => ({
+	AppRegistry: { registerComponent: jest.fn() },
+}));
 
 let device: Device | undefined;
 let Root: ComponentType;
 const timers: NodeJS.Timeout[] = [];
 
 function runEntryPoint() {
-	const createApp = jest.spyOn(appModule, "createApp");
-	const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 	require("../../../index");
 	[device] = createApp.mock.lastCall;
 	// The cleanup of a killed app would otherwise delete the files of the next one.
 	device.startTimer = (callback, delayMs) => void timers.push(setTimeout(callback, delayMs));
-	const [, getRootComponent] = registerComponent.mock.lastCall;
+	const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall;
 	return getRootComponent();
 }
 
 /** A module runs only once, so later launches reuse the device that index.ts has assembled. */
 export function launchApp() {
-	Root = device ? appModule.createApp(device) : runEntryPoint();
+	Root = device ? createApp(device) : runEntryPoint();
 	render(<Root />);
 }
 

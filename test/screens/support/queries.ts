@@ -1,5 +1,5 @@
 import { setTimeout } from "node:timers/promises";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, getDefaultNormalizer, screen } from "@testing-library/react-native";
 import { unstable_IdlePriority, unstable_scheduleCallback } from "scheduler";
 
 const TIMEOUT_MS = 180_000;
@@ -42,13 +42,33 @@ export async function waitUntil<Value>(description: string, getValue: () => Valu
 	throw new Error(`Timed out waiting for ${description}. The screen shows: ${visibleText}`);
 }
 
+/** Adds the labels and texts of `node` and its descendants to `names`, and returns its own text. */
+function collectNames(node, names: string[]): string {
+	if (typeof node === "string") return node;
+	const text = (node.children ?? []).map((child) => collectNames(child, names)).join("");
+	if (node.type === "Text") names.push(text);
+	names.push(node.props["aria-label"] ?? node.props.accessibilityLabel ?? "");
+	return text;
+}
+
+/** A query takes many times longer than this test, and so would delay the app while it is polled. */
+function isNameRendered(name: string | RegExp) {
+	const names: string[] = [];
+	for (const root of [screen.toJSON() ?? []].flat()) collectNames(root, names);
+	return names
+		.map(getDefaultNormalizer())
+		.some((candidate) => (typeof name === "string" ? candidate === name : name.test(candidate)));
+}
+
 export function findText(text: string | RegExp) {
-	return waitUntil(`the text ${text}`, () => screen.queryAllByText(text)[0]);
+	return waitUntil(
+		`the text ${text}`,
+		() => isNameRendered(text) && screen.queryAllByText(text)[0],
+	);
 }
 
 export function queryButton(name: string | RegExp) {
-	// A role query is slow enough to delay the app while it is polled, so a quick query goes first.
-	if (!screen.queryAllByLabelText(name)[0] && !screen.queryAllByText(name)[0]) return null;
+	if (!isNameRendered(name)) return null;
 	return screen.queryByRole(/^(button|checkbox)$/, { name, disabled: false });
 }
 

@@ -1,30 +1,39 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
-import { createApp } from "@/App";
-import { seedLibrary } from "./seed/seedLibrary";
-import { backupDevice } from "./standIns/backup";
-import { coreDevice } from "./standIns/core";
+import type { Device } from "@/device/types";
+import { killApp, launchApp, ProcessRoot } from "./appProcess";
+import { createBackupDevice } from "./standIns/backup";
+import { coreDevice, deleteAllStorage } from "./standIns/core";
 import { mediaDevice } from "./standIns/media";
 import { privacyDevice } from "./standIns/privacy";
 import { receiveDevice } from "./standIns/receive";
 import { scanDevice } from "./standIns/scan";
+import { resetSamplePapers } from "./standIns/scan/SampleViewfinder";
 import { textDevice } from "./standIns/text";
 import { windowDevice } from "./standIns/window";
 
-const device = {
-	...coreDevice,
-	...windowDevice,
-	...scanDevice,
-	...mediaDevice,
-	...receiveDevice,
-	...textDevice,
-	...privacyDevice,
-	...backupDevice,
-};
-
-async function startApp(): Promise<void> {
-	await seedLibrary(device);
-	registerRootComponent(createApp(device));
+function createDevice(): Device {
+	return {
+		...coreDevice,
+		...windowDevice,
+		...scanDevice,
+		...mediaDevice,
+		...receiveDevice,
+		...textDevice,
+		...privacyDevice,
+		...createBackupDevice(),
+	};
 }
 
-void startApp();
+/** Leaves the page like a new phone on which the app has not run. */
+async function resetPhone(): Promise<void> {
+	await killApp();
+	await deleteAllStorage();
+	resetSamplePapers();
+}
+
+// For the browser tests.
+Object.assign(globalThis, { resetPhone, launchApp: () => launchApp(createDevice()) });
+
+registerRootComponent(ProcessRoot);
+void launchApp(createDevice());

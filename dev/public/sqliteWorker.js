@@ -57,6 +57,10 @@ const methods = {
 	deleteDatabase(pool, name) {
 		for (const suffix of ["-wal", "-journal", ""]) pool.unlink(`/${name}${suffix}`);
 	},
+	async deleteAllDatabases(pool) {
+		for (const connection of connections) connection.close();
+		await pool.wipeFiles();
+	},
 	executeScript: (_pool, connectionId, sql) => void connections[connectionId].exec(sql),
 	execute: (_pool, connectionId, sql, parameters) =>
 		connections[connectionId].selectObjects(sql, parameters),

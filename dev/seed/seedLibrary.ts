@@ -8,7 +8,7 @@ import { createTextSettingsStore } from "@/services/text/textSettingsStore";
 import { mapConcurrently } from "@/utils/mapConcurrently";
 import { drawPaper, getPaperLines, PAPER_COUNT } from "../papers/drawPaper";
 import { createEmptyFile } from "../standIns/core/opfs";
-import { URL_OPTIONS } from "../urlOptions";
+import { readUrlOptions } from "../urlOptions";
 import { addNamedDocuments } from "./addNamedDocuments";
 import { generateLibrary, type SamplePage } from "./generateLibrary";
 import { generatePageTexts } from "./generateText";
@@ -44,11 +44,17 @@ async function addTexts(library: Library, samplePages: SamplePage[]): Promise<vo
 			pages: [encodePageText(getPaperLines(index))],
 		})),
 	);
-	if (URL_OPTIONS.seedPageCount) await generatePageTexts(library, URL_OPTIONS.randomSeed);
+	const { seedPageCount, randomSeed } = readUrlOptions();
+	if (seedPageCount) await generatePageTexts(library, randomSeed);
 }
 
 async function fillLibrary(library: Library, device: Device): Promise<void> {
-	const { seedDocumentCount: documentCount, seedPageCount, randomSeed: seed } = URL_OPTIONS;
+	const {
+		seedDocumentCount: documentCount,
+		seedPageCount,
+		randomSeed: seed,
+		namedDocuments,
+	} = readUrlOptions();
 	const samplePages = await Promise.all(
 		Array.from({ length: documentCount ? PAPER_COUNT : 1 }, (_, index) => createSamplePage(index)),
 	);
@@ -61,7 +67,7 @@ async function fillLibrary(library: Library, device: Device): Promise<void> {
 		const options = { documentCount, seed, samplePages, distinctPageCount: seedPageCount, onLink };
 		await generateLibrary({ library, device }, options);
 	}
-	await addNamedDocuments({ library, device }, URL_OPTIONS.namedDocuments, samplePages[0]);
+	await addNamedDocuments({ library, device }, namedDocuments, samplePages[0]);
 	const { isEnabled } = createTextSettingsStore(device.keyValueStore).getState();
 	await Promise.all([
 		mapConcurrently(linkPaths, createEmptyFile, LINK_CONCURRENCY),
@@ -71,7 +77,8 @@ async function fillLibrary(library: Library, device: Device): Promise<void> {
 
 /** Fills the library as the URL options ask, unless it has documents. */
 export async function seedLibrary(device: Device): Promise<void> {
-	if (!URL_OPTIONS.seedDocumentCount && URL_OPTIONS.namedDocuments.length === 0) return;
+	const { seedDocumentCount, namedDocuments } = readUrlOptions();
+	if (!seedDocumentCount && namedDocuments.length === 0) return;
 	const library = new Library(device, (key) => english.predefined[key]);
 	await library.open();
 	const { totalCount } = await library.queries.searchDocuments("", 1);

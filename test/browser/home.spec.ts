@@ -2,6 +2,7 @@ import { getButton, getItem, openApp, openItems, pressButtons } from "./support/
 import { expect, test } from "./support/fixtures";
 import { pressSortableItem } from "./support/gestures";
 import { createFolder, getDocumentRows, openLibrary } from "./support/library";
+import { preventReuse } from "./support/pageReuse";
 
 test("Home lists the recent documents, and a tap opens one", async ({ page }) => {
 	await openLibrary(page, "Business/Lease", "Travel/Tickets/Train");
@@ -32,6 +33,7 @@ test("after a change, Home shows its backup reminder before it is read again", a
 	await openApp(page, "seed=3");
 	await getButton(page, /^Set up backup/).waitFor();
 	await openItems(page, "Travel");
+	preventReuse(page);
 	await page.evaluate(() => {
 		window.requestIdleCallback = () => 0;
 	});

@@ -86,6 +86,7 @@ test("a finger on a row scrolls the list", async ({ page }) => {
 		await session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x: 200, y }] });
 	}
 	await expect(getButton(page, "Search in Receipts")).not.toBeInViewport();
+	await session.send("Input.dispatchTouchEvent", { type: "touchCancel", touchPoints: [] });
 });
 
 test("the sort order survives a reload", async ({ page }) => {

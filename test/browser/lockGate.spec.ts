@@ -9,6 +9,7 @@ import {
 	setForeground,
 	simulateBackground,
 } from "./support/lock";
+import { preventReuse } from "./support/pageReuse";
 
 const HOME_TILE = "Business, 0 documents";
 
@@ -17,6 +18,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("a launch renders no content before the code is right", async ({ page }) => {
+	preventReuse(page);
 	await page.addInitScript(() => {
 		new MutationObserver(() => {
 			if (document.getElementById("root")?.textContent.includes("Business")) {

@@ -19,6 +19,7 @@ import {
 	simulateBackground,
 } from "./support/lock";
 import { captureViewerPage, importFiles, shareFiles } from "./support/media";
+import { unloadApp } from "./support/pageReuse";
 import { openScanner, scanDocument, scanPages } from "./support/scan";
 
 /** From Home, adds "Lease" and "Referral" to Business. Ends in Business. */
@@ -33,6 +34,7 @@ test("scanning, importing, searching and sharing send nothing", async ({
 	context,
 	appUrl,
 }) => {
+	await unloadApp(page);
 	const requests = new Set<string>();
 	context.on("request", (request) => {
 		const { protocol, origin } = new URL(request.url());

@@ -10,10 +10,12 @@ import {
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { doubleTapAt, pressTwice } from "./support/gestures";
+import { preventReuse } from "./support/pageReuse";
 import {
 	addSmallPhotos,
 	openScanner,
 	pauseRendering,
+	resumeRendering,
 	saveScan,
 	scanDocument,
 	scanPages,
@@ -80,10 +82,8 @@ test("with under 20 MB free, Save fails and the pages can be saved later", async
 });
 
 test.describe("in the scanner", () => {
-	let resumeRendering: () => void;
-
 	test.beforeEach(async ({ page }) => {
-		resumeRendering = await pauseRendering(page);
+		await pauseRendering(page);
 		await openApp(page, "camera=samples");
 		await openScanner(page);
 	});
@@ -100,7 +100,7 @@ test.describe("in the scanner", () => {
 		await pressButtons(page, "Take photo", "Add page", "Take photo");
 		await getButton(page, "Keep").waitFor();
 		await page.reload();
-		resumeRendering();
+		await resumeRendering(page);
 		await pressButtons(page, "Resume");
 		await saveScan(page, { name: "Lease" });
 
@@ -125,7 +125,7 @@ test.describe("in the scanner", () => {
 	});
 
 	test("an empty name is scrolled to and refused until it is corrected", async ({ page }) => {
-		resumeRendering();
+		await resumeRendering(page);
 		await page.setViewportSize({ width: 320, height: 400 });
 		await scanSmallPhoto(page);
 		await getNameField(page).fill(" ");
@@ -138,7 +138,7 @@ test.describe("in the scanner", () => {
 	});
 
 	test("a double tap on Save saves once", async ({ page }) => {
-		resumeRendering();
+		await resumeRendering(page);
 		await scanSmallPhoto(page);
 		await waitForRenderedPages(page);
 		await pressTwice(getButton(page, "Save"));
@@ -176,7 +176,7 @@ test.describe("in the scanner", () => {
 	}) => {
 		await scanSmallPhoto(page);
 		await pressButtons(page, "Save", "Back", "Keep for later", "Resume");
-		resumeRendering();
+		await resumeRendering(page);
 		await saveScan(page, { name: "Lease", category: "Travel" });
 
 		await expect(page.getByRole("heading", { name: "Travel" })).toBeVisible();
@@ -186,13 +186,14 @@ test.describe("in the scanner", () => {
 	test("a save goes on when the user does not leave after all", async ({ page }) => {
 		await scanSmallPhoto(page);
 		await pressButtons(page, "Save", "Back", "Cancel");
-		resumeRendering();
+		await resumeRendering(page);
 
 		await expect(getButton(page, /^Scan .*, 1 page/)).toBeVisible();
 	});
 
 	test.describe("while photos are being added", () => {
 		test.beforeEach(async ({ page }) => {
+			preventReuse(page);
 			await page.evaluate(() => {
 				const decodeImage = window.createImageBitmap.bind(window);
 				const { promise, resolve } = Promise.withResolvers();

@@ -24,7 +24,8 @@ async function startScan(page, query = "") {
 	await openApp(page, query);
 	await page.evaluate(() => {
 		window.tapCount = 0;
-		window.addEventListener("pointerdown", () => window.tapCount++, true);
+		window.countTap ??= () => window.tapCount++;
+		window.addEventListener("pointerdown", window.countTap, true);
 	});
 	await openScanner(page);
 }

@@ -181,6 +181,7 @@ test("a swipe that starts on a thumbnail scrolls the grid", async ({ page }) => 
 		),
 	);
 	await expect(getPageCell(page, 1)).toBeInViewport();
+	await session.send("Input.dispatchTouchEvent", { type: "touchCancel", touchPoints: [] });
 });
 
 test("unreadable photos are counted and named", async ({ page }) => {

@@ -1,5 +1,6 @@
 import { getItem, openApp } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { unloadApp } from "./support/pageReuse";
 import { openScanner, saveScan, scanPages } from "./support/scan";
 
 test("expo-camera scans from a video device and contacts no other origin", async ({
@@ -7,6 +8,7 @@ test("expo-camera scans from a video device and contacts no other origin", async
 	context,
 	appUrl,
 }) => {
+	await unloadApp(page);
 	const requestedUrls: string[] = [];
 	context.on("request", (request) => requestedUrls.push(request.url()));
 	await openApp(page);

@@ -3,21 +3,22 @@ import { sendRequest } from "@/device/backup/sendRequest";
 import { setKeepAwake } from "@/device/backup/setKeepAwake";
 import type { BackupDevice } from "@/device/backup/types";
 import { preloadAfterLaunch } from "../../preloadAfterLaunch";
-import { URL_OPTIONS } from "../../urlOptions";
+import { readUrlOptions } from "../../urlOptions";
 import { downloadFile, uploadFile } from "./fileTransfers";
 import { openAuthSession } from "./openAuthSession";
 
-const { backupPort } = URL_OPTIONS;
-
 preloadAfterLaunch(() => import("@/services/backup/archive"));
 
-export const backupDevice: BackupDevice = {
-	backupServerUrl: backupPort ? `http://127.0.0.1:${backupPort}` : null,
-	authReturnUrl: `${window.location.origin}/drive-connected.html`,
-	deviceName: "Browser",
-	httpClient: { sendRequest, uploadFile, downloadFile },
-	openAuthSession,
-	isOnline,
-	subscribeToConnection,
-	setKeepAwake,
-};
+export function createBackupDevice(): BackupDevice {
+	const { backupPort } = readUrlOptions();
+	return {
+		backupServerUrl: backupPort ? `http://127.0.0.1:${backupPort}` : null,
+		authReturnUrl: `${window.location.origin}/drive-connected.html`,
+		deviceName: "Browser",
+		httpClient: { sendRequest, uploadFile, downloadFile },
+		openAuthSession,
+		isOnline,
+		subscribeToConnection,
+		setKeepAwake,
+	};
+}

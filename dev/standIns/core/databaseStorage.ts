@@ -41,3 +41,8 @@ export const databaseStorage: DatabaseStorage = {
 	},
 	deleteDatabase: (name) => callWorker("deleteDatabase", name),
 };
+
+/** Also closes their connections. */
+export function deleteAllDatabases(): Promise<void> {
+	return callWorker("deleteAllDatabases");
+}

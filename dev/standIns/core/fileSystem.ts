@@ -2,7 +2,7 @@ import { md5 } from "@noble/hashes/legacy.js";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import type { Bytes, FileSystem } from "@/device/core/types";
 import { MEGABYTE } from "@/utils/limits";
-import { URL_OPTIONS } from "../../urlOptions";
+import { readUrlOptions } from "../../urlOptions";
 import {
 	getDirectoryHandle,
 	moveFile,
@@ -69,7 +69,8 @@ export const fileSystem: FileSystem = {
 		return bytesToHex(await computeDigest(await readBlob(path)));
 	},
 	async getFreeBytes() {
-		if (URL_OPTIONS.freeMegabytes !== null) return URL_OPTIONS.freeMegabytes * MEGABYTE;
+		const { freeMegabytes } = readUrlOptions();
+		if (freeMegabytes !== null) return freeMegabytes * MEGABYTE;
 		const { quota = 0, usage = 0 } = await navigator.storage.estimate();
 		return quota - usage;
 	},

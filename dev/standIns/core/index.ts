@@ -4,7 +4,7 @@ import { getRandomBytes, importAesKey } from "@/device/core/cryptography";
 import type { CoreDevice, SecretStore } from "@/device/core/types";
 import { waitForIdle } from "@/device/core/waitForIdle";
 import { preloadAfterLaunch } from "../../preloadAfterLaunch";
-import { databaseStorage } from "./databaseStorage";
+import { databaseStorage, deleteAllDatabases } from "./databaseStorage";
 import { FileImage } from "./FileImage";
 import { fileSystem } from "./fileSystem";
 
@@ -27,3 +27,9 @@ export const coreDevice: CoreDevice = {
 	importAesKey,
 	waitForIdle,
 };
+
+export async function deleteAllStorage(): Promise<void> {
+	await deleteAllDatabases();
+	for (const path of ["data", "cache"]) await fileSystem.deleteDirectory(path);
+	localStorage.clear();
+}

@@ -15,6 +15,10 @@ const PHOTO_SCALE = Number(localStorage.getItem("samplePhotoScale") ?? 1);
 // Outlives the component, so that a page added later shows another paper.
 let photoCount = 0;
 
+export function resetSamplePapers(): void {
+	photoCount = 0;
+}
+
 /** A camera that points at a desk. Each photo puts the next sample paper on it. */
 export function SampleViewfinder({ ref, isTorchOn, onReady }: ViewfinderProps): ReactElement {
 	const canvas = useRef<HTMLCanvasElement>(null);

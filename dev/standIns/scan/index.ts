@@ -4,7 +4,7 @@ import { hasCameraPermission, requestCameraPermission } from "@/device/scan/came
 import type { ScanDevice } from "@/device/scan/types";
 import { showToast } from "@/utils/toastStore";
 import { preloadAfterLaunch } from "../../preloadAfterLaunch";
-import { URL_OPTIONS } from "../../urlOptions";
+import { readUrlOptions } from "../../urlOptions";
 import { loadSkia } from "./loadSkia";
 import { SampleViewfinder } from "./SampleViewfinder";
 import { WebcamViewfinder } from "./WebcamViewfinder";
@@ -13,8 +13,9 @@ import { WebcamViewfinder } from "./WebcamViewfinder";
 let usesWebcam = false;
 
 async function checkPermission(checkWebcamPermission: () => Promise<boolean>): Promise<boolean> {
-	if (URL_OPTIONS.camera === "denied") return false;
-	usesWebcam = URL_OPTIONS.camera !== "samples" && (await CameraView.isAvailableAsync());
+	const { camera } = readUrlOptions();
+	if (camera === "denied") return false;
+	usesWebcam = camera !== "samples" && (await CameraView.isAvailableAsync());
 	return usesWebcam ? checkWebcamPermission() : true;
 }
 

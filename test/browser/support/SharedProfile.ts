@@ -5,7 +5,9 @@ import {
 	chromium,
 	type LaunchOptions,
 	type Page,
+	type ViewportSize,
 } from "@playwright/test";
+import { tryResetPage, unloadApp } from "./pageReuse";
 
 const WASM_URLS = [
 	"/vendor/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm",
@@ -32,32 +34,50 @@ function retainWasmModules(page: Page) {
  * cache outlive each test, so the app launches in less than half the time of a new context.
  */
 export class SharedProfile {
+	/** Has loaded the app's code, and has empty storage. */
+	private reusablePage: Page | undefined;
+
 	private constructor(
 		readonly context: BrowserContext,
 		/** Stays open on the app's origin without running the app, and so retains the process. */
 		private readonly idlePage: Page,
+		private readonly viewport: ViewportSize,
 	) {}
 
 	static async launch(appUrl: string, options: LaunchOptions & BrowserContextOptions) {
+		assert(options.viewport, "options.viewport is required");
 		const context = await chromium.launchPersistentContext("", {
 			...options,
 			baseURL: appUrl,
 			args: [...(options.args ?? []), "--process-per-site", `--js-flags=${V8_FLAGS.join(" ")}`],
 		});
 		const [idlePage] = context.pages();
-		await idlePage.goto("/metadata.json");
+		await unloadApp(idlePage);
 		await retainWasmModules(idlePage);
-		return new SharedProfile(context, idlePage);
+		return new SharedProfile(context, idlePage, options.viewport);
 	}
 
-	/** Closes the pages of a test, and deletes all that the app has stored. */
-	async reset() {
+	/** Returns a page with empty storage, on which the app is not running. */
+	async acquirePage() {
+		return this.reusablePage ?? this.context.newPage();
+	}
+
+	/** Undoes what a test has done. Keeps its `page` for the next test if that can be reset. */
+	async releasePage(page: Page) {
 		const { context, idlePage } = this;
-		for (const page of context.pages()) if (page !== idlePage) await page.close();
+		this.reusablePage = (await tryResetPage(page)) ? page : undefined;
+		for (const openPage of context.pages())
+			if (openPage !== idlePage && openPage !== this.reusablePage) await openPage.close();
 		const hasRealClock = await idlePage.evaluate(() => String(Date).includes("[native code]"));
 		assert(hasRealClock, "page.clock cannot be reset; set hasOwnContext with test.use");
 		await context.setOffline(false);
 		await context.clearPermissions();
+		if (this.reusablePage) await page.setViewportSize(this.viewport);
+		else await this.clearStorage();
+	}
+
+	private async clearStorage() {
+		const { context, idlePage } = this;
 		// The SQLite worker holds this lock until it has ended.
 		await idlePage.evaluate(() => navigator.locks.request("sqlite", () => {}));
 		const session = await context.newCDPSession(idlePage);

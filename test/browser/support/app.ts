@@ -1,4 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
+import { launchApp } from "./pageReuse";
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
 	return scope.getByRole("button", { name, exact: true });
@@ -18,9 +19,9 @@ export function getNameField(page: Page) {
 	return page.getByRole("textbox", { name: "Name", exact: true });
 }
 
-/** Loads the app with the dev entry's URL options in `query`, and waits for Home. */
+/** Launches the app with the dev entry's URL options in `query`, and waits for Home. */
 export async function openApp(page: Page, query = "") {
-	await page.goto(`/?${query}`);
+	await launchApp(page, query);
 	await page
 		.getByRole("button", { name: /, [\d,\s]+ documents?$/ })
 		.first()
@@ -68,18 +69,11 @@ export function deleteStoredFile(page: Page, filePath: string) {
 
 /** Writes a key where MMKV keeps it in a browser. */
 export function writeSetting(page: Page, key: string, value: string) {
-	return page.evaluate((entry) => localStorage.setItem(`settings\\${entry.key}`, entry.value), {
-		key,
-		value,
-	});
+	return seedLocalStorage(page, { [`settings\\${key}`]: value });
 }
 
-/** Stores `entries` before the first launch in `page`, and not again after a reload. */
 export function seedLocalStorage(page: Page, entries: Record<string, string>) {
-	return page.addInitScript((items) => {
-		for (const [key, value] of Object.entries(items)) {
-			if (sessionStorage.getItem(key) === null) localStorage.setItem(key, value);
-			sessionStorage.setItem(key, "seeded");
-		}
+	return page.evaluate((items) => {
+		for (const [key, value] of Object.entries(items)) localStorage.setItem(key, value);
 	}, entries);
 }

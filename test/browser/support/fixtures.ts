@@ -2,6 +2,7 @@ import { test as base, expect } from "@playwright/test";
 import { startWebServer } from "../../support/webServer";
 import { seedLocalStorage } from "./app";
 import { createFakeWebcam } from "./fakeWebcam";
+import { preventReuse, unloadApp } from "./pageReuse";
 import { SharedProfile } from "./SharedProfile";
 
 export { expect };
@@ -68,9 +69,15 @@ export const test = base.extend<AppOptions, WorkerFixtures>({
 		context.setDefaultTimeout(actionTimeout);
 		if (permissions) await context.grantPermissions(permissions);
 		await use(context);
-		await (hasOwnContext ? context.close() : sharedProfile.reset());
+		if (hasOwnContext) await context.close();
 	},
-	page: async ({ page, preloadsLibraries, readsText }, use) => {
+	page: async (
+		{ context, sharedProfile, hasOwnContext, preloadsLibraries, readsText },
+		use,
+		testInfo,
+	) => {
+		const page = await (hasOwnContext ? context.newPage() : sharedProfile.acquirePage());
+		if (page.url() === "about:blank" || preloadsLibraries) await unloadApp(page);
 		await seedLocalStorage(page, {
 			...SMALL_PHOTOS,
 			...(!preloadsLibraries && SKIP_PRELOAD),
@@ -80,6 +87,9 @@ export const test = base.extend<AppOptions, WorkerFixtures>({
 		const pageErrors: Error[] = [];
 		page.on("pageerror", (error) => pageErrors.push(error));
 		await use(page);
+		if (testInfo.errors.length > 0) preventReuse(page);
+		if (!hasOwnContext) await sharedProfile.releasePage(page);
+		page.removeAllListeners("pageerror");
 		expect(pageErrors).toEqual([]);
 	},
 });

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { createCodeHash } from "@/services/lock/codeHash";
 import { pressButtons, seedLocalStorage } from "./app";
+import { launchApp, preventReuse } from "./pageReuse";
 
 export const CODE = "2580";
 export const WRONG_CODE = "1111";
@@ -26,11 +27,11 @@ export function enterNewCode(page: Page, code: string) {
 	return pressButtons(page, ...code, "Confirm", ...code, "Confirm");
 }
 
-/** Stores `CODE` before the first launch, loads the app with `query`, and waits for the lock. */
+/** Stores `CODE`, launches the app with `query`, and waits for the lock. */
 export async function openLockedApp(page: Page, query = "") {
 	const secret = JSON.stringify(createCodeHash(CODE, randomBytes));
 	await seedLocalStorage(page, { [SECRET_KEY]: secret, "settings\\codeEnabled": "true" });
-	await page.goto(`/?${query}`);
+	await launchApp(page, query);
 	await getLockTitle(page).waitFor();
 }
 
@@ -41,6 +42,7 @@ export async function openUnlockedApp(page: Page, query = "") {
 }
 
 export function setForeground(page: Page, isInForeground: boolean) {
+	preventReuse(page);
 	return page.evaluate(
 		(value) => {
 			Object.defineProperty(document, "visibilityState", { value, configurable: true });
@@ -52,6 +54,7 @@ export function setForeground(page: Page, isInForeground: boolean) {
 
 /** Moves the wall clock alone, as device sleep or the user does. */
 export function shiftWallClock(page: Page, offsetSeconds: number) {
+	preventReuse(page);
 	return page.evaluate((offsetMs) => {
 		const getTime = Date.now;
 		Date.now = () => getTime() + offsetMs;

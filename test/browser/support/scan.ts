@@ -1,6 +1,6 @@
 import type { FileChooser, Page } from "@playwright/test";
 import { createImage } from "../../support/generatedFiles";
-import { getButton, getNameField, pressButtons } from "./app";
+import { getButton, getNameField, pressButtons, seedLocalStorage } from "./app";
 
 interface SaveOptions {
 	name: string;
@@ -40,25 +40,16 @@ export async function addSmallPhotos(page: Page, widths: number[]) {
 	await addPhotos(page, await Promise.all(files));
 }
 
-/** Exposed to the page by `pauseRendering`. */
-declare function waitForResumption(): Promise<void>;
+/** Holds back Skia, and so all rendering, until `resumeRendering`. */
+export function pauseRendering(page: Page) {
+	return seedLocalStorage(page, { pauseRendering: "true" });
+}
 
-/** Holds back the download of Skia, and so all rendering, until the returned function is called. */
-export async function pauseRendering(page: Page) {
-	let resumeRendering = () => {};
-	const resumption = new Promise<void>((resolve) => {
-		resumeRendering = resolve;
+export function resumeRendering(page: Page) {
+	return page.evaluate(() => {
+		localStorage.removeItem("pauseRendering");
+		dispatchEvent(new Event("resumeRendering"));
 	});
-	// `page.route` would turn off the browser's cache, which holds the app's compiled code.
-	await page.exposeFunction("waitForResumption", () => resumption);
-	await page.addInitScript(() => {
-		const { fetch } = window;
-		window.fetch = async (url, options) => {
-			if (String(url).endsWith("/canvaskit.wasm")) await waitForResumption();
-			return fetch(url, options);
-		};
-	});
-	return resumeRendering;
 }
 
 export function selectRadio(page: Page, name: string) {

@@ -3,6 +3,7 @@ import { API_ERROR_STATUS } from "@/services/backup/apiContract";
 import { createImage, createPdf } from "../../support/generatedFiles";
 import { deleteStoredFile, listStoredFiles, openItems, pressButtons } from "../support/app";
 import { getBackupRows } from "../support/backup";
+import { unloadApp } from "../support/pageReuse";
 import { grantDriveAccess, reportSettings } from "./backupSection";
 import { LONG_NAMES, type Tour } from "./Tour";
 
@@ -15,6 +16,7 @@ async function visitPhotoFailures(tour: Tour) {
 		buffer: await createImage("jpeg", { width: 100, height: 140 }),
 	};
 	// Without Skia, each page fails to render.
+	await unloadApp(page);
 	await page.route("**/canvaskit.wasm", (route) => route.abort());
 	await tour.openApp("camera=denied");
 	await tour.pressButtons("library.add.scan");

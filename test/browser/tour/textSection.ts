@@ -1,4 +1,5 @@
 import { openItems } from "../support/app";
+import { unloadApp } from "../support/pageReuse";
 import type { Tour } from "./Tour";
 
 export async function visitText(tour: Tour) {
@@ -8,7 +9,8 @@ export async function visitText(tour: Tour) {
 		{ path: "Financial/Deposits/Scan 2026-03-14 10.41", pageCount: 3 },
 	];
 	// Tests start with reading switched off.
-	await page.addInitScript(() => localStorage.removeItem("settings\\text"));
+	await unloadApp(page);
+	await page.evaluate(() => localStorage.removeItem("settings\\text"));
 	await tour.openApp(`documents=${encodeURIComponent(JSON.stringify(documents))}`);
 	await tour.pressButtons("library.search.label");
 	await tour.getField("library.search.label").fill("plumbimg");

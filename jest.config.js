@@ -41,7 +41,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-	// In one process, the platforms share the results of Babel.
+	// In one process, the platforms share the compiled modules.
 	maxWorkers: 1,
 	testTimeout: 600_000,
 	projects: ["ios", "android"].map(createProject),

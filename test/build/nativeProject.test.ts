@@ -18,6 +18,7 @@ const ALLOWED_IOS_PERMISSIONS = [
 	"NSPhotoLibraryAddUsageDescription",
 	"NSPhotoLibraryUsageDescription",
 ];
+const AUTOLINKING_PATH = "node_modules/expo/bin/autolinking";
 
 const projectDirectory = createTemporaryDirectory();
 
@@ -31,7 +32,7 @@ function readAppManifest() {
 
 function runAutolinking(...args: string[]) {
 	return JSON.parse(
-		execFileSync("npx", ["expo-modules-autolinking", ...args, "--json"], { encoding: "utf8" }),
+		execFileSync("node", [AUTOLINKING_PATH, ...args, "--json"], { encoding: "utf8" }),
 	);
 }
 

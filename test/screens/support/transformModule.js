@@ -42,23 +42,19 @@ function transformWithSwc(source, filename, platform) {
 	});
 }
 
-function transformWithBabel(source, filename, platform) {
-	return babel.transformSync(source, {
-		filename,
-		sourceMaps: true,
-		caller: {
-			name: "metro",
-			bundler: "jest",
-			engine: "hermes",
-			platform,
-			supportsReactCompiler: true,
-		},
-	});
+function transformWithBabel(source, filename) {
+	const caller = { name: "metro", bundler: "jest", engine: "hermes", supportsReactCompiler: true };
+	return babel.transformSync(source, { filename, caller, sourceMaps: true });
 }
+
+const resultsByInput = new Map();
 
 module.exports = {
 	process(source, filename, { transformerConfig: { platform } }) {
 		const transform = needsBabel(source, filename) ? transformWithBabel : transformWithSwc;
-		return transform(source, filename, platform);
+		const input = JSON.stringify([filename, source, source.includes("EXPO_OS") && platform]);
+		if (!resultsByInput.has(input))
+			resultsByInput.set(input, transform(source, filename, platform));
+		return resultsByInput.get(input);
 	},
 };

@@ -107,14 +107,21 @@ export class JobRunner {
 
 	private createProgressListener(type: JobType, signal: AbortSignal): JobControls["onProgress"] {
 		let publishedAt = 0;
+		let trailingTimer: ReturnType<typeof setTimeout> | undefined;
+		const publishProgress = (progress: JobProgress): void => {
+			if (signal.aborted) return;
+			publishedAt = performance.now();
+			this.state.setState({ job: { ...type, ...progress } });
+		};
 		return (progress) => {
 			const isThrottled =
 				progress.phase === this.state.getState().job?.phase &&
 				progress.processedBytes < progress.totalBytes &&
 				performance.now() - publishedAt < PROGRESS_INTERVAL_MS;
-			if (isThrottled || signal.aborted) return;
-			publishedAt = performance.now();
-			this.state.setState({ job: { ...type, ...progress } });
+			clearTimeout(trailingTimer);
+			if (isThrottled)
+				trailingTimer = setTimeout(() => publishProgress(progress), PROGRESS_INTERVAL_MS);
+			else publishProgress(progress);
 		};
 	}
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { FolderRepository } from "@/services/library/FolderRepository";
 import { capture, DocumentScanner, writeScannedPage } from "../fakes/capture";
 import { findFiles, IS_IOS, setAppState } from "../fakes/phone";
 import { killApp, launchApp, relaunchApp } from "../support/app";
@@ -48,6 +49,21 @@ describe("the system scanner", () => {
 		await findText("Front");
 		await pressButtons("Keep");
 		expect(await findText("1 page")).toBeOnTheScreen();
+	});
+
+	test("leaves a draft whose save waits for the folders", async () => {
+		await scanInMode("Stack", 2);
+		await findText("2 pages");
+		killApp();
+		const listFolders = jest
+			.spyOn(FolderRepository.prototype, "listFolders")
+			.mockReturnValue(new Promise(() => {}));
+		launchApp();
+		await pressButtons(/^Resume/);
+		await findText("Save document");
+		listFolders.mockRestore();
+		for (const name of ["Save", "Save as separate documents"])
+			expect(screen.getByRole("button", { name })).toBeDisabled();
 	});
 
 	test("opens without a request for the permission that is granted", async () => {

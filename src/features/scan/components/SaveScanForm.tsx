@@ -95,6 +95,7 @@ export function SaveScanForm({
 							<LinkButton
 								label={t("scan.separate.open")}
 								Icon={Scissors}
+								disabled={isDestinationPending}
 								onPress={() => form.handleSubmit({ isSeparate: true })}
 							/>
 						</View>

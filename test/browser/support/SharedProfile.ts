@@ -14,7 +14,7 @@ const WASM_URLS = [
 	"/vendor/canvaskit-wasm/bin/full/canvaskit.wasm",
 ];
 
-/** Optimized code ends with its page, so V8 optimizes only the hottest functions. */
+/** A page load discards optimized code, so V8 optimizes only the hottest functions. */
 const V8_FLAGS = [
 	"--invocation-count-for-maglev=10000",
 	"--invocation-count-for-turbofan=100000",

@@ -1,4 +1,4 @@
-// Compiles with SWC, which takes a tenth of Babel's time.
+// Compiles with SWC, which is many times faster than Babel.
 const babel = require("@babel/core");
 const swc = require("@swc/core");
 
@@ -12,7 +12,7 @@ function needsBabel(source, filename) {
 function getParserOptions(filename) {
 	if (/\.tsx?$/.test(filename)) return { syntax: "typescript", tsx: filename.endsWith(".tsx") };
 	// React Native and its libraries have Flow types, with or without a pragma.
-	if (filename.includes("react-native"))
+	if (/node_modules[\\/]@?react-native/.test(filename))
 		return { syntax: "flow", all: true, jsx: true, components: true, enums: true };
 	return { syntax: "ecmascript", jsx: true };
 }
